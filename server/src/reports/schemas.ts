@@ -1,0 +1,8 @@
+import { z } from 'zod'
+import { cardListSchema, messageTextSchema } from '../generation/schemas.js'
+
+export const reportRequestSchema = z
+  .object({ reply: messageTextSchema, cards: cardListSchema.optional() })
+  .meta({ id: 'ReportRequest' })
+
+export type ReportRequest = z.infer<typeof reportRequestSchema>
