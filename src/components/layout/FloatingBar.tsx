@@ -1,0 +1,54 @@
+import { BlurView } from 'expo-blur'
+import type { ReactElement } from 'react'
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native'
+
+import { radii, setOpacity, sizes, spacing, useTheme } from '@/theme'
+
+import { useBottomOffset } from './insets'
+
+// Android blurs by redrawing the screen behind the bar on every frame, so its bar is opaque.
+const HAS_BLUR = Platform.OS !== 'android'
+
+/** A translucent capsule over the bottom of a screen; its children form a row, 8 pt apart. */
+export function FloatingBar({ style, children, ...props }: ViewProps): ReactElement {
+  const { colors, colorScheme, shadows } = useTheme()
+  const bottom = useBottomOffset()
+  const backgroundColor = HAS_BLUR ? colors.floatingBar : setOpacity(colors.floatingBar, 1)
+
+  return (
+    <View style={[styles.bar, { bottom, boxShadow: shadows.floating }, style]} {...props}>
+      {HAS_BLUR && (
+        <BlurView
+          tint={colorScheme}
+          intensity={60}
+          style={[StyleSheet.absoluteFill, styles.layer]}
+        />
+      )}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.layer,
+          styles.fill,
+          { backgroundColor, borderColor: colors.surfaceBorder },
+        ]}
+      />
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.floatingBar,
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  layer: { overflow: 'hidden', borderRadius: radii.sheet },
+  fill: { borderWidth: 1 },
+})

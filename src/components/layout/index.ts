@@ -1,0 +1,7 @@
+export { FloatingBar } from './FloatingBar'
+export { useBottomOffset, useFloatingBarInset } from './insets'
+export { Screen } from './Screen'
+export { ScreenScrollView } from './ScreenScrollView'
+export { StackHeader } from './StackHeader'
+export { StickyFooter } from './StickyFooter'
+export { TabHeader } from './TabHeader'

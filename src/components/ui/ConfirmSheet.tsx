@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react'
+
+import { Banner } from './Banner'
+import { Button } from './Button'
+import { Sheet } from './Sheet'
+import { Text } from './Text'
+
+interface ConfirmSheetProps {
+  visible: boolean
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  /** Makes the confirm button red. */
+  destructive?: boolean
+  /** Shows a spinner on the confirm button and keeps the sheet open. */
+  pending?: boolean
+  /** The reason why the last attempt failed. */
+  error?: string
+  /** Does not close the sheet: set `visible` to false when the action has succeeded. */
+  onConfirm: () => void
+  onClose: () => void
+  /** Extra content below the message. */
+  children?: ReactNode
+}
+
+/** A sheet that asks the user to confirm or cancel one action. */
+export function ConfirmSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive = false,
+  pending = false,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  function closeUnlessPending(): void {
+    if (!pending) onClose()
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      onClose={closeUnlessPending}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={pending}
+            onPress={() => onConfirm()}
+          />
+          <Button
+            label={cancelLabel}
+            variant="plain"
+            disabled={pending}
+            onPress={closeUnlessPending}
+          />
+        </>
+      }
+    >
+      <Text color="textSecondary">{message}</Text>
+      {children}
+      {error ? <Banner tone="danger" message={error} /> : null}
+    </Sheet>
+  )
+}

@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { sizes, spacing, type CoverName } from '@/theme'
+
+import { Icon, type IconName } from './Icon'
+import { IconTile } from './IconTile'
+import { Text } from './Text'
+import { Touchable, type TouchableProps } from './Touchable'
+
+export interface ListItemProps extends Omit<TouchableProps, 'children'> {
+  title: string
+  subtitle?: string
+  /** Secondary text at the end of the row. */
+  value?: string
+  icon?: IconName
+  /** Draws `icon` on a tile of this colour. Without it the icon has the title's colour. */
+  iconColor?: CoverName
+  /** Content before the title, instead of `icon`. */
+  leading?: ReactNode
+  /** Content after `value`. It must not be a control when the row has `onPress`. */
+  trailing?: ReactNode
+  chevron?: boolean
+  variant?: 'default' | 'accent' | 'danger'
+}
+
+/** A row of a `ListGroup`. With `onPress` it is a button labelled "title, subtitle, value". */
+export function ListItem({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  leading,
+  trailing,
+  chevron = false,
+  variant = 'default',
+  style,
+  ...props
+}: ListItemProps): ReactElement {
+  const color = variant === 'default' ? 'text' : variant
+  const content = (
+    <>
+      {leading}
+      {icon && iconColor && <IconTile icon={icon} color={iconColor} />}
+      {icon && !iconColor && <Icon name={icon} color={color} />}
+      <View style={styles.titles}>
+        <Text color={color}>{title}</Text>
+        {subtitle ? (
+          <Text variant="footnote" color="textSecondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="subhead" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {chevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={18} color="textSecondary" />
+        </View>
+      )}
+    </>
+  )
+
+  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      pressedScale={0.98}
+      style={[styles.row, style]}
+      {...props}
+    >
+      {content}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listItem,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  titles: { flex: 1, gap: 1 },
+  value: { maxWidth: '45%' },
+  chevron: { marginLeft: -spacing.sm, marginRight: -2 },
+})

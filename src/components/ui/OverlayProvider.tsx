@@ -1,0 +1,66 @@
+import {
+  createContext,
+  Fragment,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { ToastHost } from './Toast'
+
+type Overlays = ReadonlyMap<string, ReactNode>
+
+const SetOverlaysContext = createContext<Dispatch<SetStateAction<Overlays>> | null>(null)
+
+/**
+ * Draws sheets above its children, and toasts above the sheets. Sheets are ordinary views here,
+ * because iOS cannot present a `Modal` or a system sheet while another `Modal` is dismissing.
+ */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
+  const [overlays, setOverlays] = useState<Overlays>(new Map())
+
+  return (
+    <SetOverlaysContext value={setOverlays}>
+      <View style={styles.root}>
+        <View aria-hidden={overlays.size > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+        <View collapsable={false} style={[StyleSheet.absoluteFill, styles.overlays]}>
+          {Array.from(overlays, ([id, overlay]) => (
+            <Fragment key={id}>{overlay}</Fragment>
+          ))}
+        </View>
+        <ToastHost />
+      </View>
+    </SetOverlaysContext>
+  )
+}
+
+/** Renders its children in the nearest `OverlayProvider`, above the portals mounted earlier. */
+export function Portal({ children }: { children: ReactNode }): null {
+  const id = useId()
+  const setOverlays = use(SetOverlaysContext)
+  if (!setOverlays) throw new Error('Portal must be rendered inside OverlayProvider')
+
+  useLayoutEffect(() => {
+    setOverlays((overlays) => new Map(overlays).set(id, children))
+  }, [id, children, setOverlays])
+
+  useLayoutEffect(() => {
+    return () => setOverlays((overlays) => new Map([...overlays].filter(([key]) => key !== id)))
+  }, [id, setOverlays])
+
+  return null
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1 },
+  overlays: { pointerEvents: 'box-none' },
+})

@@ -1,0 +1,58 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
+import { use, useLayoutEffect, useSyncExternalStore, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
+
+import { ThemeProvider, useTheme } from '@/theme'
+
+import { Portal } from './OverlayProvider'
+import { SheetPanel, type SheetPanelProps } from './SheetPanel'
+
+export interface SheetProps extends SheetPanelProps {
+  visible: boolean
+}
+
+/**
+ * A bottom sheet. Its content mounts on each opening and renders in `OverlayProvider`, with the
+ * caller's theme, navigation and route but no other context of the screen. Props reach it one
+ * render late, so keep a text input's state in a component inside the sheet.
+ */
+export function Sheet({ visible, ...panelProps }: SheetProps): ReactElement | null {
+  const { colorScheme } = useTheme()
+  const navigation = use(NavigationContext)
+  const route = use(NavigationRouteContext)
+  const isScreenFocused = useIsScreenFocused()
+
+  // Runs before the content mounts, so an input with `autoFocus` in the sheet keeps its focus.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss()
+  }, [visible])
+
+  if (!visible || !isScreenFocused) return null
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <ThemeProvider colorScheme={colorScheme}>
+            <SheetPanel {...panelProps} />
+          </ThemeProvider>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  )
+}
+
+/** Like `useIsFocused`, but returns true outside a screen instead of throwing. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext)
+
+  function subscribeToFocus(listener: () => void): () => void {
+    const removeFocusListener = navigation?.addListener('focus', listener)
+    const removeBlurListener = navigation?.addListener('blur', listener)
+    return () => {
+      removeFocusListener?.()
+      removeBlurListener?.()
+    }
+  }
+
+  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true)
+}
