@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { Text } from './Text'
+import { formatNumber } from '@/domain/text'
 
-const numberFormat = new Intl.NumberFormat('en-GB')
+import { Text } from './Text'
 
 interface CharacterCounterProps {
   count: number
@@ -11,12 +11,12 @@ interface CharacterCounterProps {
 
 /** Shows "71 / 500", and past the limit also the excess, in the warning colour. */
 export function CharacterCounter({ count, limit }: CharacterCounterProps): ReactElement {
-  const ratio = `${numberFormat.format(count)} / ${numberFormat.format(limit)}`
+  const ratio = `${formatNumber(count)} / ${formatNumber(limit)}`
 
   if (count > limit) {
     return (
       <Text variant="footnoteStrong" color="warning">
-        {`${ratio} · ${numberFormat.format(count - limit)} over`}
+        {`${ratio} · ${formatNumber(count - limit)} over`}
       </Text>
     )
   }

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Icon, Text, Touchable, useSurfaceStyle, type TouchableProps } from '@/components/ui'
+import { CARD_STATUS_LABELS, getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
+import { formatTime } from '@/services/locale'
+import { radii, spacing } from '@/theme'
+
+import { formatStatusDetail, getExcerpt } from './cardLabels'
+import { CardThumbnail } from './CardThumbnail'
+import { StatusBadge } from './StatusBadge'
+
+interface CardListItemProps extends Omit<TouchableProps, 'children'> {
+  card: VideoCard
+  now: Date
+  /** Shown as "2 takes" on a shot card. */
+  clipCount?: number
+  /** Pass it when the list mixes brands. */
+  brandName?: string
+  /** For a list of one day: shows the shoot's time without its date, and a bell for a reminder. */
+  timeOnly?: boolean
+}
+
+/** A card's row: a button labelled "title, status, detail, brand, Favourite". */
+export function CardListItem({
+  card,
+  now,
+  clipCount = 0,
+  brandName,
+  timeOnly = false,
+  style,
+  ...props
+}: CardListItemProps): ReactElement {
+  const surfaceStyle = useSurfaceStyle('control')
+  const title = getCardTitle(card)
+  const detail =
+    timeOnly && card.scheduledAt
+      ? formatTime(new Date(card.scheduledAt))
+      : formatStatusDetail(card, clipCount, now)
+  const hasReminderIcon = timeOnly && isUnshot(card) && card.reminderOffsetMin !== null
+  const labelParts = [
+    title,
+    CARD_STATUS_LABELS[card.status],
+    detail,
+    hasReminderIcon && 'Reminder set',
+    brandName,
+    card.favourite && 'Favourite',
+  ]
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      pressedScale={0.98}
+      style={[styles.item, surfaceStyle, style]}
+      {...props}
+    >
+      <CardThumbnail card={card} />
+      <View style={styles.body}>
+        <View style={styles.row}>
+          <Text variant="headline" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {card.favourite && <Icon name="star-filled" size={17} color="favourite" />}
+        </View>
+        <Text variant="subhead" color="textSecondary" numberOfLines={1}>
+          {getExcerpt(card)}
+        </Text>
+        <View style={[styles.row, styles.statusRow]}>
+          <StatusBadge status={card.status} />
+          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.detail}>
+            {[detail, brandName].filter(Boolean).join(' · ')}
+          </Text>
+          {hasReminderIcon && <Icon name="bell" size={14} color="textSecondary" />}
+        </View>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+    paddingRight: 14,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+  },
+  body: { flex: 1, gap: 3 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  statusRow: { marginTop: spacing.xs },
+  title: { flex: 1 },
+  detail: { flexShrink: 1 },
+})

@@ -1,0 +1,6 @@
+export { CardHeader } from './CardHeader'
+export { formatCardSummary } from './cardLabels'
+export { CardListItem } from './CardListItem'
+export { CardThumbnail } from './CardThumbnail'
+export { CoverFan } from './CoverFan'
+export { StatusBadge } from './StatusBadge'
