@@ -1,0 +1,5 @@
+export { openTab, pressButton } from './actions'
+export { captureScreen } from './captureScreen'
+export { PRO_ENTITLEMENT } from './entitlement'
+export { expect, test } from './fixtures'
+export { createUniqueEmail, openApp, TEST_LOGIN_CODE } from './openApp'

@@ -1,0 +1,52 @@
+import { defineConfig } from '@playwright/test'
+import which from 'which'
+
+import { TIME_ZONE } from './test/clock'
+
+const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8082'
+const LARGE_VIEWPORT = { width: 390, height: 844 }
+const SMALL_VIEWPORT = { width: 320, height: 568 }
+
+const screenshotProjects = [LARGE_VIEWPORT, SMALL_VIEWPORT].flatMap((viewport) =>
+  (['light', 'dark'] as const).map((colorScheme) => ({
+    name: `${colorScheme}-${viewport.width}`,
+    testDir: 'e2e/screenshots',
+    testMatch: '*.screenshots.ts',
+    use: { viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce' as const },
+  })),
+)
+
+export default defineConfig({
+  fullyParallel: true,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: LARGE_VIEWPORT,
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: TIME_ZONE,
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 900_000 },
+    ...screenshotProjects,
+  ],
+  webServer: [
+    {
+      command: 'npm run dev --prefix server',
+      url: 'http://localhost:3000/health',
+      reuseExistingServer: !process.env.CI,
+    },
+    {
+      command: 'npm run export:preview && serve dev/dist --listen 8082 --no-clipboard',
+      env: { NO_UPDATE_CHECK: '1' },
+      url: PREVIEW_URL,
+      timeout: 600_000,
+      reuseExistingServer: process.env.PREVIEW_URL !== undefined,
+    },
+  ],
+})

@@ -1,0 +1,41 @@
+import { addDays } from 'date-fns/addDays'
+import * as z from 'zod'
+
+import { timestampSchema } from '@/domain/fields'
+
+/** A subscription that is set to renew stays active this long past `expiresAt` without a refresh. */
+const RENEWAL_GRACE_PERIOD_DAYS = 3
+
+export const entitlementSchema = z.object({
+  tier: z.enum(['free', 'pro']),
+  plan: z.enum(['none', 'monthly', 'annual']),
+  inTrial: z.boolean(),
+  purchasedAt: timestampSchema.nullable(),
+  expiresAt: timestampSchema.nullable(),
+  willRenew: z.boolean(),
+})
+
+export type Entitlement = z.infer<typeof entitlementSchema>
+export type Plan = Entitlement['plan']
+export type PaidPlan = Exclude<Plan, 'none'>
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  tier: 'free',
+  plan: 'none',
+  inTrial: false,
+  purchasedAt: null,
+  expiresAt: null,
+  willRenew: false,
+}
+
+export const MONTHLY_CARD_LIMITS: Record<Plan, number> = { none: 3, monthly: 50, annual: 100 }
+
+export function isProActive({ tier, expiresAt, willRenew }: Entitlement, now: Date): boolean {
+  if (tier === 'free') return false
+  if (expiresAt === null) return true
+  return now < addDays(expiresAt, willRenew ? RENEWAL_GRACE_PERIOD_DAYS : 0)
+}
+
+export function getActivePlan(entitlement: Entitlement, now: Date): Plan {
+  return isProActive(entitlement, now) ? entitlement.plan : 'none'
+}

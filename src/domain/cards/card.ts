@@ -1,0 +1,87 @@
+import * as z from 'zod'
+
+import { idSchema, timestampSchema } from '@/domain/fields'
+
+export const CARD_STATUSES = [
+  'idea',
+  'scripted',
+  'scheduled',
+  'shot',
+  'published',
+  'archived',
+] as const
+
+export type CardStatus = (typeof CARD_STATUSES)[number]
+
+export const CARD_STATUS_LABELS: Record<CardStatus, string> = {
+  idea: 'Idea',
+  scripted: 'Scripted',
+  scheduled: 'Scheduled',
+  shot: 'Shot',
+  published: 'Published',
+  archived: 'Archived',
+}
+
+/** Limits on AI output. The editor warns past the text limits, so stored cards may exceed them. */
+export const CARD_LIMITS = {
+  hook: 150,
+  script: 2000,
+  caption: 2200,
+  stepCount: 12,
+  hashtagCount: 30,
+} as const
+
+/** Minutes before `scheduledAt`. `null` means no reminder. */
+export const reminderOffsetSchema = z.int().nonnegative().nullable()
+
+const stepSchema = z.object({
+  id: idSchema,
+  text: z.string(),
+  done: z.boolean(),
+  /** Equals the step's index in `steps`. */
+  order: z.int(),
+})
+
+export const cardSchema = z.object({
+  id: idSchema,
+  brandId: idSchema,
+  title: z.string(),
+  hook: z.string(),
+  steps: z.array(stepSchema),
+  script: z.string(),
+  caption: z.string(),
+  hashtags: z.array(z.string()),
+  status: z.enum(CARD_STATUSES),
+  favourite: z.boolean(),
+  scheduledAt: timestampSchema.nullable(),
+  reminderOffsetMin: reminderOffsetSchema,
+  shotAt: timestampSchema.nullable(),
+  publishedAt: timestampSchema.nullable(),
+  templateId: z.string().nullable(),
+  source: z.enum(['ai', 'manual', 'duplicate']),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+})
+
+/** What the AI writes, a template outlines and Duplicate copies. */
+export const cardContentSchema = z.object({
+  title: z.string(),
+  hook: z.string(),
+  steps: z.array(z.string()),
+  script: z.string(),
+  caption: z.string(),
+  hashtags: z.array(z.string()),
+})
+
+export type Step = z.infer<typeof stepSchema>
+export type VideoCard = z.infer<typeof cardSchema>
+export type CardContent = z.infer<typeof cardContentSchema>
+
+export function getCardTitle(card: Pick<VideoCard, 'title' | 'hook'>): string {
+  return card.title.trim() || card.hook.trim() || 'Untitled card'
+}
+
+/** Whether the card's video is still to be shot. */
+export function isUnshot({ status }: Pick<VideoCard, 'status'>): boolean {
+  return status === 'idea' || status === 'scripted' || status === 'scheduled'
+}

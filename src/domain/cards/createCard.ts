@@ -1,0 +1,43 @@
+import type { CardContent, VideoCard } from './card'
+
+export interface NewCard {
+  brandId: string
+  source: VideoCard['source']
+  /** A chat preview passes its own id, so saving it twice makes one card. */
+  id?: string
+  templateId?: string | null
+  content?: CardContent
+}
+
+const EMPTY_CONTENT: CardContent = {
+  title: '',
+  hook: '',
+  steps: [],
+  script: '',
+  caption: '',
+  hashtags: [],
+}
+
+export function createCard(newCard: NewCard, now: Date, createId: () => string): VideoCard {
+  const { title, hook, steps, script, caption, hashtags } = newCard.content ?? EMPTY_CONTENT
+  return {
+    id: newCard.id ?? createId(),
+    brandId: newCard.brandId,
+    title,
+    hook,
+    steps: steps.map((text, order) => ({ id: createId(), text, done: false, order })),
+    script,
+    caption,
+    hashtags,
+    status: script.trim() === '' ? 'idea' : 'scripted',
+    favourite: false,
+    scheduledAt: null,
+    reminderOffsetMin: null,
+    shotAt: null,
+    publishedAt: null,
+    templateId: newCard.templateId ?? null,
+    source: newCard.source,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  }
+}

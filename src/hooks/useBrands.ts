@@ -1,0 +1,15 @@
+import { sortBrands, type BrandProfile } from '@/domain/brands/brand'
+import { useBrandStore } from '@/store/brandStore'
+import { usePreferencesStore } from '@/store/preferencesStore'
+
+/** Returns the brands from oldest to newest. */
+export function useBrands(): BrandProfile[] {
+  return sortBrands(useBrandStore().values())
+}
+
+/** Returns the selected brand, or else the oldest. It is undefined only when no brand exists. */
+export function useActiveBrand(): BrandProfile | undefined {
+  const brands = useBrands()
+  const activeBrandId = usePreferencesStore((state) => state.activeBrandId)
+  return brands.find((brand) => brand.id === activeBrandId) ?? brands[0]
+}

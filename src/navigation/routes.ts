@@ -1,0 +1,52 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
+import type { StackScreenProps } from '@react-navigation/stack'
+
+import type { PaywallReason } from '@/domain/billing/access'
+import type { CardStatus } from '@/domain/cards/card'
+
+export type TabParamList = {
+  Home: undefined
+  Chat: { templateId?: string; shouldFocusInput?: boolean } | undefined
+  Library: { status?: CardStatus } | undefined
+  Calendar: undefined
+}
+
+/** `batchCardIds` lists every card of a Shoot all run, in order. */
+interface ShootParams {
+  cardId: string
+  batchCardIds?: string[]
+}
+
+export type RootStackParamList = {
+  Onboarding: undefined
+  CreateBrand: undefined
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+  Brands: undefined
+  BrandEditor: { brandId: string } | undefined
+  SignIn: undefined
+  Templates: undefined
+  CardDetail: { cardId: string; isNew?: boolean }
+  Teleprompter: ShootParams
+  Camera: ShootParams
+  ShootSummary: { batchCardIds: string[] }
+  Paywall: { reason: PaywallReason }
+  Stats: undefined
+  Settings: undefined
+  WidgetHelp: undefined
+  Privacy: undefined
+}
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>
+
+export interface TabScreenProps<Name extends keyof TabParamList> {
+  route: RouteProp<TabParamList, Name>
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,38 @@
+import { useEffect } from 'react'
+
+import { CALENDAR_URL, parseCardUrl, WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
+import { useServices } from '@/services/ServicesContext'
+import { combineSubscriptions } from '@/services/subscription'
+import { useBrandStore } from '@/store/brandStore'
+
+import { navigationRef } from './navigationRef'
+
+/** Opens the screen that a widget or a reminder links to, including the link that launched the app. */
+export function useDeepLinks(isNavigationReady: boolean): void {
+  const { links, notifications, reportError } = useServices()
+
+  useEffect(() => {
+    if (!isNavigationReady) return
+
+    links.getInitialUrl().then(openDeepLink, reportError)
+    openDeepLink(notifications.consumeInitialUrl())
+    return combineSubscriptions([
+      links.subscribe(openDeepLink),
+      notifications.subscribeToOpenedUrl(openDeepLink),
+    ])
+  }, [isNavigationReady, links, notifications, reportError])
+}
+
+function openDeepLink(url: string | null): void {
+  // Without a brand the navigator holds only the onboarding screens.
+  if (url === null || useBrandStore.getState().size === 0) return
+
+  const cardId = parseCardUrl(url)
+  if (cardId !== null) {
+    navigationRef.navigate('CardDetail', { cardId })
+  } else if (url === CALENDAR_URL) {
+    navigationRef.navigate('Tabs', { screen: 'Calendar' }, { pop: true })
+  } else if (url === WIDGET_PAYWALL_URL) {
+    navigationRef.navigate('Paywall', { reason: 'widget' })
+  }
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto'
+import { create } from 'zustand'
+
+import type { BrandFields, BrandProfile } from '@/domain/brands/brand'
+
+import { deleteCards } from './cardStore'
+import { useMessageStore } from './messageStore'
+import { updatePreferences } from './preferencesStore'
+import { putRecords, removeRecords, type RecordMap } from './records'
+
+export const useBrandStore = create<RecordMap<BrandProfile>>(() => new Map())
+
+/** Adds a brand and makes it the active one. */
+export function addBrand(fields: BrandFields): void {
+  const timestamp = new Date().toISOString()
+  const brand = { ...fields, id: randomUUID(), createdAt: timestamp, updatedAt: timestamp }
+  putRecords(useBrandStore, [brand])
+  updatePreferences({ activeBrandId: brand.id })
+}
+
+export function updateBrand(brand: BrandProfile, fields: BrandFields): void {
+  putRecords(useBrandStore, [{ ...brand, ...fields, updatedAt: new Date().toISOString() }])
+}
+
+/** Deletes a brand with its cards, clips and messages. */
+export function deleteBrand(brandId: string): void {
+  deleteCards((card) => card.brandId === brandId)
+  removeRecords(useMessageStore, (message) => message.brandId === brandId)
+  removeRecords(useBrandStore, (brand) => brand.id === brandId)
+}

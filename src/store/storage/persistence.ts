@@ -1,0 +1,116 @@
+import type { StoreApi } from 'zustand'
+
+import type { Services } from '@/services/services'
+import type { Unsubscribe } from '@/services/subscription'
+import { useBrandStore } from '@/store/brandStore'
+import { useCardStore } from '@/store/cardStore'
+import { useClipStore } from '@/store/clipStore'
+import { useEntitlementStore } from '@/store/entitlementStore'
+import { useMessageStore } from '@/store/messageStore'
+import { usePreferencesStore } from '@/store/preferencesStore'
+import { useQuotaStore } from '@/store/quotaStore'
+import { indexById, type RecordMap } from '@/store/records'
+import { useSessionStore } from '@/store/sessionStore'
+
+import { readStoredData, type StoredData } from './readStoredData'
+import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
+import { useStorageStatusStore } from './storageStatusStore'
+import { createWriteQueue, type WriteQueue } from './writeQueue'
+
+type PersistenceServices = Pick<Services, 'storage' | 'lifecycle' | 'reportError'>
+
+let activeQueue: WriteQueue | undefined
+
+/** Fills the stores from storage. Call it before `startPersistence`. */
+export async function loadStores({ storage }: Pick<Services, 'storage'>): Promise<void> {
+  const { data, unreadableKeys } = await readStoredData(storage)
+  replaceStoreData(data)
+  useStorageStatusStore.setState({ unreadableKeys, hasWriteError: false })
+}
+
+export function replaceStoreData(data: StoredData): void {
+  useBrandStore.setState(indexById(data.brands), true)
+  useCardStore.setState(indexById(data.cards), true)
+  useClipStore.setState(indexById(data.clips), true)
+  useMessageStore.setState(indexById(data.messages), true)
+  usePreferencesStore.setState(data.preferences, true)
+  useEntitlementStore.setState({ entitlement: data.entitlement })
+  useQuotaStore.setState({ quota: data.quota })
+  useSessionStore.setState({ account: data.account })
+}
+
+/** Writes each later change of a store to storage, one key per changed record. */
+export function startPersistence({
+  storage,
+  lifecycle,
+  reportError,
+}: PersistenceServices): Unsubscribe {
+  const queue = createWriteQueue(storage, {
+    onSuccess: () => useStorageStatusStore.setState({ hasWriteError: false }),
+    onError: (error) => {
+      reportError(error)
+      useStorageStatusStore.setState({ hasWriteError: true })
+    },
+  })
+  activeQueue = queue
+  queue.enqueue(STORAGE_KEYS.formatVersion, STORAGE_FORMAT_VERSION)
+
+  const subscriptions = [
+    persistRecords(queue, KEY_PREFIXES.brands, useBrandStore),
+    persistRecords(queue, KEY_PREFIXES.cards, useCardStore),
+    persistRecords(queue, KEY_PREFIXES.clips, useClipStore),
+    persistRecords(queue, KEY_PREFIXES.messages, useMessageStore),
+    persistValue(queue, STORAGE_KEYS.preferences, usePreferencesStore, (state) => state),
+    persistValue(
+      queue,
+      STORAGE_KEYS.entitlement,
+      useEntitlementStore,
+      (state) => state.entitlement,
+    ),
+    persistValue(queue, STORAGE_KEYS.quota, useQuotaStore, (state) => state.quota),
+    persistValue(queue, STORAGE_KEYS.account, useSessionStore, (state) => state.account),
+    // The system may terminate a background app before the write delay ends.
+    lifecycle.subscribe(() => void queue.flush()),
+  ]
+
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe())
+    void queue.flush()
+  }
+}
+
+/**
+ * Writes queued changes now, and resolves to whether they are stored. A failure is also shown in
+ * the storage banner and retried.
+ */
+export function flushWrites(): Promise<boolean> {
+  if (activeQueue === undefined) throw new Error('flushWrites requires startPersistence')
+  return activeQueue.flush()
+}
+
+function persistRecords<T>(
+  queue: WriteQueue,
+  keyPrefix: string,
+  store: StoreApi<RecordMap<T>>,
+): Unsubscribe {
+  return store.subscribe((records, previousRecords) => {
+    records.forEach((record, id) => {
+      if (record !== previousRecords.get(id)) queue.enqueue(keyPrefix + id, record)
+    })
+    previousRecords.forEach((_record, id) => {
+      if (!records.has(id)) queue.enqueue(keyPrefix + id, null)
+    })
+  })
+}
+
+function persistValue<State>(
+  queue: WriteQueue,
+  key: string,
+  store: StoreApi<State>,
+  selectValue: (state: State) => object | null,
+): Unsubscribe {
+  return store.subscribe((state, previousState) => {
+    const value = selectValue(state)
+    if (value !== selectValue(previousState)) queue.enqueue(key, value)
+  })
+}

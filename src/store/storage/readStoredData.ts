@@ -1,0 +1,88 @@
+import type { ZodType } from 'zod'
+
+import { accountSchema, type Account } from '@/domain/account'
+import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
+import { brandSchema, type BrandProfile } from '@/domain/brands/brand'
+import { cardSchema, type VideoCard } from '@/domain/cards/card'
+import { messageSchema, type ChatMessage } from '@/domain/chat/message'
+import { quotaSchema, type QuotaState } from '@/domain/chat/quota'
+import { clipSchema, type Clip } from '@/domain/clips/clip'
+import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from '@/domain/preferences'
+import type { KeyValueStorage } from '@/services/storage'
+
+import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
+
+export interface StoredData {
+  account: Account | null
+  brands: BrandProfile[]
+  cards: VideoCard[]
+  clips: Clip[]
+  entitlement: Entitlement
+  messages: ChatMessage[]
+  preferences: Preferences
+  quota: QuotaState | null
+}
+
+interface ReadResult {
+  data: StoredData
+  /** Keys whose value could not be read or is invalid. They stay in storage untouched. */
+  unreadableKeys: string[]
+}
+
+/** The value is `null` when it could not be read. */
+type Entry = readonly [key: string, value: string | null]
+
+export class NewerStorageFormatError extends Error {
+  constructor(version: number) {
+    super(`Storage format version must be at most ${STORAGE_FORMAT_VERSION}, received ${version}`)
+  }
+}
+
+/** Reads and validates every record. Rejects when the storage as a whole cannot be read. */
+export async function readStoredData(storage: KeyValueStorage): Promise<ReadResult> {
+  const version = Number(await storage.getItem(STORAGE_KEYS.formatVersion))
+  if (version > STORAGE_FORMAT_VERSION) throw new NewerStorageFormatError(version)
+
+  const entries = await readEntries(storage)
+  const unreadableKeys: string[] = []
+
+  function parseRecords<T>(keyPrefix: string, schema: ZodType<T>): T[] {
+    const records: T[] = []
+    for (const [key, value] of entries) {
+      if (!key.startsWith(keyPrefix)) continue
+      try {
+        records.push(schema.parse(JSON.parse(value ?? '')))
+      } catch {
+        unreadableKeys.push(key)
+      }
+    }
+    return records
+  }
+
+  const data: StoredData = {
+    account: parseRecords(STORAGE_KEYS.account, accountSchema)[0] ?? null,
+    brands: parseRecords(KEY_PREFIXES.brands, brandSchema),
+    cards: parseRecords(KEY_PREFIXES.cards, cardSchema),
+    clips: parseRecords(KEY_PREFIXES.clips, clipSchema),
+    entitlement: parseRecords(STORAGE_KEYS.entitlement, entitlementSchema)[0] ?? FREE_ENTITLEMENT,
+    messages: parseRecords(KEY_PREFIXES.messages, messageSchema),
+    preferences:
+      parseRecords(STORAGE_KEYS.preferences, preferencesSchema)[0] ?? DEFAULT_PREFERENCES,
+    quota: parseRecords(STORAGE_KEYS.quota, quotaSchema)[0] ?? null,
+  }
+  return { data, unreadableKeys }
+}
+
+async function readEntries(storage: KeyValueStorage): Promise<readonly Entry[]> {
+  const keys = await storage.getAllKeys()
+  try {
+    return await storage.multiGet(keys)
+  } catch {
+    // One unreadable row rejects the whole multiGet, so each key is read separately.
+    const results = await Promise.allSettled(keys.map((key) => storage.getItem(key)))
+    return keys.map((key, index) => {
+      const result = results[index]
+      return [key, result?.status === 'fulfilled' ? result.value : null]
+    })
+  }
+}

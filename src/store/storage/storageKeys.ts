@@ -1,0 +1,18 @@
+export const STORAGE_FORMAT_VERSION = 1
+
+/** Keys that hold one value. */
+export const STORAGE_KEYS = {
+  formatVersion: 'format-version',
+  account: 'account',
+  entitlement: 'entitlement',
+  preferences: 'preferences',
+  quota: 'quota',
+} as const
+
+/** A record's key is its collection's prefix followed by its id. */
+export const KEY_PREFIXES = {
+  brands: 'brand:',
+  cards: 'card:',
+  clips: 'clip:',
+  messages: 'message:',
+} as const

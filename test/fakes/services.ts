@@ -1,0 +1,42 @@
+import { createFakeBillingService } from '@dev/fakes/billing'
+import { createFakeCameraService } from '@dev/fakes/camera'
+import { createFakeClipFileService } from '@dev/fakes/clipFiles'
+import { FakeTimePicker } from '@dev/fakes/FakeTimePicker'
+import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
+import { createFakeMediaLibraryService } from '@dev/fakes/mediaLibrary'
+import { createFakeNetworkService } from '@dev/fakes/network'
+import { createFakeNotificationService } from '@dev/fakes/notifications'
+import { createFakePermissionService } from '@dev/fakes/permissions'
+import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
+import { createFakeWidgetService } from '@dev/fakes/widget'
+
+import { createFakeApiClient } from './apiClient'
+import { createFakeDocumentPickerService } from './documentPicker'
+import { createFakeLinkService } from './links'
+import { createFakeSharingService } from './sharing'
+import { createFakeStorage } from './storage'
+
+export type FakeServices = ReturnType<typeof createFakeServices>
+
+export function createFakeServices() {
+  const tokenStorage = createFakeTokenStorage()
+  return {
+    api: createFakeApiClient(tokenStorage),
+    billing: createFakeBillingService(),
+    camera: createFakeCameraService(),
+    clipFiles: createFakeClipFileService(),
+    documentPicker: createFakeDocumentPickerService(),
+    lifecycle: createFakeLifecycleService(),
+    links: createFakeLinkService(),
+    mediaLibrary: createFakeMediaLibraryService(),
+    network: createFakeNetworkService(),
+    notifications: createFakeNotificationService(),
+    permissions: createFakePermissionService(jest.fn().mockResolvedValue(undefined)),
+    sharing: createFakeSharingService(),
+    storage: createFakeStorage(),
+    TimePicker: FakeTimePicker,
+    tokenStorage,
+    widget: createFakeWidgetService(),
+    reportError: jest.fn(),
+  }
+}
