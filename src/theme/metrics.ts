@@ -27,6 +27,7 @@ export const sizes = {
   listItem: 52,
   floatingBar: 68,
   icon: 20,
+  iconTile: 30,
 } as const
 
 /** Configurations for Reanimated's `withSpring`, which respects Reduce Motion by default. */

@@ -14,7 +14,7 @@ export interface ChipOption<Value> {
   disabled?: boolean
 }
 
-interface ChipGroupProps<Value> {
+export interface ChipGroupProps<Value> {
   /** The accessibility label of the group. */
   label: string
   options: readonly ChipOption<Value>[]

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { coverGradients, radii, type CoverName } from '@/theme'
+import { coverGradients, radii, sizes, type CoverName } from '@/theme'
 
 import { Gradient } from './Gradient'
 import { Icon, type IconName } from './Icon'
@@ -33,6 +33,6 @@ export function IconTile({ icon, color = 'blue', size = 'small' }: IconTileProps
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderCurve: 'continuous' },
-  small: { width: 30, height: 30, borderRadius: radii.tile },
+  small: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.tile },
   large: { width: 56, height: 56, borderRadius: 18 },
 })

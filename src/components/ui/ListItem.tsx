@@ -43,7 +43,11 @@ export function ListItem({
     <>
       {leading}
       {icon && iconColor && <IconTile icon={icon} color={iconColor} />}
-      {icon && !iconColor && <Icon name={icon} color={color} />}
+      {icon && !iconColor && (
+        <View style={styles.icon}>
+          <Icon name={icon} color={color} />
+        </View>
+      )}
       <View style={styles.titles}>
         <Text color={color}>{title}</Text>
         {subtitle ? (
@@ -88,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  icon: { alignItems: 'center', width: sizes.iconTile },
   titles: { flex: 1, gap: 1 },
   value: { maxWidth: '45%' },
   chevron: { marginLeft: -spacing.sm, marginRight: -2 },

@@ -1,0 +1,159 @@
+import type { ReactElement, ReactNode } from 'react'
+import { useController } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
+
+import { ScreenScrollView, StickyFooter } from '@/components/layout'
+import {
+  Button,
+  ChipGroup,
+  Text,
+  TextField,
+  triggerHaptic,
+  type ChipGroupProps,
+  type ChipOption,
+  type TextFieldProps,
+} from '@/components/ui'
+import { BRAND_LIMITS, SECTOR_LABELS, SECTORS, type BrandFields } from '@/domain/brands/brand'
+import type { BrandFormValues } from '@/domain/brands/brandForm'
+import { spacing } from '@/theme'
+
+import { LanguageField } from './LanguageField'
+import { SECTOR_APPEARANCE } from './sectorAppearance'
+import type { BrandFormMethods } from './useBrandForm'
+
+const TONE_OPTIONS: ChipOption<BrandFormValues['toneChoice']>[] = [
+  { value: 'friendly', label: 'Friendly' },
+  { value: 'expert', label: 'Expert' },
+  { value: 'playful', label: 'Playful' },
+  { value: 'premium', label: 'Premium' },
+  { value: 'custom', label: 'Custom…' },
+]
+
+const SECTOR_OPTIONS = SECTORS.map((sector) => ({
+  value: sector,
+  label: SECTOR_LABELS[sector],
+  icon: SECTOR_APPEARANCE[sector].icon,
+}))
+
+interface BrandFormProps {
+  form: BrandFormMethods
+  onSave: (fields: BrandFields) => void
+  /** Content below the last field. */
+  children?: ReactNode
+}
+
+/** The fields of a brand, and the Save button that validates them. */
+export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElement {
+  const { control, handleSubmit, setFocus } = form
+  const tone = useController({ control, name: 'toneChoice' }).field
+  const sector = useController({ control, name: 'sector' }).field
+  const language = useController({ control, name: 'outputLanguage' }).field
+
+  function saveBrand(fields: BrandFields): void {
+    triggerHaptic('success')
+    onSave(fields)
+  }
+
+  return (
+    <>
+      <ScreenScrollView bottomInset="none" contentContainerStyle={styles.fields}>
+        <BrandTextField
+          control={control}
+          name="name"
+          label="Name"
+          placeholder="Your business or channel"
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('description')}
+        />
+        <BrandTextField
+          control={control}
+          name="description"
+          label="What you do"
+          placeholder="What you offer, and what makes it different"
+          limit={BRAND_LIMITS.description}
+          multiline
+          style={styles.description}
+        />
+        <BrandTextField
+          control={control}
+          name="audience"
+          label="Who it is for"
+          placeholder="For example, busy parents"
+          limit={BRAND_LIMITS.audience}
+          multiline
+        />
+        <ChipField
+          label="Tone of voice"
+          options={TONE_OPTIONS}
+          value={tone.value}
+          onChange={tone.onChange}
+        />
+        {tone.value === 'custom' && (
+          <BrandTextField
+            control={control}
+            name="customTone"
+            label="Your tone"
+            placeholder="For example, dry and direct"
+            limit={BRAND_LIMITS.tone}
+            enterKeyHint="done"
+          />
+        )}
+        <ChipField
+          label="Sector"
+          options={SECTOR_OPTIONS}
+          value={sector.value}
+          onChange={sector.onChange}
+        />
+        <LanguageField value={language.value} onChange={language.onChange} />
+        {children}
+      </ScreenScrollView>
+      <StickyFooter>
+        <Button
+          label="Save brand"
+          onPress={handleSubmit(saveBrand, () => triggerHaptic('error'))}
+        />
+      </StickyFooter>
+    </>
+  )
+}
+
+interface BrandTextFieldProps extends Omit<TextFieldProps, 'value'> {
+  control: BrandFormMethods['control']
+  name: 'name' | 'description' | 'audience' | 'customTone'
+}
+
+function BrandTextField({ control, name, ...props }: BrandTextFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name })
+  const { ref, value, onChange, onBlur } = field
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...props}
+    />
+  )
+}
+
+function ChipField<Value>(props: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View style={styles.chipField}>
+      <Text variant="overline" color="textSecondary">
+        {props.label}
+      </Text>
+      <ChipGroup {...props} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 14, paddingTop: 2 },
+  description: { minHeight: 72 },
+  chipField: { gap: spacing.xs, marginBottom: -spacing.xs },
+})

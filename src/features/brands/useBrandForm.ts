@@ -1,0 +1,21 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm, type UseFormReturn } from 'react-hook-form'
+
+import type { BrandFields } from '@/domain/brands/brand'
+import {
+  brandFormSchema,
+  createEmptyFormValues,
+  toFormValues,
+  type BrandFormValues,
+} from '@/domain/brands/brandForm'
+import { getDeviceLanguageCode } from '@/services/locale'
+
+export type BrandFormMethods = UseFormReturn<BrandFormValues, unknown, BrandFields>
+
+/** Creates the form state for `brand`, or for a new brand in the phone's language. */
+export function useBrandForm(brand?: BrandFields): BrandFormMethods {
+  return useForm({
+    resolver: zodResolver(brandFormSchema),
+    defaultValues: brand ? toFormValues(brand) : createEmptyFormValues(getDeviceLanguageCode()),
+  })
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
+
+import { Text, type TextProps } from '@/components/ui'
+
+const CANVAS_SIZE = 380
+const MAX_SCALE = 1.1
+
+/** Centres a decorative 380 pt square and scales it to the available space. */
+export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
+  const [scale, setScale] = useState(1)
+
+  function updateScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setScale(Math.min(MAX_SCALE, layout.width / CANVAS_SIZE, layout.height / CANVAS_SIZE))
+  }
+
+  return (
+    <View aria-hidden onLayout={updateScale} style={styles.frame}>
+      <View style={[styles.canvas, { transform: [{ scale }] }]}>{children}</View>
+    </View>
+  )
+}
+
+/** Text that is part of a picture, so it ignores the system text size. */
+export function IllustrationText(props: TextProps): ReactElement {
+  return <Text allowFontScaling={false} {...props} />
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 140,
+    overflow: 'hidden',
+  },
+  canvas: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: CANVAS_SIZE,
+    height: CANVAS_SIZE,
+  },
+})
