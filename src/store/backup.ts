@@ -1,0 +1,69 @@
+import {
+  COLLECTION_NAMES,
+  getBackupFileName,
+  serializeBackup,
+  type Backup,
+  type Collections,
+} from '@/domain/backup/backup'
+import { planRestore } from '@/domain/backup/planRestore'
+import type { Services } from '@/services/services'
+
+import { useBrandStore } from './brandStore'
+import { useCardStore } from './cardStore'
+import { useClipStore } from './clipStore'
+import { useMessageStore } from './messageStore'
+import { updatePreferences, usePreferencesStore } from './preferencesStore'
+import { putRecords } from './records'
+import { flushWrites } from './storage/persistence'
+import { KEY_PREFIXES } from './storage/storageKeys'
+import { useStorageStatusStore } from './storage/storageStatusStore'
+
+export function getCollections(): Collections {
+  return {
+    brands: [...useBrandStore.getState().values()],
+    cards: [...useCardStore.getState().values()],
+    messages: [...useMessageStore.getState().values()],
+    clips: [...useClipStore.getState().values()],
+  }
+}
+
+/** Opens the share sheet with a backup file, and records the date of the export. */
+export async function exportBackup({ sharing }: Pick<Services, 'sharing'>): Promise<void> {
+  const now = new Date()
+  const data = { ...getCollections(), preferences: usePreferencesStore.getState() }
+  await sharing.shareFile({
+    fileName: getBackupFileName(now),
+    mimeType: 'application/json',
+    content: serializeBackup(data, now),
+  })
+  updatePreferences({ lastExportedAt: now.toISOString() })
+}
+
+/** Merges `backup` into the stores, and resolves to whether the result is in storage. */
+export function restoreBackup(backup: Backup): Promise<boolean> {
+  const local = getCollections()
+  const changes = planRestore(backup, local)
+
+  // Preferences have no `updatedAt`, so they are restored only on a phone that is not set up yet.
+  if (local.brands.length === 0) {
+    updatePreferences({ ...backup.preferences, isOnboardingComplete: true })
+  }
+  // Each record is written before those that refer to it, in case the write is interrupted.
+  putRecords(useBrandStore, changes.brands)
+  putRecords(useCardStore, changes.cards)
+  putRecords(useMessageStore, changes.messages)
+  putRecords(useClipStore, changes.clips)
+  markKeysReadable(changes)
+
+  return flushWrites()
+}
+
+/** A restored record replaces an unreadable value under the same key. */
+function markKeysReadable(changes: Collections): void {
+  const restoredKeys = new Set(
+    COLLECTION_NAMES.flatMap((name) => changes[name].map(({ id }) => KEY_PREFIXES[name] + id)),
+  )
+  useStorageStatusStore.setState(({ unreadableKeys }) => ({
+    unreadableKeys: unreadableKeys.filter((key) => !restoredKeys.has(key)),
+  }))
+}

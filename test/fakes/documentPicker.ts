@@ -1,0 +1,16 @@
+import type { PickedFile } from '@/services/documentPicker'
+
+export function buildPickedFile(content: string, overrides: Partial<PickedFile> = {}): PickedFile {
+  const bytes = new TextEncoder().encode(content)
+  return {
+    sizeBytes: bytes.length,
+    readBytes: jest.fn(async () => bytes),
+    release: jest.fn(),
+    ...overrides,
+  }
+}
+
+/** The user cancels the picker unless a test sets the result of `pickJsonFile`. */
+export function createFakeDocumentPickerService() {
+  return { pickJsonFile: jest.fn(async (): Promise<PickedFile | null> => null) }
+}
