@@ -22,7 +22,7 @@ const hashtagSchema = createTextSchema(2, CARD_LIMITS.hashtagLength).regex(
   'Must begin with # and contain no spaces',
 )
 
-const generatedCardSchema = z
+export const generatedCardSchema = z
   .object({
     title: createTextSchema(1, CARD_LIMITS.titleLength),
     hook: createTextSchema(1, CARD_LIMITS.hookLength),
@@ -89,10 +89,8 @@ export const generateRequestSchema = z
   })
   .meta({ id: 'GenerateRequest' })
 
-export const modelOutputSchema = z.object({ reply: messageTextSchema, cards: cardListSchema })
-
-export const generateResponseSchema = modelOutputSchema
-  .extend({ quota: quotaSchema })
+export const generateResponseSchema = z
+  .object({ reply: messageTextSchema, cards: cardListSchema, quota: quotaSchema })
   .meta({ id: 'GenerateResponse' })
 
 export type GeneratedCard = z.infer<typeof generatedCardSchema>
@@ -100,5 +98,4 @@ export type Sector = z.infer<typeof sectorSchema>
 export type Brand = z.infer<typeof brandSchema>
 export type Message = z.infer<typeof messageSchema>
 export type GenerateRequest = z.infer<typeof generateRequestSchema>
-export type ModelOutput = z.infer<typeof modelOutputSchema>
 export type GenerateResponse = z.infer<typeof generateResponseSchema>

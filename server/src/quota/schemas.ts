@@ -1,5 +1,5 @@
-import { IANAZone } from 'luxon'
 import { z } from 'zod'
+import { isValidTimeZone } from './time-zone.js'
 
 const planSchema = z.enum(['none', 'monthly', 'annual']).meta({ id: 'Plan' })
 
@@ -12,7 +12,7 @@ export const quotaParamsSchema = z.object({
   timeZone: z
     .string()
     .max(64)
-    .refine((name) => IANAZone.isValidZone(name), 'Must be an IANA time zone')
+    .refine(isValidTimeZone, 'Must be an IANA time zone')
     .optional()
     .meta({ description: 'An IANA time zone. Defaults to `UTC`.' }),
 })

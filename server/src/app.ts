@@ -1,0 +1,30 @@
+import cors from 'cors'
+import express, { type Express, type Router } from 'express'
+import helmet from 'helmet'
+import type { Logger } from 'pino'
+import { handleError, handleUnknownRoute } from './http/error-handlers.js'
+import { parseJsonBody } from './http/json-body.js'
+import { createRequestLogger } from './http/request-logger.js'
+
+interface AppOptions {
+  logger: Logger
+  corsOrigins: (string | RegExp)[]
+  trustProxyHops: number
+}
+
+/** Wraps `router` in the middleware that every route shares. */
+export function createApp(router: Router, options: AppOptions): Express {
+  const app = express()
+  app.set('trust proxy', options.trustProxyHops)
+  // No response is cacheable, so hashing each body for an ETag would be wasted work.
+  app.disable('etag')
+
+  app.use(createRequestLogger(options.logger))
+  app.use(helmet())
+  app.use(cors({ origin: options.corsOrigins, exposedHeaders: ['Retry-After', 'X-Request-Id'] }))
+  app.use(parseJsonBody)
+  app.use(router)
+  app.use(handleUnknownRoute)
+  app.use(handleError)
+  return app
+}

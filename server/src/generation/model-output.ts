@@ -1,0 +1,48 @@
+import { z } from 'zod'
+import { ApiError } from '../http/api-error.js'
+import { formatIssues } from '../http/validation.js'
+import { generatedCardSchema, MAX_CARDS_PER_REQUEST, messageTextSchema } from './schemas.js'
+
+/** Example: `['hair care', '#curls #salon']` becomes `['#haircare', '#curls', '#salon']`. */
+function normalizeHashtags(hashtags: string[]): string[] {
+  const names = hashtags
+    .flatMap((hashtag) => hashtag.replace(/\s/g, '').split(/[#＃]/))
+    .filter((name) => name !== '')
+  return [...new Set(names)].map((name) => `#${name}`)
+}
+
+function removeCodeFence(text: string): string {
+  return text.trim().match(/^```(?:json)?(.*)```$/is)?.[1] ?? text
+}
+
+const modelCardSchema = generatedCardSchema.extend({
+  hashtags: z
+    .array(z.string())
+    .transform(normalizeHashtags)
+    .pipe(generatedCardSchema.shape.hashtags),
+})
+
+const modelOutputSchema = z.object({
+  reply: messageTextSchema,
+  cards: z.array(modelCardSchema).max(MAX_CARDS_PER_REQUEST),
+})
+
+export type ModelOutput = z.infer<typeof modelOutputSchema>
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch (error) {
+    throw new ApiError('invalid_model_output', 'The model output is not JSON', { cause: error })
+  }
+}
+
+/** Corrects formatting only. Output that breaks a limit throws `invalid_model_output`. */
+export function parseModelOutput(text: string): ModelOutput {
+  const result = modelOutputSchema.safeParse(parseJson(removeCodeFence(text)))
+  if (!result.success) {
+    const issues = formatIssues(result.error)
+    throw new ApiError('invalid_model_output', `The model output is invalid. ${issues}`)
+  }
+  return result.data
+}
