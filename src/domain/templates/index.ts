@@ -1,0 +1,2 @@
+export { findTemplate, getSectorTemplates } from './catalog'
+export type { Template } from './template'

@@ -1,0 +1,21 @@
+import type Feather from '@expo/vector-icons/Feather'
+
+import type { Sector } from '@/domain/brands/brand'
+import type { CardContent } from '@/domain/cards/card'
+
+export interface Template {
+  /** Cards and messages store it, so it must never change. */
+  id: string
+  sector: Sector
+  name: string
+  description: string
+  icon: keyof typeof Feather.glyphMap
+  proOnly: boolean
+  /** Pre-fills the chat. It is complete, so the user can send it unchanged. */
+  promptSeed: string
+  /**
+   * The content of a card that starts without AI. Its placeholders are [directions], so the
+   * teleprompter shows an unfilled one as a cue to improvise.
+   */
+  outline: Omit<CardContent, 'title'>
+}
