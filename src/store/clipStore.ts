@@ -1,7 +1,23 @@
 import { create } from 'zustand'
 
-import type { Clip } from '@/domain/clips/clip'
+import { isUnsaved, type Clip } from '@/domain/clips/clip'
 
-import type { RecordMap } from './records'
+import { putRecords, removeRecords, type RecordMap } from './records'
 
 export const useClipStore = create<RecordMap<Clip>>(() => new Map())
+
+export function putClip(clip: Clip): void {
+  putRecords(useClipStore, [clip])
+}
+
+/** Removes the clip from its card. The photo library keeps its copy of the video. */
+export function unlinkClip(clipId: string): void {
+  removeRecords(useClipStore, (clip) => clip.id === clipId)
+}
+
+/** Counts the clips that deleting these cards, or all cards by default, would destroy. */
+export function countUnsavedClips(cardIds?: readonly string[]): number {
+  return [...useClipStore.getState().values()]
+    .filter(isUnsaved)
+    .filter((clip) => cardIds?.includes(clip.cardId) ?? true).length
+}

@@ -12,3 +12,20 @@ export const clipSchema = z.object({
 })
 
 export type Clip = z.infer<typeof clipSchema>
+
+/** Whether the photo library does not have the clip's video yet. */
+export function isUnsaved(clip: Clip): boolean {
+  return clip.assetId === null
+}
+
+/** Returns the clips from oldest to newest. */
+export function sortClips(clips: Iterable<Clip>): Clip[] {
+  return [...clips].sort(
+    (first, second) => Date.parse(first.recordedAt) - Date.parse(second.recordedAt),
+  )
+}
+
+/** Returns the clips of one card from oldest to newest. */
+export function getCardClips(clips: Iterable<Clip>, cardId: string): Clip[] {
+  return sortClips([...clips].filter((clip) => clip.cardId === cardId))
+}

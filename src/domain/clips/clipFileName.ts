@@ -1,0 +1,22 @@
+import { clipSchema, type Clip } from './clip'
+
+const SEPARATOR = '_'
+
+/** The name holds the whole clip, so a file can be linked again if its record was never written. */
+export function getClipFileName({ id, cardId, durationSec, recordedAt }: Clip): string {
+  return [id, cardId, Math.round(durationSec * 1000), Date.parse(recordedAt)].join(SEPARATOR)
+}
+
+/** Returns the unsaved clip that `fileName` describes, or `null` for any other name. */
+export function parseClipFileName(fileName: string): Clip | null {
+  const [id, cardId, durationMs, recordedAtMs] = fileName.split(SEPARATOR)
+  const result = clipSchema.safeParse({
+    id,
+    cardId,
+    assetId: null,
+    durationSec: Number(durationMs) / 1000,
+    // Unlike `toISOString`, `toJSON` returns null for an invalid date instead of throwing.
+    recordedAt: new Date(Number(recordedAtMs)).toJSON(),
+  })
+  return result.data ?? null
+}

@@ -1,0 +1,8 @@
+/** Video files in a directory that the system never clears. A `fileName` has no extension. */
+export interface ClipFileService {
+  moveFile: (sourceUri: string, fileName: string) => void
+  /** Returns `null` when the file does not exist. */
+  findUri: (fileName: string) => string | null
+  listFileNames: () => string[]
+  deleteFile: (fileName: string) => void
+}
