@@ -1,0 +1,50 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
+
+import { Button } from '@/components/ui'
+import { dateSettings, formatTime } from '@/services/locale'
+import type { TimePickerProps } from '@/services/timePicker'
+import { useTheme } from '@/theme'
+
+export const DeviceTimePicker = Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker
+
+function IosTimePicker({ value, onChange }: TimePickerProps): ReactElement {
+  const { colors, colorScheme } = useTheme()
+
+  return (
+    <DateTimePicker
+      accessibilityLabel="Time"
+      mode="time"
+      display="compact"
+      value={value}
+      accentColor={colors.accent}
+      themeVariant={colorScheme}
+      onValueChange={(_event, time) => onChange(time)}
+    />
+  )
+}
+
+/** Uses the imperative API, because the component reopens its dialog when a callback changes. */
+function AndroidTimePicker({ value, onChange }: TimePickerProps): ReactElement {
+  const label = formatTime(value)
+
+  function openDialog(): void {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value,
+      is24Hour: dateSettings.hourCycle === 24,
+      onValueChange: (_event, time) => onChange(time),
+    })
+  }
+
+  return (
+    <Button
+      label={label}
+      aria-label={`Time, ${label}`}
+      variant="secondary"
+      size="small"
+      onPress={openDialog}
+    />
+  )
+}

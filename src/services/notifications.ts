@@ -1,0 +1,17 @@
+import type { PendingNotification, Reminder } from '@/domain/planning/reminders'
+
+import type { Unsubscribe } from './subscription'
+
+/** Local notifications. Only `startReminderSync` schedules and cancels them. */
+export interface NotificationService {
+  getPending: () => Promise<PendingNotification[]>
+  /** Replaces a scheduled notification that has the same `notificationId`. */
+  schedule: (reminder: Reminder) => Promise<void>
+  cancel: (notificationId: string) => Promise<void>
+  /** Returns the URL of the notification that launched the app, once. */
+  consumeInitialUrl: () => string | null
+  subscribeToOpenedUrl: (listener: (url: string) => void) => Unsubscribe
+  /** Whether the system delays notifications until the user allows exact alarms. */
+  hasExactAlarmSetting: boolean
+  openExactAlarmSetting: () => Promise<void>
+}

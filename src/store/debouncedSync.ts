@@ -1,0 +1,50 @@
+import type { Services } from '@/services/services'
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
+
+export const SYNC_DELAY_MS = 500
+
+interface DebouncedSync {
+  /** The stores that `applyChanges` reads. */
+  stores: { subscribe: (listener: () => void) => Unsubscribe }[]
+  /** Sends the system what differs from the previous call. */
+  applyChanges: () => Promise<void>
+  /** Makes the next `applyChanges` send everything. */
+  clearCache: () => void
+}
+
+/**
+ * Keeps state outside the app equal to what the stores imply. It applies changes at once, after
+ * the stores have been idle for `SYNC_DELAY_MS`, and when the app enters or leaves the foreground.
+ */
+export function startDebouncedSync(
+  { lifecycle, reportError }: Pick<Services, 'lifecycle' | 'reportError'>,
+  { stores, applyChanges, clearCache }: DebouncedSync,
+): Unsubscribe {
+  // Runs are sequential, so an older one never overwrites a newer one.
+  let lastRun = Promise.resolve()
+  let timer: ReturnType<typeof setTimeout> | undefined
+
+  function enqueueRun(): void {
+    clearTimeout(timer)
+    lastRun = lastRun.then(applyChanges).catch((error: unknown) => {
+      clearCache()
+      reportError(error)
+    })
+  }
+
+  function scheduleRun(): void {
+    clearTimeout(timer)
+    timer = setTimeout(enqueueRun, SYNC_DELAY_MS)
+  }
+
+  enqueueRun()
+  return combineSubscriptions([
+    ...stores.map((store) => store.subscribe(scheduleRun)),
+    lifecycle.subscribe((isActive) => {
+      // The time zone or a system setting may have changed while the app was in the background.
+      if (isActive) lastRun = lastRun.then(clearCache)
+      enqueueRun()
+    }),
+    () => clearTimeout(timer),
+  ])
+}

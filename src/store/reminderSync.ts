@@ -1,0 +1,70 @@
+import {
+  getExpectedReminders,
+  isDeliveryLate,
+  type PendingNotification,
+} from '@/domain/planning/reminders'
+import { formatDateTime } from '@/services/locale'
+import type { NotificationService } from '@/services/notifications'
+import type { Services } from '@/services/services'
+import type { Unsubscribe } from '@/services/subscription'
+
+import { useBrandStore } from './brandStore'
+import { getCards, useCardStore } from './cardStore'
+import { startDebouncedSync } from './debouncedSync'
+import { usePermissionStore } from './permissionStore'
+
+/**
+ * Keeps the scheduled notifications equal to the reminders of the cards. Each foreground schedules
+ * all of them again: Android still lists the alarms that a force stop removed, and keeps an alarm
+ * inexact after the user has allowed exact ones.
+ */
+export function startReminderSync(
+  services: Pick<Services, 'notifications' | 'lifecycle' | 'reportError'>,
+): Unsubscribe {
+  const { notifications } = services
+  let pendingNotifications: PendingNotification[] | undefined
+
+  return startDebouncedSync(services, {
+    stores: [useCardStore, useBrandStore, usePermissionStore],
+    applyChanges: async () => {
+      if (usePermissionStore.getState().notifications === undefined) return
+      pendingNotifications ??= await notifications.getPending()
+      pendingNotifications = await reconcileReminders(notifications, pendingNotifications)
+    },
+    clearCache: () => {
+      pendingNotifications = undefined
+    },
+  })
+}
+
+/** Applies the difference from `pendingNotifications`, and returns what is pending afterwards. */
+async function reconcileReminders(
+  notifications: NotificationService,
+  pendingNotifications: PendingNotification[],
+): Promise<PendingNotification[]> {
+  const now = new Date()
+  const isGranted = usePermissionStore.getState().notifications === 'granted'
+  const cards = isGranted ? [...getCards().values()] : []
+  const brands = [...useBrandStore.getState().values()]
+  const expectedReminders = getExpectedReminders({ cards, brands }, now, formatDateTime)
+
+  const lateNotifications = pendingNotifications.filter((pending) =>
+    isDeliveryLate(pending, cards, now),
+  )
+  const keptNotifications = [...expectedReminders, ...lateNotifications]
+  const keptIds = new Set(keptNotifications.map(({ notificationId }) => notificationId))
+  const serialisedPending = new Set(pendingNotifications.map((pending) => JSON.stringify(pending)))
+
+  // Cancellations go first, so the pending count never exceeds the system's limit.
+  await Promise.all(
+    pendingNotifications
+      .filter(({ notificationId }) => !keptIds.has(notificationId))
+      .map(({ notificationId }) => notifications.cancel(notificationId)),
+  )
+  await Promise.all(
+    expectedReminders
+      .filter((reminder) => !serialisedPending.has(JSON.stringify(reminder)))
+      .map((reminder) => notifications.schedule(reminder)),
+  )
+  return keptNotifications
+}

@@ -1,0 +1,40 @@
+import { buildWidgetTimeline, type WidgetTimeline } from '@/domain/planning/widgetContent'
+import type { Services } from '@/services/services'
+import type { Unsubscribe } from '@/services/subscription'
+
+import { useBrandStore } from './brandStore'
+import { getCards, useCardStore } from './cardStore'
+import { startDebouncedSync } from './debouncedSync'
+import { useEntitlementStore } from './entitlementStore'
+
+/** Keeps the home-screen widgets' timeline equal to what the cards and the entitlement imply. */
+export function startWidgetSync(
+  services: Pick<Services, 'widget' | 'lifecycle' | 'reportError'>,
+): Unsubscribe {
+  let appliedCacheKey: string | undefined
+
+  async function updateWidget(): Promise<void> {
+    const cards = [...getCards().values()]
+    const brands = [...useBrandStore.getState().values()]
+    const { entitlement } = useEntitlementStore.getState()
+    const timeline = buildWidgetTimeline({ cards, brands, entitlement }, new Date())
+
+    const cacheKey = getCacheKey(timeline)
+    if (cacheKey === appliedCacheKey) return
+    await services.widget.setTimeline(timeline)
+    appliedCacheKey = cacheKey
+  }
+
+  return startDebouncedSync(services, {
+    stores: [useCardStore, useBrandStore, useEntitlementStore],
+    applyChanges: updateWidget,
+    clearCache: () => {
+      appliedCacheKey = undefined
+    },
+  })
+}
+
+/** Leaves out the start of the first entry, which is always the current time. */
+function getCacheKey([currentEntry, ...futureEntries]: WidgetTimeline): string {
+  return JSON.stringify([currentEntry?.content, futureEntries])
+}
