@@ -1,5 +1,74 @@
 import { create } from 'zustand'
 
-import type { QuotaState } from '@/domain/chat/quota'
+import { getActivePlan } from '@/domain/billing/entitlement'
+import { summarizeQuota, type QuotaState, type QuotaSummary } from '@/domain/chat/quota'
+import { buildQuotaParams } from '@/services/api/requestBuilders'
+import { subscribeToForeground } from '@/services/lifecycle'
+import type { Services } from '@/services/services'
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
-export const useQuotaStore = create<{ quota: QuotaState | null }>(() => ({ quota: null }))
+import { useEntitlementStore } from './entitlementStore'
+import { useSessionStore } from './sessionStore'
+
+type QuotaServices = Pick<Services, 'api' | 'network' | 'lifecycle'>
+
+interface QuotaCache {
+  quota: QuotaState | null
+  hasSyncError: boolean
+}
+
+const EMPTY_CACHE: QuotaCache = { quota: null, hasSyncError: false }
+
+export const useQuotaStore = create<QuotaCache>(() => EMPTY_CACHE)
+
+export function getQuotaSummary(): QuotaSummary {
+  const { entitlement } = useEntitlementStore.getState()
+  return summarizeQuota(useQuotaStore.getState().quota, entitlement, new Date())
+}
+
+/** Stores the quota of `userId`, unless the account or the plan changed during the request. */
+export function cacheQuota(quota: QuotaState, userId: string | undefined): void {
+  const isSameUser = userId === useSessionStore.getState().account?.userId
+  const activePlan = getActivePlan(useEntitlementStore.getState().entitlement, new Date())
+  if (isSameUser && quota.plan === activePlan)
+    useQuotaStore.setState({ quota, hasSyncError: false })
+}
+
+/** Never rejects: after a failure the meter shows the cached quota with its "as of" time. */
+export async function refreshQuota({ api, network }: QuotaServices): Promise<void> {
+  const { account } = useSessionStore.getState()
+  if (account === null || !network.isOnline()) return
+
+  const previousQuota = useQuotaStore.getState().quota
+  const params = buildQuotaParams(useEntitlementStore.getState().entitlement, new Date())
+  try {
+    const quota = await api.getQuota(params)
+    // A generation that ended during this request has stored a newer quota.
+    if (useQuotaStore.getState().quota !== previousQuota) return
+    cacheQuota({ ...quota, plan: params.plan }, account.userId)
+  } catch {
+    useQuotaStore.setState({ hasSyncError: true })
+  }
+}
+
+/** Refreshes the quota at startup, on foreground and reconnection, and for a new account or plan. */
+export function startQuotaSync(services: QuotaServices): Unsubscribe {
+  function requestRefresh(): void {
+    void refreshQuota(services)
+  }
+
+  requestRefresh()
+  return combineSubscriptions([
+    subscribeToForeground(services.lifecycle, requestRefresh),
+    services.network.subscribe(requestRefresh),
+    useSessionStore.subscribe(({ account }, previousState) => {
+      if (account === previousState.account) return
+      useQuotaStore.setState(EMPTY_CACHE)
+      requestRefresh()
+    }),
+    useEntitlementStore.subscribe(({ entitlement }) => {
+      const cachedPlan = useQuotaStore.getState().quota?.plan
+      if (getActivePlan(entitlement, new Date()) !== cachedPlan) requestRefresh()
+    }),
+  ])
+}

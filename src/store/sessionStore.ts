@@ -1,5 +1,50 @@
 import { create } from 'zustand'
 
 import type { Account } from '@/domain/account'
+import type { ApiSchemas } from '@/services/api/apiTypes'
+import type { Services } from '@/services/services'
+import type { Unsubscribe } from '@/services/subscription'
+
+type SessionServices = Pick<Services, 'api' | 'tokenStorage' | 'reportError'>
 
 export const useSessionStore = create<{ account: Account | null }>(() => ({ account: null }))
+
+export async function signIn(
+  { api, tokenStorage }: SessionServices,
+  { email, code }: ApiSchemas['VerifyRequest'],
+): Promise<void> {
+  const { userId, sessionToken } = await api.verifyCode({ email, code })
+  await tokenStorage.setToken(sessionToken)
+  useSessionStore.setState({ account: { userId, email, signedInAt: new Date().toISOString() } })
+}
+
+/** Signs out on this phone, also when the server cannot be reached to revoke the session. */
+export async function signOut(services: SessionServices): Promise<void> {
+  if (useSessionStore.getState().account === null) return
+  await services.api.signOut().catch(services.reportError)
+  await clearSession(services)
+}
+
+/** Rejects when the server did not erase the account. Local data stays in both cases. */
+export async function deleteAccount(services: SessionServices): Promise<void> {
+  await services.api.deleteAccount()
+  await clearSession(services)
+}
+
+/** Signs out on a 401 response, and at startup unless both the account and its token exist. */
+export function startSessionSync(services: SessionServices): Unsubscribe {
+  clearIncompleteSession(services).catch(services.reportError)
+  return services.api.subscribeToUnauthorized(() => void clearSession(services))
+}
+
+/** iOS keeps the token after the app is deleted, and Android can lose the key that decrypts it. */
+async function clearIncompleteSession(services: SessionServices): Promise<void> {
+  const hasToken = (await services.tokenStorage.getToken()) !== null
+  const hasAccount = useSessionStore.getState().account !== null
+  if (hasToken !== hasAccount) await clearSession(services)
+}
+
+async function clearSession({ tokenStorage, reportError }: SessionServices): Promise<void> {
+  useSessionStore.setState({ account: null })
+  await tokenStorage.deleteToken().catch(reportError)
+}

@@ -1,0 +1,90 @@
+import { getCalendars } from 'expo-localization'
+
+import { getActivePlan, type Entitlement, type Plan } from '@/domain/billing/entitlement'
+import { BRAND_LIMITS, type BrandProfile } from '@/domain/brands/brand'
+import { MAX_MESSAGE_LENGTH, type ChatMessage } from '@/domain/chat/message'
+
+import type { ApiSchemas, QuotaParams } from './apiTypes'
+import { generatedCardSchema, MAX_CARDS_PER_REPLY } from './responseSchemas'
+
+// Stored records have no length limits and can come from an edited backup, so every builder
+// reduces its input to what the server accepts.
+
+const MAX_MESSAGE_COUNT = 20
+const MAX_TEMPLATE_ID_LENGTH = 80
+const BLANK_TEXT_PLACEHOLDER = '-'
+
+/** Control characters and lone surrogates: 6 bytes each in JSON, enough to exceed the body limit. */
+const UNPRINTABLE_PATTERN = /(?![\n\t])[\p{Cc}\p{Cs}]/gu
+
+export function buildQuotaParams(
+  entitlement: Entitlement,
+  now: Date,
+): QuotaParams & { plan: Plan } {
+  const plan = getActivePlan(entitlement, now)
+  const [{ timeZone }] = getCalendars()
+  return {
+    plan,
+    purchasedAt: plan === 'none' ? undefined : (entitlement.purchasedAt ?? undefined),
+    // A phone can report an offset such as "GMT+05:30", and the server accepts only IANA names.
+    timeZone: timeZone?.includes('/') ? timeZone : undefined,
+  }
+}
+
+/** `conversation` holds the brand's messages from oldest to newest. */
+export function buildGenerateRequest(
+  prompt: ChatMessage,
+  brand: BrandProfile,
+  conversation: readonly ChatMessage[],
+): ApiSchemas['GenerateRequest'] {
+  const history = conversation.filter((message) => message.status === 'sent')
+  const messages = [...history, { ...prompt, role: 'user' as const }].slice(-MAX_MESSAGE_COUNT)
+  const latestReply = messages.findLast(
+    ({ role, cards }) => role === 'assistant' && cards.length > 0,
+  )
+
+  return {
+    requestId: prompt.id,
+    brand: buildBrandFields(brand),
+    messages: messages.map((message) => ({
+      role: message.role,
+      text: sanitizeRequiredText(message.text, MAX_MESSAGE_LENGTH),
+      cards: message === latestReply ? getValidCards(message) : undefined,
+    })),
+    templateId: sanitizeText(prompt.templateId ?? '', MAX_TEMPLATE_ID_LENGTH) || null,
+    ...prompt.options,
+  }
+}
+
+export function buildReportRequest(reply: ChatMessage): ApiSchemas['ReportRequest'] {
+  return {
+    reply: sanitizeRequiredText(reply.text, MAX_MESSAGE_LENGTH),
+    cards: getValidCards(reply),
+  }
+}
+
+function buildBrandFields(brand: BrandProfile): ApiSchemas['Brand'] {
+  return {
+    name: sanitizeRequiredText(brand.name, BRAND_LIMITS.name),
+    description: sanitizeRequiredText(brand.description, BRAND_LIMITS.description),
+    audience: sanitizeText(brand.audience, BRAND_LIMITS.audience),
+    tone: sanitizeText(brand.tone, BRAND_LIMITS.tone),
+    sector: brand.sector,
+    outputLanguage: sanitizeText(brand.outputLanguage, BRAND_LIMITS.outputLanguage) || 'English',
+  }
+}
+
+function getValidCards({ cards }: ChatMessage): ApiSchemas['GeneratedCard'][] {
+  return cards
+    .flatMap((card) => generatedCardSchema.safeParse(card).data ?? [])
+    .slice(0, MAX_CARDS_PER_REPLY)
+}
+
+function sanitizeText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text.replace(UNPRINTABLE_PATTERN, '').trim())
+  return codePoints.slice(0, maxLength).join('')
+}
+
+function sanitizeRequiredText(text: string, maxLength: number): string {
+  return sanitizeText(text, maxLength) || BLANK_TEXT_PLACEHOLDER
+}
