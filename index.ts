@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
 
 import { App } from '@/App'
-import { getAppConfig } from '@/services/appConfig'
+import { getApiBaseUrl } from '@/services/appConfig'
 import { createDeviceServices } from '@/services/device/createDeviceServices'
 import { registerAndroidWidget } from '@/widgets/registerAndroidWidget'
 
-const services = createDeviceServices(getAppConfig().apiBaseUrl)
+const services = createDeviceServices(getApiBaseUrl())
 
 registerRootComponent(() => createElement(App, { services }))
 registerAndroidWidget()

@@ -1,0 +1,74 @@
+import type { ExpoConfig } from 'expo/config'
+
+import { darkColors, lightColors } from '../src/theme/colors'
+import { APPLICATION_ID } from './baseConfig'
+
+const WIDGET_LABEL = 'Next video'
+const WIDGET_DESCRIPTION = 'See what you are filming next.'
+
+const androidWidget = {
+  label: WIDGET_LABEL,
+  description: WIDGET_DESCRIPTION,
+  minHeight: '110dp',
+  targetCellHeight: 2,
+  // 30 minutes is the shortest period that Android allows.
+  updatePeriodMillis: 1_800_000,
+}
+
+export const plugins: ExpoConfig['plugins'] = [
+  // Mods run in reverse order, so this one must be first to see the other plugins' entitlements.
+  './config/withoutPushEntitlement.ts',
+  './config/withStorageLimit.ts',
+  [
+    'expo-splash-screen',
+    {
+      image: './assets/splash-icon.png',
+      imageWidth: 160,
+      backgroundColor: lightColors.background,
+      dark: { backgroundColor: darkColors.background },
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: lightColors.accent }],
+  [
+    'expo-camera',
+    {
+      cameraPermission:
+        'Hookline uses the camera to record your videos while you read your script.',
+      microphonePermission: 'Hookline uses the microphone to record your voice in your videos.',
+      barcodeScannerEnabled: false,
+    },
+  ],
+  [
+    'expo-media-library',
+    {
+      savePhotosPermission: 'Hookline saves the videos that you record to your photo library.',
+      photosPermission: 'Hookline saves the videos that you record to your photo library.',
+      granularPermissions: [],
+    },
+  ],
+  [
+    'expo-widgets',
+    {
+      bundleIdentifier: `${APPLICATION_ID}.widgets`,
+      groupIdentifier: `group.${APPLICATION_ID}`,
+      widgets: [
+        {
+          name: 'NextVideo',
+          displayName: WIDGET_LABEL,
+          description: WIDGET_DESCRIPTION,
+          ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+        },
+      ],
+    },
+  ],
+  [
+    'react-native-android-widget',
+    {
+      widgets: [
+        { ...androidWidget, name: 'NextVideoSmall', minWidth: '110dp', targetCellWidth: 2 },
+        { ...androidWidget, name: 'NextVideoMedium', minWidth: '250dp', targetCellWidth: 4 },
+      ],
+    },
+  ],
+]

@@ -1,0 +1,68 @@
+import { use, type ReactElement } from 'react'
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { App } from '@/App'
+import { Text } from '@/components/ui'
+import { darkColors, radii, spacing, ThemeProvider } from '@/theme'
+import { DeveloperMenu } from '@dev/menu/DeveloperMenu'
+import { DeviceControls } from '@dev/menu/DeviceControls'
+import { MenuModal } from '@dev/menu/MenuModal'
+import { setMenuOpen } from '@dev/menu/menuStore'
+
+import { createBrowserServices } from './createBrowserServices'
+
+const PHONE_SIZE = { width: 390, height: 844 }
+const MAX_PHONE_WIDTH = 430
+const MIN_SIDE_PANEL_WINDOW_WIDTH = 860
+
+const servicesPromise = createBrowserServices()
+
+/** The app in a phone-width column, with the developer menu beside it or behind a bar above it. */
+export default function BrowserRoot(): ReactElement {
+  const services = use(servicesPromise)
+  const hasSidePanel = useWindowDimensions().width >= MIN_SIDE_PANEL_WINDOW_WIDTH
+
+  const menu = (
+    <DeveloperMenu billing={services.billing}>
+      <DeviceControls services={services} />
+    </DeveloperMenu>
+  )
+
+  return (
+    <ThemeProvider colorScheme="dark">
+      <View style={styles.window}>
+        {!hasSidePanel && (
+          <Pressable
+            id="developer-bar"
+            role="button"
+            onPress={() => setMenuOpen(true)}
+            style={styles.bar}
+          >
+            <Text variant="footnote" color="textSecondary">
+              Developer menu
+            </Text>
+          </Pressable>
+        )}
+        <View style={[styles.columns, hasSidePanel && styles.paddedColumns]}>
+          <View style={[styles.column, hasSidePanel && styles.framedColumn]}>
+            <App services={services} />
+          </View>
+          {hasSidePanel ? (
+            <View style={[styles.column, styles.framedColumn]}>{menu}</View>
+          ) : (
+            <MenuModal>{menu}</MenuModal>
+          )}
+        </View>
+      </View>
+    </ThemeProvider>
+  )
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, justifyContent: 'center', backgroundColor: darkColors.surface },
+  bar: { alignItems: 'center', paddingVertical: spacing.xs },
+  columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  paddedColumns: { gap: spacing.xxl, margin: spacing.lg, maxHeight: PHONE_SIZE.height },
+  column: { flex: 1, maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+  framedColumn: { maxWidth: PHONE_SIZE.width, borderRadius: radii.card },
+})

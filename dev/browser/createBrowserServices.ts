@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { createDeviceLifecycleService } from '@/services/device/lifecycle'
+import { createDeviceLinkService } from '@/services/device/links'
+import type { Services } from '@/services/services'
+import { createDevApiClient, failureModeStore } from '@dev/devApiClient'
+import { createFakeBillingService, type FakeBillingService } from '@dev/fakes/billing'
+import { createFakeCameraService } from '@dev/fakes/camera'
+import { createFakeClipFileService } from '@dev/fakes/clipFiles'
+import { FakeTimePicker } from '@dev/fakes/FakeTimePicker'
+import { createFakeLifecycleService, type FakeLifecycleService } from '@dev/fakes/lifecycle'
+import { createFakeMediaLibraryService } from '@dev/fakes/mediaLibrary'
+import { createFakeNetworkService, type FakeNetworkService } from '@dev/fakes/network'
+import { createFakeNotificationService } from '@dev/fakes/notifications'
+import { createFakePermissionService, type FakePermissionService } from '@dev/fakes/permissions'
+import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
+import { createFakeWidgetService } from '@dev/fakes/widget'
+import { setMenuOpen } from '@dev/menu/menuStore'
+import { persistFakeState } from '@dev/persistFakeState'
+
+import { createBrowserDocumentPickerService } from './documentPicker'
+import { startReminderToasts } from './reminderToasts'
+import { createBrowserSharingService } from './sharing'
+
+export interface BrowserServices extends Services {
+  billing: FakeBillingService
+  lifecycle: FakeLifecycleService
+  network: FakeNetworkService
+  permissions: FakePermissionService
+}
+
+/** The real API client and storage, with a fake for everything that a browser lacks. */
+export async function createBrowserServices(): Promise<BrowserServices> {
+  const tokenStorage = createFakeTokenStorage()
+  const services = {
+    api: createDevApiClient(tokenStorage),
+    billing: createFakeBillingService(),
+    camera: createFakeCameraService(),
+    clipFiles: createFakeClipFileService(),
+    documentPicker: createBrowserDocumentPickerService(),
+    lifecycle: createFakeLifecycleService(),
+    links: createDeviceLinkService(),
+    mediaLibrary: createFakeMediaLibraryService(),
+    network: createFakeNetworkService(),
+    notifications: createFakeNotificationService(),
+    // The developer menu has the permission switches, so it stands in for the Settings app.
+    permissions: createFakePermissionService(async () => setMenuOpen(true)),
+    sharing: createBrowserSharingService(),
+    storage: AsyncStorage,
+    TimePicker: FakeTimePicker,
+    tokenStorage,
+    widget: createFakeWidgetService(),
+    reportError: console.warn,
+  }
+
+  await Promise.all([
+    persistFakeState('billing', services.billing.store),
+    persistFakeState('failureMode', failureModeStore),
+    persistFakeState('network', services.network.store),
+    persistFakeState('permissions', services.permissions.store),
+    persistFakeState('tokenStorage', tokenStorage.store),
+  ])
+  forwardBrowserEvents(services)
+  startReminderToasts(services.notifications)
+  return services
+}
+
+function forwardBrowserEvents({ lifecycle, network }: BrowserServices): void {
+  createDeviceLifecycleService().subscribe(lifecycle.setActive)
+  window.addEventListener('online', () => network.store.setState({ isOnline: true }))
+  window.addEventListener('offline', () => network.store.setState({ isOnline: false }))
+}

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict'
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { after, before, describe, it } from 'node:test'
+
+import plist from '@expo/plist'
+import { AndroidConfig } from 'expo/config-plugins'
+
+import { runExpo } from './runExpo'
+
+const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'config', 'src/theme']
+
+// Prebuild rewrites package.json, so it runs on a copy.
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'hookline-prebuild-'))
+
+function readProjectFile(filePath: string) {
+  return readFileSync(path.join(projectDirectory, filePath), 'utf8')
+}
+
+function readManifest() {
+  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml')
+  return AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)
+}
+
+async function readApplication() {
+  return AndroidConfig.Manifest.getMainApplicationOrThrow(await readManifest())
+}
+
+describe('expo prebuild', () => {
+  before(() => {
+    for (const input of PREBUILD_INPUTS) {
+      cpSync(input, path.join(projectDirectory, input), { recursive: true })
+    }
+    symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'))
+    runExpo(['prebuild', '--no-install'], { cwd: projectDirectory })
+  })
+
+  after(() => rmSync(projectDirectory, { recursive: true }))
+
+  it('declares exactly the expected Android permissions', async () => {
+    const { manifest } = await readManifest()
+
+    const permissions = manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+
+    assert.deepEqual(permissions, [
+      'CAMERA',
+      'INTERNET',
+      'READ_EXTERNAL_STORAGE',
+      'RECORD_AUDIO',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ])
+  })
+
+  it('disables Android backup', async () => {
+    const application = await readApplication()
+
+    assert.equal(application.$['android:allowBackup'], 'false')
+  })
+
+  it('raises the Android storage limit', () => {
+    assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m)
+  })
+
+  it('registers the Android widget in both sizes', async () => {
+    const application = await readApplication()
+
+    const receiverNames = application.receiver.map(({ $ }) => $['android:name'])
+
+    assert.deepEqual(receiverNames, ['.widget.NextVideoSmall', '.widget.NextVideoMedium'])
+  })
+
+  it('generates the iOS widget in both sizes', () => {
+    assert.match(
+      readProjectFile('ios/ExpoWidgetsTarget/NextVideo.swift'),
+      /\[\.systemSmall, \.systemMedium\]/,
+    )
+  })
+
+  it('has an iOS usage description of its own for each permission', () => {
+    const infoPlist = plist.parse(readProjectFile('ios/Hookline/Info.plist'))
+    // expo-dev-client adds this key, and removes it when Xcode builds a release.
+    delete infoPlist.NSLocalNetworkUsageDescription
+
+    const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))
+
+    assert.deepEqual(keys, [
+      'NSCameraUsageDescription',
+      'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ])
+    for (const key of keys) assert.match(infoPlist[key], /^Hookline /)
+  })
+
+  it('has the app group as its only iOS entitlement, without push', () => {
+    const entitlements = plist.parse(readProjectFile('ios/Hookline/Hookline.entitlements'))
+
+    assert.deepEqual(Object.keys(entitlements), ['com.apple.security.application-groups'])
+  })
+})

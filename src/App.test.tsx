@@ -1,0 +1,114 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { CALENDAR_URL, getCardUrl, WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
+import { useBrandStore } from '@/store/brandStore'
+import { WRITE_DELAY_MS } from '@/store/storage/writeQueue'
+import { updatePreferences } from '@/store/preferencesStore'
+import { putRecords } from '@/store/records'
+import { buildBrand, buildCard } from '@test/factories'
+import { createFakeServices } from '@test/fakes/services'
+import { advanceTime, launchApp, pressButton, renderApp } from '@test/renderApp'
+
+const WRITE_ERROR_TITLE = 'Your latest changes are not saved yet'
+
+async function renderWithFailedRead() {
+  const services = createFakeServices()
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('Database is locked'))
+  await renderApp({}, services)
+}
+
+async function renderWithFailedWrite() {
+  const { storage } = await renderApp()
+  jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'))
+  act(() => updatePreferences({ appearance: 'dark' }))
+  await advanceTime(WRITE_DELAY_MS)
+}
+
+describe('startup', () => {
+  it('shows an error instead of Onboarding when storage cannot be read', async () => {
+    await renderWithFailedRead()
+
+    expect(
+      screen.getByRole('heading', { name: 'Your cards could not be opened' }),
+    ).toBeOnTheScreen()
+  })
+
+  it('opens Home when the retried read succeeds', async () => {
+    await renderWithFailedRead()
+
+    await pressButton('Try again')
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen()
+  })
+
+  it('asks for an update when storage has a newer format', async () => {
+    const services = createFakeServices()
+    services.storage.values.set('format-version', '2')
+
+    await launchApp(services)
+
+    expect(screen.getByRole('heading', { name: 'Update Hookline' })).toBeOnTheScreen()
+  })
+
+  it('reports a corrupt record', async () => {
+    const services = createFakeServices()
+    services.storage.values.set('card:corrupt', '{"id":')
+
+    await renderApp({}, services)
+
+    expect(screen.getByText('1 saved item could not be opened')).toBeOnTheScreen()
+  })
+})
+
+describe('a failed write', () => {
+  it('is shown to the user', async () => {
+    await renderWithFailedWrite()
+
+    expect(screen.getByText(WRITE_ERROR_TITLE)).toBeOnTheScreen()
+  })
+
+  it('is no longer shown after a successful retry', async () => {
+    await renderWithFailedWrite()
+
+    await pressButton('Try again')
+
+    expect(screen.queryByText(WRITE_ERROR_TITLE)).not.toBeOnTheScreen()
+  })
+})
+
+describe('a render error', () => {
+  it('offers a way back to Home', async () => {
+    // React logs each error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation()
+    await renderApp()
+    act(() => putRecords(useBrandStore, [buildBrand({ name: { isRenderable: false } })]))
+    act(() => putRecords(useBrandStore, [buildBrand()]))
+
+    await pressButton('Back to Home')
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen()
+  })
+})
+
+describe('deep links', () => {
+  it('opens the card of the link that launched the app', async () => {
+    const card = buildCard()
+    const services = createFakeServices()
+    services.links.initialUrl = getCardUrl(card.id)
+
+    await renderApp({ cards: [card] }, services)
+
+    expect(await screen.findByDisplayValue(card.hook)).toBeOnTheScreen()
+  })
+
+  it.each([
+    [CALENDAR_URL, 'Calendar'],
+    [WIDGET_PAYWALL_URL, 'Hookline Pro'],
+  ])('opens %s in the running app', async (url, heading) => {
+    const { links } = await renderApp()
+
+    await act(async () => links.receiveUrl(url))
+
+    expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,41 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import { useState, type ReactElement } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+
+import { Navigation } from '@/navigation/Navigation'
+import type { Services } from '@/services/services'
+import { ServicesContext } from '@/services/ServicesContext'
+import { createQueryClient } from '@/startup/createQueryClient'
+import { ErrorBoundary } from '@/startup/ErrorBoundary'
+import { StartupLoader } from '@/startup/StartupLoader'
+import { usePreferredColorScheme } from '@/startup/usePreferredColorScheme'
+import { ThemeProvider } from '@/theme'
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [queryClient] = useState(createQueryClient)
+  const colorScheme = usePreferredColorScheme()
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ThemeProvider colorScheme={colorScheme}>
+                <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+                <StartupLoader>
+                  <ErrorBoundary onError={services.reportError}>
+                    <Navigation />
+                  </ErrorBoundary>
+                </StartupLoader>
+              </ThemeProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  )
+}
