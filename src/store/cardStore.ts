@@ -2,7 +2,8 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { createCard, type NewCard } from '@/domain/cards/createCard'
+import { createCard, createDuplicate, type NewCard } from '@/domain/cards/createCard'
+import { isCardEmpty } from '@/domain/cards/editing'
 import type { Clip } from '@/domain/clips/clip'
 
 import { useClipStore } from './clipStore'
@@ -12,6 +13,9 @@ export interface DeletedCards {
   cards: VideoCard[]
   clips: Clip[]
 }
+
+/** The fields that no status rule depends on. */
+type PlainCardFields = Pick<VideoCard, 'brandId' | 'title' | 'hook' | 'caption' | 'hashtags'>
 
 export const useCardStore = create<RecordMap<VideoCard>>(() => new Map())
 
@@ -23,6 +27,12 @@ export function addCard(newCard: NewCard): VideoCard {
   const card = createCard(newCard, new Date(), randomUUID)
   putRecords(useCardStore, [card])
   return card
+}
+
+export function duplicateCard(card: VideoCard): VideoCard {
+  const duplicate = createDuplicate(card, new Date(), randomUUID)
+  putRecords(useCardStore, [duplicate])
+  return duplicate
 }
 
 /** Applies a domain function to a card and sets its `updatedAt`. A deleted card is ignored. */
@@ -39,6 +49,10 @@ export function updateCard(
   putRecords(useCardStore, [{ ...changedCard, updatedAt: now.toISOString() }])
 }
 
+export function setCardFields(cardId: string, fields: Partial<PlainCardFields>): void {
+  updateCard(cardId, (card) => ({ ...card, ...fields }))
+}
+
 /** Deletes the matching cards with their clips, and returns what `restoreCards` needs to undo it. */
 export function deleteCards(predicate: (card: VideoCard) => boolean): DeletedCards {
   const cards = removeRecords(useCardStore, predicate)
@@ -50,4 +64,18 @@ export function deleteCards(predicate: (card: VideoCard) => boolean): DeletedCar
 export function restoreCards({ cards, clips }: DeletedCards): void {
   putRecords(useCardStore, cards)
   putRecords(useClipStore, clips)
+}
+
+export function discardCardIfEmpty(cardId: string): void {
+  deleteCards((card) => card.id === cardId && isDiscardable(card))
+}
+
+/** Discards the new cards that were still empty when the process ended. */
+export function discardEmptyCards(): void {
+  deleteCards(isDiscardable)
+}
+
+function isDiscardable(card: VideoCard): boolean {
+  if (card.source !== 'manual' || !isCardEmpty(card)) return false
+  return [...useClipStore.getState().values()].every((clip) => clip.cardId !== card.id)
 }

@@ -41,3 +41,14 @@ export function createCard(newCard: NewCard, now: Date, createId: () => string):
     updatedAt: now.toISOString(),
   }
 }
+
+/** Copies the content only: the copy has no date, ticks, favourite or history. */
+export function createDuplicate(card: VideoCard, now: Date, createId: () => string): VideoCard {
+  const title = card.title.trim()
+  const content = {
+    ...card,
+    title: title === '' ? '' : `${title} (copy)`,
+    steps: card.steps.map((step) => step.text),
+  }
+  return createCard({ brandId: card.brandId, source: 'duplicate', content }, now, createId)
+}

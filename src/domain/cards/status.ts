@@ -1,11 +1,20 @@
 import { isUnshot, type CardStatus, type VideoCard } from './card'
 
-/** Applies a status that the user chose, and records when the video was shot and published. */
+/**
+ * Applies a status that the user chose, and records when the video was shot and published. An
+ * unshot card has a date exactly when it is scheduled, so `idea` and `scripted` clear the date, and
+ * `scheduled` has no effect without one.
+ */
 export function setStatus(card: VideoCard, status: CardStatus, now: Date): VideoCard {
   const timestamp = now.toISOString()
   switch (status) {
-    case 'archived':
-      return { ...card, status }
+    case 'idea':
+    case 'scripted':
+      return { ...clearSchedule(card), status, shotAt: null, publishedAt: null }
+    case 'scheduled':
+      return card.scheduledAt === null ? card : { ...card, status, shotAt: null, publishedAt: null }
+    case 'shot':
+      return { ...card, status, shotAt: card.shotAt ?? timestamp, publishedAt: null }
     case 'published':
       return {
         ...card,
@@ -13,10 +22,8 @@ export function setStatus(card: VideoCard, status: CardStatus, now: Date): Video
         shotAt: card.shotAt ?? timestamp,
         publishedAt: card.publishedAt ?? timestamp,
       }
-    case 'shot':
-      return { ...card, status, shotAt: card.shotAt ?? timestamp, publishedAt: null }
-    default:
-      return { ...card, status, shotAt: null, publishedAt: null }
+    case 'archived':
+      return { ...card, status }
   }
 }
 
@@ -45,4 +52,11 @@ export function clearSchedule(card: VideoCard): VideoCard {
     scheduledAt: null,
     reminderOffsetMin: null,
   }
+}
+
+/** Only a first script moves an idea to scripted, so a card that was set back to idea stays one. */
+export function setScript(card: VideoCard, script: string): VideoCard {
+  const isFirstScript = card.script.trim() === '' && script.trim() !== ''
+  const status = card.status === 'idea' && isFirstScript ? 'scripted' : card.status
+  return { ...card, script, status }
 }

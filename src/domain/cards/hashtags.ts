@@ -1,0 +1,55 @@
+import { countCharacters } from '@/domain/text'
+
+import { CARD_LIMITS } from './card'
+import { EDITOR_LIMITS } from './editing'
+
+// White space, and the Latin, full-width, ideographic and Arabic forms of # , and ;
+const SEPARATORS = /[\s#＃,，、،;；؛]+/u
+// Platforms end a hashtag at punctuation. The joiners belong to Persian words and emoji sequences.
+const UNSUPPORTED_CHARACTERS = /(?!\u200C|\u200D)[^\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]/gu
+const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{So}]/u
+
+export interface RejectedHashtag {
+  hashtag: string
+  reason: 'tooLong' | 'tooMany'
+}
+
+interface AddHashtagsResult {
+  hashtags: string[]
+  rejected: RejectedHashtag[]
+}
+
+/** Splits typed or pasted text into hashtags, each with a leading #. */
+export function parseHashtags(text: string): string[] {
+  return text
+    .normalize('NFC')
+    .split(SEPARATORS)
+    .filter((word) => VISIBLE_CHARACTER.test(word))
+    .map((word) => `#${word.replace(UNSUPPORTED_CHARACTERS, '')}`)
+}
+
+/** Appends the hashtags in `text`. Those that differ only in case merge into the first spelling. */
+export function addHashtags(currentHashtags: readonly string[], text: string): AddHashtagsResult {
+  const hashtags = [...currentHashtags]
+  const rejected: RejectedHashtag[] = []
+  const seenKeys = new Set(hashtags.map(getHashtagKey))
+
+  for (const hashtag of parseHashtags(text)) {
+    const key = getHashtagKey(hashtag)
+    if (seenKeys.has(key)) continue
+    seenKeys.add(key)
+
+    if (countCharacters(hashtag) > EDITOR_LIMITS.hashtagLength) {
+      rejected.push({ hashtag, reason: 'tooLong' })
+    } else if (hashtags.length >= CARD_LIMITS.hashtagCount) {
+      rejected.push({ hashtag, reason: 'tooMany' })
+    } else {
+      hashtags.push(hashtag)
+    }
+  }
+  return { hashtags, rejected }
+}
+
+function getHashtagKey(hashtag: string): string {
+  return hashtag.normalize('NFKC').toLowerCase()
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native'
+import { subMinutes } from 'date-fns/subMinutes'
+
+import type { CardContent } from '@/domain/cards/card'
+import { scheduleCard } from '@/domain/cards/status'
+import { useServices } from '@/services/ServicesContext'
+import { addCard, updateCard } from '@/store/cardStore'
+import { requestPermission } from '@/store/permissionStore'
+import { usePreferencesStore } from '@/store/preferencesStore'
+
+import { useActiveBrand } from './useBrands'
+
+interface CreateCardOptions {
+  content?: CardContent
+  templateId?: string
+  scheduledAt?: Date
+}
+
+/** Returns a function that adds a manual card to the active brand and opens it. */
+export function useCreateCard(): (options?: CreateCardOptions) => void {
+  const navigation = useNavigation()
+  const services = useServices()
+  const brand = useActiveBrand()
+  const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
+
+  function scheduleWithDefaultReminder(cardId: string, scheduledAt: Date): void {
+    const hasReminder =
+      defaultOffsetMin !== null && subMinutes(scheduledAt, defaultOffsetMin) > new Date()
+    const offsetMin = hasReminder ? defaultOffsetMin : null
+    updateCard(cardId, (card) => scheduleCard(card, scheduledAt, offsetMin))
+    if (hasReminder) requestPermission(services, 'notifications').catch(services.reportError)
+  }
+
+  return ({ content, templateId, scheduledAt } = {}) => {
+    if (brand === undefined) throw new Error('A card cannot be created before the first brand')
+    const card = addCard({ brandId: brand.id, source: 'manual', content, templateId })
+    if (scheduledAt) scheduleWithDefaultReminder(card.id, scheduledAt)
+    navigation.navigate('CardDetail', { cardId: card.id, isNew: true })
+  }
+}
