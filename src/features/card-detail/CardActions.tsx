@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+
+import { ActionSheet, ConfirmSheet, IconButton, showToast, triggerHaptic } from '@/components/ui'
+import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { toggleFavourite } from '@/domain/cards/editing'
+import { ExportSheet } from '@/features/export'
+import { useDeleteCard } from '@/hooks/useDeleteCard'
+import { duplicateCard, updateCard } from '@/store/cardStore'
+
+/** The header's buttons, with the sheets that they open. */
+export function CardActions({ card }: { card: VideoCard }): ReactElement {
+  const { id, favourite } = card
+  const navigation = useNavigation()
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  const [openSheet, setOpenSheet] = useState<'export' | 'menu' | null>(null)
+  const { requestDeletion, confirmation } = useDeleteCard(navigation.goBack)
+
+  function closeSheet(): void {
+    setOpenSheet(null)
+  }
+
+  function handleFavouritePress(): void {
+    triggerHaptic('selection')
+    updateCard(id, toggleFavourite)
+  }
+
+  function openDuplicate(): void {
+    navigation.navigate('CardDetail', { cardId: duplicateCard(card).id })
+    showToast({ tone: 'success', message: 'Card duplicated' })
+  }
+
+  return (
+    <>
+      <IconButton
+        role="switch"
+        aria-checked={favourite}
+        label="Favourite"
+        icon={favourite ? 'star-filled' : 'star'}
+        color={favourite ? 'favourite' : 'text'}
+        onPress={handleFavouritePress}
+      />
+      <IconButton icon="share" label="Export" onPress={() => setOpenSheet('export')} />
+      <IconButton icon="more-horizontal" label="More" onPress={() => setOpenSheet('menu')} />
+      {isKeyboardVisible && (
+        <IconButton icon="check" label="Done" variant="accent" onPress={() => Keyboard.dismiss()} />
+      )}
+      {openSheet === 'export' && <ExportSheet visible card={card} onClose={closeSheet} />}
+      {openSheet === 'menu' && (
+        <ActionSheet
+          visible
+          title={getCardTitle(card)}
+          actions={[
+            { label: 'Duplicate', icon: 'copy', onPress: openDuplicate },
+            {
+              label: 'Delete',
+              icon: 'trash-2',
+              destructive: true,
+              onPress: () => requestDeletion(id),
+            },
+          ]}
+          onClose={closeSheet}
+        />
+      )}
+      {confirmation && <ConfirmSheet {...confirmation} />}
+    </>
+  )
+}

@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactElement } from 'react'
+
+import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
+import { EmptyState } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { removeBlankSteps } from '@/domain/cards/steps'
+import { useCard } from '@/hooks/useCards'
+import type { RootScreenProps } from '@/navigation/routes'
+import { discardCardIfEmpty, getCards, updateCard } from '@/store/cardStore'
+
+import { CardEditor } from './CardEditor'
+
+export function CardDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CardDetail'>): ReactElement {
+  const { cardId, isNew = false } = route.params
+  // A card that is deleted or discarded on leaving stays visible during the closing transition.
+  const [closingCard, setClosingCard] = useState<VideoCard>()
+  const card = useCard(cardId) ?? closingCard
+
+  useEffect(() => {
+    return navigation.addListener('beforeRemove', () => {
+      setClosingCard(getCards().get(cardId))
+      updateCard(cardId, removeBlankSteps)
+      discardCardIfEmpty(cardId)
+    })
+  }, [navigation, cardId])
+
+  function openLibrary(): void {
+    navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })
+  }
+
+  if (card) return <CardEditor card={card} isNew={isNew} />
+  return (
+    <Screen>
+      <StackHeader />
+      <ScreenScrollView>
+        <EmptyState
+          icon="trash-2"
+          iconColor="rose"
+          title="This card was deleted"
+          message="It is no longer in your library."
+          primaryAction={{ label: 'Open Library', onPress: openLibrary }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  )
+}

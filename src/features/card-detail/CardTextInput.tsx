@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+
+import { GrowingTextInput, showToast, type GrowingTextInputProps } from '@/components/ui'
+import { EDITOR_LIMITS, isEditAccepted } from '@/domain/cards/editing'
+import { formatNumber } from '@/domain/text'
+
+interface CardTextInputProps extends GrowingTextInputProps {
+  onChangeText: (text: string) => void
+}
+
+/**
+ * Refuses an edit past `maxLength` with a message, where the native prop would cut a paste
+ * silently. With `onSubmitEditing`, the return key submits instead of adding a line.
+ */
+export function CardTextInput({
+  maxLength = EDITOR_LIMITS.fieldLength,
+  onChangeText,
+  ...props
+}: CardTextInputProps): ReactElement {
+  const isSubmittable = props.onSubmitEditing !== undefined
+
+  function changeText(text: string): void {
+    if (isEditAccepted(props.value, text, maxLength)) {
+      onChangeText(text)
+      return
+    }
+    // The end of a field this long is usually off screen, so the message is a toast.
+    showToast({
+      tone: 'danger',
+      message: `Nothing was added. This field holds up to ${formatNumber(maxLength)} characters.`,
+    })
+  }
+
+  return (
+    <GrowingTextInput
+      submitBehavior={isSubmittable ? 'submit' : 'newline'}
+      blurOnSubmit={isSubmittable}
+      onChangeText={changeText}
+      {...props}
+    />
+  )
+}

@@ -1,0 +1,1 @@
+export { CardDetailScreen } from './CardDetailScreen'

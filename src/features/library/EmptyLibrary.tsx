@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { CoverFan } from '@/components/cards'
+import { ScreenScrollView } from '@/components/layout'
+import { EmptyState } from '@/components/ui'
+
+export function EmptyLibrary({ onCreateCard }: { onCreateCard: () => void }): ReactElement {
+  const navigation = useNavigation()
+
+  function openChat(): void {
+    navigation.navigate('Tabs', { screen: 'Chat', params: { shouldFocusInput: true } })
+  }
+
+  return (
+    <ScreenScrollView bottomInset="floatingBar">
+      <EmptyState
+        illustration={<CoverFan />}
+        title="No cards yet — ask the chat for ideas"
+        primaryAction={{ label: 'Ask for ideas', icon: 'message-circle', onPress: openChat }}
+        secondaryAction={{ label: 'Write one myself', onPress: onCreateCard }}
+      />
+    </ScreenScrollView>
+  )
+}

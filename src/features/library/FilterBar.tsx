@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Chip, SearchField } from '@/components/ui'
+import { useBrands } from '@/hooks/useBrands'
+import { spacing } from '@/theme'
+
+import { DATE_OPTIONS } from './filterOptions'
+import { QuickFilters } from './QuickFilters'
+import type { FilterProps } from './useLibraryFilters'
+
+/** The search field, the quick filters, and a chip for each filter that only the sheet can set. */
+export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
+  const brand = useBrands().find(({ id }) => id === filters.brandId)
+  const dateOption = DATE_OPTIONS.find(({ value }) => value === filters.hasDate)
+
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        label="Search cards"
+        value={filters.query}
+        onChangeText={(query) => onChange({ query })}
+        style={styles.searchField}
+      />
+      <QuickFilters filters={filters} onChange={onChange} />
+      <View style={styles.activeFilters}>
+        {brand && <ActiveFilter label={brand.name} onRemove={() => onChange({ brandId: null })} />}
+        {dateOption && (
+          <ActiveFilter label={dateOption.label} onRemove={() => onChange({ hasDate: null })} />
+        )}
+      </View>
+    </View>
+  )
+}
+
+function ActiveFilter({ label, onRemove }: { label: string; onRemove: () => void }): ReactElement {
+  return (
+    <Chip
+      selected
+      role="button"
+      label={label}
+      aria-label={`Remove filter ${label}`}
+      trailingIcon="x"
+      onPress={onRemove}
+      style={styles.activeFilter}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.xs },
+  searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  activeFilters: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  activeFilter: { flexShrink: 1 },
+})
