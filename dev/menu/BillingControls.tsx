@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { useStore } from 'zustand'
 
-import { ChipGroup, SectionTitle, type ChipOption } from '@/components/ui'
+import type { ChipOption } from '@/components/ui'
 import { FREE_ENTITLEMENT, isProActive, type Entitlement } from '@/domain/billing/entitlement'
 import { setEntitlement } from '@/store/entitlementStore'
 import {
@@ -10,6 +9,8 @@ import {
   type FakeBillingService,
   type FakeBillingState,
 } from '@dev/fakes/billing'
+
+import { MenuChoice } from './MenuChoice'
 
 type PlanPreset = Entitlement['plan'] | 'trial' | 'expired'
 
@@ -57,30 +58,26 @@ export function BillingControls({ billing }: { billing: FakeBillingService }): R
   }
 
   return (
-    <View>
-      <SectionTitle title="Plan" />
-      <ChipGroup
+    <>
+      <MenuChoice
         label="Plan"
         options={PLAN_OPTIONS}
         value={getPlanPreset(state.entitlement)}
         onChange={applyPlanPreset}
       />
-      <SectionTitle title="Next purchase" />
-      <ChipGroup
+      <MenuChoice
         label="Next purchase"
         options={PURCHASE_OPTIONS}
         value={state.purchaseOutcome}
         onChange={(purchaseOutcome) => store.setState({ purchaseOutcome })}
       />
-      <SectionTitle title="Free trial" />
-      <ChipGroup
+      <MenuChoice
         label="Free trial"
         options={TRIAL_OPTIONS}
         value={state.isTrialUsed}
         onChange={(isTrialUsed) => store.setState({ isTrialUsed })}
       />
-      <SectionTitle title="Restore purchases" />
-      <ChipGroup
+      <MenuChoice
         label="Restore purchases"
         options={RESTORE_OPTIONS}
         value={state.restorableEntitlement !== null}
@@ -90,14 +87,13 @@ export function BillingControls({ billing }: { billing: FakeBillingService }): R
           })
         }
       />
-      <SectionTitle title="Store" />
-      <ChipGroup
+      <MenuChoice
         label="Store"
         options={STORE_OPTIONS}
         value={state.storeStatus}
         onChange={(storeStatus) => store.setState({ storeStatus })}
       />
-    </View>
+    </>
   )
 }
 

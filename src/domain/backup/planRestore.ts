@@ -1,4 +1,5 @@
-import type { ChatMessage } from '@/domain/chat/message'
+import { markFailed, type ChatMessage } from '@/domain/chat/message'
+import { isUnsaved } from '@/domain/clips/clip'
 
 import { COLLECTION_NAMES, type Collections } from './backup'
 
@@ -14,7 +15,7 @@ interface MergeableRecord {
  */
 export function planRestore(backup: Collections, local: Collections): Collections {
   // A backup holds no video, so a clip outside the photo library would refer to a missing file.
-  const savedClips = backup.clips.filter((clip) => clip.assetId !== null)
+  const savedClips = backup.clips.filter((clip) => !isUnsaved(clip))
 
   return {
     brands: selectNewerRecords(backup.brands, local.brands),
@@ -42,5 +43,5 @@ function selectNewerRecords<T extends MergeableRecord>(backupRecords: T[], local
 
 /** No response will arrive for a request that was in flight at the time of the export. */
 function failIfSending(message: ChatMessage): ChatMessage {
-  return message.status === 'sending' ? { ...message, status: 'failed' } : message
+  return message.status === 'sending' ? markFailed(message, { reason: 'interrupted' }) : message
 }

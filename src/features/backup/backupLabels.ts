@@ -1,0 +1,51 @@
+import { COLLECTION_NAMES, type CollectionName } from '@/domain/backup/backup'
+import { MAX_BACKUP_SIZE_MB, type BackupError } from '@/domain/backup/parseBackup'
+import { formatCount, formatNumber } from '@/domain/text'
+import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
+
+const RECORD_NOUNS: Record<CollectionName, string> = {
+  brands: 'brand',
+  cards: 'card',
+  messages: 'chat message',
+  clips: 'take',
+}
+
+export function formatBackupError(error: BackupError): string {
+  switch (error.code) {
+    case 'tooLarge':
+      return `This file is larger than ${MAX_BACKUP_SIZE_MB} MB, the limit for a backup.`
+    case 'empty':
+      return 'This file is empty. It may not have finished downloading.'
+    case 'notUtf8':
+      return 'This file isn’t UTF-8 text. If you edited your backup, save it again as UTF-8.'
+    case 'truncated':
+      return 'This file is cut short or damaged. It may not have finished downloading.'
+    case 'notBackup':
+      return 'This file isn’t a Hookline backup. Look for a name that starts with “hookline-backup”.'
+    case 'newerVersion':
+      return 'This backup was made by a newer version of Hookline. Update the app, then try again.'
+    case 'invalidValue':
+      return `This backup is damaged: ${formatValuePath(error.path)} is missing or not valid.`
+  }
+}
+
+/** Formats `['cards', 3, 'status']` as "“status” in card 4". */
+function formatValuePath(path: PropertyKey[]): string {
+  const [rootKey, index, fieldName] = path
+  const collectionName = COLLECTION_NAMES.find((name) => name === rootKey)
+  if (collectionName === undefined || typeof index !== 'number') return `“${path.join('.')}”`
+
+  const recordName = `${RECORD_NOUNS[collectionName]} ${formatNumber(index + 1)}`
+  return fieldName === undefined ? recordName : `“${String(fieldName)}” in ${recordName}`
+}
+
+/** Names what a backup would lack, such as ["2 cards", "your preferences"]. */
+export function listUnreadableData(unreadableKeys: readonly string[]): string[] {
+  const labels = COLLECTION_NAMES.flatMap((name) => {
+    const count = unreadableKeys.filter((key) => key.startsWith(KEY_PREFIXES[name])).length
+    return count > 0 ? formatCount(count, RECORD_NOUNS[name]) : []
+  })
+  return unreadableKeys.includes(STORAGE_KEYS.preferences)
+    ? [...labels, 'your preferences']
+    : labels
+}

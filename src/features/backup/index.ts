@@ -1,0 +1,2 @@
+export { ExportBackupItem } from './ExportBackupItem'
+export { RestoreBackupButton, RestoreBackupItem } from './RestoreBackupControls'

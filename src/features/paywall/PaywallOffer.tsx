@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useState, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button, IconButton, Text } from '@/components/ui'
+import type { PaywallReason } from '@/domain/billing/access'
+import type { PaidPlan } from '@/domain/billing/entitlement'
+import { useCreateCard } from '@/hooks/useCreateCard'
+import { useServices } from '@/services/ServicesContext'
+import { coverGradients, spacing } from '@/theme'
+
+import { PaywallFooter } from './PaywallFooter'
+import { PaywallHeader } from './PaywallHeader'
+import { PlanList } from './PlanList'
+import { usePurchase } from './usePurchase'
+
+/** What the Paywall shows to a user without Pro. */
+export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElement {
+  const navigation = useNavigation()
+  const insets = useSafeAreaInsets()
+  const { billing } = useServices()
+  const createCard = useCreateCard()
+  const purchase = usePurchase()
+  const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('monthly')
+  // A purchase changes trial eligibility, so the products are not cached between visits.
+  const productsQuery = useQuery({
+    queryKey: ['products'],
+    queryFn: () => billing.getProducts(),
+    gcTime: 0,
+  })
+  const products = productsQuery.data ?? []
+  const selectedProduct = products.find(({ plan }) => plan === preferredPlan) ?? products[0]
+  const isRequestPending = purchase.pendingRequest !== null
+
+  function openManualCard(): void {
+    navigation.goBack()
+    createCard()
+  }
+
+  return (
+    <>
+      <View style={[styles.toolbar, { paddingTop: insets.top + spacing.sm }]}>
+        <IconButton
+          icon="x"
+          label="Close"
+          variant="translucent"
+          onPress={() => navigation.goBack()}
+        />
+        <Button
+          label="Restore purchases"
+          variant="translucent"
+          size="small"
+          loading={purchase.pendingRequest === 'restore'}
+          disabled={isRequestPending}
+          onPress={purchase.restorePurchases}
+          style={styles.restoreButton}
+        />
+      </View>
+      <ScrollView tabIndex={0} bounces={false} overScrollMode="never">
+        <PaywallHeader reason={reason} />
+        <View style={styles.plans}>
+          <PlanList
+            productsQuery={productsQuery}
+            selectedPlan={selectedProduct?.plan}
+            disabled={isRequestPending}
+            onSelect={setPreferredPlan}
+          />
+          {reason === 'quota' ? (
+            <Button
+              label="Write a card yourself"
+              icon="edit-3"
+              variant="plain"
+              size="small"
+              onPress={openManualCard}
+              style={styles.manualCardButton}
+            />
+          ) : (
+            <Text variant="footnote" color="textSecondary" align="center">
+              Your cards stay yours if you ever stop paying.
+            </Text>
+          )}
+        </View>
+      </ScrollView>
+      <PaywallFooter product={selectedProduct} purchase={purchase} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+    backgroundColor: coverGradients.blue[0],
+  },
+  restoreButton: { flexShrink: 1, paddingHorizontal: spacing.xs, backgroundColor: 'transparent' },
+  plans: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  manualCardButton: { marginVertical: -spacing.sm },
+})

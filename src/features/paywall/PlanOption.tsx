@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Badge, CheckMark, Text, Touchable, useSurfaceStyle } from '@/components/ui'
+import { formatPlanQuota, PLAN_LABELS } from '@/domain/billing/subscriptionStatus'
+import { formatCount } from '@/domain/text'
+import type { Product } from '@/services/billing'
+import { radii, spacing, useTheme } from '@/theme'
+
+import { BILLING_PERIOD_LABELS } from './productLabels'
+
+interface PlanOptionProps {
+  product: Product
+  selected: boolean
+  disabled: boolean
+  onSelect: () => void
+}
+
+export function PlanOption({
+  product,
+  selected,
+  disabled,
+  onSelect,
+}: PlanOptionProps): ReactElement {
+  const { colors } = useTheme()
+  const surfaceStyle = useSurfaceStyle()
+  const { plan, price, trialDays } = product
+  const period = BILLING_PERIOD_LABELS[plan]
+  const trialLabel = trialDays > 0 ? `${formatCount(trialDays, 'day')} free` : null
+  const labelParts = [PLAN_LABELS[plan], `${price} ${period}`, formatPlanQuota(plan), trialLabel]
+  const borderColor = selected ? colors.accent : colors.surface
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      disabled={disabled}
+      pressedScale={0.98}
+      onPress={onSelect}
+      style={[surfaceStyle, styles.option, { borderColor }]}
+    >
+      <CheckMark checked={selected} />
+      <View style={styles.description}>
+        <View style={styles.titleRow}>
+          <Text variant="headline">{PLAN_LABELS[plan]}</Text>
+          {trialLabel !== null && <Badge label={trialLabel} tone="success" />}
+        </View>
+        <Text variant="subhead" color="textSecondary">
+          {formatPlanQuota(plan)}
+        </Text>
+      </View>
+      <View style={styles.price}>
+        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {price}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {period}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderWidth: 2,
+    borderRadius: radii.card,
+    borderCurve: 'continuous',
+  },
+  description: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  price: { alignItems: 'flex-end', maxWidth: '45%' },
+})

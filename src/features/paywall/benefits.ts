@@ -1,0 +1,75 @@
+import type { IconName } from '@/components/ui'
+import type { PaywallReason } from '@/domain/billing/access'
+import { MONTHLY_CARD_LIMITS } from '@/domain/billing/entitlement'
+
+export interface Benefit {
+  icon: IconName
+  title: string
+}
+
+export const BENEFITS = {
+  quota: { icon: 'zap', title: `Up to ${MONTHLY_CARD_LIMITS.annual} AI cards a month` },
+  camera: { icon: 'video', title: 'Record with your script by the lens' },
+  brands: { icon: 'briefcase', title: 'All your brands, every template' },
+  widget: { icon: 'smartphone', title: 'Next video on your home screen' },
+  stats: { icon: 'bar-chart-2', title: 'Statistics on what you finish' },
+} as const satisfies Record<string, Benefit>
+
+/** The benefit that the Paywall shows first, worded for what the user tapped. */
+export interface FeaturedBenefit {
+  benefit: Benefit
+  title: string
+  message: string
+}
+
+export function getFeaturedBenefit(
+  reason: PaywallReason,
+  quotaResetDate: string,
+): FeaturedBenefit | null {
+  switch (reason) {
+    case 'upgrade':
+      return null
+    case 'quota':
+      return {
+        benefit: BENEFITS.quota,
+        title: `You’ve used your ${MONTHLY_CARD_LIMITS.none} free AI cards`,
+        message: `They reset on ${quotaResetDate}. Pro gives you up to ${MONTHLY_CARD_LIMITS.annual} a month.`,
+      }
+    case 'camera':
+      return {
+        benefit: BENEFITS.camera,
+        title: 'Record while you read',
+        message: 'Your script scrolls by the lens, so you keep eye contact.',
+      }
+    case 'addBrand':
+      return {
+        benefit: BENEFITS.brands,
+        title: 'Add all your brands',
+        message: 'Each gets its own voice, its own chat and every template.',
+      }
+    case 'brandGeneration':
+      return {
+        benefit: BENEFITS.brands,
+        title: 'AI cards for every brand',
+        message: 'The free plan writes for your first brand only.',
+      }
+    case 'template':
+      return {
+        benefit: BENEFITS.brands,
+        title: 'Unlock every template',
+        message: 'Use the formats of every sector, for all your brands.',
+      }
+    case 'widget':
+      return {
+        benefit: BENEFITS.widget,
+        title: 'See your next video at a glance',
+        message: 'The widget keeps your next shoot on your home screen.',
+      }
+    case 'stats':
+      return {
+        benefit: BENEFITS.stats,
+        title: 'See what you finish',
+        message: 'Follow your cards from idea to published, week by week.',
+      }
+  }
+}

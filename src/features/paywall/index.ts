@@ -1,0 +1,4 @@
+export { APP_STORE } from './appStore'
+export { PaywallScreen } from './PaywallScreen'
+export { TermsSheet } from './TermsSheet'
+export { useSubscription } from './useSubscription'

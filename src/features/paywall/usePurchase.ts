@@ -1,0 +1,73 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { triggerHaptic } from '@/components/ui'
+import { isProActive, type PaidPlan } from '@/domain/billing/entitlement'
+import type { BillingService } from '@/services/billing'
+import { useServices } from '@/services/ServicesContext'
+import { setEntitlement } from '@/store/entitlementStore'
+
+import { APP_STORE } from './appStore'
+
+export interface PurchaseNotice {
+  tone: 'info' | 'danger'
+  message: string
+}
+
+const NOTICES = {
+  cancelled: { tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
+  nothingToRestore: {
+    tone: 'info',
+    message: `Nothing to restore. Your account with ${APP_STORE.name} has no active subscription.`,
+  },
+  purchaseFailed: { tone: 'danger', message: 'The purchase didn’t go through. Try again.' },
+  restoreFailed: {
+    tone: 'danger',
+    message: 'Your purchases couldn’t be restored. Check your connection and try again.',
+  },
+} as const satisfies Record<string, PurchaseNotice>
+
+type BillingRequest = { type: 'purchase'; plan: PaidPlan } | { type: 'restore' }
+
+export interface Purchase {
+  purchasePlan: (plan: PaidPlan) => void
+  restorePurchases: () => void
+  pendingRequest: BillingRequest['type'] | null
+  /** Why the last request did not unlock Pro. */
+  notice: PurchaseNotice | null
+}
+
+export function usePurchase(): Purchase {
+  const { billing, reportError } = useServices()
+  const { mutate, data, variables, isPending, isError } = useMutation({
+    mutationFn: (request: BillingRequest) =>
+      request.type === 'purchase' ? purchasePlan(billing, request.plan) : restorePurchases(billing),
+    onSuccess: (notice) => {
+      if (notice === null) triggerHaptic('success')
+    },
+    onError: (error) => reportError(error),
+  })
+  const errorNotice = variables?.type === 'restore' ? NOTICES.restoreFailed : NOTICES.purchaseFailed
+
+  return {
+    purchasePlan: (plan) => mutate({ type: 'purchase', plan }),
+    restorePurchases: () => mutate({ type: 'restore' }),
+    pendingRequest: isPending ? variables.type : null,
+    notice: isError ? errorNotice : (data ?? null),
+  }
+}
+
+async function purchasePlan(
+  billing: BillingService,
+  plan: PaidPlan,
+): Promise<PurchaseNotice | null> {
+  const result = await billing.purchase(plan)
+  if (result.status === 'cancelled') return NOTICES.cancelled
+  setEntitlement(result.entitlement)
+  return null
+}
+
+async function restorePurchases(billing: BillingService): Promise<PurchaseNotice | null> {
+  const entitlement = await billing.restore()
+  setEntitlement(entitlement)
+  return isProActive(entitlement, new Date()) ? null : NOTICES.nothingToRestore
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+
+import { ListItem, showToast, Spinner } from '@/components/ui'
+import { useShowError } from '@/hooks/useShowError'
+import { useServices } from '@/services/ServicesContext'
+import { signOut, useSessionStore } from '@/store/sessionStore'
+
+import { DeleteAccountItem } from './DeleteAccountItem'
+import { SettingsSection } from './SettingsSection'
+
+export function AccountSection(): ReactElement {
+  const navigation = useNavigation()
+  const services = useServices()
+  const showError = useShowError()
+  const account = useSessionStore((state) => state.account)
+  const signOutMutation = useMutation({
+    mutationFn: () => signOut(services),
+    onSuccess: () => showToast({ message: 'Signed out. Your cards are still here.' }),
+    onError: (error) => showError('You couldn’t be signed out. Try again.', error),
+  })
+
+  if (account === null) {
+    return (
+      <SettingsSection title="Account" footer="You need an account only for AI cards.">
+        <ListItem title="Sign in" variant="accent" onPress={() => navigation.navigate('SignIn')} />
+      </SettingsSection>
+    )
+  }
+  return (
+    <SettingsSection title="Account">
+      <ListItem title={account.email} subtitle="Signed in" icon="user" iconColor="blue" />
+      <ListItem
+        title="Sign out"
+        variant="accent"
+        trailing={signOutMutation.isPending && <Spinner label="Signing out" />}
+        aria-busy={signOutMutation.isPending}
+        disabled={signOutMutation.isPending}
+        onPress={() => signOutMutation.mutate()}
+      />
+      <DeleteAccountItem />
+    </SettingsSection>
+  )
+}

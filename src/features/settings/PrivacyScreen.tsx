@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
+import { ListItem, Text } from '@/components/ui'
+import { APP_STORE } from '@/features/paywall'
+import { spacing } from '@/theme'
+
+import { SettingsSection } from './SettingsSection'
+
+export function PrivacyScreen(): ReactElement {
+  return (
+    <Screen>
+      <StackHeader title="Privacy" />
+      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          <Text role="heading" variant="title">
+            What leaves your phone
+          </Text>
+          <Text color="textSecondary">
+            Your brands, cards, chats and videos are stored only on this phone. Hookline has no
+            adverts and no tracking.
+          </Text>
+        </View>
+        <SettingsSection title="Sent to our server">
+          <ListItem
+            title="When you sign in"
+            subtitle="Your email address, so that we can send you a code."
+            icon="mail"
+            iconColor="blue"
+          />
+          <ListItem
+            title="While you’re signed in"
+            subtitle="Your account ID, plan, purchase date and time zone, to count the AI cards you have left."
+            icon="user"
+            iconColor="teal"
+          />
+          <ListItem
+            title="When you ask for AI cards"
+            subtitle="The brand’s profile, the last 20 messages of its chat with the latest cards, and your choice of template, length and number of cards. Our server passes them to the AI model and doesn’t store them."
+            icon="zap"
+            iconColor="violet"
+          />
+          <ListItem
+            title="When you report a reply"
+            subtitle="That reply, which is emailed to our support team."
+            icon="flag"
+            iconColor="orange"
+          />
+        </SettingsSection>
+        <SettingsSection
+          title="Kept on our server"
+          footer={`Payments go through ${APP_STORE.name}, so we never see your payment details. Exports go only where you share them.`}
+        >
+          <ListItem
+            title="Your account"
+            subtitle="Your email address, sign-ins, purchase date and how many AI cards you have used. Delete account, in Settings, erases them all."
+            icon="server"
+            iconColor="green"
+          />
+        </SettingsSection>
+      </ScreenScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  introduction: { gap: spacing.sm, paddingHorizontal: spacing.xs },
+})

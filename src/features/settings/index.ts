@@ -1,0 +1,3 @@
+export { PrivacyScreen } from './PrivacyScreen'
+export { SettingsScreen } from './SettingsScreen'
+export { WidgetHelpScreen } from './WidgetHelpScreen'

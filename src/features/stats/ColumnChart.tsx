@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui'
+import { formatNumber } from '@/domain/text'
+import { MAX_COMPACT_FONT_SCALE, setOpacity, spacing, useTheme, type HexColor } from '@/theme'
+
+const MAX_COLUMN_HEIGHT = 92
+const MIN_COLUMN_HEIGHT = 4
+const PAST_COLUMN_OPACITY = 0.65
+
+interface Column {
+  count: number
+  label: string
+  /** What a screen reader says in place of `count` and `label`. */
+  description: string
+}
+
+interface ColumnChartProps {
+  /** The last column is the current period, and is emphasised. */
+  columns: Column[]
+  color: HexColor
+}
+
+export function ColumnChart({ columns, color }: ColumnChartProps): ReactElement {
+  const { colors } = useTheme()
+  const maxCount = Math.max(1, ...columns.map(({ count }) => count))
+
+  return (
+    <View style={styles.chart}>
+      {columns.map(({ count, label, description }, index) => {
+        const isCurrent = index === columns.length - 1
+        const fill = isCurrent ? color : setOpacity(color, PAST_COLUMN_OPACITY)
+        const backgroundColor = count === 0 ? colors.divider : fill
+        const height = Math.max(MIN_COLUMN_HEIGHT, (count / maxCount) * MAX_COLUMN_HEIGHT)
+
+        return (
+          <View key={label} accessible role="img" aria-label={description} style={styles.column}>
+            <Text
+              variant="footnoteStrong"
+              color={count === 0 ? 'textSecondary' : 'text'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {formatNumber(count)}
+            </Text>
+            <View style={[styles.bar, { height, backgroundColor }]} />
+            <Text
+              variant={isCurrent ? 'footnoteStrong' : 'footnote'}
+              color={isCurrent ? 'text' : 'textSecondary'}
+              align="center"
+              numberOfLines={2}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
+              {label}
+            </Text>
+          </View>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', marginHorizontal: -spacing.xs },
+  column: { flex: 1, gap: spacing.xs },
+  bar: { marginHorizontal: spacing.xs, borderRadius: spacing.sm, borderCurve: 'continuous' },
+})
