@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+
+import { Banner } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { hasFutureReminder } from '@/domain/planning/reminders'
+import { useReminderPermission } from '@/features/schedule'
+
+interface RemindersOffBannerProps {
+  cards: readonly VideoCard[]
+  now: Date
+}
+
+/** Warns while a card has a reminder that the system would not show. */
+export function RemindersOffBanner({ cards, now }: RemindersOffBannerProps): ReactElement | null {
+  const { status, requestReminderPermission, openSettings } = useReminderPermission()
+
+  if (status === undefined || status === 'granted') return null
+  if (!cards.some((card) => hasFutureReminder(card, now))) return null
+  return (
+    <Banner
+      tone="warning"
+      icon="bell-off"
+      message="Reminders are off"
+      action={
+        status === 'blocked'
+          ? { label: 'Open Settings', onPress: openSettings }
+          : { label: 'Turn on', onPress: requestReminderPermission }
+      }
+    />
+  )
+}

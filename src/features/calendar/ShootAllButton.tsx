@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+
+import { Badge, Button, ListGroup, ListItem, Sheet } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { formatCount } from '@/domain/text'
+import { useAccess } from '@/hooks/useAccess'
+
+/** Starts a shoot of `cards`, in their order. */
+export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): ReactElement | null {
+  const navigation = useNavigation()
+  const { isAllowed, runWithAccess } = useAccess()
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const [firstCard] = cards
+
+  if (firstCard === undefined) return null
+  const isBatch = cards.length > 1
+  const params = {
+    cardId: firstCard.id,
+    batchCardIds: isBatch ? cards.map((card) => card.id) : undefined,
+  }
+
+  function openTeleprompter(): void {
+    setIsSheetVisible(false)
+    navigation.navigate('Teleprompter', params)
+  }
+
+  function openCamera(): void {
+    setIsSheetVisible(false)
+    runWithAccess({ feature: 'camera' }, () => navigation.navigate('Camera', params))
+  }
+
+  return (
+    <>
+      <Button
+        label={isBatch ? 'Shoot all' : 'Shoot'}
+        icon="play-filled"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet
+        title={`Shoot ${formatCount(cards.length, 'video')}`}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <ListGroup>
+          <ListItem
+            title="Teleprompter"
+            subtitle="Read here and film on another camera"
+            icon="align-left"
+            iconColor="blue"
+            chevron
+            onPress={openTeleprompter}
+          />
+          <ListItem
+            title="Camera"
+            subtitle="Record with the script by the lens"
+            icon="video"
+            iconColor="rose"
+            trailing={!isAllowed({ feature: 'camera' }) && <Badge label="Pro" icon="lock" />}
+            chevron
+            onPress={openCamera}
+          />
+        </ListGroup>
+      </Sheet>
+    </>
+  )
+}

@@ -1,0 +1,122 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button, ChipGroup, Sheet } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { clearSchedule } from '@/domain/cards/status'
+import { parseDayKey, toDayKey } from '@/domain/dates'
+import { groupCardsByDay } from '@/domain/planning/agenda'
+import { resolveReminderOffset } from '@/domain/planning/reminders'
+import { getQuickDays, moveToDay, suggestShootTime } from '@/domain/planning/shootTime'
+import { useAllCards } from '@/hooks/useCards'
+import { useNow } from '@/hooks/useNow'
+import { updateCard } from '@/store/cardStore'
+import { usePreferencesStore } from '@/store/preferencesStore'
+import { spacing } from '@/theme'
+
+import { MonthGrid } from './MonthGrid'
+import { ReminderField } from './ReminderField'
+import { TimeField } from './TimeField'
+import { useScheduleCard } from './useScheduleCard'
+
+interface ScheduleFormProps {
+  card: VideoCard
+  /** The day that is selected when the sheet opens, instead of the card's own or tomorrow. */
+  initialDay?: Date
+  onClose: () => void
+  /** Called after a date is saved. */
+  onScheduled?: (scheduledAt: Date) => void
+}
+
+interface ScheduleSheetProps extends ScheduleFormProps {
+  visible: boolean
+}
+
+/** Sets or clears a card's date and reminder. Each opening starts from the card's saved values. */
+export function ScheduleSheet({ visible, ...formProps }: ScheduleSheetProps): ReactElement | null {
+  return visible ? <ScheduleForm {...formProps} /> : null
+}
+
+function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormProps): ReactElement {
+  const now = useNow()
+  const saveSchedule = useScheduleCard()
+  const otherCards = useAllCards().filter(({ id }) => id !== card.id)
+  const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
+  const hasDate = card.scheduledAt !== null
+
+  const [scheduledAt, setScheduledAt] = useState(() => {
+    const suggestedTime = suggestShootTime(card, now)
+    return initialDay ? moveToDay(suggestedTime, initialDay, now) : suggestedTime
+  })
+  const [month, setMonth] = useState(scheduledAt)
+  // The preference is kept while it is unavailable, so choosing a later day restores it.
+  const [preferredOffsetMin, setPreferredOffsetMin] = useState(
+    hasDate ? card.reminderOffsetMin : defaultOffsetMin,
+  )
+  const offsetMin = resolveReminderOffset(preferredOffsetMin, scheduledAt, now)
+
+  function selectDay(day: Date): void {
+    setScheduledAt(moveToDay(scheduledAt, day, now))
+    setMonth(day)
+  }
+
+  function saveDate(): void {
+    saveSchedule(card, scheduledAt, offsetMin)
+    onScheduled?.(scheduledAt)
+    onClose()
+  }
+
+  function clearDate(): void {
+    updateCard(card.id, clearSchedule)
+    onClose()
+  }
+
+  return (
+    <Sheet
+      visible
+      title="Schedule shoot"
+      onClose={onClose}
+      footer={
+        <View style={styles.buttons}>
+          {hasDate && (
+            <Button
+              label="Clear date"
+              variant="secondary"
+              onPress={clearDate}
+              style={styles.button}
+            />
+          )}
+          <Button label="Save" onPress={saveDate} style={styles.button} />
+        </View>
+      }
+    >
+      <ChipGroup
+        label="Quick choices"
+        layout="scroll"
+        options={getQuickDays(now).map(({ label, day }) => ({ label, value: toDayKey(day) }))}
+        value={toDayKey(scheduledAt)}
+        onChange={(dayKey) => selectDay(parseDayKey(dayKey))}
+      />
+      <MonthGrid
+        month={month}
+        selectedDay={scheduledAt}
+        now={now}
+        cardsByDay={groupCardsByDay(otherCards, month)}
+        onSelectDay={selectDay}
+        onChangeMonth={setMonth}
+      />
+      <TimeField value={scheduledAt} otherCards={otherCards} now={now} onChange={setScheduledAt} />
+      <ReminderField
+        value={offsetMin}
+        scheduledAt={scheduledAt}
+        now={now}
+        onChange={setPreferredOffsetMin}
+      />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+})

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Surface, Text } from '@/components/ui'
+import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { toDayKey } from '@/domain/dates'
+import { groupCardsByDay } from '@/domain/planning/agenda'
+import { combineDayAndTime } from '@/domain/planning/shootTime'
+import { formatTime, formatWeekdayDate } from '@/services/locale'
+import { useServices } from '@/services/ServicesContext'
+import { spacing } from '@/theme'
+
+interface TimeFieldProps {
+  value: Date
+  /** The row names those that share the day of `value`. */
+  otherCards: readonly VideoCard[]
+  now: Date
+  onChange: (value: Date) => void
+}
+
+export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps): ReactElement {
+  const { TimePicker } = useServices()
+
+  return (
+    <Surface padding={spacing.sm} style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="headline">{formatWeekdayDate(value, now)}</Text>
+        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+          {describeOtherShoots(otherCards, value)}
+        </Text>
+      </View>
+      <TimePicker value={value} onChange={(time) => onChange(combineDayAndTime(value, time))} />
+    </Surface>
+  )
+}
+
+function describeOtherShoots(cards: readonly VideoCard[], day: Date): string {
+  const dayCards = groupCardsByDay(cards, day).get(toDayKey(day)) ?? []
+  const [firstCard] = dayCards
+  if (firstCard === undefined) return 'No other shoots that day'
+
+  const times = dayCards.map((card) => formatTime(new Date(card.scheduledAt))).join(', ')
+  return dayCards.length === 1
+    ? `Also at ${times}: ${getCardTitle(firstCard)}`
+    : `Other shoots at ${times}`
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 18 },
+  texts: { flex: 1 },
+})

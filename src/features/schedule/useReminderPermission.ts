@@ -1,0 +1,42 @@
+import { showToast } from '@/components/ui'
+import { useShowError } from '@/hooks/useShowError'
+import type { PermissionStatus } from '@/services/permissions'
+import { useServices } from '@/services/ServicesContext'
+import { requestPermission, usePermissionStore } from '@/store/permissionStore'
+
+interface ReminderPermission {
+  status: PermissionStatus | undefined
+  /** Shows the system prompt if it can, and warns when reminders stay off. */
+  requestReminderPermission: () => void
+  openSettings: () => void
+}
+
+export function useReminderPermission(): ReminderPermission {
+  const services = useServices()
+  const showError = useShowError()
+  const status = usePermissionStore((state) => state.notifications)
+
+  function openSettings(): void {
+    services.permissions
+      .openSettings()
+      .catch((error: unknown) => showError('Couldn’t open Settings.', error))
+  }
+
+  function warnUnlessGranted(nextStatus: PermissionStatus): void {
+    if (nextStatus === 'granted') return
+    showToast({
+      message: 'Reminders are off',
+      tone: 'warning',
+      action: { label: 'Open Settings', onPress: openSettings },
+    })
+  }
+
+  function requestReminderPermission(): void {
+    if (status === 'granted') return
+    requestPermission(services, 'notifications').then(warnUnlessGranted, (error: unknown) =>
+      showError('Couldn’t turn on reminders.', error),
+    )
+  }
+
+  return { status, requestReminderPermission, openSettings }
+}
