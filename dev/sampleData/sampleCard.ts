@@ -1,0 +1,81 @@
+import { addHours } from 'date-fns/addHours'
+import { endOfDay } from 'date-fns/endOfDay'
+import { max } from 'date-fns/max'
+import { min } from 'date-fns/min'
+import { startOfHour } from 'date-fns/startOfHour'
+
+import type { CardContent, CardStatus, VideoCard } from '@/domain/cards/card'
+import type { Clip } from '@/domain/clips/clip'
+
+import { createSampleId, createTimestamp } from './sampleValues'
+
+/** A card whose dates are day offsets from `now`. */
+export interface SampleCard {
+  idNumber: number
+  status: CardStatus
+  /** The default is `ai`. */
+  source?: VideoCard['source']
+  templateId?: string
+  favourite?: boolean
+  dayOffsets: { created: number; shoot?: number; published?: number }
+  shootTime?: string
+  reminderOffsetMin?: number
+  doneStepCount?: number
+  clipDurationsSec?: number[]
+  content: CardContent
+}
+
+export function createSampleCard(sample: SampleCard, brandId: string, now: Date): VideoCard {
+  const { idNumber, status, dayOffsets, content, doneStepCount = 0 } = sample
+  const isShot = status === 'shot' || status === 'published'
+  const createdAt = createTimestamp(now, dayOffsets.created, '19:30')
+  const scheduledAt = getScheduledAt(sample, now)
+  const shotAt = isShot ? scheduledAt : null
+  const publishedAt =
+    dayOffsets.published === undefined ? null : createTimestamp(now, dayOffsets.published, '18:00')
+
+  return {
+    ...content,
+    id: createSampleId('card', idNumber),
+    brandId,
+    steps: content.steps.map((text, order) => ({
+      id: createSampleId('step', idNumber * 100 + order),
+      text,
+      done: isShot || order < doneStepCount,
+      order,
+    })),
+    status,
+    favourite: sample.favourite ?? false,
+    scheduledAt,
+    reminderOffsetMin: sample.reminderOffsetMin ?? null,
+    shotAt,
+    publishedAt,
+    templateId: sample.templateId ?? null,
+    source: sample.source ?? 'ai',
+    createdAt,
+    updatedAt: publishedAt ?? shotAt ?? createdAt,
+  }
+}
+
+export function createSampleClips(sample: SampleCard, now: Date): Clip[] {
+  const { idNumber, dayOffsets, clipDurationsSec = [] } = sample
+  return clipDurationsSec.map((durationSec, index) => {
+    const id = createSampleId('clip', idNumber * 100 + index)
+    return {
+      id,
+      cardId: createSampleId('card', idNumber),
+      assetId: `ph://${id}`,
+      durationSec,
+      recordedAt: createTimestamp(now, dayOffsets.shoot ?? dayOffsets.created, `10:${index * 4}`),
+    }
+  })
+}
+
+function getScheduledAt({ dayOffsets, shootTime = '10:00' }: SampleCard, now: Date): string | null {
+  if (dayOffsets.shoot === undefined) return null
+  const scheduledAt = createTimestamp(now, dayOffsets.shoot, shootTime)
+  if (dayOffsets.shoot !== 0) return scheduledAt
+
+  // Today's shoot moves later in the day, so that it is always after `now`.
+  return min([max([scheduledAt, startOfHour(addHours(now, 2))]), endOfDay(now)]).toISOString()
+}
