@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button, ChipGroup, Sheet, showToast, Text, triggerHaptic } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { setStatus } from '@/domain/cards/status'
+import { SOCIAL_PLATFORMS, type SocialPlatform } from '@/domain/export/caption'
+import { updateCard } from '@/store/cardStore'
+import { spacing } from '@/theme'
+
+import { CaptionPreview } from './CaptionPreview'
+import { FormatList } from './FormatList'
+
+const PLATFORM_OPTIONS = Object.values<SocialPlatform>(SOCIAL_PLATFORMS).map((platform) => ({
+  value: platform,
+  label: platform.name,
+}))
+
+interface ExportSheetProps {
+  card: VideoCard
+  visible: boolean
+  onClose: () => void
+}
+
+export function ExportSheet({ card, visible, onClose }: ExportSheetProps): ReactElement {
+  const navigation = useNavigation()
+  const [platform, setPlatform] = useState<SocialPlatform>(SOCIAL_PLATFORMS.instagram)
+
+  function editCard(): void {
+    onClose()
+    navigation.navigate('CardDetail', { cardId: card.id }, { merge: true, pop: true })
+  }
+
+  function markPublished(): void {
+    updateCard(card.id, (currentCard, now) => setStatus(currentCard, 'published', now))
+    onClose()
+    triggerHaptic('success')
+    showToast({ message: 'Marked as published', tone: 'success' })
+  }
+
+  const footer = card.status === 'shot' && (
+    <Button label="Mark published" icon="check" variant="secondary" onPress={markPublished} />
+  )
+
+  return (
+    <Sheet title="Export" visible={visible} onClose={onClose} footer={footer}>
+      <View style={styles.caption}>
+        <Text role="heading" variant="overline" color="textSecondary">
+          Copy the caption for
+        </Text>
+        <ChipGroup
+          label="Platform"
+          layout="scroll"
+          options={PLATFORM_OPTIONS}
+          value={platform}
+          onChange={setPlatform}
+        />
+        <CaptionPreview card={card} platform={platform} onEditCard={editCard} />
+      </View>
+      <FormatList card={card} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  caption: { gap: spacing.sm },
+})

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+
+import { ListGroup, ListItem, Spinner, type ListItemProps } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+
+import { useShareCard, type ExportFormat } from './useShareCard'
+
+interface FormatOption extends Pick<ListItemProps, 'title' | 'icon' | 'iconColor'> {
+  format: ExportFormat
+}
+
+const FORMAT_OPTIONS: FormatOption[] = [
+  { format: 'pdf', title: 'PDF', icon: 'file-text', iconColor: 'rose' },
+  { format: 'textFile', title: 'Plain text', icon: 'align-left', iconColor: 'blue' },
+  { format: 'text', title: 'Notes or Reminders', icon: 'share', iconColor: 'orange' },
+]
+
+export function FormatList({ card }: { card: VideoCard }): ReactElement {
+  const { shareCard, pendingFormat } = useShareCard(card)
+
+  return (
+    <ListGroup>
+      {FORMAT_OPTIONS.map(({ format, ...itemProps }) => (
+        <ListItem
+          key={format}
+          {...itemProps}
+          aria-busy={format === pendingFormat}
+          chevron={format !== pendingFormat}
+          trailing={format === pendingFormat && <Spinner />}
+          // Android rejects a second share while the first is open.
+          disabled={pendingFormat !== null}
+          onPress={() => shareCard(format)}
+        />
+      ))}
+    </ListGroup>
+  )
+}

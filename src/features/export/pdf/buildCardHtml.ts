@@ -1,0 +1,101 @@
+import { CARD_LIMITS, getCardTitle, type Step, type VideoCard } from '@/domain/cards/card'
+import { formatDuration } from '@/domain/dates'
+import { getDocumentDetails, type CardDocument } from '@/domain/export/cardDocument'
+import { splitDirections } from '@/domain/script/directions'
+import { getScriptLines } from '@/domain/script/scriptLines'
+import { getCoverGradient } from '@/theme/covers'
+
+import { buildStyleSheet } from './buildStyleSheet'
+
+/**
+ * Returns a self-contained document for printing. Each element with the user's text has
+ * `dir="auto"`, so right-to-left text keeps its order and alignment.
+ */
+export function buildCardHtml(cardDocument: CardDocument): string {
+  const { card } = cardDocument
+
+  return `<!DOCTYPE html>
+    <html>
+      <head>
+        <meta charset="utf-8">
+        <meta name="viewport" content="width=device-width, initial-scale=1">
+        <title>${escapeHtml(getCardTitle(card))}</title>
+        <style>${buildStyleSheet(getCoverGradient(card.id))}</style>
+      </head>
+      <body>
+        ${renderHeader(cardDocument)}
+        ${renderHook(card.hook.trim())}
+        ${renderSection('Steps', renderSteps(card.steps))}
+        ${renderSection('Script', renderScript(card))}
+        ${renderSection('Caption', renderCaption(card.caption.trim()))}
+        ${renderSection('Hashtags', renderHashtags(card.hashtags))}
+      </body>
+    </html>`
+}
+
+function renderHeader(cardDocument: CardDocument): string {
+  const details = getDocumentDetails(cardDocument).map(
+    ({ label, value }) => `<span class="detail">${label} <b>${value}</b></span>`,
+  )
+  return `<header>
+    <p class="brand" dir="auto">${escapeHtml(cardDocument.brandName)}</p>
+    ${renderLargeText('h1', getCardTitle(cardDocument.card))}
+    ${details.join('')}
+  </header>`
+}
+
+function renderHook(hook: string): string {
+  return hook && `<div class="hook"><h2>Hook</h2>${renderLargeText('p', hook)}</div>`
+}
+
+function renderLargeText(tagName: 'h1' | 'p', text: string): string {
+  const className = text.length > CARD_LIMITS.hook ? 'long' : ''
+  return `<${tagName} class="${className}" dir="auto">${escapeHtml(text)}</${tagName}>`
+}
+
+function renderSection(heading: string, contentHtml: string): string {
+  return contentHtml && `<section><h2>${heading}</h2>${contentHtml}</section>`
+}
+
+function renderSteps(steps: readonly Step[]): string {
+  const itemsHtml = steps
+    .filter((step) => step.text.trim() !== '')
+    .map(
+      ({ text, done }) =>
+        `<li class="${done ? 'done' : ''}" dir="auto">${escapeHtml(text.trim())}</li>`,
+    )
+    .join('')
+  return itemsHtml && `<ul>${itemsHtml}</ul>`
+}
+
+function renderScript(card: VideoCard): string {
+  return getScriptLines(card)
+    .map(({ text, startSec }) => {
+      const timeHtml =
+        startSec === null ? '' : `<span class="start-time">${formatDuration(startSec)}</span>`
+      return `<p class="script-line" dir="auto">${timeHtml}${renderDirections(text)}</p>`
+    })
+    .join('')
+}
+
+function renderDirections(line: string): string {
+  return splitDirections(line)
+    .map(({ text, isDirection }) =>
+      isDirection ? `<span class="direction">${escapeHtml(text)}</span>` : escapeHtml(text),
+    )
+    .join('')
+}
+
+function renderCaption(caption: string): string {
+  return caption && `<p class="caption">${escapeHtml(caption)}</p>`
+}
+
+function renderHashtags(hashtags: readonly string[]): string {
+  const hashtagsHtml = hashtags.map((hashtag) => `<bdi>${escapeHtml(hashtag)}</bdi>`).join(' ')
+  return hashtagsHtml && `<p class="hashtags">${hashtagsHtml}</p>`
+}
+
+/** For element content only. No attribute holds the user's text. */
+function escapeHtml(text: string): string {
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+}
