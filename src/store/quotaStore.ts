@@ -8,7 +8,7 @@ import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
 import { useEntitlementStore } from './entitlementStore'
-import { useSessionStore } from './sessionStore'
+import { getAccount, useSessionStore } from './sessionStore'
 
 type QuotaServices = Pick<Services, 'api' | 'network' | 'lifecycle'>
 
@@ -28,7 +28,7 @@ export function getQuotaSummary(): QuotaSummary {
 
 /** Stores the quota of `userId`, unless the account or the plan changed during the request. */
 export function cacheQuota(quota: QuotaState, userId: string | undefined): void {
-  const isSameUser = userId === useSessionStore.getState().account?.userId
+  const isSameUser = userId === getAccount()?.userId
   const activePlan = getActivePlan(useEntitlementStore.getState().entitlement, new Date())
   if (isSameUser && quota.plan === activePlan)
     useQuotaStore.setState({ quota, hasSyncError: false })
@@ -36,7 +36,7 @@ export function cacheQuota(quota: QuotaState, userId: string | undefined): void 
 
 /** Never rejects: after a failure the meter shows the cached quota with its "as of" time. */
 export async function refreshQuota({ api, network }: QuotaServices): Promise<void> {
-  const { account } = useSessionStore.getState()
+  const account = getAccount()
   if (account === null || !network.isOnline()) return
 
   const previousQuota = useQuotaStore.getState().quota

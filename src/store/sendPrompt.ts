@@ -18,7 +18,7 @@ import { useEntitlementStore } from './entitlementStore'
 import { useMessageStore } from './messageStore'
 import { cacheQuota, refreshQuota } from './quotaStore'
 import { putRecords } from './records'
-import { useSessionStore } from './sessionStore'
+import { getAccount } from './sessionStore'
 import { flushWrites } from './storage/persistence'
 
 type PromptServices = Pick<Services, 'api' | 'network' | 'lifecycle' | 'reportError'>
@@ -61,15 +61,15 @@ export async function sendPrompt(
   }
 }
 
-export function readConversation(brandId: string): ChatMessage[] {
-  return getConversation(useMessageStore.getState().values(), brandId)
+function readConversation(brandId: string): ChatMessage[] {
+  return getConversation(useMessageStore.getState(), brandId)
 }
 
 async function requestReply({ api }: PromptServices, prompt: ChatMessage): Promise<void> {
   const brand = useBrandStore.getState().get(prompt.brandId)
   if (brand === undefined) return
 
-  const { account } = useSessionStore.getState()
+  const account = getAccount()
   const quotaParams = buildQuotaParams(useEntitlementStore.getState().entitlement, new Date())
   const request = buildGenerateRequest(prompt, brand, readConversation(brand.id))
   const response = await api.generateCards({ ...request, ...quotaParams })
@@ -98,4 +98,9 @@ function storeFailure(prompt: ChatMessage, failure: SendFailure): SendFailure | 
 /** The user can delete the brand, or all data, while a request is pending. */
 function isDeleted(prompt: ChatMessage): boolean {
   return !useMessageStore.getState().has(prompt.id)
+}
+
+function classifyError(error: unknown): SendFailure {
+  if (!(error instanceof ApiError)) return { reason: 'server' }
+  return { reason: FAILURE_REASONS[error.code] ?? 'server', retryAt: error.retryAt?.toISOString() }
 }

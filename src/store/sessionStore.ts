@@ -9,6 +9,10 @@ type SessionServices = Pick<Services, 'api' | 'tokenStorage' | 'reportError'>
 
 export const useSessionStore = create<{ account: Account | null }>(() => ({ account: null }))
 
+export function getAccount(): Account | null {
+  return useSessionStore.getState().account
+}
+
 export async function signIn(
   { api, tokenStorage }: SessionServices,
   { email, code }: ApiSchemas['VerifyRequest'],
@@ -20,7 +24,7 @@ export async function signIn(
 
 /** Signs out on this phone, also when the server cannot be reached to revoke the session. */
 export async function signOut(services: SessionServices): Promise<void> {
-  if (useSessionStore.getState().account === null) return
+  if (getAccount() === null) return
   await services.api.signOut().catch(services.reportError)
   await clearSession(services)
 }
@@ -40,7 +44,7 @@ export function startSessionSync(services: SessionServices): Unsubscribe {
 /** iOS keeps the token after the app is deleted, and Android can lose the key that decrypts it. */
 async function clearIncompleteSession(services: SessionServices): Promise<void> {
   const hasToken = (await services.tokenStorage.getToken()) !== null
-  const hasAccount = useSessionStore.getState().account !== null
+  const hasAccount = getAccount() !== null
   if (hasToken !== hasAccount) await clearSession(services)
 }
 

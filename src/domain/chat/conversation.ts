@@ -12,8 +12,13 @@ interface GeneratedReply {
 }
 
 /** Returns the messages of one brand, from oldest to newest. */
-export function getConversation(messages: Iterable<ChatMessage>, brandId: string): ChatMessage[] {
-  return [...messages].filter((message) => message.brandId === brandId).sort(compareCreatedAt)
+export function getConversation(
+  messages: ReadonlyMap<string, ChatMessage>,
+  brandId: string,
+): ChatMessage[] {
+  return [...messages.values()]
+    .filter((message) => message.brandId === brandId)
+    .sort(compareCreatedAt)
 }
 
 function compareCreatedAt(a: ChatMessage, b: ChatMessage): number {

@@ -31,12 +31,7 @@ export function isValidPromptText(text: string): boolean {
 /** Replaces the previous prefill, and keeps what the user typed after the new one. */
 export function applyPrefill(draft: Draft, { text, templateId }: Prefill): Draft {
   const typedText = draft.text.replace(draft.prefilledText, '').trim()
-  return {
-    ...draft,
-    text: typedText === '' ? text : `${text.trimEnd()}\n${typedText}`,
-    prefilledText: text.trimEnd(),
-    templateId,
-  }
+  return { ...draft, text: `${text}\n${typedText}`.trim(), prefilledText: text, templateId }
 }
 
 /** Limits `cardCount` to `remainingCount`, with a minimum of 1. */

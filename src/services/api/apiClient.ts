@@ -3,7 +3,7 @@ import type { ZodType } from 'zod'
 
 import type { Unsubscribe } from '@/services/subscription'
 
-import { ApiError } from './apiError'
+import { hasErrorCode } from './apiError'
 import type { ApiSchemas, QuotaParams } from './apiTypes'
 import {
   emptyResponseSchema,
@@ -33,7 +33,7 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
     try {
       return await sendRequest(httpClient, config, schema)
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'unauthorized') {
+      if (hasErrorCode(error, 'unauthorized')) {
         unauthorizedListeners.forEach((listener) => listener())
       }
       throw error

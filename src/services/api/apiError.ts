@@ -21,3 +21,7 @@ export class ApiError extends Error {
     this.retryAt = options.retryAt
   }
 }
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useController, useForm } from 'react-hook-form'
+
+import { Button, TextField } from '@/components/ui'
+import { emailFormSchema } from '@/domain/account'
+import { useIsOnline } from '@/hooks/useIsOnline'
+import { useNow } from '@/hooks/useNow'
+import { describeRequestError } from '@/services/api/errorMessages'
+import { useServices } from '@/services/ServicesContext'
+
+import { SignInCard } from './SignInCard'
+
+interface EmailStepProps {
+  initialEmail: string
+  onCodeSent: (email: string) => void
+}
+
+export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
+  const { api } = useServices()
+  const isOnline = useIsOnline()
+  const now = useNow()
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  })
+  const { field, fieldState } = useController({ control, name: 'email' })
+  const codeRequest = useMutation({ mutationFn: (email: string) => api.requestCode({ email }) })
+  const requestError = codeRequest.error ? describeRequestError(codeRequest.error, now) : undefined
+
+  const submitForm = handleSubmit(({ email }) => {
+    if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) })
+  })
+
+  function changeEmail(text: string): void {
+    field.onChange(text)
+    if (codeRequest.isError) codeRequest.reset()
+  }
+
+  return (
+    <SignInCard
+      icon="zap"
+      title="Sign in to use AI"
+      message="We will email you a 6-digit code. No password needed, and it works for new accounts too."
+    >
+      <TextField
+        label="Email"
+        placeholder="name@example.com"
+        value={field.value}
+        error={fieldState.error?.message ?? requestError}
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        enterKeyHint="send"
+        submitBehavior="submit"
+        onChangeText={changeEmail}
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Button
+        label="Send code"
+        loading={codeRequest.isPending}
+        disabled={!isOnline}
+        onPress={() => void submitForm()}
+      />
+    </SignInCard>
+  )
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+
+import { ConfirmSheet } from '@/components/ui'
+import { useQuota } from '@/features/quota'
+import { useCreateCard } from '@/hooks/useCreateCard'
+import { useNow } from '@/hooks/useNow'
+import { formatLongDate } from '@/services/locale'
+
+interface RenewalSheetProps {
+  onClose: () => void
+}
+
+/** What a Pro user sees at zero quota, instead of the Paywall. */
+export function RenewalSheet({ onClose }: RenewalSheetProps): ReactElement {
+  const { limit, renewsAt } = useQuota()
+  const createCard = useCreateCard()
+  const now = useNow()
+
+  function startManualCard(): void {
+    onClose()
+    createCard()
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={`You have used all ${limit} AI cards`}
+      message={`They renew on ${formatLongDate(renewsAt, now)}. Until then you can write as many cards yourself as you like.`}
+      confirmLabel="Write one myself"
+      cancelLabel="Not now"
+      onConfirm={startManualCard}
+      onClose={onClose}
+    />
+  )
+}

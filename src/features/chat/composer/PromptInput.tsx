@@ -1,0 +1,74 @@
+import type { ReactElement, Ref } from 'react'
+import { StyleSheet, View, type TextInput } from 'react-native'
+
+import { CharacterCounter, GrowingTextInput, IconButton, Surface } from '@/components/ui'
+import { isValidPromptText } from '@/domain/chat/draft'
+import { MAX_MESSAGE_LENGTH } from '@/domain/chat/message'
+import { countCharacters } from '@/domain/text'
+import { updateDraft, useDraftField } from '@/store/draftStore'
+import { radii, spacing } from '@/theme'
+
+import { TemplateLabel } from './TemplateLabel'
+
+const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH * 0.9
+const MAX_INPUT_HEIGHT = 132
+
+interface PromptInputProps {
+  ref: Ref<TextInput>
+  brandId: string
+  isOnline: boolean
+  isReplyPending: boolean
+  onSend: () => void
+}
+
+export function PromptInput({
+  ref,
+  brandId,
+  isOnline,
+  isReplyPending,
+  onSend,
+}: PromptInputProps): ReactElement {
+  const text = useDraftField(brandId, 'text')
+  const characterCount = countCharacters(text.trim())
+
+  return (
+    <Surface padding={6} style={styles.frame}>
+      <TemplateLabel brandId={brandId} />
+      {characterCount > COUNTER_THRESHOLD && (
+        <View style={styles.counter}>
+          <CharacterCounter count={characterCount} limit={MAX_MESSAGE_LENGTH} />
+        </View>
+      )}
+      <View style={styles.row}>
+        <GrowingTextInput
+          ref={ref}
+          aria-label="Message"
+          aria-disabled={!isOnline}
+          placeholder="What do you want to say?"
+          value={text}
+          editable={isOnline}
+          color={isOnline ? 'text' : 'textSecondary'}
+          maxHeight={MAX_INPUT_HEIGHT}
+          onChangeText={(nextText) => updateDraft(brandId, { text: nextText })}
+          containerStyle={styles.inputContainer}
+          style={styles.input}
+        />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="accent"
+          disabled={!isOnline || isReplyPending || !isValidPromptText(text)}
+          onPress={onSend}
+        />
+      </View>
+    </Surface>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.cover + 1 },
+  counter: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
+  inputContainer: { flex: 1 },
+  input: { paddingVertical: 11, paddingLeft: spacing.md },
+})

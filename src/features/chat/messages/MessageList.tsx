@@ -1,0 +1,73 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui'
+import { hasTimeGap } from '@/domain/chat/conversation'
+import type { ChatMessage } from '@/domain/chat/message'
+import { useNow } from '@/hooks/useNow'
+import { formatDateTime } from '@/services/locale'
+import { spacing } from '@/theme'
+
+import { PromptMessage } from './PromptMessage'
+import { ReplyMessage } from './ReplyMessage'
+
+// Within this fraction of a screen from the end, the list follows new messages and the keyboard.
+const SCROLL_ANCHORING = { autoscrollToBottomThreshold: 0.3 }
+
+interface MessageListProps {
+  /** From oldest to newest, and not empty. */
+  messages: ChatMessage[]
+  isReplyPending: boolean
+  onRetry: (message: ChatMessage) => void
+  onReport: (message: ChatMessage) => void
+}
+
+export function MessageList({
+  messages,
+  isReplyPending,
+  onRetry,
+  onReport,
+}: MessageListProps): ReactElement {
+  const listRef = useRef<FlashListRef<ChatMessage>>(null)
+  const now = useNow()
+
+  useEffect(() => {
+    if (isReplyPending) listRef.current?.scrollToEnd({ animated: false })
+  }, [isReplyPending])
+
+  function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
+    return (
+      <View style={styles.row}>
+        {hasTimeGap(message, messages[index - 1]) && (
+          <Text variant="footnote" color="textSecondary" align="center">
+            {formatDateTime(new Date(message.createdAt), now)}
+          </Text>
+        )}
+        {message.role === 'user' ? (
+          <PromptMessage message={message} onRetry={onRetry} />
+        ) : (
+          <ReplyMessage message={message} onReport={onReport} />
+        )}
+      </View>
+    )
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      renderItem={renderMessage}
+      keyExtractor={(message) => message.id}
+      getItemType={(message) => `${message.role}-${message.cards.length}`}
+      initialScrollIndex={messages.length - 1}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+})
