@@ -1,9 +1,10 @@
 import type { ReactElement, Ref } from 'react'
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native'
 
 import {
   getMaxFontScale,
   resolveColor,
+  setOpacity,
   typography,
   useTheme,
   type ColorValue,
@@ -24,14 +25,19 @@ export function BaseTextInput({
   ...props
 }: BaseTextInputProps): ReactElement {
   const { colors, colorScheme } = useTheme()
+  const textColor = resolveColor(colors, color)
+  const cursorColor = color === 'onFill' ? textColor : colors.accent
 
   return (
     <TextInput
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
-      cursorColor={color === 'text' ? colors.accent : resolveColor(colors, color)}
-      style={[typography[variant], styles.input, { color: resolveColor(colors, color) }, style]}
+      cursorColor={cursorColor}
+      selectionHandleColor={cursorColor}
+      // iOS draws its cursor in this colour; Android draws it behind the selected text as given.
+      selectionColor={Platform.OS === 'android' ? setOpacity(cursorColor, 0.3) : cursorColor}
+      style={[typography[variant], styles.input, { color: textColor }, style]}
       {...props}
     />
   )

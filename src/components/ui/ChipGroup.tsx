@@ -49,7 +49,7 @@ export function ChipGroup<Value>({
     <View role="radiogroup" aria-label={label} style={[styles.group, styles[layout]]}>
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}

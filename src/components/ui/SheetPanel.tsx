@@ -92,7 +92,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       >
         <Animated.View style={[styles.panel, { backgroundColor: colors.background }, panelStyle]}>
           <Backdrop />
-          <GestureDetector gesture={createDragGesture()}>
+          <GestureDetector gesture={createDragGesture().withTestId('sheet-header')}>
             <View collapsable={false} style={styles.header}>
               <View style={[styles.handle, { backgroundColor: colors.inputBorder }]} />
               <View style={styles.titleRow}>

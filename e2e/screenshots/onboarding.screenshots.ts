@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test'
+
+import { captureScreen, expect, pressButton } from '../support'
+
+async function continueToPanel(page: Page, title: RegExp): Promise<void> {
+  await pressButton(page, 'Continue')
+  await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 })
+}
+
+captureScreen('onboarding-1-ideas', async (page) => {
+  await page.goto('/')
+  await expect(page.getByRole('heading', { name: /Never wonder/ })).toBeVisible()
+})
+
+captureScreen('onboarding-2-planning', async (page) => {
+  await page.goto('/')
+  await continueToPanel(page, /Give every idea/)
+})
+
+captureScreen('onboarding-3-teleprompter', async (page) => {
+  await page.goto('/')
+  await continueToPanel(page, /Give every idea/)
+  await continueToPanel(page, /Say it right/)
+})
+
+captureScreen('onboarding-4-create-brand', async (page) => {
+  await page.goto('/')
+  await pressButton(page, 'Skip')
+  await expect(page.getByRole('heading', { name: 'Your brand' })).toBeVisible()
+})

@@ -1,0 +1,46 @@
+import { render, screen } from '@testing-library/react-native'
+
+import { buildCard } from '@test/factories'
+
+import { CardListItem } from './CardListItem'
+
+const now = new Date(2027, 0, 9, 10)
+const scheduledAt = new Date(2027, 0, 9, 16, 30).toISOString()
+
+describe('CardListItem', () => {
+  it('includes the status, brand and favourite state in its label', () => {
+    render(<CardListItem card={buildCard({ favourite: true })} now={now} brandName="Studio Luna" />)
+
+    expect(screen.getByRole('button')).toHaveAccessibleName(
+      'Why your colour fades, Scripted, 3 steps, Studio Luna, Favourite',
+    )
+  })
+
+  it('shows the date and time of a scheduled card', () => {
+    render(<CardListItem card={buildCard({ status: 'scheduled', scheduledAt })} now={now} />)
+
+    expect(screen.getByText('Today, 16:30')).toBeOnTheScreen()
+  })
+
+  it('omits the date when timeOnly is set', () => {
+    render(
+      <CardListItem card={buildCard({ status: 'scheduled', scheduledAt })} now={now} timeOnly />,
+    )
+
+    expect(screen.getByText('16:30')).toBeOnTheScreen()
+  })
+
+  it('shows the clip count of a shot card', () => {
+    render(
+      <CardListItem card={buildCard({ status: 'shot', scheduledAt })} now={now} clipCount={2} />,
+    )
+
+    expect(screen.getByText('2 takes')).toBeOnTheScreen()
+  })
+
+  it('shows the hook only once when the card has no title', () => {
+    render(<CardListItem card={buildCard({ title: '', hook: 'Stop scrolling.' })} now={now} />)
+
+    expect(screen.getAllByText('Stop scrolling.')).toHaveLength(1)
+  })
+})
