@@ -1,5 +1,5 @@
 import type { CardStatus, VideoCard } from './card'
-import { matchesSearchTerms, toSearchTerms } from './search'
+import { searchCards } from './search'
 
 /** A filter that is `null` is off. */
 export interface CardFilters {
@@ -31,16 +31,14 @@ export function hasActiveFilters(filters: CardFilters): boolean {
 /** Returns the cards that pass every filter. Archived cards pass only under their own status. */
 export function filterCards(cards: readonly VideoCard[], filters: CardFilters): VideoCard[] {
   const { query, status, brandId, hasDate, favouritesOnly } = filters
-  const terms = toSearchTerms(query)
-
-  return cards.filter(
+  const candidates = cards.filter(
     (card) =>
       (status === null ? card.status !== 'archived' : card.status === status) &&
       (brandId === null || card.brandId === brandId) &&
       (hasDate === null || hasDate === (card.scheduledAt !== null)) &&
-      (!favouritesOnly || card.favourite) &&
-      matchesSearchTerms(card, terms),
+      (!favouritesOnly || card.favourite),
   )
+  return searchCards(candidates, query)
 }
 
 /** The id breaks ties, because storage returns cards in any order. */

@@ -21,37 +21,58 @@ const REPLACEMENTS: Record<string, string> = {
 }
 const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g')
 
-// An edit replaces the card object, so an entry is never stale.
-const searchTextCache = new WeakMap<VideoCard, string>()
+// An inverted index, because scanning the text of 5,000 cards takes longer than a frame. A document
+// is one card object. An edit replaces the object, so the edited card becomes a new document.
+const documentIdsByWord = new Map<string, number[]>()
+const documentIdByCard = new WeakMap<VideoCard, number>()
+let documentCount = 0
+
+/** Returns the cards whose text contains every word of `query`, ignoring case and accents. */
+export function searchCards(cards: VideoCard[], query: string): VideoCard[] {
+  return splitNormalizedWords(query).reduce(filterByTerm, cards)
+}
+
+export function isCardIndexed(card: VideoCard): boolean {
+  return documentIdByCard.has(card)
+}
+
+/** Adds the card to the index unless it is there, and returns its document id. */
+export function indexCard(card: VideoCard): number {
+  const existingId = documentIdByCard.get(card)
+  if (existingId !== undefined) return existingId
+
+  const documentId = documentCount
+  documentCount += 1
+  documentIdByCard.set(card, documentId)
+
+  const stepTexts = card.steps.map((step) => step.text)
+  const fields = [card.title, card.hook, card.script, card.caption, ...stepTexts, ...card.hashtags]
+  for (const word of splitNormalizedWords(fields.join(' '))) {
+    const documentIds = documentIdsByWord.get(word)
+    if (documentIds) documentIds.push(documentId)
+    else documentIdsByWord.set(word, [documentId])
+  }
+  return documentId
+}
+
+function filterByTerm(cards: VideoCard[], term: string): VideoCard[] {
+  if (cards.length === 0) return cards
+  cards.forEach(indexCard)
+
+  const isMatchByDocumentId = new Array<boolean>(documentCount).fill(false)
+  documentIdsByWord.forEach((documentIds, word) => {
+    if (!word.includes(term)) return
+    for (const documentId of documentIds) isMatchByDocumentId[documentId] = true
+  })
+  return cards.filter((card) => isMatchByDocumentId[indexCard(card)])
+}
 
 /** Returns the distinct words of `text`, without case and accents. */
-export function toSearchTerms(text: string): string[] {
+function splitNormalizedWords(text: string): string[] {
   const normalizedText = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character)
   return [...new Set(normalizedText.match(/\S+/g))]
-}
-
-/** Whether each term occurs in one of the card's text fields, in any order. */
-export function matchesSearchTerms(card: VideoCard, terms: readonly string[]): boolean {
-  return terms.every((term) => getSearchText(card).includes(term))
-}
-
-export function isSearchTextCached(card: VideoCard): boolean {
-  return searchTextCache.has(card)
-}
-
-/** Normalizing takes far longer than matching, so call this before the first search. */
-export function cacheSearchText(card: VideoCard): string {
-  const stepTexts = card.steps.map((step) => step.text)
-  const fields = [card.title, card.hook, card.script, card.caption, ...stepTexts, ...card.hashtags]
-  const searchText = toSearchTerms(fields.join(' ')).join(' ')
-  searchTextCache.set(card, searchText)
-  return searchText
-}
-
-function getSearchText(card: VideoCard): string {
-  return searchTextCache.get(card) ?? cacheSearchText(card)
 }

@@ -24,6 +24,8 @@ import {
 import { updateCard, useCardStore } from '@/store/cardStore'
 import { radii, sizes, spacing, useTheme } from '@/theme'
 
+import { CardTextInput } from './CardTextInput'
+
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },

@@ -1,0 +1,34 @@
+import { NOW } from '@test/clock'
+import { BRAND_ID, buildCard, buildClip } from '@test/factories'
+
+import { addCard, discardCardIfEmpty, getCards, setCardFields, useCardStore } from './cardStore'
+import { useClipStore } from './clipStore'
+import { putRecords } from './records'
+
+describe('setCardFields', () => {
+  it('sets updatedAt', () => {
+    const card = buildCard()
+    putRecords(useCardStore, [card])
+
+    setCardFields(card.id, { title: 'Box dye' })
+
+    expect(getCards().get(card.id)?.updatedAt).toBe(NOW.toISOString())
+  })
+
+  it('ignores a deleted card', () => {
+    setCardFields(buildCard().id, { title: 'Box dye' })
+
+    expect(getCards().size).toBe(0)
+  })
+})
+
+describe('discardCardIfEmpty', () => {
+  it('keeps an empty card that has a clip', () => {
+    const card = addCard({ brandId: BRAND_ID, source: 'manual' })
+    putRecords(useClipStore, [buildClip(card.id)])
+
+    discardCardIfEmpty(card.id)
+
+    expect(getCards().has(card.id)).toBe(true)
+  })
+})
