@@ -1,6 +1,8 @@
 import { create } from 'zustand'
 
 import { isUnsaved, type Clip } from '@/domain/clips/clip'
+import { getClipFileName } from '@/domain/clips/clipFileName'
+import type { Services } from '@/services/services'
 
 import { putRecords, removeRecords, type RecordMap } from './records'
 
@@ -11,8 +13,11 @@ export function putClip(clip: Clip): void {
 }
 
 /** Removes the clip from its card. The photo library keeps its copy of the video. */
-export function unlinkClip(clipId: string): void {
-  removeRecords(useClipStore, (clip) => clip.id === clipId)
+export function unlinkClip({ clipFiles }: Pick<Services, 'clipFiles'>, clip: Clip): void {
+  // Deleted now, because the next launch would link a remaining file to the card again.
+  const fileName = getClipFileName(clip)
+  if (clipFiles.findUri(fileName) !== null) clipFiles.deleteFile(fileName)
+  removeRecords(useClipStore, ({ id }) => id === clip.id)
 }
 
 /** Counts the clips that deleting these cards, or all cards by default, would destroy. */

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react'
+
+import { ShootingScreen, useShootBatch } from '@/features/shoot'
+import type { RootScreenProps } from '@/navigation/routes'
+import type { CameraFacing } from '@/services/camera'
+
+import { CaptureSession } from './CaptureSession'
+import { PermissionExplainer } from './PermissionExplainer'
+import { useRecordingPermissions } from './useRecordingPermissions'
+
+export function CameraScreen(props: RootScreenProps<'Camera'>): ReactElement {
+  const { navigation, route } = props
+  const batch = useShootBatch(props)
+  const permissions = useRecordingPermissions()
+  const [facing, setFacing] = useState<CameraFacing>('front')
+
+  function openTeleprompter(): void {
+    navigation.replace('Teleprompter', route.params)
+  }
+
+  return (
+    <ShootingScreen cardId={route.params.cardId}>
+      {(card) =>
+        permissions.areSettled ? (
+          <CaptureSession
+            key={card.id}
+            card={card}
+            batch={batch}
+            facing={facing}
+            isMuted={permissions.isMuted}
+            onSwitchCamera={() => setFacing(facing === 'front' ? 'back' : 'front')}
+            onOpenTeleprompter={openTeleprompter}
+          />
+        ) : (
+          <PermissionExplainer permissions={permissions} onOpenTeleprompter={openTeleprompter} />
+        )
+      }
+    </ShootingScreen>
+  )
+}

@@ -1,0 +1,131 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useBottomOffset } from '@/components/layout'
+import { Countdown } from '@/components/teleprompter'
+import { triggerHaptic } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { BatchBar, ChecklistSheet, type ScriptTiming, type ShootBatch } from '@/features/shoot'
+import { useAccess } from '@/hooks/useAccess'
+import { usePreferencesStore } from '@/store/preferencesStore'
+import { shootingColors, spacing } from '@/theme'
+
+import { CameraHeader } from './CameraHeader'
+import { CurrentStep } from './CurrentStep'
+import { OverlayButton } from './OverlayButton'
+import { RecordButton } from './RecordButton'
+import { RecordingNotice } from './RecordingNotice'
+import { ScriptToolbar } from './ScriptToolbar'
+import type { Recorder } from './useRecorder'
+
+interface CaptureControlsProps {
+  card: VideoCard
+  batch: ShootBatch | null
+  recorder: Recorder
+  timing: ScriptTiming
+  isMuted: boolean
+  /** The height of the preview beneath the script. The buttons stay within it. */
+  previewHeight: number
+  onSwitchCamera: () => void
+  onOpenTeleprompter: () => void
+}
+
+/** Everything beneath the script. On a short screen the footer also overlaps the preview. */
+export function CaptureControls({
+  card,
+  batch,
+  recorder: { state, dispatch, requestStop },
+  timing,
+  isMuted,
+  previewHeight,
+  onSwitchCamera,
+  onOpenTeleprompter,
+}: CaptureControlsProps): ReactElement {
+  const { isAllowed, openPaywall } = useAccess()
+  const countdownSec = usePreferencesStore(({ teleprompter }) => teleprompter.countdownSec)
+  const [isChecklistVisible, setIsChecklistVisible] = useState(false)
+  const bottomOffset = useBottomOffset()
+  const isLocked = !isAllowed({ feature: 'camera' })
+  const isIdle = state.status === 'preparing' || state.status === 'ready'
+
+  // Access is checked only here, so an expiry never interrupts a recording.
+  function startRecording(): void {
+    if (isLocked) {
+      openPaywall('camera')
+      return
+    }
+    triggerHaptic('impact')
+    dispatch({ type: 'startRequested', hasCountdown: countdownSec > 0, nowMs: Date.now() })
+  }
+
+  function stopRecording(): void {
+    triggerHaptic('impact')
+    requestStop('user')
+  }
+
+  return (
+    <>
+      <View style={[styles.overlay, { height: previewHeight }]}>
+        <CameraHeader state={state} isMuted={isMuted} />
+        <View style={styles.centre}>
+          {isIdle && (
+            <RecordingNotice
+              timing={timing}
+              isLocked={isLocked}
+              onOpenTeleprompter={onOpenTeleprompter}
+            />
+          )}
+          {state.status === 'countdown' ? (
+            <Countdown
+              durationSec={countdownSec}
+              onEnd={() => dispatch({ type: 'countdownEnded', nowMs: Date.now() })}
+              onCancel={stopRecording}
+            />
+          ) : (
+            <ScriptToolbar timing={timing} isIdle={isIdle} />
+          )}
+        </View>
+        <View style={styles.buttons}>
+          <OverlayButton
+            icon="check-square"
+            label="Steps"
+            onPress={() => setIsChecklistVisible(true)}
+          />
+          <RecordButton
+            status={state.status}
+            isLocked={isLocked}
+            onRecord={startRecording}
+            onStop={stopRecording}
+          />
+          <OverlayButton
+            icon="refresh-cw"
+            label="Switch camera"
+            disabled={!isIdle}
+            onPress={onSwitchCamera}
+          />
+        </View>
+      </View>
+      <View style={[styles.footer, { paddingBottom: bottomOffset }]}>
+        <CurrentStep card={card} isIdle={isIdle} />
+        {batch && <BatchBar batch={batch} card={card} disabled={!isIdle} />}
+      </View>
+      <ChecklistSheet
+        card={card}
+        visible={isChecklistVisible}
+        onClose={() => setIsChecklistVisible(false)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
+  centre: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
+  footer: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: spacing.md,
+    backgroundColor: shootingColors.overlay,
+  },
+})

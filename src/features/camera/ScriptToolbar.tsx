@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Chip, IconButton } from '@/components/ui'
+import {
+  FontSizeSlider,
+  formatCountdown,
+  SpeedSlider,
+  TimingSheet,
+  type ScriptTiming,
+} from '@/features/shoot'
+import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
+import { radii, shootingColors, spacing } from '@/theme'
+
+interface ScriptToolbarProps {
+  timing: ScriptTiming
+  /** Whether the recorder is waiting. A sheet would hide the stop button during a recording. */
+  isIdle: boolean
+}
+
+/** The script's speed, size and timing. A slider opens in place, so the script stays in view. */
+export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElement {
+  const { cameraFontSize, countdownSec } = usePreferencesStore((state) => state.teleprompter)
+  const [openControl, setOpenControl] = useState<'speed' | 'fontSize' | 'timing' | null>(null)
+
+  function closeControl(): void {
+    setOpenControl(null)
+  }
+
+  if (openControl === 'speed' || openControl === 'fontSize') {
+    return (
+      <View style={styles.sliderPanel}>
+        <View style={styles.slider}>
+          {openControl === 'speed' ? (
+            <SpeedSlider timing={timing} />
+          ) : (
+            <FontSizeSlider
+              fontSize={cameraFontSize}
+              onChange={(value) => updateTeleprompterPrefs({ cameraFontSize: value })}
+            />
+          )}
+        </View>
+        <IconButton
+          icon="check"
+          label="Close slider"
+          variant="plain"
+          color="accent"
+          onPress={closeControl}
+        />
+      </View>
+    )
+  }
+
+  return (
+    <View style={styles.chips}>
+      {timing.durationSec > 0 && (
+        <>
+          <Chip
+            icon="fast-forward"
+            label={`${timing.wordsPerMinute} wpm`}
+            aria-label={`Speed, ${timing.wordsPerMinute} wpm`}
+            onPress={() => setOpenControl('speed')}
+          />
+          <Chip
+            icon="type"
+            label={`${cameraFontSize} pt`}
+            aria-label={`Text size, ${cameraFontSize} pt`}
+            onPress={() => setOpenControl('fontSize')}
+          />
+        </>
+      )}
+      {isIdle && (
+        <Chip
+          icon="clock"
+          label={formatCountdown(countdownSec)}
+          aria-label={`Timing, countdown ${formatCountdown(countdownSec)}`}
+          onPress={() => setOpenControl('timing')}
+        />
+      )}
+      <TimingSheet timing={timing} visible={openControl === 'timing'} onClose={closeControl} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+  sliderPanel: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    borderRadius: radii.capsule,
+    backgroundColor: shootingColors.panel,
+  },
+  slider: { flex: 1 },
+})

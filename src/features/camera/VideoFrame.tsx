@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { radii, shootingColors } from '@/theme'
+
+const ASPECT_RATIO = 9 / 16
+
+interface VideoFrameProps {
+  onHeightChange?: (height: number) => void
+  children: ReactNode
+}
+
+/** The largest 9:16 frame that fits the window's width and its parent's free height. */
+export function VideoFrame({ onHeightChange, children }: VideoFrameProps): ReactElement {
+  const { width } = useWindowDimensions()
+
+  return (
+    <View style={[styles.bounds, { maxHeight: width / ASPECT_RATIO }]}>
+      <View
+        testID="video-frame"
+        onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+        style={styles.frame}
+      >
+        {children}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bounds: { flex: 1, alignItems: 'center' },
+  frame: {
+    position: 'absolute',
+    height: '100%',
+    aspectRatio: ASPECT_RATIO,
+    overflow: 'hidden',
+    borderRadius: radii.cover,
+    borderCurve: 'continuous',
+    backgroundColor: shootingColors.panel,
+  },
+})

@@ -1,0 +1,3 @@
+export { ClipList } from './ClipList'
+export { SaveRetryBanner } from './SaveRetryBanner'
+export { UnsavedClipBanner } from './UnsavedClipBanner'

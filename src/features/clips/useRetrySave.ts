@@ -1,0 +1,56 @@
+import { showToast, triggerHaptic } from '@/components/ui'
+import type { Clip } from '@/domain/clips/clip'
+import { formatCount } from '@/domain/text'
+import { useShowError } from '@/hooks/useShowError'
+import { useServices } from '@/services/ServicesContext'
+import { saveClip, useClipSaveStore } from '@/store/clipSaveStore'
+import { unlinkClip } from '@/store/clipStore'
+
+interface RetrySave {
+  isSaving: boolean
+  retrySave: () => void
+}
+
+/** Saves `unsavedClips` to the photo library on request, and shows the result. */
+export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
+  const services = useServices()
+  const showError = useShowError()
+  const isSaving = useClipSaveStore(({ pendingSaves }) =>
+    unsavedClips.some((clip) => pendingSaves[clip.id] !== undefined),
+  )
+
+  function openSettings(): void {
+    services.permissions
+      .openSettings()
+      .catch((error: unknown) => showError('Settings could not be opened.', error))
+  }
+
+  async function saveClips(): Promise<void> {
+    const results = await Promise.all(unsavedClips.map((clip) => saveClip(services, clip)))
+    const missingClips = unsavedClips.filter((_clip, index) => results[index] === 'fileMissing')
+
+    if (results.includes('permissionDenied')) {
+      showToast({
+        tone: 'warning',
+        message: 'Allow Hookline to add to Photos.',
+        action: { label: 'Open Settings', onPress: openSettings },
+      })
+    } else if (results.includes('failed')) {
+      showToast({ tone: 'danger', message: 'Still not saved. Free up some space and retry.' })
+    } else if (missingClips.length > 0) {
+      showToast({
+        tone: 'warning',
+        message: `This phone has no video for ${formatCount(missingClips.length, 'take')}.`,
+        action: {
+          label: 'Remove',
+          onPress: () => missingClips.forEach((clip) => unlinkClip(services, clip)),
+        },
+      })
+    } else {
+      triggerHaptic('success')
+      showToast({ tone: 'success', message: `${formatCount(results.length, 'take')} saved` })
+    }
+  }
+
+  return { isSaving, retrySave: () => void saveClips() }
+}

@@ -1,0 +1,53 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useKeepAwake } from 'expo-keep-awake'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { EmptyState } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
+import { useCard } from '@/hooks/useCards'
+import { shootingColors, ThemeProvider } from '@/theme'
+
+interface ShootingScreenProps {
+  cardId: string
+  children: (card: VideoCard) => ReactNode
+}
+
+/** The black root of the Teleprompter and the Camera. The display stays on while it is focused. */
+export function ShootingScreen({ cardId, children }: ShootingScreenProps): ReactElement {
+  const navigation = useNavigation()
+  const isFocused = useIsFocused()
+  const insets = useSafeAreaInsets()
+  const card = useCard(cardId)
+
+  return (
+    <ThemeProvider colorScheme="dark">
+      <View style={[styles.screen, { paddingTop: insets.top }]}>
+        {isFocused && <StatusBar style="light" />}
+        {isFocused && <KeepAwake />}
+        {card ? (
+          children(card)
+        ) : (
+          <EmptyState
+            icon="trash-2"
+            title="This card was deleted"
+            primaryAction={{ label: 'Close', onPress: () => navigation.goBack() }}
+          />
+        )}
+      </View>
+    </ThemeProvider>
+  )
+}
+
+/** A component, because `useKeepAwake` holds until unmount and a covered screen stays mounted. */
+function KeepAwake(): null {
+  // Deactivation rejects on Android when the activity has already been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return null
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: shootingColors.background },
+})

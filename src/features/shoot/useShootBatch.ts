@@ -1,0 +1,33 @@
+import type { RootScreenProps } from '@/navigation/routes'
+import { useCardStore } from '@/store/cardStore'
+
+/** The current card's part in a Shoot all run. */
+export interface ShootBatch {
+  /** "2 of 5" */
+  positionLabel: string
+  /** "Next video", or "Finish" on the last card. */
+  nextLabel: string
+  /** Opens the next card, or the summary after the last one. */
+  openNext: () => void
+}
+
+/** Returns `null` outside a Shoot all run. Cards deleted since the run began are left out. */
+export function useShootBatch({
+  navigation,
+  route,
+}: RootScreenProps<'Teleprompter' | 'Camera'>): ShootBatch | null {
+  const cards = useCardStore()
+  const batchCardIds = route.params.batchCardIds?.filter((cardId) => cards.has(cardId))
+  if (batchCardIds === undefined) return null
+
+  const index = batchCardIds.indexOf(route.params.cardId)
+  const nextCardId = batchCardIds[index + 1]
+  return {
+    positionLabel: `${index + 1} of ${batchCardIds.length}`,
+    nextLabel: nextCardId === undefined ? 'Finish' : 'Next video',
+    openNext: () => {
+      if (nextCardId === undefined) navigation.replace('ShootSummary', { batchCardIds })
+      else navigation.setParams({ cardId: nextCardId })
+    },
+  }
+}

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useBottomOffset } from '@/components/layout'
+import { Countdown, ScrollingScript } from '@/components/teleprompter'
+import { Divider } from '@/components/ui'
+import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import { getSpokenText } from '@/domain/script/spokenText'
+import { getChecklist } from '@/domain/teleprompter/checklist'
+import {
+  BatchBar,
+  ChecklistSheet,
+  TimingSheet,
+  useScriptTiming,
+  type ShootBatch,
+} from '@/features/shoot'
+import { usePreferencesStore } from '@/store/preferencesStore'
+import { radii, shootingColors, spacing } from '@/theme'
+
+import { FadingView } from './FadingView'
+import { PlaybackControls } from './PlaybackControls'
+import { ScriptEndActions } from './ScriptEndActions'
+import { TeleprompterHeader } from './TeleprompterHeader'
+import { useAutoHide } from './useAutoHide'
+import { usePlayback } from './usePlayback'
+
+type SheetName = 'checklist' | 'timing'
+
+interface ScriptPlayerProps {
+  card: VideoCard
+  batch: ShootBatch | null
+}
+
+export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
+  const preferences = usePreferencesStore((state) => state.teleprompter)
+  const { fontSize, mirror, countdownSec } = preferences
+  const spokenText = getSpokenText(card)
+  const timing = useScriptTiming(spokenText)
+  const playback = usePlayback({ spokenText, durationSec: timing.durationSec, countdownSec })
+  const areControlsHidden = useAutoHide(playback.status === 'playing', preferences)
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null)
+  const bottomOffset = useBottomOffset()
+  const hasEnded = playback.status === 'ended'
+
+  function openSheet(name: SheetName): void {
+    playback.pause()
+    setVisibleSheet(name)
+  }
+
+  function closeSheet(): void {
+    setVisibleSheet(null)
+  }
+
+  return (
+    <>
+      <TeleprompterHeader
+        scroll={playback.scroll}
+        checklist={getChecklist(card)}
+        areButtonsHidden={areControlsHidden}
+        onOpenChecklist={() => openSheet('checklist')}
+      />
+      <View style={[styles.body, { marginBottom: bottomOffset }]}>
+        <View style={styles.script}>
+          <ScrollingScript
+            scroll={playback.scroll}
+            variant="fullScreen"
+            fontSize={fontSize}
+            isMirrored={mirror}
+            onTap={playback.togglePlayback}
+          />
+          {playback.status === 'countdown' && (
+            <Countdown durationSec={countdownSec} onEnd={playback.play} onCancel={playback.pause} />
+          )}
+        </View>
+        <FadingView isHidden={areControlsHidden} style={styles.panel}>
+          {batch && (!hasEnded || isUnshot(card)) && (
+            <>
+              <BatchBar batch={batch} card={card} />
+              <Divider />
+            </>
+          )}
+          <View style={styles.panelContent}>
+            {hasEnded ? (
+              <ScriptEndActions card={card} batch={batch} onRestart={playback.restart} />
+            ) : (
+              <PlaybackControls
+                playback={playback}
+                timing={timing}
+                onOpenTiming={() => openSheet('timing')}
+              />
+            )}
+          </View>
+        </FadingView>
+      </View>
+      <ChecklistSheet card={card} visible={visibleSheet === 'checklist'} onClose={closeSheet} />
+      <TimingSheet timing={timing} visible={visibleSheet === 'timing'} onClose={closeSheet} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, justifyContent: 'flex-end' },
+  script: { position: 'absolute', inset: 0 },
+  panel: {
+    marginHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+    borderCurve: 'continuous',
+    borderColor: shootingColors.panelBorder,
+    backgroundColor: shootingColors.panel,
+    // Fades the script out before it passes behind the panel.
+    boxShadow: `0 0 36px 36px ${shootingColors.background}`,
+  },
+  panelContent: { gap: spacing.xs, paddingHorizontal: '4.5%', paddingBottom: spacing.lg },
+})

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react'
+
+import { countSpokenWords } from '@/domain/script/speechDuration'
+import { ShootingScreen, useShootBatch } from '@/features/shoot'
+import type { RootScreenProps } from '@/navigation/routes'
+
+import { NoScriptView } from './NoScriptView'
+import { ScriptPlayer } from './ScriptPlayer'
+
+export function TeleprompterScreen(props: RootScreenProps<'Teleprompter'>): ReactElement {
+  const batch = useShootBatch(props)
+
+  return (
+    <ShootingScreen cardId={props.route.params.cardId}>
+      {(card) =>
+        countSpokenWords(card.script) === 0 ? (
+          <NoScriptView key={card.id} card={card} batch={batch} />
+        ) : (
+          <ScriptPlayer key={card.id} card={card} batch={batch} />
+        )
+      }
+    </ShootingScreen>
+  )
+}

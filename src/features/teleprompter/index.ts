@@ -1,0 +1,1 @@
+export { TeleprompterScreen } from './TeleprompterScreen'
