@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import { subMinutes } from 'date-fns/subMinutes'
 
 import type { CardContent } from '@/domain/cards/card'
 import { scheduleCard } from '@/domain/cards/status'
+import { resolveReminderOffset } from '@/domain/planning/reminders'
 import { useServices } from '@/services/ServicesContext'
 import { addCard, updateCard } from '@/store/cardStore'
 import { requestPermission } from '@/store/permissionStore'
@@ -24,11 +24,9 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
   const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
 
   function scheduleWithDefaultReminder(cardId: string, scheduledAt: Date): void {
-    const hasReminder =
-      defaultOffsetMin !== null && subMinutes(scheduledAt, defaultOffsetMin) > new Date()
-    const offsetMin = hasReminder ? defaultOffsetMin : null
+    const offsetMin = resolveReminderOffset(defaultOffsetMin, scheduledAt, new Date())
     updateCard(cardId, (card) => scheduleCard(card, scheduledAt, offsetMin))
-    if (hasReminder) requestPermission(services, 'notifications').catch(services.reportError)
+    if (offsetMin !== null) requestPermission(services, 'notifications').catch(services.reportError)
   }
 
   return ({ content, templateId, scheduledAt } = {}) => {

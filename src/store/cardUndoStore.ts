@@ -11,7 +11,7 @@ interface CardUndoState {
   expiresAtMs: number
 }
 
-const useCardUndoStore = create<CardUndoState>(() => ({ deletions: [], expiresAtMs: 0 }))
+export const useCardUndoStore = create<CardUndoState>(() => ({ deletions: [], expiresAtMs: 0 }))
 
 /**
  * Deletes a card and returns the number of cards that `undoCardDeletions` would restore. A deletion

@@ -50,6 +50,7 @@ export function addHashtags(currentHashtags: readonly string[], text: string): A
   return { hashtags, rejected }
 }
 
-function getHashtagKey(hashtag: string): string {
+/** Hashtags with equal keys are duplicates. */
+export function getHashtagKey(hashtag: string): string {
   return hashtag.normalize('NFKC').toLowerCase()
 }
