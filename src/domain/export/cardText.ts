@@ -1,4 +1,5 @@
 import { getCardTitle, type Step } from '@/domain/cards/card'
+import { isBlankStep } from '@/domain/cards/steps'
 
 import { getDocumentDetails, type CardDocument } from './cardDocument'
 
@@ -23,7 +24,7 @@ function formatSection(heading: string, text: string): string {
 
 function formatSteps(steps: readonly Step[]): string {
   return steps
-    .filter((step) => step.text.trim() !== '')
+    .filter((step) => !isBlankStep(step))
     .map((step) => `${step.done ? '☑' : '☐'} ${step.text.trim()}`)
     .join('\n')
 }

@@ -1,4 +1,5 @@
 import { CARD_LIMITS, getCardTitle, type Step, type VideoCard } from '@/domain/cards/card'
+import { isBlankStep } from '@/domain/cards/steps'
 import { formatDuration } from '@/domain/dates'
 import { getDocumentDetails, type CardDocument } from '@/domain/export/cardDocument'
 import { splitDirections } from '@/domain/script/directions'
@@ -59,7 +60,7 @@ function renderSection(heading: string, contentHtml: string): string {
 
 function renderSteps(steps: readonly Step[]): string {
   const itemsHtml = steps
-    .filter((step) => step.text.trim() !== '')
+    .filter((step) => !isBlankStep(step))
     .map(
       ({ text, done }) =>
         `<li class="${done ? 'done' : ''}" dir="auto">${escapeHtml(text.trim())}</li>`,

@@ -54,7 +54,7 @@ export function buildStyleSheet([accent, darkAccent]: CoverGradient): string {
     .hook p { font-size: 20pt; font-weight: 700; line-height: 1.25; letter-spacing: -0.01em; }
     h1.long, .hook p.long { font-size: 13pt; line-height: 1.4; letter-spacing: 0; }
 
-    li { position: relative; padding-inline-start: 21pt; list-style: none; break-inside: avoid; }
+    li { position: relative; padding-inline-start: 21pt; list-style: none; }
     li::before {
       content: '';
       position: absolute;
