@@ -1,11 +1,13 @@
 import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui'
 import {
   accessibilityElement,
+  background,
   containerBackground,
   font,
   foregroundStyle,
   lineLimit,
   minimumScaleFactor,
+  padding,
   widgetURL,
 } from '@expo/ui/swift-ui/modifiers'
 import type { WidgetEnvironment } from 'expo-widgets'
@@ -18,7 +20,7 @@ import type { WidgetProps } from './widgetProps'
  * use only its parameters and the unaliased exports of `@expo/ui/swift-ui`.
  */
 export function renderIosWidget(
-  props: WidgetProps | Record<string, undefined>,
+  props: WidgetProps | { palettes?: undefined },
   environment: WidgetEnvironment,
 ): ReactElement {
   'widget'
@@ -35,21 +37,22 @@ export function renderIosWidget(
   const palette = props.palettes[environment.colorScheme ?? 'light']
   const isMedium = environment.widgetFamily === 'systemMedium'
   const detailStyle = foregroundStyle(palette.detail)
-  const background = containerBackground(
-    {
-      type: 'linearGradient',
-      colors: [palette.gradientStart, palette.gradientEnd],
-      startPoint: { x: 0.2, y: 0 },
-      endPoint: { x: 0.8, y: 1 },
-    },
-    'widget',
-  )
+  const gradient: Parameters<typeof containerBackground>[0] = {
+    type: 'linearGradient',
+    colors: [palette.gradientStart, palette.gradientEnd],
+    startPoint: { x: 0.2, y: 0 },
+    endPoint: { x: 0.8, y: 1 },
+  }
+  // iOS 16 has neither content margins nor container backgrounds.
+  const backgroundModifiers = environment.widgetContentMargins
+    ? [containerBackground(gradient, 'widget')]
+    : [padding({ all: 16 }), background(gradient)]
 
   return (
     <VStack
       alignment="leading"
       spacing={2}
-      modifiers={[background, widgetURL(props.url), accessibilityElement('combine')]}
+      modifiers={backgroundModifiers.concat(widgetURL(props.url), accessibilityElement('combine'))}
     >
       <HStack spacing={5}>
         <Image systemName="video.fill" size={11} color={palette.heading} />

@@ -46,7 +46,7 @@ export function getNotificationId(cardId: string): string {
 }
 
 /** Whole days are calendar days, so "1 day before" keeps the time of day across a clock change. */
-export function getTriggerTime(scheduledAt: Date | string, offsetMin: number): Date {
+function getTriggerTime(scheduledAt: Date | string, offsetMin: number): Date {
   const dayCount = Math.floor(offsetMin / minutesInDay)
   return subMinutes(subDays(scheduledAt, dayCount), offsetMin % minutesInDay)
 }

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { hasFutureReminder } from '@/domain/planning/reminders'
 import { useReminderPermission } from '@/features/schedule'
+import { useOpenSettings } from '@/hooks/useOpenSettings'
 
 interface RemindersOffBannerProps {
   cards: readonly VideoCard[]
@@ -12,7 +13,8 @@ interface RemindersOffBannerProps {
 
 /** Warns while a card has a reminder that the system would not show. */
 export function RemindersOffBanner({ cards, now }: RemindersOffBannerProps): ReactElement | null {
-  const { status, requestReminderPermission, openSettings } = useReminderPermission()
+  const { status, requestReminderPermission } = useReminderPermission()
+  const openSettings = useOpenSettings()
 
   if (status === undefined || status === 'granted') return null
   if (!cards.some((card) => hasFutureReminder(card, now))) return null

@@ -1,4 +1,5 @@
 import { showToast } from '@/components/ui'
+import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useShowError } from '@/hooks/useShowError'
 import type { PermissionStatus } from '@/services/permissions'
 import { useServices } from '@/services/ServicesContext'
@@ -8,19 +9,13 @@ interface ReminderPermission {
   status: PermissionStatus | undefined
   /** Shows the system prompt if it can, and warns when reminders stay off. */
   requestReminderPermission: () => void
-  openSettings: () => void
 }
 
 export function useReminderPermission(): ReminderPermission {
   const services = useServices()
   const showError = useShowError()
   const status = usePermissionStore((state) => state.notifications)
-
-  function openSettings(): void {
-    services.permissions
-      .openSettings()
-      .catch((error: unknown) => showError('Couldn’t open Settings.', error))
-  }
+  const openSettings = useOpenSettings()
 
   function warnUnlessGranted(nextStatus: PermissionStatus): void {
     if (nextStatus === 'granted') return
@@ -38,5 +33,5 @@ export function useReminderPermission(): ReminderPermission {
     )
   }
 
-  return { status, requestReminderPermission, openSettings }
+  return { status, requestReminderPermission }
 }

@@ -7,7 +7,9 @@ import { dateSettings, formatTime } from '@/services/locale'
 import type { TimePickerProps } from '@/services/timePicker'
 import { useTheme } from '@/theme'
 
-export const DeviceTimePicker = Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker
+export function DeviceTimePicker(props: TimePickerProps): ReactElement {
+  return Platform.OS === 'ios' ? <IosTimePicker {...props} /> : <AndroidTimePicker {...props} />
+}
 
 function IosTimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const { colors, colorScheme } = useTheme()
