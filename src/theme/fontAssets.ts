@@ -1,8 +1,8 @@
+import Feather from '@expo/vector-icons/Feather'
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
-import Feather from '@expo/vector-icons/Feather'
 
 import { fontFamilies } from './typography'
 

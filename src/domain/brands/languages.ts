@@ -1,3 +1,5 @@
+import { toSearchTerms } from '@/domain/cards/search'
+
 export interface Language {
   /** The English name, which a brand stores as `outputLanguage`. */
   name: string
@@ -74,13 +76,10 @@ export function searchLanguages(query: string, selectedName: string): Language[]
     codes: [],
   }
   const languages = [selectedLanguage, ...LANGUAGES.filter(({ name }) => name !== selectedName)]
-  const normalizedQuery = normalizeForSearch(query.trim())
+  const terms = toSearchTerms(query)
 
-  return languages.filter(({ name, nativeName }) =>
-    normalizeForSearch(`${name} ${nativeName}`).includes(normalizedQuery),
-  )
-}
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase()
+  return languages.filter(({ name, nativeName }) => {
+    const searchText = toSearchTerms(`${name} ${nativeName}`).join(' ')
+    return terms.every((term) => searchText.includes(term))
+  })
 }

@@ -54,6 +54,8 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
     onSave(fields)
   }
 
+  const submitForm = handleSubmit(saveBrand, () => triggerHaptic('error'))
+
   return (
     <>
       <ScreenScrollView bottomInset="none" contentContainerStyle={styles.fields}>
@@ -111,10 +113,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
         {children}
       </ScreenScrollView>
       <StickyFooter>
-        <Button
-          label="Save brand"
-          onPress={handleSubmit(saveBrand, () => triggerHaptic('error'))}
-        />
+        <Button label="Save brand" onPress={() => void submitForm()} />
       </StickyFooter>
     </>
   )
