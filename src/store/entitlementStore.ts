@@ -22,7 +22,7 @@ export function setEntitlement(entitlement: Entitlement): void {
 }
 
 /** Requests the current entitlement. A failure is reported and keeps the cached one. */
-export function refreshEntitlement({
+function refreshEntitlement({
   billing,
   reportError,
 }: Pick<Services, 'billing' | 'reportError'>): void {

@@ -8,18 +8,12 @@ import { toDayKey } from '@/domain/dates'
 import { timestampSchema } from '@/domain/fields'
 import { preferencesSchema } from '@/domain/preferences'
 
-const BACKUP_FORMAT = 'hookline-backup'
+export const BACKUP_FORMAT = 'hookline-backup'
 export const BACKUP_FORMAT_VERSION = 1
 
 export const COLLECTION_NAMES = ['brands', 'cards', 'messages', 'clips'] as const
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number]
-
-/** The fields that every format version has. */
-export const backupHeaderSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  formatVersion: z.int().positive(),
-})
 
 /** The user's own choices. The other preferences, such as AI consent, belong to one installation. */
 const backupPreferencesSchema = preferencesSchema.pick({
@@ -29,7 +23,9 @@ const backupPreferencesSchema = preferencesSchema.pick({
   teleprompter: true,
 })
 
-export const backupSchema = backupHeaderSchema.extend({
+export const backupSchema = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  formatVersion: z.int().positive(),
   exportedAt: timestampSchema,
   preferences: backupPreferencesSchema,
   brands: z.array(brandSchema),

@@ -18,8 +18,8 @@ export function formatBackupError(error: BackupError): string {
       return 'This file is empty. It may not have finished downloading.'
     case 'notUtf8':
       return 'This file isn’t UTF-8 text. If you edited your backup, save it again as UTF-8.'
-    case 'truncated':
-      return 'This file is cut short or damaged. It may not have finished downloading.'
+    case 'invalidJson':
+      return 'This file is cut short or isn’t valid JSON. Download it again, or choose an unedited copy.'
     case 'notBackup':
       return 'This file isn’t a Hookline backup. Look for a name that starts with “hookline-backup”.'
     case 'newerVersion':

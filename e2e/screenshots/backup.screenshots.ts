@@ -1,0 +1,39 @@
+import type { Page } from '@playwright/test'
+
+import { createSampleData } from '@dev/sampleData'
+import { buildBackupText } from '@test/backupFactories'
+
+import { pickBackupFile } from '../backupActions'
+import { captureScreen, openApp, pressButton } from '../support'
+
+const sampleData = createSampleData(new Date())
+const backupText = buildBackupText(sampleData)
+
+async function pickInSettings(page: Page, content: string, localData = sampleData) {
+  await openApp(page, localData)
+  await pressButton(page, 'Settings')
+  await pickBackupFile(page, content)
+  await page.getByRole('dialog').waitFor()
+}
+
+captureScreen('backup-onboarding', async (page) => {
+  await page.goto('/')
+  await pickBackupFile(page, backupText)
+  await page.getByRole('dialog').waitFor()
+})
+
+captureScreen('backup-merge', (page) =>
+  pickInSettings(page, backupText, { ...sampleData, cards: sampleData.cards.slice(5) }),
+)
+
+captureScreen('backup-up-to-date', (page) => pickInSettings(page, backupText))
+
+captureScreen('backup-truncated', (page) => pickInSettings(page, backupText.slice(0, 500)))
+
+captureScreen('backup-unreadable-record', async (page) => {
+  await openApp(page)
+  await page.evaluate(() => localStorage.setItem('card:damaged', '{'))
+  await page.reload()
+  await pressButton(page, 'Settings')
+  await pressButton(page, /^Export all data/)
+})

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test'
+
+import type { FakeBillingState } from '@dev/fakes/billing'
+import { buildQuota } from '@test/chatFactories'
+import { NOW } from '@test/clock'
+
+import { captureScreen, openApp, pressButton } from '../support'
+
+async function openPaywall(page: Page, billing: Partial<FakeBillingState> = {}, isOnline = true) {
+  await openApp(page, { fakes: { billing, network: { isOnline } } })
+  await pressButton(page, 'Get more')
+}
+
+captureScreen('paywall-upgrade', async (page) => {
+  await openPaywall(page)
+  await page.getByRole('radio', { name: /^Monthly/ }).click()
+})
+
+captureScreen('paywall-feature-annual', async (page) => {
+  await openApp(page, { fakes: { billing: { isTrialUsed: true } } })
+  await pressButton(page, 'Stats')
+  await pressButton(page, 'Unlock with Pro')
+  await page.getByRole('radio', { name: /^Annual/ }).click()
+})
+
+captureScreen('paywall-quota', async (page) => {
+  await page.clock.install({ time: NOW })
+  await openApp(page, { quota: buildQuota({ used: 3 }) })
+  await pressButton(page, 'Get more')
+  await page.getByRole('radio', { name: /^Monthly/ }).click()
+})
+
+captureScreen('paywall-loading', async (page) => {
+  await openPaywall(page, { storeStatus: 'unresponsive' })
+  await page.getByText('Getting prices').waitFor()
+})
+
+captureScreen('paywall-error', async (page) => {
+  await openPaywall(page, { storeStatus: 'unreachable' })
+  await page.getByText('Prices couldn’t be loaded').waitFor()
+})
+
+captureScreen('paywall-offline', async (page) => {
+  await openPaywall(page, { storeStatus: 'unreachable' }, false)
+  await page.getByRole('button', { name: 'Retry' }).waitFor()
+})
+
+captureScreen('paywall-unavailable', async (page) => {
+  await openPaywall(page, { storeStatus: 'noProducts' })
+  await page.getByText('Subscriptions are unavailable').waitFor()
+})
+
+captureScreen('paywall-cancelled', async (page) => {
+  await openPaywall(page, { purchaseOutcome: 'cancelled' })
+  await pressButton(page, 'Start 7-day free trial')
+  await page.getByText('Purchase cancelled').waitFor()
+})
+
+captureScreen('paywall-failed', async (page) => {
+  await openPaywall(page, { purchaseOutcome: 'failed' })
+  await pressButton(page, 'Start 7-day free trial')
+  await page.getByText('The purchase didn’t go through').waitFor()
+})
+
+captureScreen('paywall-nothing-to-restore', async (page) => {
+  await openPaywall(page)
+  await pressButton(page, 'Restore purchases')
+  await page.getByText('Nothing to restore').waitFor()
+})
+
+captureScreen('paywall-success', async (page) => {
+  await openPaywall(page)
+  await pressButton(page, 'Start 7-day free trial')
+  await page.getByText('You’re on Pro').waitFor()
+})
+
+captureScreen('paywall-terms', async (page) => {
+  await openPaywall(page)
+  await pressButton(page, 'Terms')
+  await page.getByRole('dialog').waitFor()
+})

@@ -1,0 +1,164 @@
+import { screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+
+import { navigationRef } from '@/navigation/navigationRef'
+import { getCards } from '@/store/cardStore'
+import { useSessionStore } from '@/store/sessionStore'
+import type { StoredData } from '@/store/storage/readStoredData'
+import { buildAccount, buildCard, buildClip, buildProEntitlement } from '@test/factories'
+import { navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+
+const account = buildAccount()
+const card = buildCard()
+
+async function openSettings(data: Partial<StoredData> = {}) {
+  const services = await renderApp({ cards: [card], ...data })
+  await navigateTo('Settings')
+  return services
+}
+
+describe('subscription', () => {
+  it('shows the plan and its renewal date', async () => {
+    await openSettings({ entitlement: buildProEntitlement() })
+
+    expect(screen.getByText('Monthly · renews on 16 January')).toBeOnTheScreen()
+  })
+
+  it('opens the subscription page of the platform’s store', async () => {
+    const { links } = await openSettings({ entitlement: buildProEntitlement() })
+
+    await pressButton('Manage subscription')
+
+    const expectedHost = Platform.OS === 'ios' ? 'apps.apple.com' : 'play.google.com'
+    expect(links.openedUrls).toEqual([expect.stringContaining(expectedHost)])
+  })
+
+  it('opens the Paywall on the free tier', async () => {
+    await openSettings()
+
+    await pressButton('Get Pro')
+
+    expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
+  })
+})
+
+describe('preferences', () => {
+  it.each([
+    ['Default reminder', '1 day before'],
+    ['Appearance', 'Dark'],
+  ])('keeps the choice of %s after a restart', async (title, option) => {
+    const services = await openSettings()
+    await pressButton(new RegExp(`^${title},`))
+    await user.press(await screen.findByRole('radio', { name: option }))
+
+    await restartApp(services)
+    await navigateTo('Settings')
+
+    expect(screen.getByRole('button', { name: `${title}, ${option}` })).toBeOnTheScreen()
+  })
+
+  it('previews the card that the widget shows', async () => {
+    const nextCard = buildCard({
+      title: 'Fringe rescue',
+      status: 'scheduled',
+      scheduledAt: '2027-01-10T09:00:00.000Z',
+    })
+    await openSettings({ cards: [nextCard], entitlement: buildProEntitlement() })
+
+    await pressButton('Widget')
+
+    expect(await screen.findByRole('img', { name: /Fringe rescue/ })).toBeOnTheScreen()
+  })
+})
+
+describe('account', () => {
+  async function confirmAccountDeletion() {
+    await pressButton('Delete account')
+    await screen.findByRole('heading', { name: 'Delete your account?' })
+    await pressButton('Delete account')
+  }
+
+  it('offers Sign in after signing out', async () => {
+    await openSettings({ account })
+
+    await pressButton('Sign out')
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+  })
+
+  it('says that local data stays and billing continues before a deletion', async () => {
+    await openSettings({ account })
+
+    await pressButton('Delete account')
+
+    expect(await screen.findByText(/cards and chats stay on this phone/)).toBeOnTheScreen()
+    expect(screen.getByText(/billing continues until you cancel/)).toBeOnTheScreen()
+  })
+
+  it('signs out and keeps the cards when the account is deleted', async () => {
+    await openSettings({ account })
+
+    await confirmAccountDeletion()
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+    expect(getCards().has(card.id)).toBe(true)
+  })
+
+  it('stays signed in when the deletion fails', async () => {
+    const { api } = await openSettings({ account })
+    api.deleteAccount.mockRejectedValueOnce(new Error('Network Error'))
+
+    await confirmAccountDeletion()
+
+    expect(await screen.findByText(/^Your account wasn’t deleted/)).toBeOnTheScreen()
+    expect(useSessionStore.getState().account).toEqual(account)
+  })
+
+  it('deletes the account on Retry', async () => {
+    const { api } = await openSettings({ account })
+    api.deleteAccount.mockRejectedValueOnce(new Error('Network Error'))
+    await confirmAccountDeletion()
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText('Account deleted')).toBeOnTheScreen()
+  })
+})
+
+describe('Delete all data', () => {
+  it('deletes nothing when the confirmation is cancelled', async () => {
+    await openSettings()
+
+    await pressButton('Delete all data')
+    await pressButton('Cancel')
+
+    expect(getCards().has(card.id)).toBe(true)
+  })
+
+  it('warns about a clip that is not in the photo library', async () => {
+    await openSettings({ clips: [buildClip(card.id, { assetId: null })] })
+
+    await pressButton('Delete all data')
+
+    expect(await screen.findByText(/^You will lose 1 take/)).toBeOnTheScreen()
+  })
+
+  it('returns to Onboarding', async () => {
+    await openSettings({ account })
+
+    await pressButton('Delete all data')
+    await pressButton('Delete everything')
+
+    await waitFor(() => expect(navigationRef.getCurrentRoute()?.name).toBe('Onboarding'))
+  })
+
+  it('shows an error when the records cannot be removed', async () => {
+    const { storage } = await openSettings()
+    await pressButton('Delete all data')
+    jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('EIO'))
+
+    await pressButton('Delete everything')
+
+    expect(await screen.findByText('Some of your data couldn’t be deleted yet.')).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,189 @@
+import fc from 'fast-check'
+
+import type { BackupData } from '@/domain/backup/backup'
+import { backupDataArbitrary } from '@test/backupArbitrary'
+import { buildBackupText, buildCollections, parseValidBackup } from '@test/backupFactories'
+import { buildQuota, buildReply } from '@test/chatFactories'
+import { NOW } from '@test/clock'
+import {
+  buildAccount,
+  buildCard,
+  buildClip,
+  buildPreferences,
+  buildProEntitlement,
+} from '@test/factories'
+import { SESSION_TOKEN } from '@test/fakes/apiServer'
+import { createFakeServices, type FakeServices } from '@test/fakes/services'
+import { startStores, stopStores } from '@test/startStores'
+
+import { exportBackup, restoreBackup } from './backup'
+import { SYNC_DELAY_MS } from './debouncedSync'
+import { deleteAllData } from './deleteAllData'
+import { usePreferencesStore } from './preferencesStore'
+import { readStoredData } from './storage/readStoredData'
+import { useStorageStatusStore } from './storage/storageStatusStore'
+
+afterEach(stopStores)
+
+async function exportText(services: FakeServices) {
+  await exportBackup(services)
+  return services.sharing.shareFile.mock.lastCall?.[0].content ?? ''
+}
+
+function restoreData(data: Partial<BackupData>) {
+  return restoreBackup(parseValidBackup(buildBackupText(data)))
+}
+
+async function readStorage(services: FakeServices) {
+  return (await readStoredData(services.storage)).data
+}
+
+describe('exportBackup', () => {
+  it('shares a JSON file that is named after the date', async () => {
+    const services = await startStores(buildCollections())
+
+    await exportBackup(services)
+
+    expect(services.sharing.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({
+        fileName: 'hookline-backup-2027-01-09.json',
+        mimeType: 'application/json',
+      }),
+    )
+  })
+
+  it('leaves out the account, the token, the entitlement and the quota', async () => {
+    const services = createFakeServices()
+    await services.tokenStorage.setToken(SESSION_TOKEN)
+    await startStores(
+      { account: buildAccount(), entitlement: buildProEntitlement(), quota: buildQuota() },
+      services,
+    )
+
+    const backup = JSON.parse(await exportText(services))
+
+    expect(Object.keys(backup)).toEqual([
+      'format',
+      'formatVersion',
+      'exportedAt',
+      'preferences',
+      'brands',
+      'cards',
+      'messages',
+      'clips',
+    ])
+  })
+
+  it('does not record an export that failed', async () => {
+    const services = await startStores(buildCollections())
+    services.sharing.shareFile.mockRejectedValue(new Error('ENOSPC'))
+
+    await expect(exportBackup(services)).rejects.toThrow('ENOSPC')
+
+    expect(usePreferencesStore.getState().lastExportedAt).toBeNull()
+  })
+})
+
+describe('restoreBackup', () => {
+  const card = buildCard()
+  const collections = buildCollections({
+    cards: [card, buildCard()],
+    messages: [buildReply()],
+    clips: [buildClip(card.id)],
+  })
+
+  it('gives back the same data after an export and deleteAllData', async () => {
+    const property = fc.asyncProperty(backupDataArbitrary, async (data) => {
+      const services = await startStores({
+        ...data,
+        preferences: buildPreferences(data.preferences),
+      })
+      const backupText = await exportText(services)
+      await deleteAllData(services)
+
+      await restoreBackup(parseValidBackup(backupText))
+
+      expect(await readStorage(services)).toEqual(
+        expect.objectContaining({
+          ...data,
+          preferences: expect.objectContaining(data.preferences),
+        }),
+      )
+    })
+
+    await fc.assert(property.afterEach(stopStores))
+  })
+
+  it('writes nothing when the same backup is restored again', async () => {
+    const services = await startStores()
+    await restoreData(collections)
+    const multiSet = jest.spyOn(services.storage, 'multiSet')
+
+    await restoreData(collections)
+
+    expect(multiSet).not.toHaveBeenCalled()
+  })
+
+  it('completes a restore that was interrupted after the first card', async () => {
+    const services = await startStores(buildCollections({ cards: [card] }))
+
+    await restoreData(collections)
+
+    expect(await readStorage(services)).toMatchObject(collections)
+  })
+
+  it('keeps a local card that is not in the backup', async () => {
+    const localCard = buildCard()
+    const services = await startStores(buildCollections({ cards: [localCard] }))
+
+    await restoreData(collections)
+
+    expect((await readStorage(services)).cards).toContainEqual(localCard)
+  })
+
+  it('schedules the reminder of a restored card', async () => {
+    const services = createFakeServices()
+    services.permissions.store.setState({ notifications: 'granted' })
+    await startStores({}, services)
+    const scheduledAt = '2027-01-10T09:00:00.000Z'
+
+    await restoreData({
+      cards: [buildCard({ status: 'scheduled', scheduledAt, reminderOffsetMin: 60 })],
+    })
+    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
+
+    expect(services.notifications.getReminders()).toMatchObject([
+      { triggerAt: new Date('2027-01-10T08:00:00.000Z') },
+    ])
+  })
+
+  it('keeps the preferences of a phone that already has a brand', async () => {
+    await startStores({
+      ...buildCollections(),
+      preferences: buildPreferences({ appearance: 'light' }),
+    })
+
+    await restoreData({ preferences: buildPreferences({ appearance: 'dark' }) })
+
+    expect(usePreferencesStore.getState().appearance).toBe('light')
+  })
+
+  it('does not carry AI consent over to another installation', async () => {
+    await startStores()
+
+    await restoreData({ preferences: buildPreferences({ aiConsentAt: NOW.toISOString() }) })
+
+    expect(usePreferencesStore.getState().aiConsentAt).toBeNull()
+  })
+
+  it('repairs an unreadable record with its copy in the backup', async () => {
+    const services = createFakeServices()
+    services.storage.values.set(`card:${card.id}`, '{"id":')
+    await startStores(buildCollections(), services)
+
+    await restoreData({ cards: [card] })
+
+    expect((await readStorage(services)).cards).toEqual([card])
+    expect(useStorageStatusStore.getState().unreadableKeys).toEqual([])
+  })
+})

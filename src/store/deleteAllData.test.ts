@@ -1,0 +1,109 @@
+import { DEFAULT_PREFERENCES } from '@/domain/preferences'
+import { buildCollections } from '@test/backupFactories'
+import { buildQuota, buildReply } from '@test/chatFactories'
+import {
+  buildAccount,
+  buildCard,
+  buildClip,
+  buildPreferences,
+  buildProEntitlement,
+} from '@test/factories'
+import { SESSION_TOKEN } from '@test/fakes/apiServer'
+import { createFakeServices } from '@test/fakes/services'
+import { startStores, stopStores } from '@test/startStores'
+
+import { SYNC_DELAY_MS } from './debouncedSync'
+import { deleteAllData } from './deleteAllData'
+
+const entitlement = buildProEntitlement()
+const card = buildCard({
+  status: 'scheduled',
+  scheduledAt: '2027-01-10T09:00:00.000Z',
+  reminderOffsetMin: 60,
+})
+
+afterEach(stopStores)
+
+/** Starts as a signed-in subscriber who has one record of each kind and a reminder. */
+async function startWithData(services = createFakeServices()) {
+  await services.tokenStorage.setToken(SESSION_TOKEN)
+  services.billing.store.setState({ entitlement })
+  services.permissions.store.setState({ notifications: 'granted' })
+  const data = {
+    ...buildCollections({ cards: [card], messages: [buildReply()], clips: [buildClip(card.id)] }),
+    account: buildAccount(),
+    entitlement,
+    preferences: buildPreferences({ appearance: 'dark' }),
+    quota: buildQuota({ plan: 'monthly' }),
+  }
+  return startStores(data, services)
+}
+
+describe('deleteAllData', () => {
+  it('leaves only the default preferences and the entitlement in storage', async () => {
+    const services = await startWithData()
+
+    await deleteAllData(services)
+
+    expect(Object.fromEntries(services.storage.values)).toEqual({
+      'format-version': '1',
+      entitlement: JSON.stringify(entitlement),
+      preferences: JSON.stringify(DEFAULT_PREFERENCES),
+    })
+  })
+
+  it('removes a key that could not be read', async () => {
+    const services = createFakeServices()
+    services.storage.values.set('card:damaged', '{"title":"Private')
+    await startWithData(services)
+
+    await deleteAllData(services)
+
+    expect(services.storage.values.has('card:damaged')).toBe(false)
+  })
+
+  it('deletes the session token when the server is unreachable', async () => {
+    const services = await startWithData()
+    services.api.signOut.mockRejectedValue(new Error('Network Error'))
+
+    await deleteAllData(services)
+
+    expect(await services.tokenStorage.getToken()).toBeNull()
+  })
+
+  it('deletes the temporary export files', async () => {
+    const services = await startWithData()
+    services.sharing.deleteTemporaryFiles.mockClear()
+
+    await deleteAllData(services)
+
+    expect(services.sharing.deleteTemporaryFiles).toHaveBeenCalled()
+  })
+
+  it('cancels the reminders', async () => {
+    const services = await startWithData()
+    expect(services.notifications.getReminders()).toHaveLength(1)
+
+    await deleteAllData(services)
+    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
+
+    expect(services.notifications.getReminders()).toEqual([])
+  })
+
+  it('clears the widget', async () => {
+    const services = await startWithData()
+    expect(services.widget.getContent()).toMatchObject({ kind: 'card' })
+
+    await deleteAllData(services)
+    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
+
+    expect(services.widget.getContent()).toEqual({ kind: 'empty' })
+  })
+
+  it('rejects when the records cannot be removed', async () => {
+    const services = await startWithData()
+    jest.spyOn(services.storage, 'multiRemove').mockRejectedValueOnce(new Error('EIO'))
+
+    await expect(deleteAllData(services)).rejects.toThrow('could not remove the records')
+  })
+})
