@@ -31,6 +31,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundImage: './assets/adaptive-icon-background.png',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],

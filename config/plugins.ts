@@ -11,6 +11,7 @@ const androidWidget = {
   description: WIDGET_DESCRIPTION,
   minHeight: '110dp',
   targetCellHeight: 2,
+  resizeMode: 'horizontal|vertical',
   // 30 minutes is the shortest period that Android allows.
   updatePeriodMillis: 1_800_000,
 }
@@ -23,7 +24,7 @@ export const plugins: ExpoConfig['plugins'] = [
     'expo-splash-screen',
     {
       image: './assets/splash-icon.png',
-      imageWidth: 160,
+      imageWidth: 112,
       backgroundColor: lightColors.background,
       dark: { backgroundColor: darkColors.background },
     },

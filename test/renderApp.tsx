@@ -5,6 +5,7 @@ import { navigationRef } from '@/navigation/navigationRef'
 import type { StoredData } from '@/store/storage/readStoredData'
 
 import { buildBrand, buildPreferences } from './factories'
+import { SESSION_TOKEN } from './fakes/apiServer'
 import { createFakeServices, type FakeServices } from './fakes/services'
 import { buildStorageEntries } from './storageEntries'
 import { resetStores } from './zustandMock'
@@ -13,8 +14,8 @@ export const user = userEvent.setup()
 
 /**
  * Renders the whole app on storage that holds `data`. The default is a free, signed-out user with
- * one brand. An `account` also gets a session token, and an `entitlement` is also what the fake
- * billing service reports.
+ * one brand. An `account` also gets a session token, and the fake services report the same
+ * `entitlement` and `quota`.
  */
 export async function renderApp(
   data: Partial<StoredData> = {},
@@ -22,7 +23,8 @@ export async function renderApp(
 ) {
   const storedData = { brands: [buildBrand()], preferences: buildPreferences(), ...data }
   await services.storage.multiSet(buildStorageEntries(storedData))
-  if (data.account) await services.tokenStorage.setToken('session-token')
+  if (data.account) await services.tokenStorage.setToken(SESSION_TOKEN)
+  if (data.quota) services.api.server.setQuota(data.quota)
   if (data.entitlement) services.billing.store.setState({ entitlement: data.entitlement })
 
   return launchApp(services)

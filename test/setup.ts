@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup'
 
 import { configureGlobal } from 'fast-check'
 import failOnConsole from 'jest-fail-on-console'
+import { Platform, ReactNativeVersion } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
 
 import { NOW } from './clock'
@@ -35,6 +36,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }))
+
+// The test renderer has no native scroll view for Reanimated to observe.
+jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
+  useScrollOffset: () => jest.requireActual('react-native-reanimated').useSharedValue(0),
+}))
+
+// React Native's mock reports version 1000.0, for which the stack navigator uses a deprecated API.
+const { major, minor } = ReactNativeVersion
+Object.assign(Platform.constants, { reactNativeVersion: { major, minor } })
 
 setUpTests()
 failOnConsole()

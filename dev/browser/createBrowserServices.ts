@@ -5,11 +5,14 @@ import { createDeviceLinkService } from '@/services/device/links'
 import type { Services } from '@/services/services'
 import { createDevApiClient, failureModeStore } from '@dev/devApiClient'
 import { createFakeBillingService, type FakeBillingService } from '@dev/fakes/billing'
-import { createFakeCameraService } from '@dev/fakes/camera'
+import { createFakeCameraService, type FakeCameraService } from '@dev/fakes/camera'
 import { createFakeClipFileService } from '@dev/fakes/clipFiles'
 import { FakeTimePicker } from '@dev/fakes/FakeTimePicker'
 import { createFakeLifecycleService, type FakeLifecycleService } from '@dev/fakes/lifecycle'
-import { createFakeMediaLibraryService } from '@dev/fakes/mediaLibrary'
+import {
+  createFakeMediaLibraryService,
+  type FakeMediaLibraryService,
+} from '@dev/fakes/mediaLibrary'
 import { createFakeNetworkService, type FakeNetworkService } from '@dev/fakes/network'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
 import { createFakePermissionService, type FakePermissionService } from '@dev/fakes/permissions'
@@ -24,7 +27,9 @@ import { createBrowserSharingService } from './sharing'
 
 export interface BrowserServices extends Services {
   billing: FakeBillingService
+  camera: FakeCameraService
   lifecycle: FakeLifecycleService
+  mediaLibrary: FakeMediaLibraryService
   network: FakeNetworkService
   permissions: FakePermissionService
 }
@@ -55,7 +60,10 @@ export async function createBrowserServices(): Promise<BrowserServices> {
 
   await Promise.all([
     persistFakeState('billing', services.billing.store),
+    persistFakeState('camera', services.camera.store),
+    persistFakeState('clipFiles', services.clipFiles.store),
     persistFakeState('failureMode', failureModeStore),
+    persistFakeState('mediaLibrary', services.mediaLibrary.store),
     persistFakeState('network', services.network.store),
     persistFakeState('permissions', services.permissions.store),
     persistFakeState('tokenStorage', tokenStorage.store),

@@ -27,9 +27,23 @@ const PERMISSION_OPTIONS: ChipOption<FakePermissionState>[] = [
   { value: 'blocked', label: 'Denied' },
 ]
 
-/** Switches for what a phone's own settings control. */
+const CAMERA_FAILURE_OPTIONS = [
+  { value: 'none', label: 'None' },
+  { value: 'mount', label: 'On start' },
+  { value: 'record', label: 'On record' },
+  { value: 'stop', label: 'On stop' },
+] as const
+
+const SAVE_FAILURE_OPTIONS: ChipOption<boolean>[] = [
+  { value: false, label: 'Succeeds' },
+  { value: true, label: 'Fails' },
+]
+
+/** Switches for the fake network, permissions, camera and photo library. */
 export function DeviceControls({ services }: { services: BrowserServices }): ReactElement {
-  const { lifecycle, network, permissions } = services
+  const { camera, lifecycle, mediaLibrary, network, permissions } = services
+  const { failure } = useStore(camera.store)
+  const { shouldFail } = useStore(mediaLibrary.store)
   const { isOnline } = useStore(network.store)
   const permissionStates = useStore(permissions.store)
 
@@ -55,6 +69,18 @@ export function DeviceControls({ services }: { services: BrowserServices }): Rea
           onChange={(state) => setPermissionState(name, state)}
         />
       ))}
+      <MenuChoice
+        label="Camera failure"
+        options={CAMERA_FAILURE_OPTIONS}
+        value={failure}
+        onChange={(value) => camera.store.setState({ failure: value })}
+      />
+      <MenuChoice
+        label="Saving to the photo library"
+        options={SAVE_FAILURE_OPTIONS}
+        value={shouldFail}
+        onChange={(value) => mediaLibrary.store.setState({ shouldFail: value })}
+      />
     </>
   )
 }

@@ -6,7 +6,7 @@ import { useTheme } from '@/theme'
 
 import { navigationRef } from './navigationRef'
 import { RootStack } from './RootStack'
-import { StorageBanner } from './StorageBanner'
+import { StorageBannerLayout } from './StorageBannerLayout'
 import { useDeepLinks } from './useDeepLinks'
 
 export function Navigation(): ReactElement {
@@ -28,8 +28,9 @@ export function Navigation(): ReactElement {
       onReady={() => setIsReady(true)}
     >
       <OverlayProvider>
-        <RootStack />
-        <StorageBanner />
+        <StorageBannerLayout>
+          <RootStack />
+        </StorageBannerLayout>
       </OverlayProvider>
     </NavigationContainer>
   )

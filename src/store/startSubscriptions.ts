@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
+import { discardEmptyCards } from './cardStore'
 import { startClipFileSync } from './clipFileSync'
 import { startEntitlementSync } from './entitlementStore'
 import { failInterruptedMessages } from './messageStore'
@@ -24,6 +25,7 @@ export function startSubscriptions(services: Services): Unsubscribe {
     startClipFileSync(services),
   ]
   failInterruptedMessages()
+  discardEmptyCards()
 
   return combineSubscriptions(subscriptions)
 }

@@ -1,0 +1,41 @@
+import type { Page } from '@playwright/test'
+
+import { captureScreen, expect, openApp, pressButton } from '../support'
+
+async function reloadWithStoredValue(page: Page, key: string, value: string) {
+  await openApp(page)
+  await page.addInitScript((entry) => localStorage.setItem(entry.key, entry.value), { key, value })
+  await page.reload()
+}
+
+captureScreen('startup-unreadable-record', async (page) => {
+  await reloadWithStoredValue(page, 'card:corrupt', '{"id":')
+  await expect(page.getByText('1 saved item could not be opened')).toBeVisible()
+})
+
+captureScreen('startup-newer-format', async (page) => {
+  await reloadWithStoredValue(page, 'format-version', '2')
+  await expect(page.getByRole('heading', { name: 'Update Hookline' })).toBeVisible()
+})
+
+captureScreen('startup-read-error', async (page) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage is unavailable')
+    }
+  })
+  await openApp(page)
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible()
+})
+
+captureScreen('startup-write-error', async (page) => {
+  await openApp(page)
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible()
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full')
+    }
+  })
+  await pressButton(page, 'New card')
+  await expect(page.getByText('Your latest changes are not saved yet')).toBeVisible()
+})
