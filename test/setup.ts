@@ -38,7 +38,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }))
 
 // The test renderer has no native scroll view for Reanimated to observe.
-jest.mock('react-native-reanimated/src/hook/useScrollOffset', () => ({
+jest.mock('react-native-reanimated/lib/module/hook/useScrollOffset', () => ({
   useScrollOffset: () => jest.requireActual('react-native-reanimated').useSharedValue(0),
 }))
 
