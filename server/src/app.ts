@@ -2,9 +2,9 @@ import cors from 'cors'
 import express, { type Express, type Router } from 'express'
 import helmet from 'helmet'
 import type { Logger } from 'pino'
-import { handleError, handleUnknownRoute } from './http/error-handlers.js'
+import { createErrorHandler, handleUnknownRoute } from './http/error-handlers.js'
 import { parseJsonBody } from './http/json-body.js'
-import { createRequestLogger } from './http/request-logger.js'
+import { createRequestLogger, REQUEST_ID_HEADER } from './http/request-logger.js'
 
 interface AppOptions {
   logger: Logger
@@ -21,10 +21,10 @@ export function createApp(router: Router, options: AppOptions): Express {
 
   app.use(createRequestLogger(options.logger))
   app.use(helmet())
-  app.use(cors({ origin: options.corsOrigins, exposedHeaders: ['Retry-After', 'X-Request-Id'] }))
+  app.use(cors({ origin: options.corsOrigins, exposedHeaders: ['Retry-After', REQUEST_ID_HEADER] }))
   app.use(parseJsonBody)
   app.use(router)
   app.use(handleUnknownRoute)
-  app.use(handleError)
+  app.use(createErrorHandler(options.logger))
   return app
 }

@@ -67,11 +67,10 @@ export async function findSessionUserId(
   tokenHash: string,
   now: Date,
 ): Promise<string | undefined> {
-  const { rows } = await database.query<{ userId: string }>({
-    name: 'find-session-user-id',
-    text: 'SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND expires_at > $2',
-    values: [tokenHash, now],
-  })
+  const { rows } = await database.query<{ userId: string }>(
+    'SELECT user_id AS "userId" FROM sessions WHERE token_hash = $1 AND expires_at > $2',
+    [tokenHash, now],
+  )
   return rows[0]?.userId
 }
 

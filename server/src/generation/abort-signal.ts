@@ -1,5 +1,6 @@
 import type { Response } from 'express'
 import { ApiError } from '../http/api-error.js'
+import { ResponseClosedError } from '../http/error-handlers.js'
 
 /** Shorter than the app's request timeout of 30 s, so that the app receives the error. */
 export const MODEL_TIMEOUT_MS = 25_000
@@ -16,7 +17,7 @@ export function createGenerationSignal(response: Response, timeoutMs: number): A
 
   response.once('close', () => {
     clearTimeout(timer)
-    controller.abort()
+    controller.abort(new ResponseClosedError())
   })
   return controller.signal
 }

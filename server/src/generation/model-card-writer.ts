@@ -54,6 +54,8 @@ export function createModelCardWriter(config: ModelConfig): CardWriter {
     project: null,
     logLevel: 'off',
     maxRetries: 0,
+    // To follow a redirect, fetch would keep a second copy of each request body.
+    fetchOptions: { redirect: 'error' },
   })
 
   return {

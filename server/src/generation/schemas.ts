@@ -4,7 +4,7 @@ import { quotaParamsSchema, quotaSchema } from '../quota/schemas.js'
 
 export const MAX_CARDS_PER_REQUEST = 3
 export const MAX_MESSAGE_LENGTH = 4000
-const MAX_MESSAGE_COUNT = 20
+export const MAX_MESSAGE_COUNT = 20
 
 export const CARD_LIMITS = {
   titleLength: 120,

@@ -1,27 +1,27 @@
 import { randomUUID } from 'node:crypto'
-import type { IRoute, Request, RequestHandler, Response } from 'express'
+import type { IRoute, RequestHandler } from 'express'
 import type { Logger } from 'pino'
-import { pinoHttp } from 'pino-http'
 
-function assignRequestId(_request: Request, response: Response): string {
-  const requestId = randomUUID()
-  response.setHeader('X-Request-Id', requestId)
-  return requestId
-}
+export const REQUEST_ID_HEADER = 'X-Request-Id'
 
-/** Logs the matched route instead of the URL and no header, because both are client input. */
+/** Logs one entry per request. It names the matched route, because the URL is client input. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    genReqId: assignRequestId,
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-    wrapSerializers: false,
-    serializers: {
-      req: (request: Request) => ({ id: request.id, method: request.method }),
-      res: (response: Response) => ({
-        route: (response.req.route as IRoute | undefined)?.path,
-        statusCode: response.headersSent ? response.statusCode : undefined,
-      }),
-    },
-  })
+  return (request, response, next) => {
+    const requestId = randomUUID()
+    const startTime = performance.now()
+    response.setHeader(REQUEST_ID_HEADER, requestId)
+
+    response.on('close', () => {
+      const isCompleted = response.writableFinished
+      const entry = {
+        requestId,
+        method: request.method,
+        route: (request.route as IRoute | undefined)?.path,
+        status: isCompleted ? response.statusCode : undefined,
+        durationMs: Math.round(performance.now() - startTime),
+      }
+      logger.info(entry, isCompleted ? 'request completed' : 'request aborted')
+    })
+    next()
+  }
 }

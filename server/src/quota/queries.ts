@@ -7,26 +7,43 @@ export interface ChargeKey {
   requestId: string
 }
 
-/** Reads 32 days: the longest period, plus one for the difference between time zones. */
+// $2 is the current time. A period started at most 30 days ago, and the dates of two time zones
+// differ by at most 2 days.
+const SELECT_USAGE_HISTORY = `
+  SELECT billing_day AS "billingDay", (
+    SELECT coalesce(json_agg(entry), '[]')
+    FROM (
+      SELECT tier, charged_on AS "chargedOn", card_count AS "cardCount"
+      FROM card_usage
+      WHERE card_usage.user_id = users.id AND charged_on >= $2::timestamptz::date - 32
+    ) AS entry
+  ) AS entries
+  FROM users`
+
 export async function findUsageHistory(
   database: Queryable,
   userId: string,
   now: Date,
 ): Promise<UsageHistory | undefined> {
+  const { rows } = await database.query<UsageHistory>(`${SELECT_USAGE_HISTORY} WHERE id = $1`, [
+    userId,
+    now,
+  ])
+  return rows[0]
+}
+
+/** Authenticates and reads in one prepared statement, for `GET /quota`, the most frequent request. */
+export async function findUsageHistoryBySession(
+  database: Queryable,
+  tokenHash: string,
+  now: Date,
+): Promise<UsageHistory | undefined> {
   const { rows } = await database.query<UsageHistory>({
-    name: 'find-usage-history',
-    text: `
-      SELECT billing_day AS "billingDay", (
-        SELECT coalesce(json_agg(entry), '[]')
-        FROM (
-          SELECT charged_on AS "chargedOn", tier, sum(card_count) AS "cardCount"
-          FROM card_usage
-          WHERE user_id = users.id AND charged_on >= $2::date - 32
-          GROUP BY charged_on, tier
-        ) AS entry
-      ) AS entries
-      FROM users WHERE id = $1`,
-    values: [userId, now],
+    name: 'find-usage-history-by-session',
+    text: `${SELECT_USAGE_HISTORY}
+      JOIN sessions ON sessions.user_id = users.id
+      WHERE token_hash = $1 AND expires_at > $2`,
+    values: [tokenHash, now],
   })
   return rows[0]
 }

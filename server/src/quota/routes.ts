@@ -1,16 +1,20 @@
 import type { Response, Router } from 'express'
-import { authenticateUser } from '../auth/sessions.js'
+import { getTokenHash, throwUnauthorized } from '../auth/sessions.js'
 import type { Dependencies } from '../dependencies.js'
 import { parseRequest } from '../http/validation.js'
-import { applyPlanPolicy } from './rules.js'
+import { findUsageHistoryBySession } from './queries.js'
+import { applyPlanPolicy, computeQuotaStatus } from './rules.js'
 import { quotaParamsSchema, type Quota } from './schemas.js'
-import { getQuotaStatus } from './service.js'
 
 export function addQuotaRoutes(router: Router, { pool, trustClientPlan }: Dependencies): void {
   router.get('/quota', async (request, response: Response<Quota>) => {
-    const userId = await authenticateUser(pool, request)
+    const now = new Date()
+    const history = await findUsageHistoryBySession(pool, getTokenHash(request), now)
+    if (!history) {
+      throwUnauthorized()
+    }
     const params = parseRequest(quotaParamsSchema, request.query)
-    const { quota } = await getQuotaStatus(pool, userId, applyPlanPolicy(params, trustClientPlan))
+    const { quota } = computeQuotaStatus(history, applyPlanPolicy(params, trustClientPlan), now)
     response.set('Cache-Control', 'no-store').json(quota)
   })
 }

@@ -46,13 +46,16 @@ function sumUsage(history: UsageHistory, tier: Tier, { start, end }: Period): nu
 function resolveBillingDay(
   history: UsageHistory,
   today: CalendarDate,
-  purchaseDay: number | undefined,
+  { purchasedAt, timeZone }: QuotaParams,
 ): number {
   const { billingDay } = history
   if (billingDay !== null && sumUsage(history, 'pro', getPeriod(today, billingDay)) > 0) {
     return billingDay
   }
-  return purchaseDay ?? billingDay ?? FIRST_DAY_OF_MONTH
+  if (purchasedAt) {
+    return getLocalDate(new Date(purchasedAt), timeZone).day
+  }
+  return billingDay ?? FIRST_DAY_OF_MONTH
 }
 
 export function applyPlanPolicy(params: QuotaParams, trustClientPlan: boolean): QuotaParams {
@@ -61,14 +64,14 @@ export function applyPlanPolicy(params: QuotaParams, trustClientPlan: boolean): 
 
 export function computeQuotaStatus(
   history: UsageHistory,
-  { plan = 'none', purchasedAt, timeZone = 'UTC' }: QuotaParams,
+  params: QuotaParams,
   now: Date,
 ): QuotaStatus {
+  const { plan = 'none', timeZone } = params
   const tier = plan === 'none' ? 'free' : 'pro'
   const today = getLocalDate(now, timeZone)
-  const purchaseDay = purchasedAt ? getLocalDate(new Date(purchasedAt), timeZone).day : undefined
   const periodStartDay =
-    tier === 'free' ? FIRST_DAY_OF_MONTH : resolveBillingDay(history, today, purchaseDay)
+    tier === 'free' ? FIRST_DAY_OF_MONTH : resolveBillingDay(history, today, params)
   const period = getPeriod(today, periodStartDay)
   const limit = LIMIT_BY_PLAN[plan]
 

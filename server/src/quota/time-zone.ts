@@ -25,6 +25,6 @@ export function isValidTimeZone(timeZone: string): boolean {
   return findZone(timeZone) !== undefined
 }
 
-export function getLocalDate(instant: Date, timeZone: string): CalendarDate {
+export function getLocalDate(instant: Date, timeZone = 'UTC'): CalendarDate {
   return DateTime.fromJSDate(instant, { zone: findZone(timeZone) })
 }
