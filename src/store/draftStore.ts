@@ -21,6 +21,11 @@ export function updateDraft(brandId: string, changes: Partial<Draft>): void {
   useDraftStore.setState({ [brandId]: { ...getDraft(brandId), ...changes } })
 }
 
+/** Deleting all the text also removes the prefill and its template. */
+export function setDraftText(brandId: string, text: string): void {
+  updateDraft(brandId, text === '' ? { text, prefilledText: '', templateId: null } : { text })
+}
+
 export function prefillDraft(brandId: string, prefill: Prefill): void {
   updateDraft(brandId, applyPrefill(getDraft(brandId), prefill))
 }

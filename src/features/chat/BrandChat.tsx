@@ -7,8 +7,6 @@ import { Banner } from '@/components/ui'
 import type { BrandProfile } from '@/domain/brands/brand'
 import { getConversation } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
-import { useAccess } from '@/hooks/useAccess'
-import { useBrands } from '@/hooks/useBrands'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { prefillDraft } from '@/store/draftStore'
 import { useMessageStore } from '@/store/messageStore'
@@ -25,11 +23,14 @@ import { ReportSheet } from './ReportSheet'
 import { useChatParams } from './useChatParams'
 import { useSendFlow } from './useSendFlow'
 
+interface BrandChatProps {
+  brand: BrandProfile
+  isLocked: boolean
+}
+
 /** One brand's messages, with the input below them. */
-export function BrandChat({ brand }: { brand: BrandProfile }): ReactElement {
+export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
   const allMessages = useMessageStore()
-  const brands = useBrands()
-  const { isAllowed } = useAccess()
   const isOnline = useIsOnline()
   const tabBarInset = useFloatingBarInset()
   const { sendDraft, retryMessage, sheet, closeSheet } = useSendFlow(brand.id)
@@ -38,8 +39,7 @@ export function BrandChat({ brand }: { brand: BrandProfile }): ReactElement {
   useChatParams(brand.id, inputRef)
 
   const messages = getConversation(allMessages, brand.id)
-  const isReplyPending = messages.at(-1)?.status === 'sending'
-  const isLocked = !isAllowed({ feature: 'brandGeneration', brandId: brand.id, brands })
+  const isReplyPending = messages.some((message) => message.status === 'sending')
 
   function prefillInput(text: string): void {
     prefillDraft(brand.id, { text, templateId: null })
@@ -54,7 +54,7 @@ export function BrandChat({ brand }: { brand: BrandProfile }): ReactElement {
       style={styles.chat}
     >
       {messages.length === 0 ? (
-        <EmptyChat sector={brand.sector} isLocked={isLocked} onSelectPrompt={prefillInput} />
+        <EmptyChat brand={brand} isLocked={isLocked} onSelectPrompt={prefillInput} />
       ) : (
         <MessageList
           messages={messages}
@@ -65,7 +65,7 @@ export function BrandChat({ brand }: { brand: BrandProfile }): ReactElement {
       )}
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         {isLocked ? (
-          <LockedChatNotice freeBrand={brands[0] ?? brand} />
+          <LockedChatNotice />
         ) : (
           <>
             {!isOnline && (

@@ -6,14 +6,20 @@ import { Text } from '@/components/ui'
 import { formatCount } from '@/domain/text'
 import { BrandSwitcher } from '@/features/brands'
 import { useQuota } from '@/features/quota'
-import { useActiveBrand } from '@/hooks/useBrands'
+import { useAccess } from '@/hooks/useAccess'
+import { useActiveBrand, useBrands } from '@/hooks/useBrands'
 import { spacing } from '@/theme'
 
 import { BrandChat } from './BrandChat'
 
-export function ChatScreen(): ReactElement {
+export function ChatScreen(): ReactElement | null {
   const brand = useActiveBrand()
   const { remainingCount } = useQuota()
+  const brands = useBrands()
+  const { isAllowed } = useAccess()
+
+  if (!brand) return null
+  const isLocked = !isAllowed({ feature: 'brandGeneration', brandId: brand.id, brands })
 
   return (
     <Screen>
@@ -23,12 +29,12 @@ export function ChatScreen(): ReactElement {
           <>
             <BrandSwitcher />
             <Text variant="subhead" color="textSecondary" style={styles.remainingCount}>
-              {`· ${formatCount(remainingCount, 'card')} left`}
+              {isLocked ? '· AI locked' : `· ${formatCount(remainingCount, 'card')} left`}
             </Text>
           </>
         }
       />
-      {brand && <BrandChat key={brand.id} brand={brand} />}
+      <BrandChat key={brand.id} brand={brand} isLocked={isLocked} />
     </Screen>
   )
 }

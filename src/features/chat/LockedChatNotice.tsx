@@ -2,15 +2,17 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, IconTile, Surface, Text } from '@/components/ui'
-import type { BrandProfile } from '@/domain/brands/brand'
 import { useAccess } from '@/hooks/useAccess'
+import { useBrands } from '@/hooks/useBrands'
 import { updatePreferences } from '@/store/preferencesStore'
 import { spacing } from '@/theme'
 
-/** Replaces the input of an extra brand on the free plan. `freeBrand` is the one that keeps AI. */
-export function LockedChatNotice({ freeBrand }: { freeBrand: BrandProfile }): ReactElement {
+/** Replaces the input of an extra brand on the free plan. */
+export function LockedChatNotice(): ReactElement | null {
   const { openPaywall } = useAccess()
+  const [oldestBrand] = useBrands()
 
+  if (!oldestBrand) return null
   return (
     <Surface style={styles.notice}>
       <View style={styles.titleRow}>
@@ -20,7 +22,7 @@ export function LockedChatNotice({ freeBrand }: { freeBrand: BrandProfile }): Re
         </Text>
       </View>
       <Text variant="subhead" color="textSecondary">
-        {`The free plan writes for your first brand, ${freeBrand.name}. You can still read this chat and use its cards.`}
+        {`The free plan writes for your first brand, ${oldestBrand.name}. You can still read this chat and use its cards.`}
       </Text>
       <View style={styles.actions}>
         <Button
@@ -33,7 +35,7 @@ export function LockedChatNotice({ freeBrand }: { freeBrand: BrandProfile }): Re
           label="Use first brand"
           variant="secondary"
           size="small"
-          onPress={() => updatePreferences({ activeBrandId: freeBrand.id })}
+          onPress={() => updatePreferences({ activeBrandId: oldestBrand.id })}
           style={styles.action}
         />
       </View>

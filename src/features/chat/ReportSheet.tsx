@@ -32,7 +32,7 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
     <ConfirmSheet
       visible
       title="Report this reply?"
-      message="If it is offensive or harmful, we want to know. The reply and its cards are emailed to Hookline support. Your own messages are not."
+      message="If it is offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages are not."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}
       pending={report.isPending}
       error={report.error ? describeRequestError(report.error, now) : undefined}

@@ -4,11 +4,12 @@ import { useState } from 'react'
 import { AccessibilityInfo, Keyboard } from 'react-native'
 
 import type { Prompt } from '@/domain/chat/conversation'
-import { clampCardCount } from '@/domain/chat/draft'
+import { clampCardCount, isValidPromptText } from '@/domain/chat/draft'
 import type { ChatMessage, SendFailure } from '@/domain/chat/message'
 import { findTemplate } from '@/domain/templates'
 import { useOpenSignIn } from '@/features/auth'
 import { useAccess } from '@/hooks/useAccess'
+import { useBrands } from '@/hooks/useBrands'
 import { useServices } from '@/services/ServicesContext'
 import { getDraft, resetDraft } from '@/store/draftStore'
 import { deleteMessage } from '@/store/messageStore'
@@ -37,6 +38,7 @@ export function useSendFlow(brandId: string): SendFlow {
   const navigation = useNavigation()
   const { openPaywall, runWithAccess } = useAccess()
   const openSignIn = useOpenSignIn()
+  const brands = useBrands()
   const hasConsent = usePreferencesStore((state) => state.aiConsentAt !== null)
   const [sheet, setSheet] = useState<SendFlowSheet | null>(null)
 
@@ -87,6 +89,9 @@ export function useSendFlow(brandId: string): SendFlow {
 
   function submitDraft(): void {
     const { text, templateId, cardCount, targetDurationSec } = getDraft(brandId)
+    // The second tap of a double tap finds the draft already sent.
+    if (!isValidPromptText(text)) return
+
     const { remainingCount } = getQuotaSummary()
     const options = { cardCount: clampCardCount(cardCount, remainingCount), targetDurationSec }
     resetDraft(brandId)
@@ -106,12 +111,15 @@ export function useSendFlow(brandId: string): SendFlow {
     deleteMessage(message.id)
   }
 
-  // There is no quota check: the failed request may be the one that used the last card.
   function retryMessage(message: ChatMessage): void {
-    const hasConflict = message.failure?.reason === 'requestIdConflict'
-    runWithConsentAndSession(() =>
-      hasConflict ? submitAsNewRequest(message) : submitPrompt(message),
-    )
+    if (message.failure?.reason === 'requestIdConflict') {
+      runWithAccess({ feature: 'brandGeneration', brandId, brands }, () =>
+        runWithConsentAndSession(() => submitAsNewRequest(message)),
+      )
+    } else {
+      // No quota or plan check applies, because the server may have charged this request already.
+      runWithConsentAndSession(() => submitPrompt(message))
+    }
   }
 
   return { sendDraft, retryMessage, sheet, closeSheet: () => setSheet(null) }

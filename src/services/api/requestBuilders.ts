@@ -39,17 +39,17 @@ export function buildGenerateRequest(
 ): ApiSchemas['GenerateRequest'] {
   const history = conversation.filter((message) => message.status === 'sent')
   const messages = [...history, { ...prompt, role: 'user' as const }].slice(-MAX_MESSAGE_COUNT)
-  const latestReply = messages.findLast(
+  const latestCardsIndex = messages.findLastIndex(
     ({ role, cards }) => role === 'assistant' && cards.length > 0,
   )
 
   return {
     requestId: prompt.id,
     brand: buildBrandFields(brand),
-    messages: messages.map((message) => ({
+    messages: messages.map((message, index) => ({
       role: message.role,
       text: sanitizeRequiredText(message.text, MAX_MESSAGE_LENGTH),
-      cards: message === latestReply ? getValidCards(message) : undefined,
+      cards: index === latestCardsIndex ? getValidCards(message) : undefined,
     })),
     templateId: sanitizeText(prompt.templateId ?? '', MAX_TEMPLATE_ID_LENGTH) || null,
     ...prompt.options,

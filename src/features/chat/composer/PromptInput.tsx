@@ -5,7 +5,7 @@ import { CharacterCounter, GrowingTextInput, IconButton, Surface } from '@/compo
 import { isValidPromptText } from '@/domain/chat/draft'
 import { MAX_MESSAGE_LENGTH } from '@/domain/chat/message'
 import { countCharacters } from '@/domain/text'
-import { updateDraft, useDraftField } from '@/store/draftStore'
+import { setDraftText, useDraftField } from '@/store/draftStore'
 import { radii, spacing } from '@/theme'
 
 import { TemplateLabel } from './TemplateLabel'
@@ -44,12 +44,12 @@ export function PromptInput({
           ref={ref}
           aria-label="Message"
           aria-disabled={!isOnline}
-          placeholder="What do you want to say?"
+          placeholder={isOnline ? 'What do you want to say?' : 'Reconnect to write'}
           value={text}
           editable={isOnline}
           color={isOnline ? 'text' : 'textSecondary'}
           maxHeight={MAX_INPUT_HEIGHT}
-          onChangeText={(nextText) => updateDraft(brandId, { text: nextText })}
+          onChangeText={(nextText) => setDraftText(brandId, nextText)}
           containerStyle={styles.inputContainer}
           style={styles.input}
         />
@@ -67,7 +67,7 @@ export function PromptInput({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.cover + 1 },
-  counter: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  counter: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   inputContainer: { flex: 1 },
   input: { paddingVertical: 11, paddingLeft: spacing.md },

@@ -6,6 +6,7 @@ import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Button, Icon, Surface, Text, triggerHaptic, type ButtonAction } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview } from '@/domain/chat/message'
+import { removeDirections } from '@/domain/script/directions'
 import { useCardStore } from '@/store/cardStore'
 import { savePreview } from '@/store/messageStore'
 import { spacing } from '@/theme'
@@ -53,7 +54,7 @@ export function PreviewCard({ messageId, preview, width }: PreviewCardProps): Re
       <View style={styles.body}>
         {preview.script !== '' && (
           <Text variant="subhead" color="textSecondary" numberOfLines={2}>
-            {preview.script.replace(/\s+/g, ' ')}
+            {removeDirections(preview.script).replace(/\s+/g, ' ').trim()}
           </Text>
         )}
         {preview.hashtags.length > 0 && (

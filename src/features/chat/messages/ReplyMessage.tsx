@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { IconButton, Text } from '@/components/ui'
+import { Icon, Text, Touchable } from '@/components/ui'
 import type { ChatMessage } from '@/domain/chat/message'
+import { sizes } from '@/theme'
 
 import { Bubble } from './Bubble'
 import { PreviewCard } from './PreviewCard'
@@ -20,12 +21,13 @@ export function ReplyMessage({ message, onReport }: ReplyMessageProps): ReactEle
         <Bubble author="assistant">
           <Text selectable>{message.text}</Text>
         </Bubble>
-        <IconButton
-          icon="flag"
-          label="Report this reply"
-          variant="plain"
+        <Touchable
+          aria-label="Report this reply"
           onPress={() => onReport(message)}
-        />
+          style={styles.reportButton}
+        >
+          <Icon name="flag" size={16} color="textSecondary" />
+        </Touchable>
       </View>
       {/* The keys reset the scroll offset and the sheet state when the list recycles this row. */}
       {message.cards.length > 1 ? (
@@ -41,4 +43,10 @@ export function ReplyMessage({ message, onReport }: ReplyMessageProps): ReactEle
 
 const styles = StyleSheet.create({
   textRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  reportButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
 })

@@ -1,0 +1,61 @@
+import { addMinutes } from 'date-fns/addMinutes'
+
+import { buildMessage, buildReply } from '@test/chatFactories'
+
+import { openChat, submitPrompt } from './chatActions'
+import { expect, openApp, openTab, pressButton, test } from './support'
+
+const MESSAGE_COUNT = 10_000
+const LATEST_TEXT = `Idea ${MESSAGE_COUNT}`
+
+function buildLongConversation() {
+  return Array.from({ length: MESSAGE_COUNT }, (_, index) => {
+    const createdAt = addMinutes(new Date(), index - MESSAGE_COUNT).toISOString()
+    const fields = { text: `Idea ${index + 1}`, cards: [], createdAt }
+    return index % 2 === 0 ? buildMessage(fields) : buildReply(fields)
+  })
+}
+
+test('New chat focuses the input', async ({ page }) => {
+  await openApp(page)
+
+  await pressButton(page, 'New chat')
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused()
+})
+
+test.describe('a chat with 10,000 messages', () => {
+  test.beforeEach(async ({ page }) => {
+    await openChat(page, { isSignedIn: true, messages: buildLongConversation() })
+    await expect(page.getByText(LATEST_TEXT)).toBeInViewport()
+  })
+
+  test('keeps the latest message visible when the input grows', async ({ page }) => {
+    await page.getByRole('textbox', { name: 'Message' }).fill('One\nTwo\nThree\nFour\nFive')
+
+    await expect(page.getByText(LATEST_TEXT)).toBeInViewport({ ratio: 1 })
+  })
+
+  test('scrolls to the reply when a prompt is sent from older messages', async ({ page }) => {
+    await page.getByText(LATEST_TEXT).hover()
+    await page.mouse.wheel(0, -5000)
+    await expect(page.getByText(LATEST_TEXT)).not.toBeInViewport()
+
+    await submitPrompt(page)
+
+    await expect(page.getByRole('button', { name: 'Save to library' })).toBeInViewport({ ratio: 1 })
+  })
+
+  test('shows a reply that arrived while another tab was open', async ({ page }) => {
+    await page.route('**/generate', async (route) => {
+      await openTab(page, 'Home')
+      await route.continue()
+    })
+    await submitPrompt(page)
+    await expect(page.getByText('2 of 3 AI cards left this month')).toBeVisible()
+
+    await openTab(page, 'Chat')
+
+    await expect(page.getByRole('button', { name: 'Save to library' })).toBeInViewport({ ratio: 1 })
+  })
+})

@@ -1,0 +1,210 @@
+import { act, screen } from '@testing-library/react-native'
+
+import { deleteBrand } from '@/store/brandStore'
+import { useMessageStore } from '@/store/messageStore'
+import { renderChat, submitPrompt } from '@test/chatActions'
+import { buildQuota } from '@test/chatFactories'
+import { BRAND_ID, buildProEntitlement } from '@test/factories'
+import { buildErrorResponse, buildRateLimitResponse, REPLY_TEXT } from '@test/fakes/apiServer'
+import { advanceTime, openTab, pressButton, restartApp } from '@test/renderApp'
+
+function findPaywall() {
+  return screen.findByRole('heading', { name: 'Hookline Pro' })
+}
+
+describe('acceptance check 3: quota exhausted', () => {
+  const quota = buildQuota({ used: 3 })
+
+  it('opens the Paywall and sends no request', async () => {
+    const { api } = await renderChat({ quota })
+
+    await submitPrompt()
+
+    expect(await findPaywall()).toBeOnTheScreen()
+    expect(api.generateCards).not.toHaveBeenCalled()
+  })
+
+  it('keeps the prompt when the Paywall is closed', async () => {
+    await renderChat({ quota })
+    await submitPrompt('About red hair')
+
+    await pressButton('Close')
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('About red hair')
+  })
+
+  it('sends the prompt after a purchase', async () => {
+    await renderChat({ quota })
+    await submitPrompt()
+
+    await pressButton(/^Start .*free trial/)
+    await pressButton('Continue')
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+    expect(screen.getByText(/49 cards left/)).toBeOnTheScreen()
+  })
+})
+
+describe.each([
+  ['from the model', buildErrorResponse(502, 'invalid_model_output')],
+  ['in the response', { status: 200, body: '{"reply": "Here is' }],
+])('acceptance check 4: invalid AI output (malformed JSON %s)', (_source, response) => {
+  it('shows an error with Retry and leaves the quota unchanged', async () => {
+    const { api } = await renderChat()
+    api.server.respondOnce('/generate', response)
+
+    await submitPrompt()
+
+    expect(await screen.findByRole('alert', { name: /could not be used/ })).toBeOnTheScreen()
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+    expect(screen.getByText(/3 cards left/)).toBeOnTheScreen()
+  })
+
+  it('answers the same message on Retry', async () => {
+    const { api } = await renderChat()
+    api.server.respondOnce('/generate', response)
+    await submitPrompt('About red hair')
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+    expect(screen.getAllByText('About red hair')).toHaveLength(1)
+  })
+})
+
+describe('a charged request', () => {
+  it('is charged once when it is retried after a timeout', async () => {
+    const { api } = await renderChat()
+    api.server.deferResponse('/generate')
+    await submitPrompt()
+    await advanceTime(30_000)
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+    expect(api.server.getQuota().used).toBe(1)
+  })
+
+  it('can be retried after a restart, although it used the last card', async () => {
+    const services = await renderChat({ quota: buildQuota({ used: 2 }) })
+    services.api.server.deferResponse('/generate')
+    await submitPrompt()
+    await restartApp(services)
+    await openTab('Chat')
+    await screen.findByText(/0 cards left/)
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+  })
+
+  it('leaves a preview that can be saved after a restart', async () => {
+    const services = await renderChat()
+    await submitPrompt()
+    await restartApp(services)
+    await openTab('Chat')
+
+    await pressButton('Save to library')
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen()
+  })
+
+  it('gets a new requestId after a 409', async () => {
+    const { api } = await renderChat()
+    api.server.respondOnce('/generate', buildErrorResponse(409, 'request_id_conflict'))
+    await submitPrompt()
+
+    await pressButton('Send as new request')
+
+    const requestIds = api.generateCards.mock.calls.map(([request]) => request.requestId)
+    expect(new Set(requestIds).size).toBe(2)
+  })
+
+  it('is not sent when its message cannot be stored', async () => {
+    const { api, storage } = await renderChat()
+    jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('Disk is full'))
+
+    await submitPrompt()
+
+    expect(await screen.findByRole('alert', { name: /^Not sent/ })).toBeOnTheScreen()
+    expect(api.generateCards).not.toHaveBeenCalled()
+  })
+
+  it('stores no reply for a brand that was deleted meanwhile', async () => {
+    const { api } = await renderChat()
+    const sendResponse = api.server.deferResponse('/generate')
+    await submitPrompt()
+    await act(async () => deleteBrand(BRAND_ID))
+
+    await act(async () => sendResponse())
+
+    expect(useMessageStore.getState().size).toBe(0)
+  })
+})
+
+describe('limits on the free plan', () => {
+  it.each([
+    [402, buildErrorResponse(402, 'quota_exhausted')],
+    [429, buildRateLimitResponse(60)],
+  ])('opens the Paywall on a %i', async (_status, response) => {
+    const { api } = await renderChat()
+    api.server.respondOnce('/generate', response)
+
+    await submitPrompt()
+
+    expect(await findPaywall()).toBeOnTheScreen()
+  })
+
+  it('does not open the Paywall over another screen', async () => {
+    const { api } = await renderChat()
+    api.server.setQuota(buildQuota({ used: 3 }))
+    const sendResponse = api.server.deferResponse('/generate')
+    await submitPrompt()
+    await openTab('Library')
+
+    await act(async () => sendResponse())
+
+    expect(screen.queryByRole('heading', { name: 'Hookline Pro' })).not.toBeOnTheScreen()
+  })
+
+  it('sends despite a cached zero from a period that has ended', async () => {
+    const { api } = await renderChat({ quota: buildQuota({ used: 3 }) })
+    jest.setSystemTime(new Date(2027, 1, 1, 8))
+
+    await submitPrompt()
+
+    expect(api.generateCards).toHaveBeenCalledTimes(1)
+  })
+})
+
+describe('limits on Pro', () => {
+  const entitlement = buildProEntitlement()
+
+  it('shows the renewal date at zero quota and sends no request', async () => {
+    const quota = buildQuota({ plan: 'monthly', used: 50 })
+    const { api } = await renderChat({ entitlement, quota })
+
+    await submitPrompt()
+
+    expect(screen.getByText(/They renew on 16 January/)).toBeOnTheScreen()
+    expect(api.generateCards).not.toHaveBeenCalled()
+  })
+
+  it('shows the renewal date on a 402', async () => {
+    const { api } = await renderChat({ entitlement })
+    api.server.setQuota(buildQuota({ plan: 'monthly', used: 50 }))
+
+    await submitPrompt()
+
+    expect(await screen.findByText(/They renew on 16 January/)).toBeOnTheScreen()
+  })
+
+  it('says when to try again on a 429', async () => {
+    const { api } = await renderChat({ entitlement })
+    api.server.respondOnce('/generate', buildRateLimitResponse(270))
+
+    await submitPrompt()
+
+    expect(await screen.findByRole('alert', { name: /Try again at 10:05/ })).toBeOnTheScreen()
+  })
+})
