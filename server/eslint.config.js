@@ -11,6 +11,8 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      // Vitest requires a destructured first parameter, also in a fixture without dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
     },
   },

@@ -1,0 +1,54 @@
+import { readFileSync } from 'node:fs'
+import { parseEnv } from 'node:util'
+import { describe, expect, it } from 'vitest'
+import { buildServerEnvironment } from '../dev/server-process.js'
+import { serverConfigSchema } from '../src/config.js'
+
+const ENVIRONMENT = buildServerEnvironment('postgres://database.invalid/hookline')
+
+function getInvalidVariables(overrides) {
+  const { error } = serverConfigSchema.safeParse({ ...ENVIRONMENT, ...overrides })
+  return error?.issues.map((issue) => issue.path[0])
+}
+
+describe('serverConfigSchema', () => {
+  it.for(Object.keys(ENVIRONMENT))('requires %s', (variable) => {
+    expect(getInvalidVariables({ [variable]: undefined })).toEqual([variable])
+  })
+
+  it.for([
+    ['PORT', '70000'],
+    ['DATABASE_URL', 'mysql://database.invalid/hookline'],
+    ['SMTP_URL', 'mail.invalid:587'],
+    ['SUPPORT_EMAIL', 'support'],
+    ['LOGIN_CODE_SECRET', 'x'.repeat(31)],
+    ['MODEL_BASE_URL', 'localhost:11434'],
+    ['TRUST_CLIENT_PLAN', 'sometimes'],
+    ['CORS_ORIGINS', '*'],
+    ['TRUST_PROXY_HOPS', 'true'],
+  ])('rejects %s=%s', ([variable, value]) => {
+    expect(getInvalidVariables({ [variable]: value })).toEqual([variable])
+  })
+
+  it('trusts no origin and no proxy by default', () => {
+    expect(serverConfigSchema.parse(ENVIRONMENT)).toMatchObject({
+      CORS_ORIGINS: [],
+      TRUST_PROXY_HOPS: 0,
+    })
+  })
+
+  it('ignores spaces and trailing slashes in CORS_ORIGINS', () => {
+    const config = serverConfigSchema.parse({
+      ...ENVIRONMENT,
+      CORS_ORIGINS: 'https://a.example.com/, https://b.example.com',
+    })
+
+    expect(config.CORS_ORIGINS).toEqual(['https://a.example.com', 'https://b.example.com'])
+  })
+
+  it('has the same variables as .env.example', () => {
+    const example = parseEnv(readFileSync('.env.example', 'utf8'))
+
+    expect(Object.keys(example).sort()).toEqual(Object.keys(serverConfigSchema.shape).sort())
+  })
+})

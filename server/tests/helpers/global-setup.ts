@@ -1,0 +1,1 @@
+export { checkPostgresOrExit as setup } from '../../dev/databases.js'

@@ -1,0 +1,30 @@
+import { describe, expect, vi } from 'vitest'
+import { createSession } from '../src/auth/sessions.js'
+import { purgeExpiredRows } from '../src/purge.js'
+import { countRows } from './helpers/database.js'
+import { EMAIL } from './helpers/factories.js'
+import { it } from './helpers/fixtures.js'
+
+describe.for([
+  ['login_codes', '2027-01-01T00:10:00Z'],
+  ['rate_limits', '2027-01-01T01:00:00Z'],
+  ['sessions', '2027-04-01T00:00:00Z'],
+])('purgeExpiredRows in %s', ([tableName, expiresAt]) => {
+  it.beforeEach(async ({ api, pool }) => {
+    vi.setSystemTime('2027-01-01T00:00:00Z')
+    await api.requestCode(EMAIL).expect(204)
+    await createSession(pool, EMAIL)
+  })
+
+  it('keeps rows until they expire', async ({ pool }) => {
+    await purgeExpiredRows(pool, new Date(Date.parse(expiresAt) - 1))
+
+    expect(await countRows(pool, tableName)).toBeGreaterThan(0)
+  })
+
+  it('deletes expired rows', async ({ pool }) => {
+    await purgeExpiredRows(pool, new Date(expiresAt))
+
+    expect(await countRows(pool, tableName)).toBe(0)
+  })
+})
