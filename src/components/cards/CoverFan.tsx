@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { Gradient, Icon, type IconName } from '@/components/ui'
 import { coverGradients, useTheme } from '@/theme'
 
+const MAX_ICON_SIZE = 36
+
 interface CoverFanProps {
   /** The icons of the left, middle and right cover. */
   icons?: readonly [IconName, IconName, IconName]
@@ -26,11 +28,11 @@ export function CoverFan({
     height: (coverWidth * 16) / 9,
     borderRadius: 6 + coverWidth / 8,
   }
-  const iconSize = 16 + coverWidth / 8
+  const iconSize = Math.min(MAX_ICON_SIZE, coverWidth * 0.3)
 
   function renderSideCover(icon: IconName, direction: -1 | 1): ReactElement {
     const transform = [
-      { translateX: direction * coverWidth * 0.56 },
+      { translateX: direction * coverWidth * 0.53 },
       { translateY: coverWidth * 0.14 },
       { rotate: `${direction * 9}deg` },
       { scale: 0.9 },
@@ -40,7 +42,7 @@ export function CoverFan({
         colors={direction < 0 ? coverGradients.teal : coverGradients.orange}
         style={[styles.cover, styles.sideCover, coverStyle, { transform }]}
       >
-        <View style={{ transform: [{ translateX: direction * coverWidth * 0.22 }] }}>
+        <View style={{ transform: [{ translateX: direction * coverWidth * 0.2 }] }}>
           <Icon name={icon} size={iconSize} color="onFill" />
         </View>
       </Gradient>

@@ -1,10 +1,10 @@
 import { BlurView } from 'expo-blur'
+import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native'
 
+import { useBottomOffset } from '@/components/ui'
 import { radii, setOpacity, sizes, spacing, useTheme } from '@/theme'
-
-import { useBottomOffset } from './insets'
 
 // Android blurs by redrawing the screen behind the bar on every frame, so its bar is opaque.
 const HAS_BLUR = Platform.OS !== 'android'
@@ -14,30 +14,40 @@ export function FloatingBar({ style, children, ...props }: ViewProps): ReactElem
   const { colors, colorScheme, shadows } = useTheme()
   const bottom = useBottomOffset()
   const backgroundColor = HAS_BLUR ? colors.floatingBar : setOpacity(colors.floatingBar, 1)
+  const [, , fadeColor] = colors.backgroundGradient
 
   return (
-    <View style={[styles.bar, { bottom, boxShadow: shadows.floating }, style]} {...props}>
-      {HAS_BLUR && (
-        <BlurView
-          tint={colorScheme}
-          intensity={60}
-          style={[StyleSheet.absoluteFill, styles.layer]}
-        />
-      )}
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.layer,
-          styles.fill,
-          { backgroundColor, borderColor: colors.surfaceBorder },
-        ]}
+    <>
+      <LinearGradient
+        colors={[setOpacity(fadeColor, 0), fadeColor]}
+        locations={[0, 0.8]}
+        style={[styles.fade, { height: bottom + sizes.floatingBar }]}
       />
-      {children}
-    </View>
+      <View style={[styles.bar, { bottom, boxShadow: shadows.floating }, style]} {...props}>
+        {HAS_BLUR && (
+          <BlurView
+            tint={colorScheme}
+            intensity={60}
+            style={[StyleSheet.absoluteFill, styles.layer]}
+          />
+        )}
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.layer,
+            styles.fill,
+            { backgroundColor, borderColor: colors.surfaceBorder },
+          ]}
+        />
+        {children}
+      </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
+  // Fades out the content that scrolls past the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.gutter,

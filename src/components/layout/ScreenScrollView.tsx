@@ -2,9 +2,8 @@ import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
+import { useBottomOffset, useFloatingBarInset } from '@/components/ui'
 import { sizes, spacing } from '@/theme'
-
-import { useBottomOffset, useFloatingBarInset } from './insets'
 
 // The space between the cursor and the keyboard, which leaves room for a `StickyFooter`.
 const KEYBOARD_OFFSET = sizes.button + 2 * spacing.md + spacing.xxl

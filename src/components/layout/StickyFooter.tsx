@@ -2,9 +2,8 @@ import type { ReactElement } from 'react'
 import { StyleSheet, type ViewProps } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 
+import { useBottomOffset, useFloatingBarInset } from '@/components/ui'
 import { spacing } from '@/theme'
-
-import { useBottomOffset, useFloatingBarInset } from './insets'
 
 interface StickyFooterProps extends ViewProps {
   /** What the footer stays clear of while the keyboard is closed. */

@@ -1,5 +1,6 @@
+export { useBottomOffset, useFloatingBarInset } from '@/components/ui'
+
 export { FloatingBar } from './FloatingBar'
-export { useBottomOffset, useFloatingBarInset } from './insets'
 export { Screen } from './Screen'
 export { ScreenScrollView } from './ScreenScrollView'
 export { StackHeader } from './StackHeader'

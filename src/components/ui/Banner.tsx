@@ -53,22 +53,14 @@ export function Banner({
       </View>
       <View style={styles.body}>
         <View style={styles.texts}>
-          {title ? (
-            <Text variant="subheadStrong" color={text}>
-              {title}
-            </Text>
-          ) : null}
-          <Text
-            role={tone === 'info' ? undefined : 'alert'}
-            variant={title ? 'subhead' : 'subheadMedium'}
-            color={text}
-          >
+          {title ? <Text variant="subheadStrong">{title}</Text> : null}
+          <Text role={tone === 'info' ? undefined : 'alert'} variant="subhead">
             {message}
           </Text>
         </View>
         {action && (
           <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-            <Text variant="subheadStrong" color={text} style={styles.actionLabel}>
+            <Text variant="subheadStrong" color={text}>
               {action.label}
             </Text>
           </Touchable>
@@ -111,6 +103,5 @@ const styles = StyleSheet.create({
   },
   texts: { flexShrink: 1, gap: 2 },
   action: { minWidth: sizes.touchTarget, paddingVertical: spacing.md, marginVertical: -spacing.md },
-  actionLabel: { textDecorationLine: 'underline' },
   dismiss: { marginHorizontal: -spacing.md },
 })

@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   use,
   useId,
   useLayoutEffect,
@@ -18,6 +17,9 @@ type Overlays = ReadonlyMap<string, ReactNode>
 
 const SetOverlaysContext = createContext<Dispatch<SetStateAction<Overlays>> | null>(null)
 
+/** Whether no other portal lies above the one that reads this context. */
+export const IsTopPortalContext = createContext(true)
+
 /**
  * Draws sheets above its children, and toasts above the sheets. Sheets are ordinary views here,
  * because iOS cannot present a `Modal` or a system sheet while another `Modal` is dismissing.
@@ -32,8 +34,10 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
           {children}
         </View>
         <View collapsable={false} style={[StyleSheet.absoluteFill, styles.overlays]}>
-          {Array.from(overlays, ([id, overlay]) => (
-            <Fragment key={id}>{overlay}</Fragment>
+          {Array.from(overlays, ([id, overlay], index) => (
+            <IsTopPortalContext key={id} value={index === overlays.size - 1}>
+              {overlay}
+            </IsTopPortalContext>
           ))}
         </View>
         <ToastHost />

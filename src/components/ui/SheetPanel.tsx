@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler'
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller'
@@ -17,8 +17,11 @@ import { radii, sizes, spacing, springs, useTheme } from '@/theme'
 
 import { Backdrop } from './Backdrop'
 import { IconButton } from './IconButton'
+import { useBottomOffset } from './insets'
+import { IsTopPortalContext } from './OverlayProvider'
 import { Text } from './Text'
 import { useAndroidBackPress } from './useAndroidBackPress'
+import { useAnnouncement } from './useAnnouncement'
 
 const CLOSE_DISTANCE = 90
 const CLOSE_VELOCITY = 900
@@ -38,6 +41,8 @@ export interface SheetPanelProps {
 /** The scrim and the panel of an open `Sheet`. */
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const { colors } = useTheme()
+  const isTopSheet = use(IsTopPortalContext)
+  const bottomOffset = useBottomOffset()
   const insets = useSafeAreaInsets()
   const { height: keyboardOffset } = useReanimatedKeyboardAnimation()
   const hiddenPercentage = useSharedValue(100)
@@ -47,6 +52,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const isScrollable = contentHeight > viewportHeight + 1
 
   useAndroidBackPress(onClose)
+  useAnnouncement(title)
 
   useEffect(() => {
     hiddenPercentage.set(withSpring(0, springs.sheet))
@@ -68,7 +74,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
 
   const panelStyle = useAnimatedStyle(() => ({
     // `keyboardOffset` is negative while the keyboard is open.
-    paddingBottom: Math.max(insets.bottom, spacing.sm, -keyboardOffset.get()),
+    paddingBottom: Math.max(bottomOffset - spacing.sm, -keyboardOffset.get()),
     transform: [{ translateY: `${hiddenPercentage.get()}%` }, { translateY: dragOffset.get() }],
   }))
 
@@ -84,7 +90,8 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       </Animated.View>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={isTopSheet}
+        aria-hidden={!isTopSheet}
         aria-label={title}
         onAccessibilityEscape={onClose}
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
@@ -120,7 +127,11 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
               </View>
             </GestureDetector>
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.footer, isScrollable && { borderTopColor: colors.divider }]}>
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </Animated.View>
     </>
@@ -153,5 +164,11 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
 })

@@ -2,13 +2,13 @@ import { useLayoutEffect, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import Animated, { FadeInDown } from 'react-native-reanimated'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import ToastManager, { Toast } from 'toastify-react-native'
 
-import { darkColors, radii, sizes, spacing, ThemeProvider, useTheme } from '@/theme'
+import { darkColors, radii, spacing, ThemeProvider, useTheme } from '@/theme'
 
 import { Button, type ButtonAction } from './Button'
 import { Icon } from './Icon'
+import { useFloatingBarInset } from './insets'
 import { Text } from './Text'
 import { useAnnouncement } from './useAnnouncement'
 
@@ -22,7 +22,7 @@ const TONE_ICONS = {
   danger: { name: 'alert-circle', color: 'danger' },
 } as const
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string
   /** Adds an icon. */
   tone?: keyof typeof TONE_ICONS
@@ -47,9 +47,8 @@ const TOAST_CONFIG = {
 
 /** Draws the toasts of `showToast`. `OverlayProvider` mounts it. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets()
+  const floatingBarInset = useFloatingBarInset()
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
-  const bottomInset = Math.max(insets.bottom, keyboardHeight, spacing.lg)
 
   // The library does not clear its timer when it unmounts.
   useLayoutEffect(() => Toast.hide, [])
@@ -58,7 +57,7 @@ export function ToastHost(): ReactElement {
     <ToastManager
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottomInset + sizes.floatingBar + spacing.sm}
+      bottomOffset={keyboardHeight + floatingBarInset}
       showProgressBar={false}
       useModal={false}
     />

@@ -53,6 +53,17 @@ describe('Sheet', () => {
     expect(screen.getByRole('heading')).toHaveTextContent('Schedule')
   })
 
+  it('hides an earlier sheet from screen readers', () => {
+    renderWithOverlays(
+      <>
+        <Sheet {...sheetProps} />
+        <Sheet {...sheetProps} title="Schedule" />
+      </>,
+    )
+
+    expect(screen.getByRole('heading')).toHaveTextContent('Schedule')
+  })
+
   it('uses the theme of its caller', () => {
     renderWithOverlays(
       <ThemeProvider colorScheme="dark">

@@ -5,8 +5,8 @@ import { idSchema, timestampSchema } from '@/domain/fields'
 export const SECTORS = [
   'hairdresser',
   'coach',
-  'food_service',
   'fitness',
+  'food_service',
   'retail',
   'other',
 ] as const

@@ -1,4 +1,4 @@
-import { toSearchTerms } from '@/domain/cards/search'
+import { splitNormalizedWords } from '@/domain/cards/search'
 
 export interface Language {
   /** The English name, which a brand stores as `outputLanguage`. */
@@ -76,10 +76,10 @@ export function searchLanguages(query: string, selectedName: string): Language[]
     codes: [],
   }
   const languages = [selectedLanguage, ...LANGUAGES.filter(({ name }) => name !== selectedName)]
-  const terms = toSearchTerms(query)
+  const terms = splitNormalizedWords(query)
 
   return languages.filter(({ name, nativeName }) => {
-    const searchText = toSearchTerms(`${name} ${nativeName}`).join(' ')
+    const searchText = splitNormalizedWords(`${name} ${nativeName}`).join(' ')
     return terms.every((term) => searchText.includes(term))
   })
 }

@@ -45,7 +45,7 @@ interface BrandFormProps {
 /** The fields of a brand, and the Save button that validates them. */
 export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElement {
   const { control, handleSubmit, setFocus } = form
-  const tone = useController({ control, name: 'toneChoice' }).field
+  const { field: tone, fieldState: toneState } = useController({ control, name: 'toneChoice' })
   const sector = useController({ control, name: 'sector' }).field
   const language = useController({ control, name: 'outputLanguage' }).field
 
@@ -100,6 +100,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
             label="Your tone"
             placeholder="For example, dry and direct"
             limit={BRAND_LIMITS.tone}
+            autoFocus={toneState.isDirty}
             enterKeyHint="done"
           />
         )}

@@ -3,15 +3,16 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 
 import { Text, type TextProps } from '@/components/ui'
 
-const CANVAS_SIZE = 380
+const CANVAS_WIDTH = 390
+const CANVAS_HEIGHT = 370
 const MAX_SCALE = 1.1
 
-/** Centres a decorative 380 pt square and scales it to the available space. */
+/** Centres a decorative 390 × 370 pt picture and scales it to the available space. */
 export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
   const [scale, setScale] = useState(1)
 
   function updateScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setScale(Math.min(MAX_SCALE, layout.width / CANVAS_SIZE, layout.height / CANVAS_SIZE))
+    setScale(Math.min(MAX_SCALE, layout.width / CANVAS_WIDTH, layout.height / CANVAS_HEIGHT))
   }
 
   return (
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    width: CANVAS_SIZE,
-    height: CANVAS_SIZE,
+    width: CANVAS_WIDTH,
+    height: CANVAS_HEIGHT,
   },
 })

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   week: {
     gap: spacing.lg,
-    paddingBottom: 34,
+    paddingBottom: 44,
     borderRadius: radii.cover,
     transform: [{ rotate: '-3deg' }],
   },
