@@ -2,9 +2,10 @@ import { isUnsaved, sortClips, type Clip } from '@/domain/clips/clip'
 import { getClipFileName, parseClipFileName } from '@/domain/clips/clipFileName'
 import type { ClipFileService } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
 import { getCards } from './cardStore'
+import { useCardUndoStore } from './cardUndoStore'
 import { putClip, useClipStore } from './clipStore'
 import { KEY_PREFIXES } from './storage/storageKeys'
 import { useStorageStatusStore } from './storage/storageStatusStore'
@@ -29,6 +30,11 @@ export function startClipFileSync({
     }
   }
 
+  function scheduleCleanup(): void {
+    clearTimeout(cleanupTimer)
+    cleanupTimer = setTimeout(cleanUpAfterChange, FILE_CLEANUP_DELAY_MS)
+  }
+
   try {
     recoverClips(clipFiles)
     deleteUnusedFiles(clipFiles)
@@ -36,14 +42,12 @@ export function startClipFileSync({
     reportError(error)
   }
 
-  const unsubscribe = useClipStore.subscribe(() => {
-    clearTimeout(cleanupTimer)
-    cleanupTimer = setTimeout(cleanUpAfterChange, FILE_CLEANUP_DELAY_MS)
-  })
-  return () => {
-    unsubscribe()
-    clearTimeout(cleanupTimer)
-  }
+  return combineSubscriptions([
+    useClipStore.subscribe(scheduleCleanup),
+    // Each further card deletion extends Undo for the earlier ones.
+    useCardUndoStore.subscribe(scheduleCleanup),
+    () => clearTimeout(cleanupTimer),
+  ])
 }
 
 /** Links each file whose clip was not written to storage before the process ended. */

@@ -60,7 +60,7 @@ export function reduceRecorder(state: RecorderState, event: RecorderEvent): Reco
       if (event.failure === 'recording' && !isCapturing(state)) return state
       return state.status === 'review' ? state : { status: 'failed', failure: event.failure }
     case 'reset':
-      return isCapturing(state) ? state : INITIAL_RECORDER_STATE
+      return state.status === 'review' || state.status === 'failed' ? INITIAL_RECORDER_STATE : state
   }
 }
 

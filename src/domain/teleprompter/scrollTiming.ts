@@ -33,6 +33,7 @@ export function getScrollTiming(
 /** Returns the next multiple of the step above (1) or below (-1) `durationSec`, within the range. */
 export function stepTargetDuration(durationSec: number, direction: 1 | -1): number {
   const { min, max, step } = TARGET_DURATION_RANGE_SEC
-  const round = direction === 1 ? Math.floor : Math.ceil
-  return Math.min(max, Math.max(min, (round(durationSec / step) + direction) * step))
+  const stepCount = Math.round(durationSec) / step
+  const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1
+  return Math.min(max, Math.max(min, nextStepCount * step))
 }

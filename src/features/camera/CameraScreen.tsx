@@ -8,9 +8,8 @@ import { CaptureSession } from './CaptureSession'
 import { PermissionExplainer } from './PermissionExplainer'
 import { useRecordingPermissions } from './useRecordingPermissions'
 
-export function CameraScreen(props: RootScreenProps<'Camera'>): ReactElement {
-  const { navigation, route } = props
-  const batch = useShootBatch(props)
+export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): ReactElement {
+  const batch = useShootBatch(route.params)
   const permissions = useRecordingPermissions()
   const [facing, setFacing] = useState<CameraFacing>('front')
 

@@ -14,6 +14,8 @@ import { findClipUri } from '@/store/clipSaveStore'
 import { useClipStore } from '@/store/clipStore'
 import { spacing } from '@/theme'
 
+import { VideoFrame } from './VideoFrame'
+
 const STOP_MESSAGES = {
   timeLimit: `Recording stopped at the ${formatDuration(MAX_CLIP_DURATION_SEC)} limit.`,
   interruption: 'Recording was interrupted. This is what was filmed.',

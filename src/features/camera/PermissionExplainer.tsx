@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 import { CoverFan } from '@/components/cards'
 import { ScreenScrollView, StackHeader, StickyFooter } from '@/components/layout'
 import { Badge, Button, EmptyState, ListGroup, ListItem } from '@/components/ui'
-import { useShowError } from '@/hooks/useShowError'
-import { useServices } from '@/services/ServicesContext'
+import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { usePermissionStore } from '@/store/permissionStore'
 
 import {
@@ -56,19 +55,12 @@ export function PermissionExplainer({
   permissions: { deniedPermission, isRequesting, requestPermissions, acceptMutedRecording },
   onOpenTeleprompter,
 }: PermissionExplainerProps): ReactElement {
-  const { permissions } = useServices()
-  const showError = useShowError()
+  const openSettings = useOpenSettings()
   const statuses = usePermissionStore()
   const alternativeAction =
     deniedPermission === 'microphone'
       ? { label: 'Record without sound', onPress: acceptMutedRecording }
       : { label: 'Use the teleprompter', onPress: onOpenTeleprompter }
-
-  function openSettings(): void {
-    permissions
-      .openSettings()
-      .catch((error: unknown) => showError('Settings could not be opened.', error))
-  }
 
   function renderStatus(name: RecordingPermission): ReactElement | null {
     if (statuses[name] === 'granted') return <Badge tone="success" label="On" />

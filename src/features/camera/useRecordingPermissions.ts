@@ -40,7 +40,7 @@ export function useRecordingPermissions(): RecordingPermissions {
 
   const request = useMutation({
     mutationFn: requestUntilRefused,
-    onError: (error) => showError('Access could not be requested. Try again.', error),
+    onError: (error) => showError('Couldn’t ask for access. Try again.', error),
   })
 
   const [nextPermission] = missingPermissions

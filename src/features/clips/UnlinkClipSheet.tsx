@@ -32,7 +32,7 @@ export function UnlinkClipSheet({ clip, onClose }: UnlinkClipSheetProps): ReactE
     try {
       unlinkClip(services, clip)
     } catch (error) {
-      showError('The take could not be removed. Try again.', error)
+      showError('Couldn’t remove the take. Try again.', error)
     }
   }
 

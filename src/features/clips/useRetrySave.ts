@@ -1,7 +1,7 @@
 import { showToast, triggerHaptic } from '@/components/ui'
 import type { Clip } from '@/domain/clips/clip'
 import { formatCount } from '@/domain/text'
-import { useShowError } from '@/hooks/useShowError'
+import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
 import { saveClip, useClipSaveStore } from '@/store/clipSaveStore'
 import { unlinkClip } from '@/store/clipStore'
@@ -14,16 +14,10 @@ interface RetrySave {
 /** Saves `unsavedClips` to the photo library on request, and shows the result. */
 export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
   const services = useServices()
-  const showError = useShowError()
+  const openSettings = useOpenSettings()
   const isSaving = useClipSaveStore(({ pendingSaves }) =>
     unsavedClips.some((clip) => pendingSaves[clip.id] !== undefined),
   )
-
-  function openSettings(): void {
-    services.permissions
-      .openSettings()
-      .catch((error: unknown) => showError('Settings could not be opened.', error))
-  }
 
   async function saveClips(): Promise<void> {
     const results = await Promise.all(unsavedClips.map((clip) => saveClip(services, clip)))

@@ -1,4 +1,6 @@
-import type { RootScreenProps } from '@/navigation/routes'
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native'
+
+import type { RootStackParamList } from '@/navigation/routes'
 import { useCardStore } from '@/store/cardStore'
 
 /** The current card's part in a Shoot all run. */
@@ -12,22 +14,25 @@ export interface ShootBatch {
 }
 
 /** Returns `null` outside a Shoot all run. Cards deleted since the run began are left out. */
-export function useShootBatch({
-  navigation,
-  route,
-}: RootScreenProps<'Teleprompter' | 'Camera'>): ShootBatch | null {
+export function useShootBatch(
+  params: RootStackParamList['Teleprompter' | 'Camera'],
+): ShootBatch | null {
+  const navigation = useNavigation()
   const cards = useCardStore()
-  const batchCardIds = route.params.batchCardIds?.filter((cardId) => cards.has(cardId))
+  const batchCardIds = params.batchCardIds?.filter((cardId) => cards.has(cardId))
   if (batchCardIds === undefined) return null
 
-  const index = batchCardIds.indexOf(route.params.cardId)
+  const index = batchCardIds.indexOf(params.cardId)
   const nextCardId = batchCardIds[index + 1]
   return {
     positionLabel: `${index + 1} of ${batchCardIds.length}`,
     nextLabel: nextCardId === undefined ? 'Finish' : 'Next video',
     openNext: () => {
-      if (nextCardId === undefined) navigation.replace('ShootSummary', { batchCardIds })
-      else navigation.setParams({ cardId: nextCardId })
+      navigation.dispatch(
+        nextCardId === undefined
+          ? StackActions.replace('ShootSummary', { batchCardIds })
+          : CommonActions.setParams({ cardId: nextCardId }),
+      )
     },
   }
 }

@@ -72,7 +72,7 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
             <Countdown durationSec={countdownSec} onEnd={playback.play} onCancel={playback.pause} />
           )}
         </View>
-        <FadingView isHidden={areControlsHidden} style={styles.panel}>
+        <FadingView testID="playback-panel" isHidden={areControlsHidden} style={styles.panel}>
           {batch && (!hasEnded || isUnshot(card)) && (
             <>
               <BatchBar batch={batch} card={card} />

@@ -7,11 +7,11 @@ import type { RootScreenProps } from '@/navigation/routes'
 import { NoScriptView } from './NoScriptView'
 import { ScriptPlayer } from './ScriptPlayer'
 
-export function TeleprompterScreen(props: RootScreenProps<'Teleprompter'>): ReactElement {
-  const batch = useShootBatch(props)
+export function TeleprompterScreen({ route }: RootScreenProps<'Teleprompter'>): ReactElement {
+  const batch = useShootBatch(route.params)
 
   return (
-    <ShootingScreen cardId={props.route.params.cardId}>
+    <ShootingScreen cardId={route.params.cardId}>
       {(card) =>
         countSpokenWords(card.script) === 0 ? (
           <NoScriptView key={card.id} card={card} batch={batch} />

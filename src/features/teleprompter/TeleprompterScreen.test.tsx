@@ -1,0 +1,280 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { requireNativeModule } from 'expo'
+
+import type { VideoCard } from '@/domain/cards/card'
+import type { TeleprompterPrefs } from '@/domain/preferences'
+import { getCards } from '@/store/cardStore'
+import { usePreferencesStore } from '@/store/preferencesStore'
+import { buildCard } from '@test/factories'
+import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+import { buildScript, buildTeleprompterPreferences } from '@test/shootFactories'
+
+import { AUTO_HIDE_DELAY_MS } from './useAutoHide'
+
+/** Twenty words, which take eight seconds at the default speed. */
+const card = buildCard({ hook: '', script: buildScript(2) })
+
+async function openTeleprompter(
+  cardFields: Partial<VideoCard> = {},
+  teleprompter: Partial<TeleprompterPrefs> = {},
+) {
+  const services = await renderApp({
+    cards: [{ ...card, ...cardFields }],
+    preferences: buildTeleprompterPreferences(teleprompter),
+  })
+  await navigateTo('Teleprompter', { cardId: card.id })
+  return services
+}
+
+function getScript() {
+  return screen.getByRole('region', { name: 'Script' })
+}
+
+async function runScriptAction(actionName: string) {
+  fireEvent(getScript(), 'accessibilityAction', { nativeEvent: { actionName } })
+  await advanceTime(50)
+}
+
+async function setSpeed(speed: number) {
+  fireEvent(screen.getByLabelText('Speed'), 'valueChange', speed)
+  await advanceTime(50)
+}
+
+async function playFor(durationMs: number) {
+  await pressButton('Play')
+  await advanceTime(durationMs)
+}
+
+async function tickSteps(stepCount: number) {
+  for (const step of card.steps.slice(0, stepCount)) {
+    await user.press(screen.getByRole('checkbox', { name: step.text }))
+  }
+}
+
+describe('acceptance check 8: teleprompter checklist', () => {
+  it('makes no offer while a step is open', async () => {
+    await openTeleprompter()
+    await pressButton('Steps, 0 of 3 done')
+
+    await tickSteps(2)
+
+    expect(screen.queryByRole('button', { name: 'Mark as shot' })).not.toBeOnTheScreen()
+  })
+
+  it.each([
+    ['Mark as shot', 'shot'],
+    ['Not yet', 'scripted'],
+  ])('after the last step, "%s" leaves the card %s', async (buttonName, expectedStatus) => {
+    await openTeleprompter()
+    await pressButton('Steps, 0 of 3 done')
+    await tickSteps(3)
+
+    await pressButton(buttonName)
+
+    expect(getCards().get(card.id)?.status).toBe(expectedStatus)
+  })
+})
+
+describe('acceptance check 10: offline teleprompter', () => {
+  it('plays without a connection', async () => {
+    const { network } = await openTeleprompter()
+    act(() => network.store.setState({ isOnline: false }))
+
+    await playFor(3000)
+
+    expect(screen.getByText('0:05 left')).toBeOnTheScreen()
+  })
+})
+
+describe('script', () => {
+  it('shows the hook once when the script repeats it', async () => {
+    await openTeleprompter({ hook: 'Stop scrolling.', script: 'Stop scrolling. Rinse cool.' })
+
+    expect(within(getScript()).getAllByText('Stop scrolling.')).toHaveLength(1)
+  })
+
+  it('mirrors the script', async () => {
+    await openTeleprompter()
+
+    await user.press(screen.getByRole('switch', { name: 'Mirror' }))
+
+    expect(screen.getByTestId('script-mirror')).toHaveStyle({ transform: [{ scaleX: -1 }] })
+  })
+
+  it('moves by a sentence for a screen reader', async () => {
+    await openTeleprompter()
+
+    await runScriptAction('nextSentence')
+
+    expect(screen.getByText('0:04 left')).toBeOnTheScreen()
+  })
+})
+
+describe('playback', () => {
+  it('is still playing just before the speaking time', async () => {
+    await openTeleprompter()
+
+    await playFor(7800)
+
+    expect(screen.queryByRole('heading', { name: 'End of script' })).not.toBeOnTheScreen()
+  })
+
+  it('ends after the speaking time', async () => {
+    await openTeleprompter()
+
+    await playFor(8100)
+
+    expect(screen.getByRole('heading', { name: 'End of script' })).toBeOnTheScreen()
+  })
+
+  it('plays from the top after Restart', async () => {
+    await openTeleprompter()
+    await playFor(8100)
+
+    await pressButton('Restart')
+    await advanceTime(50)
+    await advanceTime(1000)
+
+    expect(screen.getByText('0:07 left')).toBeOnTheScreen()
+  })
+
+  it('pauses when the script is activated', async () => {
+    await openTeleprompter()
+    await playFor(1000)
+
+    await runScriptAction('activate')
+    await advanceTime(3000)
+
+    expect(screen.getByText('0:07 left')).toBeOnTheScreen()
+  })
+
+  it('pauses when the app goes to the background', async () => {
+    const { lifecycle } = await openTeleprompter()
+    await playFor(1000)
+
+    await act(async () => lifecycle.simulateForeground())
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen()
+  })
+
+  it('lets touches through the controls once they have faded', async () => {
+    await openTeleprompter()
+
+    await playFor(AUTO_HIDE_DELAY_MS)
+
+    expect(screen.getByTestId('playback-panel')).toHaveStyle({ pointerEvents: 'none' })
+  })
+
+  it('lets the display sleep when another screen covers the Teleprompter', async () => {
+    const keepAwake = requireNativeModule('ExpoKeepAwake')
+    await openTeleprompter()
+    const [tag] = keepAwake.activate.mock.lastCall
+
+    await navigateTo('Privacy')
+
+    expect(keepAwake.deactivate).toHaveBeenLastCalledWith(tag)
+  })
+})
+
+describe('countdown', () => {
+  it('starts the scroll when it ends', async () => {
+    await openTeleprompter({}, { countdownSec: 3 })
+
+    await playFor(3000)
+    await advanceTime(1000)
+
+    expect(screen.getByText('0:07 left')).toBeOnTheScreen()
+  })
+
+  it('can be cancelled', async () => {
+    await openTeleprompter({}, { countdownSec: 3 })
+    await playFor(1000)
+
+    await pressButton('Cancel countdown')
+    await advanceTime(5000)
+
+    expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen()
+  })
+
+  it('is skipped when playback resumes within the script', async () => {
+    await openTeleprompter({}, { countdownSec: 3 })
+    await runScriptAction('nextSentence')
+
+    await playFor(1000)
+
+    expect(screen.getByText('0:03 left')).toBeOnTheScreen()
+  })
+})
+
+describe('speed', () => {
+  async function fitToThirtySeconds() {
+    await pressButton('Timing')
+    await user.press(screen.getByRole('radio', { name: '0:30' }))
+    await pressButton('Close')
+  }
+
+  it('keeps the position and updates the time left', async () => {
+    await openTeleprompter()
+    await runScriptAction('nextSentence')
+
+    await setSpeed(3)
+
+    expect(screen.getByText('0:05 left')).toBeOnTheScreen()
+  })
+
+  it('is stored', async () => {
+    const services = await openTeleprompter()
+    await setSpeed(10)
+
+    await restartApp(services)
+    await navigateTo('Teleprompter', { cardId: card.id })
+
+    expect(screen.getByText('225 wpm')).toBeOnTheScreen()
+  })
+
+  it('fits the script to a time without changing the stored level', async () => {
+    await openTeleprompter()
+
+    await fitToThirtySeconds()
+
+    expect(screen.getByText('0:30 left')).toBeOnTheScreen()
+    expect(usePreferencesStore.getState().teleprompter.speed).toBe(5)
+  })
+
+  it('ends Fit to time when the slider moves', async () => {
+    await openTeleprompter()
+    await fitToThirtySeconds()
+
+    await setSpeed(3)
+
+    expect(screen.getByText('0:10 left')).toBeOnTheScreen()
+  })
+})
+
+describe('a card without a script', () => {
+  it('offers Mark as shot after its last step', async () => {
+    await openTeleprompter({ script: '' })
+
+    await tickSteps(3)
+
+    expect(screen.getByRole('button', { name: 'Mark as shot' })).toBeOnTheScreen()
+  })
+
+  it('opens the editor from Write a script', async () => {
+    await openTeleprompter({ script: '[Wave]' })
+
+    await pressButton('Write a script')
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(card.title)
+  })
+})
+
+describe('a deleted card', () => {
+  it('says that the card was deleted', async () => {
+    await renderApp()
+
+    await navigateTo('Teleprompter', { cardId: card.id })
+
+    expect(screen.getByRole('heading', { name: 'This card was deleted' })).toBeOnTheScreen()
+  })
+})

@@ -1,0 +1,98 @@
+import type { Clip } from '@/domain/clips/clip'
+import { getClipFileName } from '@/domain/clips/clipFileName'
+import { createFakeClipFileService } from '@dev/fakes/clipFiles'
+import { buildBrand, buildCard, buildClip } from '@test/factories'
+
+import { useBrandStore } from './brandStore'
+import { useCardStore } from './cardStore'
+import { deleteCardWithUndo, undoCardDeletions, UNDO_TIMEOUT_MS } from './cardUndoStore'
+import { FILE_CLEANUP_DELAY_MS, startClipFileSync } from './clipFileSync'
+import { putClip, unlinkClip, useClipStore } from './clipStore'
+import { putRecords } from './records'
+import { useStorageStatusStore } from './storage/storageStatusStore'
+
+const card = buildCard()
+const unsavedClip = buildClip(card.id, { assetId: null })
+
+/** Starts the sync with `clips` in the store and a file for each of `fileClips`. */
+function startSync(clips: Clip[], fileClips = clips) {
+  putRecords(useBrandStore, [buildBrand()])
+  putRecords(useCardStore, [card])
+  putRecords(useClipStore, clips)
+  const clipFiles = createFakeClipFileService()
+  clipFiles.store.setState({ fileNames: fileClips.map(getClipFileName) })
+  startClipFileSync({ clipFiles, reportError: jest.fn() })
+  return clipFiles
+}
+
+describe('at launch', () => {
+  it('keeps the file of an unsaved clip', () => {
+    expect(startSync([unsavedClip]).listFileNames()).toHaveLength(1)
+  })
+
+  it('deletes the file of a clip that the photo library has', () => {
+    expect(startSync([buildClip(card.id)]).listFileNames()).toEqual([])
+  })
+
+  it('links a file whose clip was never written to storage', () => {
+    startSync([], [unsavedClip])
+
+    expect(useClipStore.getState().get(unsavedClip.id)).toEqual(unsavedClip)
+  })
+
+  it('deletes a file whose card no longer exists', () => {
+    expect(startSync([], [buildClip(buildCard().id)]).listFileNames()).toEqual([])
+  })
+
+  it('keeps a file whose card could not be read', () => {
+    const unreadableCard = buildCard()
+    useStorageStatusStore.setState({ unreadableKeys: [`card:${unreadableCard.id}`] })
+
+    expect(startSync([], [buildClip(unreadableCard.id)]).listFileNames()).toHaveLength(1)
+  })
+})
+
+describe('after a change', () => {
+  it('keeps only the newest saved clip’s file, for playback', () => {
+    const newestClip = buildClip(card.id, { assetId: null, recordedAt: new Date().toISOString() })
+    const clipFiles = startSync([newestClip, unsavedClip])
+
+    putClip({ ...newestClip, assetId: 'ph://2' })
+    putClip({ ...unsavedClip, assetId: 'ph://1' })
+    jest.advanceTimersByTime(FILE_CLEANUP_DELAY_MS)
+
+    expect(clipFiles.listFileNames()).toEqual([getClipFileName(newestClip)])
+  })
+
+  it('deletes the file of a deleted card', () => {
+    const clipFiles = startSync([unsavedClip])
+
+    deleteCardWithUndo(card.id)
+    jest.advanceTimersByTime(FILE_CLEANUP_DELAY_MS)
+
+    expect(clipFiles.listFileNames()).toEqual([])
+  })
+
+  it('keeps the file for an Undo that further deletions have extended', () => {
+    const clipFiles = startSync([unsavedClip])
+    const otherCards = [buildCard(), buildCard(), buildCard()]
+    putRecords(useCardStore, otherCards)
+
+    for (const { id } of [card, ...otherCards]) {
+      deleteCardWithUndo(id)
+      jest.advanceTimersByTime(UNDO_TIMEOUT_MS - 1)
+    }
+    undoCardDeletions()
+    jest.advanceTimersByTime(FILE_CLEANUP_DELAY_MS)
+
+    expect(clipFiles.listFileNames()).toHaveLength(1)
+  })
+
+  it('leaves no file of an unlinked clip for the next launch to link', () => {
+    const clipFiles = startSync([unsavedClip])
+
+    unlinkClip({ clipFiles }, unsavedClip)
+
+    expect(clipFiles.listFileNames()).toEqual([])
+  })
+})
