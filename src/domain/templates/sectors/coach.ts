@@ -4,7 +4,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
   {
     id: 'coach-one-question',
     sector: 'coach',
-    name: 'One good question',
+    name: 'One question',
     description: 'Coach the viewer in thirty seconds.',
     icon: 'help-circle',
     proOnly: false,

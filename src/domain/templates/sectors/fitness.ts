@@ -33,7 +33,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
   {
     id: 'fitness-ten-minute-workout',
     sector: 'fitness',
-    name: 'Ten-minute session',
+    name: 'Just ten minutes',
     description: 'A workout to save and follow.',
     icon: 'watch',
     proOnly: true,
@@ -93,7 +93,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
   {
     id: 'fitness-member-milestone',
     sector: 'fitness',
-    name: 'Member milestone',
+    name: 'A member’s win',
     description: 'Progress that isn’t about the scales.',
     icon: 'award',
     proOnly: true,
@@ -152,7 +152,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     id: 'fitness-first-class',
     sector: 'fitness',
     name: 'Your first class',
-    description: 'Walk a nervous beginner through the door.',
+    description: 'Get a beginner through the door.',
     icon: 'log-in',
     proOnly: true,
     promptSeed:

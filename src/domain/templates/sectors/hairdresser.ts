@@ -5,7 +5,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     id: 'hairdresser-before-after',
     sector: 'hairdresser',
     name: 'Before and after',
-    description: 'Open on the result, then show the way there.',
+    description: 'Show the result, then how you got there.',
     icon: 'repeat',
     proOnly: false,
     promptSeed:

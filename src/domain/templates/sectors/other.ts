@@ -4,7 +4,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
   {
     id: 'other-introduce-yourself',
     sector: 'other',
-    name: 'Introduce yourself',
+    name: 'Say hello',
     description: 'Who you help, and why you started.',
     icon: 'smile',
     proOnly: false,
@@ -33,7 +33,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     id: 'other-top-question',
     sector: 'other',
     name: 'The top question',
-    description: 'Reply once, for everyone who wonders.',
+    description: 'Answer it once, for everyone.',
     icon: 'help-circle',
     proOnly: true,
     promptSeed:
@@ -146,7 +146,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
   {
     id: 'other-announcement',
     sector: 'other',
-    name: 'Big announcement',
+    name: 'The big reveal',
     description: 'Launch something with one clear next step.',
     icon: 'radio',
     proOnly: true,

@@ -33,7 +33,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
   {
     id: 'retail-three-ways',
     sector: 'retail',
-    name: 'One item, three ways',
+    name: 'Three ways',
     description: 'Show how much use it will get.',
     icon: 'shuffle',
     proOnly: true,
@@ -62,7 +62,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     id: 'retail-gift-guide',
     sector: 'retail',
     name: 'Gift guide',
-    description: 'Three ideas for someone hard to buy for.',
+    description: 'Three ideas for a tricky person.',
     icon: 'gift',
     proOnly: true,
     promptSeed:
