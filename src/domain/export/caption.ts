@@ -1,4 +1,5 @@
 import type { VideoCard } from '@/domain/cards/card'
+import { getHashtagKey } from '@/domain/cards/hashtags'
 import { formatCount, formatNumber } from '@/domain/text'
 
 /** Lengths are in UTF-16 code units. */
@@ -10,7 +11,11 @@ export interface SocialPlatform {
   maxTitleLength?: number
 }
 
-export const SOCIAL_PLATFORMS = {
+export const SOCIAL_PLATFORM_IDS = ['instagram', 'tiktok', 'youtubeShorts'] as const
+
+export type SocialPlatformId = (typeof SOCIAL_PLATFORM_IDS)[number]
+
+export const SOCIAL_PLATFORMS: Record<SocialPlatformId, SocialPlatform> = {
   instagram: { name: 'Instagram', maxCaptionLength: 2200, maxHashtagCount: 5 },
   tiktok: { name: 'TikTok', maxCaptionLength: 4000, maxHashtagCount: 5 },
   youtubeShorts: {
@@ -19,7 +24,7 @@ export const SOCIAL_PLATFORMS = {
     maxHashtagCount: 60,
     maxTitleLength: 100,
   },
-} satisfies Record<string, SocialPlatform>
+}
 
 export interface LimitUsage {
   unit: 'character' | 'hashtag'
@@ -82,8 +87,4 @@ export function getLimitWarning(
 
 function findHashtags(text: string): string[] {
   return text.match(HASHTAG_PATTERN) ?? []
-}
-
-function getHashtagKey(hashtag: string): string {
-  return hashtag.normalize('NFKC').toLowerCase()
 }

@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native'
 import { Button, ChipGroup, Sheet, showToast, Text, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { setStatus } from '@/domain/cards/status'
-import { SOCIAL_PLATFORMS, type SocialPlatform } from '@/domain/export/caption'
+import {
+  SOCIAL_PLATFORM_IDS,
+  SOCIAL_PLATFORMS,
+  type SocialPlatformId,
+} from '@/domain/export/caption'
 import { updateCard } from '@/store/cardStore'
 import { spacing } from '@/theme'
 
 import { CaptionPreview } from './CaptionPreview'
 import { FormatList } from './FormatList'
 
-const PLATFORM_OPTIONS = Object.values<SocialPlatform>(SOCIAL_PLATFORMS).map((platform) => ({
-  value: platform,
-  label: platform.name,
+const PLATFORM_OPTIONS = SOCIAL_PLATFORM_IDS.map((id) => ({
+  value: id,
+  label: SOCIAL_PLATFORMS[id].name,
 }))
 
 interface ExportSheetProps {
@@ -25,7 +29,7 @@ interface ExportSheetProps {
 
 export function ExportSheet({ card, visible, onClose }: ExportSheetProps): ReactElement {
   const navigation = useNavigation()
-  const [platform, setPlatform] = useState<SocialPlatform>(SOCIAL_PLATFORMS.instagram)
+  const [platformId, setPlatformId] = useState<SocialPlatformId>('instagram')
 
   function editCard(): void {
     onClose()
@@ -53,10 +57,10 @@ export function ExportSheet({ card, visible, onClose }: ExportSheetProps): React
           label="Platform"
           layout="scroll"
           options={PLATFORM_OPTIONS}
-          value={platform}
-          onChange={setPlatform}
+          value={platformId}
+          onChange={setPlatformId}
         />
-        <CaptionPreview card={card} platform={platform} onEditCard={editCard} />
+        <CaptionPreview card={card} platform={SOCIAL_PLATFORMS[platformId]} onEditCard={editCard} />
       </View>
       <FormatList card={card} />
     </Sheet>
