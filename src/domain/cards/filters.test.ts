@@ -1,6 +1,6 @@
 import { BRAND_ID, buildCard, buildSecondBrand } from '@test/factories'
 
-import { DEFAULT_FILTERS, filterCards, hasActiveFilters, sortNewestFirst } from './filters'
+import { DEFAULT_FILTERS, filterCards, hasActiveFilters } from './filters'
 
 const SCHEDULED_AT = '2027-01-10T09:00:00.000Z'
 
@@ -59,20 +59,5 @@ describe('hasActiveFilters', () => {
 
   it('counts the filter for cards without a date', () => {
     expect(hasActiveFilters({ ...DEFAULT_FILTERS, hasDate: false })).toBe(true)
-  })
-})
-
-describe('sortNewestFirst', () => {
-  it('orders cards by descending createdAt', () => {
-    const olderCard = buildCard({ createdAt: '2027-01-01T09:00:00.000Z' })
-    const newerCard = buildCard({ createdAt: '2027-01-02T09:00:00.000Z' })
-
-    expect(sortNewestFirst([olderCard, newerCard])).toEqual([newerCard, olderCard])
-  })
-
-  it('orders cards with equal createdAt independently of the input order', () => {
-    const cards = [buildCard(), buildCard(), buildCard()]
-
-    expect(sortNewestFirst([...cards].reverse())).toEqual(sortNewestFirst(cards))
   })
 })

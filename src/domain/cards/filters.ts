@@ -40,11 +40,3 @@ export function filterCards(cards: readonly VideoCard[], filters: CardFilters): 
   )
   return searchCards(candidates, query)
 }
-
-/** The id breaks ties, because storage returns cards in any order. */
-export function sortNewestFirst(cards: readonly VideoCard[]): VideoCard[] {
-  return [...cards].sort((a, b) => {
-    if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1
-    return a.createdAt > b.createdAt ? -1 : 1
-  })
-}

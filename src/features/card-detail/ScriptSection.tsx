@@ -3,7 +3,9 @@ import { Text as NativeText } from 'react-native'
 
 import { CARD_LIMITS } from '@/domain/cards/card'
 import { setScript } from '@/domain/cards/status'
+import { formatDuration } from '@/domain/dates'
 import { splitDirections } from '@/domain/script/directions'
+import { estimateSpeechDurationSec } from '@/domain/script/speechDuration'
 import { updateCard } from '@/store/cardStore'
 import { useTheme } from '@/theme'
 
@@ -16,12 +18,14 @@ export function ScriptSection({
   cardId: string
   script: string
 }): ReactElement {
+  const durationSec = estimateSpeechDurationSec(script)
   // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
   const canHighlight = script.length <= CARD_LIMITS.script
 
   return (
     <TextSection
       title="Script"
+      titleDetail={durationSec > 0 ? formatDuration(durationSec) : undefined}
       placeholder="What you say after the hook. Put directions in [square brackets]; they take no time."
       value={script}
       limit={CARD_LIMITS.script}

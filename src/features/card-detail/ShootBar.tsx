@@ -1,18 +1,30 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { FloatingBar } from '@/components/layout'
-import { Button } from '@/components/ui'
+import { Button, IconButton } from '@/components/ui'
 import { useAccess } from '@/hooks/useAccess'
+
+/** The window width at which both labels fit, at the default text size. */
+const MIN_WIDTHS = { large: 360, small: 320 } as const
 
 export function ShootBar({ cardId }: { cardId: string }): ReactElement {
   const navigation = useNavigation()
   const { isAllowed, runWithAccess } = useAccess()
+  const { width, fontScale } = useWindowDimensions()
+  const scaledWidth = width / fontScale
+  const size = scaledWidth >= MIN_WIDTHS.large ? 'large' : 'small'
   const canRecord = isAllowed({ feature: 'camera' })
 
   function openCamera(): void {
     runWithAccess({ feature: 'camera' }, () => navigation.navigate('Camera', { cardId }))
+  }
+
+  const recordProps = {
+    label: 'Record',
+    accessibilityHint: canRecord ? undefined : 'Needs Hookline Pro',
+    onPress: openCamera,
   }
 
   return (
@@ -20,16 +32,20 @@ export function ShootBar({ cardId }: { cardId: string }): ReactElement {
       <Button
         label="Teleprompter"
         icon="play-filled"
+        size={size}
         onPress={() => navigation.navigate('Teleprompter', { cardId })}
         style={styles.teleprompterButton}
       />
-      <Button
-        label="Record"
-        icon={canRecord ? 'video' : 'lock'}
-        variant="secondary"
-        accessibilityHint={canRecord ? undefined : 'Needs Hookline Pro'}
-        onPress={openCamera}
-      />
+      {scaledWidth >= MIN_WIDTHS.small ? (
+        <Button
+          icon={canRecord ? 'video' : 'lock'}
+          variant="secondary"
+          size={size}
+          {...recordProps}
+        />
+      ) : (
+        <IconButton icon="video" color="accent" {...recordProps} />
+      )}
     </FloatingBar>
   )
 }

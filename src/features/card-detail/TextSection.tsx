@@ -9,6 +9,8 @@ import { CardTextInput } from './CardTextInput'
 
 interface TextSectionProps {
   title: string
+  /** Follows the title in the heading. */
+  titleDetail?: string
   placeholder: string
   value: string
   /** The length past which the counter warns. */
@@ -21,6 +23,7 @@ interface TextSectionProps {
 /** A titled multiline field with a character counter. */
 export function TextSection({
   title,
+  titleDetail,
   limit,
   highlightedValue,
   ...inputProps
@@ -32,7 +35,7 @@ export function TextSection({
   return (
     <View>
       <SectionTitle
-        title={title}
+        title={titleDetail ? `${title} · ${titleDetail}` : title}
         trailing={<CharacterCounter count={countCharacters(inputProps.value)} limit={limit} />}
         style={styles.title}
       />

@@ -2,7 +2,8 @@ import { useDeferredValue, useState, type ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
-import { filterCards, sortNewestFirst } from '@/domain/cards/filters'
+import { DEFAULT_FILTERS, filterCards } from '@/domain/cards/filters'
+import { sortByStatusDate, sortNewestFirst } from '@/domain/cards/sorting'
 import { useAllCards } from '@/hooks/useCards'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import type { TabScreenProps } from '@/navigation/routes'
@@ -23,10 +24,16 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
   // The search field shows a keystroke before the rows render.
   const appliedFilters = useDeferredValue(filters)
-  const matches = filterCards(cards, appliedFilters)
+  const matches = sortByStatusDate(filterCards(cards, appliedFilters), appliedFilters.status)
   useSearchIndexing(cards)
 
-  const newCardButton = <IconButton icon="plus" label="New card" onPress={() => createCard()} />
+  function openNewCard(): void {
+    // A filter could hide the new card on return.
+    changeFilters(DEFAULT_FILTERS)
+    createCard()
+  }
+
+  const newCardButton = <IconButton icon="plus" label="New card" onPress={openNewCard} />
 
   if (cards.length === 0) {
     return (
@@ -36,7 +43,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
           subtitle="Your videos, from idea to posted"
           actions={newCardButton}
         />
-        <EmptyLibrary onCreateCard={() => createCard()} />
+        <EmptyLibrary onCreateCard={openNewCard} />
       </Screen>
     )
   }

@@ -17,12 +17,13 @@ interface LibrarySummaryProps extends FilterProps {
 export function LibrarySummary({ matches, filters, onChange }: LibrarySummaryProps): ReactElement {
   const isFiltered = hasActiveFilters(filters)
   const unshotCount = matches.filter(isUnshot).length
+  const unshotSuffix = unshotCount > 0 ? ` · ${formatNumber(unshotCount)} to shoot` : ''
 
   return (
     <>
       <Text variant="subhead" color="textSecondary" aria-live="polite" style={styles.text}>
         {formatCount(matches.length, 'card')}
-        {isFiltered ? ' ·' : ` · ${formatNumber(unshotCount)} to shoot`}
+        {isFiltered ? ' ·' : unshotSuffix}
       </Text>
       {isFiltered && (
         <Button

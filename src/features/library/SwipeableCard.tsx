@@ -29,12 +29,18 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
   const navigation = useNavigation()
   const { colors } = useTheme()
   const swipeableRef = useRef<SwipeableMethods>(null)
+  const isSwipingRef = useRef(false)
   const favouriteLabel = card.favourite ? 'Unfavourite' : 'Favourite'
 
   // FlashList reuses this row for other cards.
   useLayoutEffect(() => {
     swipeableRef.current?.reset()
+    isSwipingRef.current = false
   }, [card.id])
+
+  function handlePress(): void {
+    if (!isSwipingRef.current) navigation.navigate('CardDetail', { cardId: card.id })
+  }
 
   function handleRelease(direction: SwipeDirection): void {
     triggerHaptic('selection')
@@ -61,6 +67,8 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
       animationOptions={springs.sheet}
       rightThreshold={DELETE_THRESHOLD}
       overshootFriction={4}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+      onSwipeableClose={() => (isSwipingRef.current = false)}
       onSwipeableWillOpen={handleRelease}
       onSwipeableOpen={handleOpen}
       renderLeftActions={() => (
@@ -78,6 +86,8 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
         </View>
       )}
       containerStyle={styles.container}
+      // A pressed row is translucent, and the action must not show through it.
+      childrenContainerStyle={[styles.row, { backgroundColor: colors.background }]}
     >
       <CardListItem
         card={card}
@@ -86,7 +96,7 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
           { name: 'delete', label: 'Delete' },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+        onPress={handlePress}
         {...itemProps}
       />
     </Swipeable>
@@ -112,6 +122,7 @@ function ActionLabel({ icon, label, color }: ActionLabelProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible', marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
+  row: { borderRadius: radii.card },
   favouriteAction: { marginRight: spacing.sm, borderRadius: radii.card },
   deleteAction: { flex: 1, alignItems: 'flex-end', borderRadius: radii.card },
   actionLabel: {

@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test'
+
+import { buildBrand, buildCard, buildSteps } from '@test/factories'
+
+import { captureScreen, expect, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
+
+const SAMPLE_TITLE = 'Why your colour fades'
+
+const longCard = buildCard({
+  title: 'Everything that we wish clients knew before their first colour appointment with us',
+  hook: 'Read this before you book. '.repeat(6),
+  steps: buildSteps(
+    Array(13).fill('Film the consultation from behind the chair, by the window'),
+    2,
+  ),
+  script: 'Hot water lifts the cuticle, and the colour goes down the drain. '.repeat(32),
+  status: 'scheduled',
+  scheduledAt: '2025-09-24T08:30:00.000Z',
+})
+const LONG_CARD_OPTIONS = { brands: [buildBrand()], cards: [longCard] }
+
+async function openCard(page: Page, title: string, options?: Parameters<typeof openApp>[1]) {
+  await openApp(page, options)
+  await openTab(page, 'Library')
+  await page.getByRole('searchbox').fill(title)
+  await page.getByRole('button', { name: `${title},` }).click()
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible()
+}
+
+async function scrollToHeading(page: Page, name: string) {
+  await page.getByRole('heading', { name }).evaluate((heading) => heading.scrollIntoView())
+}
+
+captureScreen('card-detail', (page) => openCard(page, SAMPLE_TITLE))
+
+captureScreen('card-detail-new', async (page) => {
+  await openApp(page, { brands: [buildBrand()], cards: [] })
+  await openTab(page, 'Library')
+  await pressButton(page, 'New card')
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused()
+})
+
+captureScreen('card-detail-script', async (page) => {
+  await openCard(page, SAMPLE_TITLE)
+  await page.getByRole('textbox', { name: 'Step 2' }).click()
+  await scrollToHeading(page, 'Steps')
+})
+
+captureScreen('card-detail-takes', async (page) => {
+  await openCard(page, 'Three fringe mistakes', { entitlement: PRO_ENTITLEMENT })
+  await scrollToHeading(page, 'Takes')
+})
+
+captureScreen('card-detail-status', async (page) => {
+  await openCard(page, SAMPLE_TITLE)
+  await pressButton(page, /^Status,/)
+})
+
+captureScreen('card-detail-brand', async (page) => {
+  await openCard(page, SAMPLE_TITLE)
+  await pressButton(page, /^Brand,/)
+})
+
+captureScreen('card-detail-menu', async (page) => {
+  await openCard(page, SAMPLE_TITLE)
+  await pressButton(page, 'More')
+})
+
+captureScreen('card-detail-long-hook', (page) => openCard(page, longCard.title, LONG_CARD_OPTIONS))
+
+captureScreen('card-detail-long-script', async (page) => {
+  await openCard(page, longCard.title, LONG_CARD_OPTIONS)
+  await page.getByRole('textbox', { name: 'Script' }).fill(longCard.script.repeat(10))
+  await scrollToHeading(page, 'Script')
+})
+
+captureScreen('card-detail-hashtag-limit', async (page) => {
+  await openCard(page, SAMPLE_TITLE)
+  const input = page.getByRole('textbox', { name: 'Add hashtags' })
+  await input.fill(Array.from({ length: 30 }, (_, index) => `day${index + 1}`).join(', '))
+  await input.press('Enter')
+  await input.evaluate((element) => element.scrollIntoView())
+})

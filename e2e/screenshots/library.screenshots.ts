@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test'
+
+import { buildBrand, buildCard, buildClip } from '@test/factories'
+
+import { captureScreen, expect, openApp, openTab, pressButton } from '../support'
+import { dragByTouch, startTouchDrag } from '../support/touch'
+
+async function openLibrary(page: Page, options?: Parameters<typeof openApp>[1]) {
+  await openApp(page, options)
+  await openTab(page, 'Library')
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible()
+}
+
+function getFirstRow(page: Page) {
+  return page.getByRole('button', { name: /, (Idea|Scripted|Scheduled|Shot|Published)/ }).first()
+}
+
+captureScreen('library-empty', (page) => openLibrary(page, { cards: [], clips: [] }))
+
+captureScreen('library-list', async (page) => {
+  await openLibrary(page)
+  await expect(getFirstRow(page)).toBeVisible()
+})
+
+captureScreen('library-filter-sheet', async (page) => {
+  await openLibrary(page)
+  await pressButton(page, 'Filters')
+  await page.getByRole('radio', { name: 'Has a date' }).click()
+})
+
+captureScreen('library-filtered', async (page) => {
+  await openLibrary(page)
+  await pressButton(page, 'Filters')
+  await page.getByRole('radio', { name: 'Published' }).click()
+  await page.getByRole('radio', { name: 'Studio Luna' }).click()
+  await pressButton(page, /^Show \d+ card/)
+})
+
+captureScreen('library-no-matches', async (page) => {
+  await openLibrary(page)
+  await page.getByRole('searchbox').fill('wedding updo')
+  await expect(page.getByText('No matches')).toBeVisible()
+})
+
+captureScreen('library-only-archived', (page) =>
+  openLibrary(page, { brands: [buildBrand()], cards: [buildCard({ status: 'archived' })] }),
+)
+
+captureScreen('library-swipe-favourite', async (page) => {
+  await openLibrary(page)
+  await startTouchDrag(getFirstRow(page), { x: 130, y: 0 })
+})
+
+captureScreen('library-swipe-delete', async (page) => {
+  await openLibrary(page)
+  await startTouchDrag(getFirstRow(page), { x: -130, y: 0 })
+})
+
+captureScreen('library-undo', async (page) => {
+  await openLibrary(page)
+  await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
+})
+
+captureScreen('library-unsaved-take', async (page) => {
+  const card = buildCard({ status: 'shot' })
+  const clips = [buildClip(card.id, { assetId: null })]
+  await openLibrary(page, { brands: [buildBrand()], cards: [card], clips })
+  await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
+  await expect(page.getByRole('dialog')).toBeVisible()
+})

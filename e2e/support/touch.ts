@@ -1,0 +1,35 @@
+import type { Locator } from '@playwright/test'
+
+const MOVE_COUNT = 12
+
+/** Drags a finger from the centre of `target` by `offset`, and returns a function that lifts it. */
+export async function startTouchDrag(
+  target: Locator,
+  offset: { x: number; y: number },
+): Promise<() => Promise<void>> {
+  // A trial action waits until the target is visible and has stopped moving.
+  await target.tap({ trial: true })
+  const box = await target.boundingBox()
+  if (box === null) throw new Error('target has no bounding box')
+  const session = await target.page().context().newCDPSession(target.page())
+
+  for (let index = 0; index <= MOVE_COUNT; index += 1) {
+    const x = box.x + box.width / 2 + (offset.x * index) / MOVE_COUNT
+    const y = box.y + box.height / 2 + (offset.y * index) / MOVE_COUNT
+    const type = index === 0 ? 'touchStart' : 'touchMove'
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] })
+    await target.page().evaluate(() => new Promise(requestAnimationFrame))
+  }
+
+  return async () => {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  }
+}
+
+export async function dragByTouch(
+  target: Locator,
+  offset: { x: number; y: number },
+): Promise<void> {
+  const endTouch = await startTouchDrag(target, offset)
+  await endTouch()
+}

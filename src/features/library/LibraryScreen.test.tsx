@@ -1,0 +1,292 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import type { StoredData } from '@/store/storage/readStoredData'
+import { buildBrand, buildCard, buildClip, buildSecondBrand } from '@test/factories'
+import { createFakeServices } from '@test/fakes/services'
+import {
+  advanceTime,
+  navigateTo,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  user,
+} from '@test/renderApp'
+
+const EMPTY_MESSAGE = 'No cards yet — ask the chat for ideas'
+
+const fringeCard = buildCard({
+  title: 'Fringe mistakes',
+  status: 'shot',
+  favourite: true,
+  createdAt: '2027-01-03T09:00:00.000Z',
+})
+const balayageCard = buildCard({
+  title: 'Balayage',
+  caption: 'Perché dura di più',
+  status: 'scheduled',
+  scheduledAt: '2027-01-10T09:00:00.000Z',
+  createdAt: '2027-01-02T09:00:00.000Z',
+})
+const salonCard = buildCard({
+  title: 'Salon tour',
+  status: 'shot',
+  createdAt: '2027-01-01T09:00:00.000Z',
+})
+const archivedCard = buildCard({ title: 'Summer offer', status: 'archived' })
+const cards = [salonCard, archivedCard, fringeCard, balayageCard]
+
+async function renderLibrary(data: Partial<StoredData> = {}, services = createFakeServices()) {
+  await renderApp({ cards, ...data }, services)
+  await openTab('Library')
+  return services
+}
+
+function getRowTitles() {
+  const rows = screen.queryAllByRole('button', {
+    name: /, (Idea|Scripted|Scheduled|Shot|Archived)/,
+  })
+  return rows.map((row) => row.props.accessibilityLabel.split(',')[0])
+}
+
+async function runRowAction(title: string, actionName: 'favourite' | 'delete') {
+  const row = screen.getByRole('button', { name: new RegExp(`^${title},`) })
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } })
+  await advanceTime(0)
+}
+
+async function searchFor(query: string) {
+  await user.paste(screen.getByRole('searchbox'), query)
+}
+
+async function pressChip(name: string) {
+  await user.press(screen.getByRole('checkbox', { name }))
+}
+
+async function chooseSheetFilter(name: string) {
+  await pressButton('Filters')
+  await user.press(screen.getByRole('radio', { name }))
+  await pressButton(/^Show \d+ card/)
+}
+
+describe('the list', () => {
+  it('shows the unarchived cards, newest first', async () => {
+    await renderLibrary()
+
+    expect(getRowTitles()).toEqual(['Fringe mistakes', 'Balayage', 'Salon tour'])
+  })
+
+  it('counts the cards and those still to shoot', async () => {
+    await renderLibrary()
+
+    expect(screen.getByText('3 cards · 1 to shoot')).toBeOnTheScreen()
+  })
+
+  it('opens a card', async () => {
+    await renderLibrary()
+
+    await pressButton(/^Balayage,/)
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Balayage')
+  })
+
+  it('leads from the empty state to the chat', async () => {
+    await renderLibrary({ cards: [] })
+
+    await pressButton('Ask for ideas')
+
+    expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected()
+  })
+})
+
+describe('search and filters', () => {
+  it('finds accented text in a caption', async () => {
+    await renderLibrary()
+
+    await searchFor('PERCHE')
+
+    expect(getRowTitles()).toEqual(['Balayage'])
+  })
+
+  it('shows "No matches" when nothing is found', async () => {
+    await renderLibrary()
+
+    await searchFor('sourdough')
+
+    expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen()
+  })
+
+  it('offers the archive when only an archived card matches', async () => {
+    await renderLibrary()
+    await searchFor('summer')
+
+    await pressButton('Show archived')
+
+    expect(getRowTitles()).toEqual(['Summer offer'])
+  })
+
+  it('combines a status with favourites', async () => {
+    await renderLibrary()
+
+    await pressChip('Shot')
+    await pressChip('Favourites')
+
+    expect(getRowTitles()).toEqual(['Fringe mistakes'])
+  })
+
+  it('filters by shoot date', async () => {
+    await renderLibrary()
+
+    await chooseSheetFilter('Has a date')
+
+    expect(getRowTitles()).toEqual(['Balayage'])
+  })
+
+  it('filters by brand', async () => {
+    const bakery = buildSecondBrand()
+    const bakeryCard = buildCard({ title: 'Sourdough', brandId: bakery.id })
+    await renderLibrary({ brands: [buildBrand(), bakery], cards: [...cards, bakeryCard] })
+
+    await chooseSheetFilter(bakery.name)
+
+    expect(getRowTitles()).toEqual(['Sourdough'])
+  })
+
+  it('clears the search and the filters together', async () => {
+    await renderLibrary()
+    await searchFor('fringe')
+    await pressChip('Shot')
+
+    await pressButton('Clear filters')
+
+    expect(getRowTitles()).toHaveLength(3)
+  })
+
+  it('replaces the filters each time another screen requests a status', async () => {
+    await renderLibrary()
+    await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
+    await pressChip('Favourites')
+    await openTab('Home')
+
+    await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
+
+    expect(getRowTitles()).toEqual(['Balayage'])
+  })
+})
+
+describe('row actions', () => {
+  it('marks a card as a favourite', async () => {
+    await renderLibrary()
+
+    await runRowAction('Balayage', 'favourite')
+
+    expect(screen.getByRole('button', { name: /^Balayage,.*Favourite$/ })).toBeOnTheScreen()
+  })
+
+  it('deletes a card', async () => {
+    await renderLibrary({ cards: [fringeCard, salonCard] })
+
+    await runRowAction('Salon tour', 'delete')
+
+    expect(getRowTitles()).toEqual(['Fringe mistakes'])
+  })
+
+  it('restores a deleted card with its clips on Undo', async () => {
+    await renderLibrary({ clips: [buildClip(salonCard.id), buildClip(salonCard.id)] })
+    await runRowAction('Salon tour', 'delete')
+
+    await pressButton('Undo')
+
+    expect(screen.getByRole('button', { name: 'Salon tour, Shot, 2 takes' })).toBeOnTheScreen()
+  })
+
+  it('counts several quick deletions in one toast', async () => {
+    await renderLibrary()
+
+    await runRowAction('Salon tour', 'delete')
+    await runRowAction('Balayage', 'delete')
+
+    expect(screen.getByText('2 cards deleted')).toBeOnTheScreen()
+  })
+
+  it('stops offering Undo after 5 s', async () => {
+    await renderLibrary()
+    await runRowAction('Salon tour', 'delete')
+
+    await advanceTime(5000)
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
+  })
+
+  it('keeps a card with an unsaved clip when the warning is declined', async () => {
+    await renderLibrary({ clips: [buildClip(salonCard.id, { assetId: null })] })
+    await runRowAction('Salon tour', 'delete')
+
+    await pressButton('Keep card')
+
+    expect(getRowTitles()).toContain('Salon tour')
+  })
+
+  it('deletes a card with an unsaved clip when the warning is confirmed', async () => {
+    await renderLibrary({ clips: [buildClip(salonCard.id, { assetId: null })] })
+    await runRowAction('Salon tour', 'delete')
+
+    await pressButton('Delete card and 1 take')
+
+    expect(getRowTitles()).toEqual(['Fringe mistakes', 'Balayage'])
+  })
+})
+
+describe('New card', () => {
+  it('adds a card with a title to the list as an idea', async () => {
+    await renderLibrary({ cards: [] })
+    await pressButton('New card')
+
+    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
+    await pressButton('Back')
+
+    expect(screen.getByRole('button', { name: 'Meet the team, Idea' })).toBeOnTheScreen()
+  })
+
+  it('clears a filter that would hide the new card', async () => {
+    await renderLibrary()
+    await pressChip('Shot')
+    await pressButton('New card')
+
+    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
+    await pressButton('Back')
+
+    expect(getRowTitles()).toContain('Meet the team')
+  })
+
+  it('discards a card that is left empty', async () => {
+    await renderLibrary({ cards: [] })
+    await pressButton('Write one myself')
+
+    await pressButton('Back')
+
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen()
+  })
+
+  it('discards a card that is still empty when the process ends', async () => {
+    const services = await renderLibrary({ cards: [] })
+    await pressButton('New card')
+
+    await restartApp(services)
+    await openTab('Library')
+
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen()
+  })
+})
+
+describe('acceptance check 10: Offline chat', () => {
+  it('searches the Library while offline', async () => {
+    const services = createFakeServices()
+    services.network.store.setState({ isOnline: false })
+    await renderLibrary({}, services)
+
+    await searchFor('fringe')
+
+    expect(getRowTitles()).toEqual(['Fringe mistakes'])
+  })
+})
