@@ -7,8 +7,19 @@ const RETRY_AFTER_SEC = 120
 /** Long enough to see the app's pending state, without waiting for the real model timeout. */
 const SIMULATED_TIMEOUT_MS = 2_000
 
-function createSimulatedError(code: ErrorCode, retryAfterSec?: number): ApiError {
-  return new ApiError(code, `Simulated by the ${HEADER_NAME} header`, { retryAfterSec })
+interface FailureOptions {
+  delayMs?: number
+  retryAfterSec?: number
+}
+
+function createFailingHandler(
+  code: ErrorCode,
+  { delayMs = 0, retryAfterSec }: FailureOptions = {},
+): RequestHandler {
+  const error = new ApiError(code, `Simulated by the ${HEADER_NAME} header`, { retryAfterSec })
+  return (_request, _response, next) => {
+    setTimeout(() => next(error), delayMs)
+  }
 }
 
 /**
@@ -18,11 +29,11 @@ function createSimulatedError(code: ErrorCode, retryAfterSec?: number): ApiError
 export function createFailureSwitch(malformedJsonRouter: Router): Router {
   const handlersByMode = new Map<string, RequestHandler>([
     ['malformed_json', malformedJsonRouter],
-    ['server_error', failWith(createSimulatedError('internal_error'))],
-    ['timeout', failWith(createSimulatedError('model_timeout'), SIMULATED_TIMEOUT_MS)],
-    ['unauthorized', failWith(createSimulatedError('unauthorized'))],
-    ['quota_exhausted', failWith(createSimulatedError('quota_exhausted'))],
-    ['rate_limited', failWith(createSimulatedError('rate_limited', RETRY_AFTER_SEC))],
+    ['server_error', createFailingHandler('internal_error')],
+    ['timeout', createFailingHandler('model_timeout', { delayMs: SIMULATED_TIMEOUT_MS })],
+    ['unauthorized', createFailingHandler('unauthorized')],
+    ['quota_exhausted', createFailingHandler('quota_exhausted')],
+    ['rate_limited', createFailingHandler('rate_limited', { retryAfterSec: RETRY_AFTER_SEC })],
   ])
 
   return Router().post('/generate', (request, response, next) => {
@@ -37,10 +48,4 @@ export function createFailureSwitch(malformedJsonRouter: Router): Router {
     }
     return handler(request, response, next)
   })
-}
-
-function failWith(error: ApiError, delayMs = 0): RequestHandler {
-  return (_request, _response, next) => {
-    setTimeout(() => next(error), delayMs)
-  }
 }

@@ -19,7 +19,7 @@ export const serverConfigSchema = z.object({
   ...modelConfigSchema.shape,
   PORT: z.coerce.number('Must be a port number').int().min(0).max(65535),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.email('Must be an email address'),
+  MAIL_FROM: z.string('Must be a sender, such as Hookline <login@example.com>').includes('@'),
   SUPPORT_EMAIL: z.email('Must be an email address'),
   LOGIN_CODE_SECRET: z.string('Must have at least 32 characters').min(32),
   TRUST_CLIENT_PLAN: z.stringbool('Must be true or false'),

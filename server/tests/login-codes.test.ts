@@ -54,7 +54,7 @@ describe('POST /auth/request-code', () => {
     expect((await api.verifyCode(EMAIL, code)).status).toBe(200)
   })
 
-  it('replaces the previous code', async ({ api, pool }) => {
+  it('keeps one code per email', async ({ api, pool }) => {
     await api.requestCode(EMAIL).expect(204)
     await api.requestCode(EMAIL).expect(204)
 

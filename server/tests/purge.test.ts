@@ -1,6 +1,7 @@
 import { describe, expect, vi } from 'vitest'
+import { upsertLoginCode } from '../src/auth/queries.js'
 import { createSession } from '../src/auth/sessions.js'
-import { purgeExpiredRows } from '../src/purge.js'
+import { purgeExpiredRows, schedulePurge } from '../src/purge.js'
 import { countRows } from './helpers/database.js'
 import { EMAIL } from './helpers/factories.js'
 import { it } from './helpers/fixtures.js'
@@ -26,5 +27,17 @@ describe.for([
     await purgeExpiredRows(pool, new Date(expiresAt))
 
     expect(await countRows(pool, tableName)).toBe(0)
+  })
+})
+
+describe('schedulePurge', () => {
+  it('purges after 15 minutes', async ({ pool, logger }) => {
+    await upsertLoginCode(pool, { email: EMAIL, codeHmac: 'hmac', expiresAt: new Date() })
+    vi.useFakeTimers({ toFake: ['setInterval'] })
+    schedulePurge(pool, logger)
+
+    vi.advanceTimersByTime(15 * 60 * 1000)
+
+    await expect.poll(() => countRows(pool, 'login_codes'), { timeout: 30_000 }).toBe(0)
   })
 })

@@ -15,7 +15,7 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>
 }
 
-export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
     dnsTimeout: SMTP_TIMEOUT_MS,
@@ -27,7 +27,7 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
   return {
     async sendMail(message) {
       try {
-        await transport.sendMail({ ...message, from: { name: 'Hookline', address: fromAddress } })
+        await transport.sendMail({ ...message, from })
       } catch (error) {
         throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', {
           cause: error,

@@ -63,7 +63,7 @@ export const it = test
       const router = createApiRouter({
         ...DEV_SETTINGS,
         pool,
-        mailer: createSmtpMailer(smtpServer.url, 'login@example.com'),
+        mailer: createSmtpMailer(smtpServer.url, 'Hookline <login@example.com>'),
         cardWriter: createModelCardWriter({
           MODEL_BASE_URL: modelServer.baseUrl,
           MODEL_NAME: 'test-model',
