@@ -37,7 +37,7 @@ captureScreen('paywall-loading', async (page) => {
 
 captureScreen('paywall-error', async (page) => {
   await openPaywall(page, { storeStatus: 'unreachable' })
-  await page.getByText('Prices couldn’t be loaded').waitFor()
+  await page.getByText('Prices didn’t load').waitFor()
 })
 
 captureScreen('paywall-offline', async (page) => {

@@ -2,24 +2,28 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon, Text } from '@/components/ui'
-import { spacing } from '@/theme'
+import { spacing, type ColorValue } from '@/theme'
 
 import type { Benefit } from './benefits'
 
 interface BenefitListProps {
   benefits: Benefit[]
-  /** Uses smaller text and spacing, for use below a featured benefit. */
+  color?: ColorValue
+  /** Uses smaller text and spacing. */
   compact?: boolean
 }
 
-/** Rows of white text, for use on a gradient. */
-export function BenefitList({ benefits, compact = false }: BenefitListProps): ReactElement {
+export function BenefitList({
+  benefits,
+  color = 'onFill',
+  compact = false,
+}: BenefitListProps): ReactElement {
   return (
     <View style={compact ? styles.compactList : styles.list}>
       {benefits.map(({ icon, title }) => (
         <View key={title} style={styles.row}>
-          <Icon name={icon} size={compact ? 18 : 20} color="onFill" />
-          <Text variant={compact ? 'subhead' : 'body'} color="onFill" style={styles.title}>
+          <Icon name={icon} size={compact ? 18 : 20} color={color} />
+          <Text variant={compact ? 'subhead' : 'body'} color={color} style={styles.title}>
             {title}
           </Text>
         </View>
@@ -29,8 +33,8 @@ export function BenefitList({ benefits, compact = false }: BenefitListProps): Re
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.lg },
-  compactList: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  list: { gap: spacing.lg, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  compactList: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flexShrink: 1 },
 })

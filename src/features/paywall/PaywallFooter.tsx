@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Banner, Button, Text } from '@/components/ui'
+import { Banner, Button, Text, useAnnouncement } from '@/components/ui'
 import { useNow } from '@/hooks/useNow'
 import type { Product } from '@/services/billing'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
@@ -24,6 +24,8 @@ export function PaywallFooter({ product, purchase }: PaywallFooterProps): ReactE
   const insets = useSafeAreaInsets()
   const now = useNow()
   const [areTermsVisible, setAreTermsVisible] = useState(false)
+  // `Banner` announces only the danger tone.
+  useAnnouncement(purchase.notice?.tone === 'info' ? purchase.notice.message : undefined)
 
   return (
     <View style={[styles.footer, { paddingBottom: insets.bottom }]}>

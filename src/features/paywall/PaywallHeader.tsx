@@ -12,8 +12,13 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 import { BenefitList } from './BenefitList'
 import { BENEFITS, getFeaturedBenefit } from './benefits'
 
+interface PaywallHeaderProps {
+  reason: PaywallReason
+  hasBenefitList: boolean
+}
+
 /** The title and the benefits, starting with the one that `reason` names. */
-export function PaywallHeader({ reason }: { reason: PaywallReason }): ReactElement {
+export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): ReactElement {
   const now = useNow()
   const { renewsAt } = useQuota()
   const featured = getFeaturedBenefit(reason, formatLongDate(renewsAt, now))
@@ -38,7 +43,7 @@ export function PaywallHeader({ reason }: { reason: PaywallReason }): ReactEleme
           </View>
         </View>
       )}
-      <BenefitList benefits={otherBenefits} compact={featured !== null} />
+      {hasBenefitList && <BenefitList benefits={otherBenefits} compact={featured !== null} />}
     </LinearGradient>
   )
 }
@@ -47,8 +52,7 @@ const styles = StyleSheet.create({
   header: {
     gap: 14,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl + spacing.xs,
+    paddingBottom: spacing.lg,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     borderCurve: 'continuous',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button, IconButton, Text } from '@/components/ui'
@@ -11,15 +11,21 @@ import { useCreateCard } from '@/hooks/useCreateCard'
 import { useServices } from '@/services/ServicesContext'
 import { coverGradients, spacing } from '@/theme'
 
+import { BenefitList } from './BenefitList'
+import { BENEFITS } from './benefits'
 import { PaywallFooter } from './PaywallFooter'
 import { PaywallHeader } from './PaywallHeader'
 import { PlanList } from './PlanList'
 import { usePurchase } from './usePurchase'
 
+/** On a shorter screen the benefits follow the plans, so that the prices show without scrolling. */
+const MIN_FULL_HEADER_SCREEN_HEIGHT = 740
+
 /** What the Paywall shows to a user without Pro. */
 export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElement {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_HEADER_SCREEN_HEIGHT
   const { billing } = useServices()
   const createCard = useCreateCard()
   const purchase = usePurchase()
@@ -58,8 +64,13 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
           style={styles.restoreButton}
         />
       </View>
-      <ScrollView tabIndex={0} bounces={false} overScrollMode="never">
-        <PaywallHeader reason={reason} />
+      <ScrollView
+        tabIndex={0}
+        bounces={false}
+        overScrollMode="never"
+        contentContainerStyle={styles.content}
+      >
+        <PaywallHeader reason={reason} hasBenefitList={!isShortScreen} />
         <View style={styles.plans}>
           <PlanList
             productsQuery={productsQuery}
@@ -67,20 +78,17 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
             disabled={isRequestPending}
             onSelect={setPreferredPlan}
           />
-          {reason === 'quota' ? (
+          {reason === 'quota' && (
             <Button
               label="Write a card yourself"
               icon="edit-3"
-              variant="plain"
+              variant="secondary"
               size="small"
               onPress={openManualCard}
               style={styles.manualCardButton}
             />
-          ) : (
-            <Text variant="footnote" color="textSecondary" align="center">
-              Your cards stay yours if you ever stop paying.
-            </Text>
           )}
+          {isShortScreen && <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />}
         </View>
       </ScrollView>
       <PaywallFooter product={selectedProduct} purchase={purchase} />
@@ -99,6 +107,7 @@ const styles = StyleSheet.create({
     backgroundColor: coverGradients.blue[0],
   },
   restoreButton: { flexShrink: 1, paddingHorizontal: spacing.xs, backgroundColor: 'transparent' },
-  plans: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
-  manualCardButton: { marginVertical: -spacing.sm },
+  content: { flexGrow: 1 },
+  plans: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  manualCardButton: { alignSelf: 'center' },
 })

@@ -107,7 +107,7 @@ describe('store states', () => {
 
   it('loads the plans on Retry after an error', async () => {
     const { billing } = await openPaywall('upgrade', { storeStatus: 'unreachable' })
-    await screen.findByText('Prices couldn’t be loaded')
+    await screen.findByText('Prices didn’t load')
     billing.store.setState({ storeStatus: 'available' })
 
     await pressButton('Retry')

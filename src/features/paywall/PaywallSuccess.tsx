@@ -4,13 +4,15 @@ import Animated, { ZoomIn } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ScreenScrollView, StickyFooter } from '@/components/layout'
-import { Button, Gradient, Icon, Text } from '@/components/ui'
+import { Button, Gradient, Icon, Text, useAnnouncement } from '@/components/ui'
 import { formatPlanQuota } from '@/domain/billing/subscriptionStatus'
 import { useEntitlementStore } from '@/store/entitlementStore'
 import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS } from './benefits'
+
+const TITLE = 'You’re on Pro'
 
 interface PaywallSuccessProps {
   statusText: string
@@ -22,6 +24,7 @@ export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps):
   const insets = useSafeAreaInsets()
   const plan = useEntitlementStore((state) => state.entitlement.plan)
   const benefits = { ...BENEFITS, quota: { ...BENEFITS.quota, title: formatPlanQuota(plan) } }
+  useAnnouncement(TITLE)
 
   return (
     <Gradient colors={coverGradients.blue} style={[styles.screen, { paddingTop: insets.top }]}>
@@ -31,7 +34,7 @@ export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps):
         </Animated.View>
         <View style={styles.texts}>
           <Text role="heading" variant="largeTitle" color="onFill" align="center">
-            You’re on Pro
+            {TITLE}
           </Text>
           <Text color="onFill" align="center">
             {statusText}
@@ -62,7 +65,7 @@ const styles = StyleSheet.create({
   },
   texts: { gap: spacing.sm },
   benefits: {
-    padding: spacing.xl,
+    padding: 14,
     borderRadius: radii.card,
     borderCurve: 'continuous',
     backgroundColor: coverColors.control,

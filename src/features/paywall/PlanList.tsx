@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Banner, Spinner, Surface, Text, triggerHaptic } from '@/components/ui'
+import { EmptyState, Spinner, Text, triggerHaptic } from '@/components/ui'
 import type { PaidPlan } from '@/domain/billing/entitlement'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import type { Product } from '@/services/billing'
@@ -35,50 +35,59 @@ export function PlanList({
 
   if (isPending) {
     return (
-      <Surface style={styles.loading}>
-        <Spinner label="Loading prices" />
+      <View style={styles.loading}>
+        <Spinner label="Loading prices" size="large" />
         <Text variant="subhead" color="textSecondary" align="center">
           Getting prices from {APP_STORE.name}…
         </Text>
-      </Surface>
+      </View>
     )
   }
   if (products === undefined) {
     return (
-      <Banner
-        tone="warning"
-        icon={isOnline ? 'alert-triangle' : 'wifi-off'}
-        title={isOnline ? 'Prices couldn’t be loaded' : 'No connection'}
-        message={`Hookline can’t reach ${APP_STORE.name}. Check your connection.`}
-        action={{ label: 'Retry', onPress: () => void refetch() }}
+      <EmptyState
+        title={isOnline ? 'Prices didn’t load' : 'No connection'}
+        message={`Hookline can’t reach ${APP_STORE.name}. Check your connection and try again.`}
+        primaryAction={{ label: 'Retry', icon: 'refresh-cw', onPress: () => void refetch() }}
       />
     )
   }
   if (products.length === 0) {
     return (
-      <Banner
+      <EmptyState
+        icon="shopping-bag"
         title="Subscriptions are unavailable"
         message="Pro isn’t on sale in this version of Hookline. The free plan works as usual."
       />
     )
   }
   return (
-    <View role="radiogroup" aria-label="Plan" style={styles.options}>
-      {products.map((product) => (
-        <PlanOption
-          key={product.plan}
-          product={product}
-          selected={product.plan === selectedPlan}
-          disabled={disabled}
-          onSelect={() => selectPlan(product.plan)}
-        />
-      ))}
-    </View>
+    <>
+      <View role="radiogroup" aria-label="Plan" style={styles.options}>
+        {products.map((product) => (
+          <PlanOption
+            key={product.plan}
+            product={product}
+            selected={product.plan === selectedPlan}
+            disabled={disabled}
+            onSelect={() => selectPlan(product.plan)}
+          />
+        ))}
+      </View>
+      <Text variant="footnote" color="textSecondary" align="center">
+        Your cards stay yours if you ever stop paying.
+      </Text>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  // The height of two plans, so that the content below does not move when they load.
-  loading: { alignItems: 'center', justifyContent: 'center', gap: spacing.md, minHeight: 158 },
-  options: { gap: 10 },
+  loading: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+  options: { gap: spacing.sm },
 })

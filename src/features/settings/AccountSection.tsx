@@ -24,15 +24,21 @@ export function AccountSection(): ReactElement {
   if (account === null) {
     return (
       <SettingsSection title="Account" footer="You need an account only for AI cards.">
-        <ListItem title="Sign in" variant="accent" onPress={() => navigation.navigate('SignIn')} />
+        <ListItem
+          title="Sign in"
+          icon="log-in"
+          variant="accent"
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </SettingsSection>
     )
   }
   return (
     <SettingsSection title="Account">
-      <ListItem title={account.email} subtitle="Signed in" icon="user" iconColor="blue" />
+      <ListItem title={account.email} subtitle="Signed in" icon="user" />
       <ListItem
         title="Sign out"
+        icon="log-out"
         variant="accent"
         trailing={signOutMutation.isPending && <Spinner label="Signing out" />}
         aria-busy={signOutMutation.isPending}

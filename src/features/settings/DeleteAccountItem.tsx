@@ -3,19 +3,23 @@ import { useState, type ReactElement } from 'react'
 
 import { Banner, ConfirmSheet, ListItem, showToast } from '@/components/ui'
 import { APP_STORE } from '@/features/paywall'
+import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { deleteAccount } from '@/store/sessionStore'
-
-const FAILURE_MESSAGE =
-  'Your account wasn’t deleted, and you’re still signed in. Check your connection.'
+import { deleteAccount, useSessionStore } from '@/store/sessionStore'
 
 export function DeleteAccountItem(): ReactElement {
   const services = useServices()
   const [isConfirming, setIsConfirming] = useState(false)
-  const { mutate, reset, isPending, isError } = useMutation({
+  const { mutate, reset, isPending, error } = useMutation({
     mutationFn: () => deleteAccount(services),
     onSuccess: () => showToast({ tone: 'success', message: 'Account deleted' }),
-    onError: (error) => services.reportError(error),
+    onError: (cause) => {
+      services.reportError(cause)
+      // A 401 response signs the user out, which unmounts the sheet that would show the error.
+      if (useSessionStore.getState().account === null) {
+        showToast({ tone: 'danger', message: formatFailure(cause) })
+      }
+    },
   })
 
   function closeSheet(): void {
@@ -25,15 +29,20 @@ export function DeleteAccountItem(): ReactElement {
 
   return (
     <>
-      <ListItem title="Delete account" variant="danger" onPress={() => setIsConfirming(true)} />
+      <ListItem
+        title="Delete account"
+        icon="user-x"
+        variant="danger"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         visible={isConfirming}
         title="Delete your account?"
         message="This erases your email address and AI card count from our server. Your brands, cards and chats stay on this phone."
-        confirmLabel={isError ? 'Retry' : 'Delete account'}
+        confirmLabel={error ? 'Retry' : 'Delete account'}
         destructive
         pending={isPending}
-        error={isError ? FAILURE_MESSAGE : undefined}
+        error={error ? formatFailure(error) : undefined}
         onConfirm={mutate}
         onClose={closeSheet}
       >
@@ -44,4 +53,8 @@ export function DeleteAccountItem(): ReactElement {
       </ConfirmSheet>
     </>
   )
+}
+
+function formatFailure(error: Error): string {
+  return `Your account wasn’t deleted. ${describeRequestError(error, new Date())}`
 }

@@ -114,6 +114,15 @@ describe('account', () => {
     expect(useSessionStore.getState().account).toEqual(account)
   })
 
+  it('says that the account still exists when the session has expired', async () => {
+    const { tokenStorage } = await openSettings({ account })
+    await tokenStorage.setToken('expired-token')
+
+    await confirmAccountDeletion()
+
+    expect(await screen.findByText(/wasn’t deleted\. You were signed out/)).toBeOnTheScreen()
+  })
+
   it('deletes the account on Retry', async () => {
     const { api } = await openSettings({ account })
     api.deleteAccount.mockRejectedValueOnce(new Error('Network Error'))

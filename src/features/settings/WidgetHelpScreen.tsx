@@ -38,7 +38,11 @@ export function WidgetHelpScreen(): ReactElement {
           footer="The widget moves on to your next shoot by itself. Tap it to open the card."
         >
           {steps.map((step, index) => (
-            <ListItem key={step} title={step} leading={<Badge label={String(index + 1)} />} />
+            <ListItem
+              key={step}
+              title={step}
+              leading={<Badge label={String(index + 1)} style={styles.stepNumber} />}
+            />
           ))}
         </SettingsSection>
       </ScreenScrollView>
@@ -53,4 +57,5 @@ export function WidgetHelpScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
+  stepNumber: { justifyContent: 'center', minWidth: 30, minHeight: 30 },
 })
