@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useState, type ReactElement } from 'react'
 
-import { ChipGroup, Text } from '@/components/ui'
+import { ListItem, OptionSheet } from '@/components/ui'
 import {
   formatReminderOffset,
   isOffsetAvailable,
   REMINDER_OFFSETS_MIN,
+  resolveReminderOffset,
   type ReminderOffset,
 } from '@/domain/planning/reminders'
-import { spacing } from '@/theme'
 
 interface ReminderFieldProps {
+  /** The preferred offset. The row shows a shorter one when this one would be in the past. */
   value: ReminderOffset
   scheduledAt: Date
   now: Date
@@ -23,50 +23,41 @@ export function ReminderField({
   now,
   onChange,
 }: ReminderFieldProps): ReactElement {
-  const options = REMINDER_OFFSETS_MIN.map((offsetMin) => ({
-    value: offsetMin,
-    label: formatReminderOffset(offsetMin),
-    disabled: !isOffsetAvailable(offsetMin, scheduledAt, now),
-  }))
-  const firstDisabledOption = options.find((option) => option.disabled)
-  const isPast = scheduledAt <= now
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const resolvedValue = resolveReminderOffset(value, scheduledAt, now)
+  const options = REMINDER_OFFSETS_MIN.map((offsetMin) => {
+    const disabled = !isOffsetAvailable(offsetMin, scheduledAt, now)
+    const description = disabled ? 'Already passed' : undefined
+    return { value: offsetMin, label: formatReminderOffset(offsetMin), description, disabled }
+  })
+
+  function getSubtitle(): string | undefined {
+    if (scheduledAt <= now) return 'The shoot time has already passed'
+    return resolvedValue === value ? undefined : `Too late for ${formatReminderOffset(value)}`
+  }
 
   return (
-    <View style={styles.field}>
-      <View style={styles.labels}>
-        <Text variant="overline" color="textSecondary">
-          Reminder
-        </Text>
-        {firstDisabledOption && (
-          <Text
-            variant={isPast ? 'footnoteStrong' : 'footnote'}
-            color={isPast ? 'warning' : 'textSecondary'}
-          >
-            {isPast
-              ? 'This time has already passed'
-              : `${firstDisabledOption.label} has already passed`}
-          </Text>
-        )}
-      </View>
-      <ChipGroup
-        label="Reminder"
-        layout="scroll"
-        options={options}
-        value={value}
-        onChange={onChange}
+    <>
+      <ListItem
+        title="Reminder"
+        subtitle={getSubtitle()}
+        value={formatReminderOffset(resolvedValue)}
+        chevron
+        onPress={() => setIsSheetVisible(true)}
       />
-    </View>
+      <OptionSheet
+        title="Reminder"
+        message={
+          options.some((option) => option.disabled)
+            ? 'A reminder can only be set in the future.'
+            : undefined
+        }
+        options={options}
+        value={resolvedValue}
+        visible={isSheetVisible}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-  },
-})

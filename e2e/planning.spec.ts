@@ -1,0 +1,44 @@
+import { buildCard } from '@test/factories'
+import { buildScheduledCard } from '@test/planningFactories'
+
+import { expect, openTab, pressButton, test } from './support'
+import { openAppAtFixedTime, selectDay } from './support/planning'
+
+test('a due reminder appears as a toast that opens its card', async ({ page }) => {
+  await openAppAtFixedTime(page, { cards: [buildCard()], clips: [] })
+  await pressButton(page, 'Pick a date')
+  await pressButton(page, 'Save')
+  await page.clock.runFor('00:01')
+
+  await page.clock.fastForward('23:00:00')
+  await pressButton(page, 'Open')
+
+  await expect(page.getByRole('button', { name: 'Shoot on, Today, 10:00' })).toBeVisible()
+})
+
+test('a swipe to the left on the grid shows the next month', async ({ page }) => {
+  await openAppAtFixedTime(page)
+  await openTab(page, 'Calendar')
+  const sunday = page.getByRole('radio', { name: 'Sunday 17 January' })
+  const tuesday = page.getByRole('radio', { name: 'Tuesday 12 January' })
+
+  await sunday.dragTo(tuesday, { steps: 10 })
+
+  await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible()
+})
+
+test.describe('in a time zone behind UTC', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' })
+
+  test('the Calendar lists a late shoot on its local day', async ({ page }) => {
+    const card = buildScheduledCard('2027-01-31T23:30-08:00')
+    await openAppAtFixedTime(page, { cards: [card], clips: [] })
+    await openTab(page, 'Calendar')
+
+    await selectDay(page, '31 January')
+
+    await expect(
+      page.getByRole('button', { name: `${card.title}, Scheduled, 23:30` }),
+    ).toBeVisible()
+  })
+})

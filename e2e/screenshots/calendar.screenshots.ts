@@ -1,0 +1,69 @@
+import { buildBrand, buildSecondBrand } from '@test/factories'
+import { buildScheduledCard } from '@test/planningFactories'
+
+import { captureScreen, expect, openTab, pressButton } from '../support'
+import { openAppAtFixedTime, selectDay } from '../support/planning'
+
+const TWO_BRAND_DATA = {
+  brands: [buildBrand(), buildSecondBrand()],
+  cards: [
+    buildScheduledCard('2027-01-09T14:00', {
+      id: '00000000-0000-4000-8000-0000000000a1',
+      reminderOffsetMin: 60,
+    }),
+    buildScheduledCard('2027-01-09T16:30', {
+      id: '00000000-0000-4000-8000-0000000000a2',
+      brandId: buildSecondBrand().id,
+      title: 'The first loaf of the day',
+      hook: 'This is what five in the morning smells like.',
+    }),
+  ],
+  clips: [],
+  messages: [],
+}
+
+async function openCalendar(...[page, options]: Parameters<typeof openAppAtFixedTime>) {
+  await openAppAtFixedTime(page, options)
+  await openTab(page, 'Calendar')
+  await expect(page.getByRole('heading', { name: 'January 2027' })).toBeVisible()
+}
+
+captureScreen('calendar-agenda', async (page) => {
+  await openCalendar(page)
+  await page
+    .getByRole('radio', { name: /\d shoots/ })
+    .last()
+    .click()
+})
+
+captureScreen('calendar-empty-day', async (page) => {
+  await openCalendar(page)
+  await selectDay(page, '11 January')
+})
+
+captureScreen('calendar-empty', async (page) => {
+  await openCalendar(page, { cards: [], clips: [] })
+})
+
+captureScreen('calendar-reminders-off', async (page) => {
+  await openCalendar(page, {
+    ...TWO_BRAND_DATA,
+    fakes: { permissions: { notifications: 'blocked' } },
+  })
+  await expect(page.getByText('Reminders are off')).toBeVisible()
+})
+
+captureScreen('calendar-shoot-all', async (page) => {
+  await openCalendar(page, TWO_BRAND_DATA)
+  await pressButton(page, 'Shoot all')
+})
+
+captureScreen('calendar-add-shoot', async (page) => {
+  await openCalendar(page)
+  await pressButton(page, 'Add a shoot')
+})
+
+captureScreen('calendar-add-shoot-empty', async (page) => {
+  await openCalendar(page, { cards: [], clips: [] })
+  await pressButton(page, 'Add a shoot')
+})

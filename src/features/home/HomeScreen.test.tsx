@@ -1,0 +1,188 @@
+import { act, screen } from '@testing-library/react-native'
+import { millisecondsInMinute } from 'date-fns/constants'
+
+import { navigationRef } from '@/navigation/navigationRef'
+import { getWidgetProps } from '@/widgets/widgetProps'
+import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
+import { buildScheduledCard, toTimestamp } from '@test/planningFactories'
+import { advanceTime, pressButton, renderApp } from '@test/renderApp'
+
+const NEXT_CARD = buildScheduledCard('2027-01-09T16:30', { title: 'Box dye' })
+const OVERDUE_CARD = buildScheduledCard('2027-01-07T15:00', { title: 'Fringe mistakes' })
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name })
+}
+
+describe('next video', () => {
+  it('shows the earliest upcoming card of the active brand', async () => {
+    const otherBrand = buildSecondBrand()
+    const cards = [
+      buildScheduledCard('2027-01-09T12:00', { brandId: otherBrand.id }),
+      buildScheduledCard('2027-01-12T09:00'),
+      NEXT_CARD,
+    ]
+
+    await renderApp({ brands: [buildBrand(), otherBrand], cards })
+
+    expect(getButton('Next video · Today, 16:30, Box dye')).toBeOnTheScreen()
+  })
+
+  it.each([
+    ['Teleprompter', 'Teleprompter'],
+    ['Record', 'Camera'],
+  ])('opens the card with "%s" in the %s', async (label, name) => {
+    await renderApp({ cards: [NEXT_CARD], entitlement: buildProEntitlement() })
+
+    await pressButton(label)
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name,
+      params: { cardId: NEXT_CARD.id },
+    })
+  })
+
+  it('opens the Paywall when a free user presses Record', async () => {
+    await renderApp({ cards: [NEXT_CARD] })
+
+    await pressButton('Record')
+
+    expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
+  })
+
+  it('becomes overdue when its time passes', async () => {
+    await renderApp({ cards: [buildScheduledCard('2027-01-09T10:01')] })
+
+    await advanceTime(millisecondsInMinute)
+
+    expect(getButton(/^Overdue · Today, 10:01/)).toBeOnTheScreen()
+  })
+})
+
+describe('with nothing planned', () => {
+  it('leads to the chat when there are no cards', async () => {
+    await renderApp()
+
+    await pressButton('Ask for ideas')
+
+    expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected()
+  })
+
+  it('schedules a script that has no date', async () => {
+    await renderApp({ cards: [buildCard()] })
+
+    await pressButton('Pick a date')
+    await pressButton('Save')
+
+    expect(getButton(/^Next video · Tomorrow, 10:00/)).toBeOnTheScreen()
+  })
+
+  it('opens an idea that has no script', async () => {
+    await renderApp({ cards: [buildCard({ title: 'New stylist', status: 'idea', script: '' })] })
+
+    await pressButton('Write script')
+
+    expect(await screen.findByDisplayValue('New stylist')).toBeOnTheScreen()
+  })
+})
+
+describe('overdue cards', () => {
+  it('moves a card to the same time tomorrow with one tap', async () => {
+    await renderApp({ cards: [OVERDUE_CARD] })
+
+    await pressButton('Move to tomorrow: Fringe mistakes')
+
+    expect(getButton('Next video · Tomorrow, 15:00, Fringe mistakes')).toBeOnTheScreen()
+  })
+
+  it('restores the previous date with Undo', async () => {
+    await renderApp({ cards: [OVERDUE_CARD] })
+    await pressButton('Move to tomorrow: Fringe mistakes')
+
+    await pressButton('Undo')
+
+    expect(getButton('Fringe mistakes, Overdue, Thu 7 Jan, 15:00')).toBeOnTheScreen()
+  })
+
+  it('lists further cards on request', async () => {
+    await renderApp({
+      cards: Array.from({ length: 5 }, () => buildScheduledCard('2027-01-07T15:00')),
+    })
+
+    await pressButton('Show 3 more')
+
+    expect(screen.getAllByText('Move to tomorrow')).toHaveLength(5)
+  })
+})
+
+describe('Ready to post', () => {
+  it('lists a shot card and no published one', async () => {
+    await renderApp({
+      cards: [
+        buildCard({ title: 'Box dye', status: 'shot' }),
+        buildCard({ title: 'Opening time', status: 'published' }),
+      ],
+    })
+
+    expect(getButton(/^Box dye, Shot/)).toBeOnTheScreen()
+    expect(screen.queryByText('Opening time')).not.toBeOnTheScreen()
+  })
+
+  it('opens the Library on shot cards with See all', async () => {
+    await renderApp({ cards: [buildCard({ status: 'shot' })] })
+
+    await pressButton('See all: Ready to post')
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Library',
+      params: { status: 'shot' },
+    })
+  })
+})
+
+describe('shortcuts', () => {
+  it.each([
+    ['New chat', 'Chat'],
+    ['New card', 'CardDetail'],
+    ['Library', 'Library'],
+    ['Calendar', 'Calendar'],
+    ['Stats', 'Stats'],
+    ['Settings', 'Settings'],
+  ])('"%s" opens the %s screen', async (label, routeName) => {
+    await renderApp()
+
+    await pressButton(label)
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe(routeName)
+  })
+})
+
+describe('acceptance check 12: downgrade', () => {
+  async function expireSubscription() {
+    const entitlement = buildProEntitlement({
+      expiresAt: toTimestamp('2027-01-09T10:01'),
+      willRenew: false,
+    })
+    const services = await renderApp({ cards: [NEXT_CARD], entitlement })
+    expect(services.widget.getContent().kind).toBe('card')
+    await advanceTime(millisecondsInMinute)
+    return {
+      links: services.links,
+      widgetProps: getWidgetProps(services.widget.getContent(), new Date()),
+    }
+  }
+
+  it('shows the upgrade message in the widget', async () => {
+    const { widgetProps } = await expireSubscription()
+
+    expect(widgetProps.title).toBe('Upgrade to Hookline Pro')
+  })
+
+  it('opens the Paywall from the widget', async () => {
+    const { links, widgetProps } = await expireSubscription()
+
+    await act(async () => links.receiveUrl(widgetProps.url))
+
+    expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
+  })
+})

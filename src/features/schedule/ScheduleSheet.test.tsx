@@ -1,0 +1,199 @@
+import { act, screen } from '@testing-library/react-native'
+
+import type { VideoCard } from '@/domain/cards/card'
+import { getCardUrl } from '@/domain/deepLinks'
+import { SYNC_DELAY_MS } from '@/store/debouncedSync'
+import type { StoredData } from '@/store/storage/readStoredData'
+import { buildCard, buildPreferences } from '@test/factories'
+import { createFakeServices } from '@test/fakes/services'
+import { buildScheduledCard } from '@test/planningFactories'
+import { advanceTime, navigateTo, openTab, pressButton, renderApp, user } from '@test/renderApp'
+
+const IDEA_CARD = buildCard({ status: 'idea', script: '' })
+const SCHEDULED_CARD = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 60 })
+
+async function openSheet(card: VideoCard, data: Partial<StoredData> = {}) {
+  const services = await renderApp({ cards: [card], ...data })
+  await navigateTo('CardDetail', { cardId: card.id })
+  await pressButton(/^Shoot on/)
+  return services
+}
+
+function getOption(name: string) {
+  return screen.getByRole('radio', { name })
+}
+
+async function saveSheet() {
+  await pressButton('Save')
+  await advanceTime(SYNC_DELAY_MS)
+}
+
+describe('acceptance check 6: scheduling', () => {
+  async function scheduleIdeaForTomorrow() {
+    const preferences = buildPreferences({ defaultReminderOffsetMin: null })
+    const services = await openSheet(IDEA_CARD, { preferences })
+    await user.press(getOption('Tomorrow'))
+    await user.press(getOption('1 h before'))
+    await saveSheet()
+    return services
+  }
+
+  it('moves an idea to scheduled', async () => {
+    await scheduleIdeaForTomorrow()
+
+    expect(screen.getByRole('button', { name: 'Status, Scheduled' })).toBeOnTheScreen()
+  })
+
+  it('lists the card on its day in the Calendar', async () => {
+    await scheduleIdeaForTomorrow()
+
+    await pressButton('Back')
+    await openTab('Calendar')
+    await user.press(getOption('Sunday 10 January, 1 shoot'))
+
+    expect(
+      screen.getByLabelText(`${IDEA_CARD.title}, Scheduled, 10:00, Reminder set`),
+    ).toBeOnTheScreen()
+  })
+
+  it('schedules a notification for one hour before the shoot', async () => {
+    const { notifications } = await scheduleIdeaForTomorrow()
+
+    expect(notifications.getReminders()).toMatchObject([
+      { triggerAt: new Date('2027-01-10T09:00'), url: getCardUrl(IDEA_CARD.id) },
+    ])
+  })
+})
+
+describe('acceptance check 7: clearing the date', () => {
+  it('moves the card to scripted', async () => {
+    await openSheet(SCHEDULED_CARD)
+
+    await pressButton('Clear date')
+
+    expect(screen.getByRole('button', { name: 'Status, Scripted' })).toBeOnTheScreen()
+  })
+
+  it('cancels the notification', async () => {
+    const { notifications } = await openSheet(IDEA_CARD)
+    await saveSheet()
+    expect(notifications.getReminders()).toHaveLength(1)
+
+    await pressButton(/^Shoot on/)
+    await pressButton('Clear date')
+    await advanceTime(SYNC_DELAY_MS)
+
+    expect(notifications.getReminders()).toEqual([])
+  })
+})
+
+describe('date and time', () => {
+  it('saves a day of another month', async () => {
+    await openSheet(IDEA_CARD)
+
+    await pressButton('Next month')
+    await user.press(getOption('Wednesday 3 February'))
+    await saveSheet()
+
+    expect(screen.getByLabelText(/^Shoot on, Wed 3 Feb, 10:00/)).toBeOnTheScreen()
+  })
+
+  it('saves the time from the time picker', async () => {
+    await openSheet(IDEA_CARD)
+
+    await pressButton('Time, 10:00')
+    await user.press(getOption('Hour 16'))
+    await pressButton('Done')
+    await saveSheet()
+
+    expect(screen.getByLabelText(/^Shoot on, Tomorrow, 16:00/)).toBeOnTheScreen()
+  })
+
+  it('names another shoot on the selected day', async () => {
+    await openSheet(IDEA_CARD, {
+      cards: [IDEA_CARD, buildScheduledCard('2027-01-10T15:00', { title: 'Box dye' })],
+    })
+
+    expect(screen.getByText('Also at 15:00: Box dye')).toBeOnTheScreen()
+  })
+
+  it('keeps the saved date when the sheet is closed', async () => {
+    await openSheet(SCHEDULED_CARD)
+
+    await user.press(getOption('Next weekend'))
+    await pressButton('Close')
+
+    expect(screen.getByLabelText(/^Shoot on, Tomorrow, 10:00/)).toBeOnTheScreen()
+  })
+})
+
+describe('reminder options', () => {
+  it('selects the default from Settings', async () => {
+    await openSheet(IDEA_CARD, { preferences: buildPreferences({ defaultReminderOffsetMin: 0 }) })
+
+    expect(getOption('At time')).toBeChecked()
+  })
+
+  it('disables a reminder that would be in the past, with the reason', async () => {
+    await openSheet(buildScheduledCard('2027-01-09T16:30'))
+
+    expect(getOption('1 day before')).toBeDisabled()
+    expect(screen.getByText('1 day before has already passed')).toBeOnTheScreen()
+  })
+
+  it('restores the preferred reminder when a later day makes it possible again', async () => {
+    await openSheet(buildScheduledCard('2027-01-09T10:30', { reminderOffsetMin: 1440 }))
+
+    await user.press(getOption('Next weekend'))
+
+    expect(getOption('1 day before')).toBeChecked()
+  })
+})
+
+describe('notification permission', () => {
+  it('is not requested for a date without a reminder', async () => {
+    const { permissions } = await openSheet(IDEA_CARD)
+
+    await user.press(getOption('None'))
+    await saveSheet()
+
+    expect(await permissions.getStatus('notifications')).toBe('requestable')
+  })
+
+  it('warns when it is denied, and keeps the date', async () => {
+    const { permissions } = await openSheet(IDEA_CARD)
+    permissions.store.setState({ notifications: 'willDeny' })
+
+    await saveSheet()
+
+    expect(screen.getByText('Reminders are off')).toBeOnTheScreen()
+    expect(screen.getByLabelText(/^Shoot on, Tomorrow, 10:00/)).toBeOnTheScreen()
+  })
+})
+
+describe('a tap on a reminder', () => {
+  it('opens the card in the running app', async () => {
+    const { notifications } = await renderApp({ cards: [SCHEDULED_CARD] })
+
+    await act(async () => notifications.openUrl(getCardUrl(SCHEDULED_CARD.id)))
+
+    expect(await screen.findByDisplayValue(SCHEDULED_CARD.title)).toBeOnTheScreen()
+  })
+
+  it('opens the card from a cold start', async () => {
+    const services = createFakeServices()
+    services.notifications.initialUrl = getCardUrl(SCHEDULED_CARD.id)
+
+    await renderApp({ cards: [SCHEDULED_CARD] }, services)
+
+    expect(await screen.findByDisplayValue(SCHEDULED_CARD.title)).toBeOnTheScreen()
+  })
+
+  it('says so when the card was deleted', async () => {
+    const { notifications } = await renderApp()
+
+    await act(async () => notifications.openUrl(getCardUrl(SCHEDULED_CARD.id)))
+
+    expect(await screen.findByText('This card was deleted')).toBeOnTheScreen()
+  })
+})
