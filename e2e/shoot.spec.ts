@@ -8,21 +8,22 @@ function getScript(page: Page) {
   return page.getByRole('region', { name: 'Script' })
 }
 
+function getTop(page: Page, testId: string) {
+  return page.getByTestId(testId).evaluate((element) => element.getBoundingClientRect().top)
+}
+
 /** Returns how far the text has moved up, in points. */
-function getScrollOffset(page: Page) {
-  return page
-    .getByTestId('script-text')
-    .evaluate((text) => -new DOMMatrix(getComputedStyle(text).transform).m42)
+async function getScrollOffset(page: Page) {
+  return (await getTop(page, 'reading-line')) - (await getTop(page, 'script-text'))
 }
 
 async function getSentenceOnReadingLine(page: Page) {
-  const readingLine = await page.getByTestId('reading-line').boundingBox()
   return page
     .getByTestId('script-text')
     .evaluate(
       (text, top) =>
         [...text.children].find((block) => block.getBoundingClientRect().bottom > top)?.textContent,
-      readingLine?.y ?? 0,
+      await getTop(page, 'reading-line'),
     )
 }
 

@@ -23,7 +23,10 @@ export interface PlayerViewProps {
   uri: string
 }
 
-/** The native video views. Each fills its parent. */
+/**
+ * The native video views. Each fills its parent. Never mount both at once: on iOS the player sets
+ * the audio session to playback, which silences the recorder.
+ */
 export interface CameraService {
   /** Unmounting it during a recording can lose the file. */
   RecorderView: ComponentType<RecorderViewProps>

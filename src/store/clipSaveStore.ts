@@ -27,10 +27,17 @@ interface Recording {
   durationSec: number
 }
 
-export const useClipSaveStore = create<ClipSaveState>(() => ({
+const useClipSaveStore = create<ClipSaveState>(() => ({
   pendingSaves: {},
   temporaryUris: {},
 }))
+
+/** Whether any of `clips` is being copied to the photo library. */
+export function useIsSavingClips(clips: readonly Clip[]): boolean {
+  return useClipSaveStore(({ pendingSaves }) =>
+    clips.some(({ id }) => pendingSaves[id] !== undefined),
+  )
+}
 
 /** Moves a finished recording to durable storage, and links it to its card as an unsaved clip. */
 export function addRecordedClip(

@@ -1,10 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated, { ZoomIn } from 'react-native-reanimated'
 
-import { Text, Touchable } from '@/components/ui'
-import { useAnnouncement } from '@/components/ui/useAnnouncement'
-import { radii, shootingColors, spacing } from '@/theme'
+import { Badge, Text, Touchable, useAnnouncement } from '@/components/ui'
+import { shootingColors, spacing } from '@/theme'
 
 interface CountdownProps {
   durationSec: number
@@ -34,32 +33,28 @@ export function Countdown({ durationSec, onEnd, onCancel }: CountdownProps): Rea
       onPress={onCancel}
       style={[StyleSheet.absoluteFill, styles.container]}
     >
-      <View style={styles.circle}>
-        <Animated.View key={remainingSec} entering={ZoomIn.duration(180)}>
-          <Text variant="largeTitle" allowFontScaling={false} style={styles.number}>
-            {remainingSec}
-          </Text>
-        </Animated.View>
-        <Text variant="footnoteStrong" color="textSecondary" allowFontScaling={false}>
-          Tap to cancel
+      <Animated.View key={remainingSec} entering={ZoomIn.duration(180)}>
+        <Text variant="largeTitle" allowFontScaling={false} style={styles.number}>
+          {remainingSec}
         </Text>
-      </View>
+      </Animated.View>
+      <Badge
+        label="Tap to cancel"
+        colors={{ text: shootingColors.text, background: shootingColors.panel }}
+      />
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center' },
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 156,
-    height: 156,
-    paddingBottom: spacing.md,
-    borderWidth: 2,
-    borderRadius: radii.capsule,
-    borderColor: shootingColors.text,
-    backgroundColor: shootingColors.panel,
+  // A shadow instead of a fill, so the user can still frame the camera picture behind it.
+  number: {
+    paddingHorizontal: spacing.xxl,
+    fontSize: 120,
+    lineHeight: 136,
+    textShadowColor: shootingColors.overlay,
+    textShadowOffset: { width: 0, height: 2 },
+    textShadowRadius: 16,
   },
-  number: { fontSize: 84, lineHeight: 92, letterSpacing: 0 },
 })

@@ -5,7 +5,8 @@ import { Text } from '@/components/ui'
 import type { ScriptBlock } from '@/domain/teleprompter/scriptBlocks'
 import { shootingColors } from '@/theme'
 
-const LINE_HEIGHT_RATIO = 1.3
+const LINE_HEIGHT_RATIO = 1.25
+const BLOCK_GAP_RATIO = 0.3
 const LETTER_SPACING_RATIO = -0.02
 const DIRECTION_FONT_RATIO = 0.62
 
@@ -29,7 +30,7 @@ export function ScriptBlockText({
     fontSize: blockFontSize,
     lineHeight: getLineHeight(blockFontSize),
     letterSpacing: blockFontSize * LETTER_SPACING_RATIO,
-    paddingVertical: isDirection ? Math.round(fontSize / 6) : 0,
+    paddingBottom: Math.round(fontSize * BLOCK_GAP_RATIO),
   }
 
   return (

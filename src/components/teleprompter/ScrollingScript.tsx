@@ -12,12 +12,13 @@ import { createScriptGesture } from './createScriptGesture'
 import { getLineHeight, ScriptBlockText } from './ScriptBlockText'
 import type { ScriptScroll } from './useScriptScroll'
 
+const TEXT_INSET = 24
 const TRANSPARENT = setOpacity(shootingColors.background, 0)
 
 /** `linesAbove` is the number of lines that fit above the reading line, up to `maxTop` points. */
 const VARIANTS = {
-  fullScreen: { linesAbove: 2.5, maxTop: 120, fadeOpacity: 1, bottomFadeHeight: 120 },
-  overlay: { linesAbove: 1.4, maxTop: 64, fadeOpacity: 0.7, bottomFadeHeight: 48 },
+  fullScreen: { linesAbove: 2, maxTop: 120, fadeOpacity: 1, bottomFadeHeight: 120 },
+  overlay: { linesAbove: 1.4, maxTop: 64, fadeOpacity: 0.85, bottomFadeHeight: 48 },
 } as const
 
 const ACCESSIBILITY_ACTIONS = [
@@ -75,18 +76,17 @@ export function ScrollingScript({
         style={styles.viewport}
       >
         <View testID="script-mirror" style={[styles.viewport, isMirrored && styles.mirrored]}>
-          <Animated.View
-            testID="script-text"
-            style={[styles.text, { top: readingLineTop }, scrollStyle]}
-          >
-            {blocks.map((block, index) => (
-              <ScriptBlockText
-                key={index}
-                block={block}
-                fontSize={fontSize}
-                onHeightChange={(height) => setBlockHeight(index, height)}
-              />
-            ))}
+          <Animated.View style={[styles.text, { top: readingLineTop }, scrollStyle]}>
+            <View testID="script-text">
+              {blocks.map((block, index) => (
+                <ScriptBlockText
+                  key={index}
+                  block={block}
+                  fontSize={fontSize}
+                  onHeightChange={(height) => setBlockHeight(index, height)}
+                />
+              ))}
+            </View>
             <View style={[styles.end, { height: lineHeight }]}>
               <View style={styles.endRule} />
               <Text variant="overline" color={shootingColors.textSecondary}>
@@ -97,7 +97,11 @@ export function ScrollingScript({
           </Animated.View>
           <View
             testID="reading-line"
-            style={[styles.readingLine, { top: readingLineTop, height: lineHeight }]}
+            style={[
+              styles.readingLine,
+              { top: readingLineTop, height: lineHeight },
+              blocks[0]?.isRightToLeft && styles.rightToLeft,
+            ]}
           >
             <View style={styles.marker} />
           </View>
@@ -119,17 +123,16 @@ export function ScrollingScript({
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  text: { position: 'absolute', left: spacing.xxl, right: spacing.xl },
-  end: {
-    position: 'absolute',
-    top: '100%',
-    width: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
+  text: { position: 'absolute', left: TEXT_INSET, right: TEXT_INSET },
+  end: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   endRule: { flex: 1, height: 1, backgroundColor: shootingColors.control },
-  readingLine: { position: 'absolute', left: spacing.sm, justifyContent: 'center' },
+  readingLine: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    justifyContent: 'center',
+  },
+  rightToLeft: { alignItems: 'flex-end' },
   marker: {
     width: 5,
     height: '76%',

@@ -58,9 +58,10 @@ export function reduceRecorder(state: RecorderState, event: RecorderEvent): Reco
       }
     case 'failed':
       if (event.failure === 'recording' && !isCapturing(state)) return state
-      return state.status === 'review' ? state : { status: 'failed', failure: event.failure }
+      if (isFinished(state)) return state
+      return { status: 'failed', failure: event.failure }
     case 'reset':
-      return state.status === 'review' || state.status === 'failed' ? INITIAL_RECORDER_STATE : state
+      return isFinished(state) ? INITIAL_RECORDER_STATE : state
   }
 }
 
@@ -71,6 +72,10 @@ export function isCapturing({ status }: RecorderState): boolean {
 
 export function getElapsedSec(startedAtMs: number, nowMs: number): number {
   return Math.min(MAX_CLIP_DURATION_SEC, Math.max(0, nowMs - startedAtMs) / 1000)
+}
+
+function isFinished({ status }: RecorderState): boolean {
+  return status === 'review' || status === 'failed'
 }
 
 function getStopReason(state: RecorderState, nowMs: number): StopReason {

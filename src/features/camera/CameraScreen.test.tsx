@@ -33,6 +33,9 @@ beforeEach(() => {
   services.permissions.store.setState(GRANTED_PERMISSIONS)
 })
 
+// Reanimated unregisters an unmounted frame callback on a timer, and starts no other until then.
+afterEach(() => jest.advanceTimersByTimeAsync(0))
+
 async function openCamera(data: Partial<StoredData> = {}) {
   const preferences = buildTeleprompterPreferences()
   await renderApp(

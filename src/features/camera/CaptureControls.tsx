@@ -105,9 +105,11 @@ export function CaptureControls({
           />
         </View>
       </View>
-      <View style={[styles.footer, { paddingBottom: bottomOffset }]}>
-        <CurrentStep card={card} isIdle={isIdle} />
+      <View
+        style={[styles.footer, { paddingTop: batch ? 0 : spacing.md, paddingBottom: bottomOffset }]}
+      >
         {batch && <BatchBar batch={batch} card={card} disabled={!isIdle} />}
+        <CurrentStep card={card} isIdle={isIdle} />
       </View>
       <ChecklistSheet
         card={card}
@@ -125,7 +127,6 @@ const styles = StyleSheet.create({
   footer: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingTop: spacing.md,
     backgroundColor: shootingColors.overlay,
   },
 })

@@ -10,7 +10,7 @@ import { MAX_CLIP_DURATION_SEC, type StopReason } from '@/domain/recording/recor
 import { SaveRetryBanner } from '@/features/clips'
 import type { ShootBatch } from '@/features/shoot'
 import { useServices } from '@/services/ServicesContext'
-import { findClipUri } from '@/store/clipSaveStore'
+import { findClipUri, useIsSavingClips } from '@/store/clipSaveStore'
 import { useClipStore } from '@/store/clipStore'
 import { spacing } from '@/theme'
 
@@ -42,6 +42,7 @@ export function ClipReview({
   const services = useServices()
   const { PlayerView } = services.camera
   const clips = getCardClips(useClipStore().values(), cardId)
+  const isSaving = useIsSavingClips(clips)
   // Undefined when the clip was unlinked in a screen opened above this one.
   const clip = clips.find(({ id }) => id === clipId)
   const uri = clip ? findClipUri(services, clip) : null
@@ -55,11 +56,14 @@ export function ClipReview({
             <Text role="heading" variant="headline">
               Take {clips.indexOf(clip) + 1} · {formatDuration(clip.durationSec)}
             </Text>
-            {!isUnsaved(clip) && <Badge tone="success" icon="check" label="Saved to Photos" />}
+            {isSaving && <Badge icon="download" label="Saving…" />}
+            {!isSaving && !isUnsaved(clip) && (
+              <Badge tone="success" icon="check" label="Saved to Photos" />
+            )}
           </View>
         )}
         {stopReason !== 'user' && <Banner message={STOP_MESSAGES[stopReason]} />}
-        <SaveRetryBanner clips={clips} />
+        {!isSaving && <SaveRetryBanner clips={clips} />}
         <View style={styles.row}>
           <Button label="Retake" variant="secondary" onPress={onRetake} style={styles.button} />
           <Button

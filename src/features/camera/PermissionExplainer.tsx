@@ -37,7 +37,7 @@ const DENIED_STATES = {
   microphone: {
     icon: 'mic-off',
     title: 'Microphone access is off',
-    message: 'Turn on Microphone for Hookline in Settings, or your takes will have no sound.',
+    message: 'Turn on Microphone for Hookline in Settings, or your takes will be silent.',
   },
   photoLibrary: {
     icon: 'image',

@@ -3,7 +3,7 @@ import type { Clip } from '@/domain/clips/clip'
 import { formatCount } from '@/domain/text'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
-import { saveClip, useClipSaveStore } from '@/store/clipSaveStore'
+import { saveClip, useIsSavingClips } from '@/store/clipSaveStore'
 import { unlinkClip } from '@/store/clipStore'
 
 interface RetrySave {
@@ -15,9 +15,7 @@ interface RetrySave {
 export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
   const services = useServices()
   const openSettings = useOpenSettings()
-  const isSaving = useClipSaveStore(({ pendingSaves }) =>
-    unsavedClips.some((clip) => pendingSaves[clip.id] !== undefined),
-  )
+  const isSaving = useIsSavingClips(unsavedClips)
 
   async function saveClips(): Promise<void> {
     const results = await Promise.all(unsavedClips.map((clip) => saveClip(services, clip)))

@@ -68,7 +68,7 @@ function SliderRow({ title, value, children }: SliderRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // A fixed width keeps the track still under the thumb while the labels change.
   label: { minWidth: 68, fontVariant: ['tabular-nums'] },
   slider: { flex: 1 },

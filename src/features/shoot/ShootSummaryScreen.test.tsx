@@ -9,6 +9,9 @@ import { buildTeleprompterPreferences, GRANTED_PERMISSIONS } from '@test/shootFa
 const firstCard = buildCard({ title: 'First', hook: '', script: 'Rinse cool.' })
 const secondCard = buildCard({ title: 'Second', hook: '', script: 'Wait two days before washing.' })
 
+// Reanimated unregisters an unmounted frame callback on a timer, and starts no other until then.
+afterEach(() => jest.advanceTimersByTimeAsync(0))
+
 async function startShootAll(screenName: 'Teleprompter' | 'Camera') {
   const services = createFakeServices()
   services.permissions.store.setState(GRANTED_PERMISSIONS)

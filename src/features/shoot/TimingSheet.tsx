@@ -1,18 +1,11 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Banner, ChipGroup, IconButton, SectionTitle, Sheet, Surface, Text } from '@/components/ui'
-import { formatDuration } from '@/domain/dates'
+import { ChipGroup, SectionTitle, Sheet } from '@/components/ui'
 import { COUNTDOWN_OPTIONS_SEC } from '@/domain/preferences'
-import {
-  MAX_COMFORTABLE_WORDS_PER_MINUTE,
-  stepTargetDuration,
-  TARGET_DURATION_RANGE_SEC,
-} from '@/domain/teleprompter/scrollTiming'
-import { formatCount } from '@/domain/text'
 import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
-import { spacing } from '@/theme'
 
+import { FitToTime } from './FitToTime'
 import type { ScriptTiming } from './useScriptTiming'
 
 export function formatCountdown(countdownSec: number): string {
@@ -24,11 +17,6 @@ const COUNTDOWN_OPTIONS = COUNTDOWN_OPTIONS_SEC.map((value) => ({
   label: formatCountdown(value),
 }))
 
-const TARGET_DURATION_OPTIONS = [
-  { value: null, label: 'My speed' },
-  ...[15, 30, 60, 90].map((value) => ({ value, label: formatDuration(value) })),
-]
-
 interface TimingSheetProps {
   timing: ScriptTiming
   visible: boolean
@@ -38,51 +26,11 @@ interface TimingSheetProps {
 /** Fit to time and the countdown. */
 export function TimingSheet({ timing, visible, onClose }: TimingSheetProps): ReactElement {
   const countdownSec = usePreferencesStore((state) => state.teleprompter.countdownSec)
-  const { durationSec, wordsPerMinute, targetDurationSec, setTargetDurationSec } = timing
 
   return (
     <Sheet title="Timing" visible={visible} onClose={onClose}>
       <View>
-        <SectionTitle title="Fit to time" trailing="This script only" />
-        <View style={styles.section}>
-          {wordsPerMinute > MAX_COMFORTABLE_WORDS_PER_MINUTE && (
-            <Banner
-              tone="warning"
-              message="That is very fast. Allow more time or cut some words."
-            />
-          )}
-          <Surface padding={spacing.md} style={styles.stepper}>
-            <IconButton
-              icon="minus"
-              label="Shorter"
-              variant="translucent"
-              disabled={durationSec <= TARGET_DURATION_RANGE_SEC.min}
-              onPress={() => setTargetDurationSec(stepTargetDuration(durationSec, -1))}
-            />
-            <View style={styles.readout}>
-              <Text variant="title" align="center" style={styles.duration}>
-                {formatDuration(durationSec)}
-              </Text>
-              <Text variant="footnote" color="textSecondary" align="center">
-                {formatCount(wordsPerMinute, 'word')} a minute
-              </Text>
-            </View>
-            <IconButton
-              icon="plus"
-              label="Longer"
-              variant="translucent"
-              disabled={durationSec >= TARGET_DURATION_RANGE_SEC.max}
-              onPress={() => setTargetDurationSec(stepTargetDuration(durationSec, 1))}
-            />
-          </Surface>
-          <ChipGroup
-            label="Fit to time"
-            layout="scroll"
-            options={TARGET_DURATION_OPTIONS}
-            value={targetDurationSec}
-            onChange={setTargetDurationSec}
-          />
-        </View>
+        {timing.durationSec > 0 && <FitToTime timing={timing} />}
         <SectionTitle title="Countdown" />
         <ChipGroup
           label="Countdown"
@@ -94,10 +42,3 @@ export function TimingSheet({ timing, visible, onClose }: TimingSheetProps): Rea
     </Sheet>
   )
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginBottom: spacing.sm },
-  stepper: { flexDirection: 'row', alignItems: 'center' },
-  readout: { flex: 1 },
-  duration: { fontVariant: ['tabular-nums'] },
-})

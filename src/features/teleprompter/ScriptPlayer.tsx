@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -15,7 +16,7 @@ import {
   type ShootBatch,
 } from '@/features/shoot'
 import { usePreferencesStore } from '@/store/preferencesStore'
-import { radii, shootingColors, spacing } from '@/theme'
+import { radii, setOpacity, shootingColors, spacing } from '@/theme'
 
 import { FadingView } from './FadingView'
 import { PlaybackControls } from './PlaybackControls'
@@ -23,6 +24,12 @@ import { ScriptEndActions } from './ScriptEndActions'
 import { TeleprompterHeader } from './TeleprompterHeader'
 import { useAutoHide } from './useAutoHide'
 import { usePlayback } from './usePlayback'
+
+/** Dims the script behind the countdown, and leaves its first lines readable. */
+const COUNTDOWN_SCRIM = {
+  colors: [setOpacity(shootingColors.background, 0), setOpacity(shootingColors.background, 0.85)],
+  locations: [0.24, 0.4],
+} as const
 
 type SheetName = 'checklist' | 'timing'
 
@@ -60,7 +67,7 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
         onOpenChecklist={() => openSheet('checklist')}
       />
       <View style={[styles.body, { marginBottom: bottomOffset }]}>
-        <View style={styles.script}>
+        <View style={StyleSheet.absoluteFill}>
           <ScrollingScript
             scroll={playback.scroll}
             variant="fullScreen"
@@ -69,7 +76,13 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
             onTap={playback.togglePlayback}
           />
           {playback.status === 'countdown' && (
-            <Countdown durationSec={countdownSec} onEnd={playback.play} onCancel={playback.pause} />
+            <LinearGradient {...COUNTDOWN_SCRIM} style={StyleSheet.absoluteFill}>
+              <Countdown
+                durationSec={countdownSec}
+                onEnd={playback.play}
+                onCancel={playback.pause}
+              />
+            </LinearGradient>
           )}
         </View>
         <FadingView testID="playback-panel" isHidden={areControlsHidden} style={styles.panel}>
@@ -100,7 +113,6 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
 
 const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'flex-end' },
-  script: { position: 'absolute', inset: 0 },
   panel: {
     marginHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
