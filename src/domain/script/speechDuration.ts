@@ -15,7 +15,7 @@ const HAN_PATTERN = /\p{Script=Han}/gu
 const KANA_PATTERN = /[\p{Script=Hiragana}\p{Script=Katakana}ー]/gu
 /** Lao, Khmer and Burmese spell a syllable much as Thai does, and share its rate. */
 const THAI_PATTERN = /[\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}]/gu
-/** Covers the three patterns above. Most text fails this test and skips them. */
+/** Covers the three patterns above in UTF-16 code units, so that most text can skip them. */
 const UNSPACED_RANGE_PATTERN = /[\u0E00-\u19FF\u2E80-\uFFEF]/
 
 /** A word starts with a letter or digit, so emoji and punctuation take no time. */
