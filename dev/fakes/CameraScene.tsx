@@ -29,8 +29,8 @@ export function CameraScene({ facing, isMouthOpen = false }: CameraSceneProps): 
         </Defs>
         <Rect width={360} height={640} fill={`url(#${gradientId})`} />
         <Path d="M0 150l120 50v130L0 300zM0 316l120 28v130L0 466z" fill="#FFF1D6" opacity={0.2} />
-        <Lamp x={224} y={120} />
-        <Lamp x={304} y={168} />
+        <Lamp x={224} y={104} />
+        <Lamp x={304} y={150} />
         <Plant />
         {facing === 'front' ? <Presenter isMouthOpen={isMouthOpen} /> : <Products />}
       </Svg>
@@ -43,8 +43,8 @@ function Lamp({ x, y }: { x: number; y: number }): ReactElement {
     <G>
       <Circle cx={x} cy={y + 4} r={46} fill="#FFE9BF" opacity={0.14} />
       <Circle cx={x} cy={y} r={10} fill="#FFF1D6" />
-      <Rect x={x - 1} width={2} height={y} fill="#3B2E27" />
-      <Path d={`M${x - 30} ${y}a30 28 0 0 1 60 0z`} fill="#3B2E27" />
+      <Rect x={x - 1} width={2} height={y} fill="#DCC7AE" />
+      <Path d={`M${x - 30} ${y}a30 28 0 0 1 60 0z`} fill="#DCC7AE" />
     </G>
   )
 }

@@ -7,12 +7,13 @@ import { shootingColors, spacing } from '@/theme'
 
 interface CountdownProps {
   durationSec: number
+  hint?: string
   onEnd: () => void
   onCancel: () => void
 }
 
 /** Counts down from its mount, in the centre of its parent. A tap on it cancels. */
-export function Countdown({ durationSec, onEnd, onCancel }: CountdownProps): ReactElement {
+export function Countdown({ durationSec, hint, onEnd, onCancel }: CountdownProps): ReactElement {
   const [remainingSec, setRemainingSec] = useState(durationSec)
   const endCountdown = useEffectEvent(onEnd)
   useAnnouncement(String(remainingSec))
@@ -39,7 +40,7 @@ export function Countdown({ durationSec, onEnd, onCancel }: CountdownProps): Rea
         </Text>
       </Animated.View>
       <Badge
-        label="Tap to cancel"
+        label={hint ? `${hint} · Tap to cancel` : 'Tap to cancel'}
         colors={{ text: shootingColors.text, background: shootingColors.panel }}
       />
     </Touchable>

@@ -65,6 +65,11 @@ export function reduceRecorder(state: RecorderState, event: RecorderEvent): Reco
   }
 }
 
+/** Whether the preview is waiting for the user to start a recording. */
+export function isIdle({ status }: RecorderState): boolean {
+  return status === 'preparing' || status === 'ready'
+}
+
 /** Whether the camera is writing a file, which unmounting it would lose. */
 export function isCapturing({ status }: RecorderState): boolean {
   return status === 'recording' || status === 'stopping'

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Badge } from '@/components/ui'
-import { isCapturing, type RecorderState } from '@/domain/recording/recorder'
+import { Chip } from '@/components/ui'
+import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import { isIdle, type RecorderState } from '@/domain/recording/recorder'
+import type { ShootBatch } from '@/features/shoot'
 import { sizes } from '@/theme'
 
 import { ClipTimer, RunningClipTimer } from './ClipTimer'
@@ -11,17 +13,18 @@ import { OverlayButton } from './OverlayButton'
 
 interface CameraHeaderProps {
   state: RecorderState
-  isMuted: boolean
+  card: VideoCard
+  batch: ShootBatch | null
 }
 
-/** The row beneath the script: Close, the clip timer and the mute indicator. */
-export function CameraHeader({ state, isMuted }: CameraHeaderProps): ReactElement {
+/** The row beneath the script: the clip timer and, until a recording starts, the ways to leave. */
+export function CameraHeader({ state, card, batch }: CameraHeaderProps): ReactElement {
   const navigation = useNavigation()
 
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
-        {!isCapturing(state) && (
+        {isIdle(state) && (
           <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
         )}
       </View>
@@ -30,7 +33,15 @@ export function CameraHeader({ state, isMuted }: CameraHeaderProps): ReactElemen
       ) : (
         <ClipTimer elapsedSec={state.status === 'stopping' ? state.durationSec : 0} />
       )}
-      <View style={styles.trailing}>{isMuted && <Badge tone="warning" label="No sound" />}</View>
+      <View style={styles.trailing}>
+        {isIdle(state) && batch && (
+          <Chip
+            label={isUnshot(card) ? 'Skip' : 'Next'}
+            trailingIcon="chevron-right"
+            onPress={batch.openNext}
+          />
+        )}
+      </View>
     </View>
   )
 }

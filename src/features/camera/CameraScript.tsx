@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { ScrollingScript, useScriptScroll } from '@/components/teleprompter'
 import { Badge } from '@/components/ui'
 import { usePreferencesStore } from '@/store/preferencesStore'
-import { shootingColors, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
 import { OverlayButton } from './OverlayButton'
+import { TEXT_BACKDROP_COLOR } from './textBackdrop'
 
 interface CameraScriptProps {
   spokenText: string
@@ -49,7 +50,7 @@ export function CameraScript({
 }
 
 const styles = StyleSheet.create({
-  overlay: { backgroundColor: shootingColors.overlay },
+  overlay: { backgroundColor: TEXT_BACKDROP_COLOR },
   corner: {
     position: 'absolute',
     right: spacing.md,

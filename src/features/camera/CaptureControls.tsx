@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useBottomOffset } from '@/components/layout'
 import { Countdown } from '@/components/teleprompter'
 import { triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
-import { BatchBar, ChecklistSheet, type ScriptTiming, type ShootBatch } from '@/features/shoot'
+import { isIdle } from '@/domain/recording/recorder'
+import { ChecklistSheet, type ScriptTiming, type ShootBatch } from '@/features/shoot'
 import { useAccess } from '@/hooks/useAccess'
 import { usePreferencesStore } from '@/store/preferencesStore'
-import { shootingColors, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
+import { CameraFooter } from './CameraFooter'
 import { CameraHeader } from './CameraHeader'
-import { CurrentStep } from './CurrentStep'
 import { OverlayButton } from './OverlayButton'
 import { RecordButton } from './RecordButton'
 import { RecordingNotice } from './RecordingNotice'
@@ -30,7 +30,7 @@ interface CaptureControlsProps {
   onOpenTeleprompter: () => void
 }
 
-/** Everything beneath the script. On a short screen the footer also overlaps the preview. */
+/** Everything beneath the script. */
 export function CaptureControls({
   card,
   batch,
@@ -44,9 +44,7 @@ export function CaptureControls({
   const { isAllowed, openPaywall } = useAccess()
   const countdownSec = usePreferencesStore(({ teleprompter }) => teleprompter.countdownSec)
   const [isChecklistVisible, setIsChecklistVisible] = useState(false)
-  const bottomOffset = useBottomOffset()
   const isLocked = !isAllowed({ feature: 'camera' })
-  const isIdle = state.status === 'preparing' || state.status === 'ready'
 
   // Access is checked only here, so an expiry never interrupts a recording.
   function startRecording(): void {
@@ -66,9 +64,9 @@ export function CaptureControls({
   return (
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
-        <CameraHeader state={state} isMuted={isMuted} />
+        <CameraHeader state={state} card={card} batch={batch} />
         <View style={styles.centre}>
-          {isIdle && (
+          {isIdle(state) && (
             <RecordingNotice
               timing={timing}
               isLocked={isLocked}
@@ -78,11 +76,13 @@ export function CaptureControls({
           {state.status === 'countdown' ? (
             <Countdown
               durationSec={countdownSec}
+              // iOS records in the phone's physical orientation, although the app is portrait only.
+              hint="Keep the phone upright"
               onEnd={() => dispatch({ type: 'countdownEnded', nowMs: Date.now() })}
               onCancel={stopRecording}
             />
           ) : (
-            <ScriptToolbar timing={timing} isIdle={isIdle} />
+            <ScriptToolbar timing={timing} isIdle={isIdle(state)} />
           )}
         </View>
         <View style={styles.buttons}>
@@ -100,17 +100,12 @@ export function CaptureControls({
           <OverlayButton
             icon="refresh-cw"
             label="Switch camera"
-            disabled={!isIdle}
+            disabled={!isIdle(state)}
             onPress={onSwitchCamera}
           />
         </View>
       </View>
-      <View
-        style={[styles.footer, { paddingTop: batch ? 0 : spacing.md, paddingBottom: bottomOffset }]}
-      >
-        {batch && <BatchBar batch={batch} card={card} disabled={!isIdle} />}
-        <CurrentStep card={card} isIdle={isIdle} />
-      </View>
+      <CameraFooter card={card} batch={batch} isMuted={isMuted} />
       <ChecklistSheet
         card={card}
         visible={isChecklistVisible}
@@ -124,9 +119,4 @@ const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
   centre: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
-  footer: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    backgroundColor: shootingColors.overlay,
-  },
 })

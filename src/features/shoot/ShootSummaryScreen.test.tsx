@@ -51,12 +51,12 @@ describe('Shoot all', () => {
     expect(getCards().get(firstCard.id)?.status).toBe('shot')
   })
 
-  it('disables Skip during a recording', async () => {
+  it('hides Skip during a recording', async () => {
     await startShootAll('Camera')
 
     await pressButton('Start recording')
 
-    expect(screen.getByRole('button', { name: 'Skip' })).toBeDisabled()
+    expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen()
   })
 
   it('keeps the chosen camera for the next card', async () => {

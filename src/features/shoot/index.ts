@@ -1,4 +1,3 @@
-export { BatchBar } from './BatchBar'
 export { ChecklistSheet } from './ChecklistSheet'
 export { MarkShotButton } from './MarkShotButton'
 export { FontSizeSlider, SpeedSlider } from './ScriptSliders'

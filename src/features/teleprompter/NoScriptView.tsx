@@ -6,7 +6,9 @@ import { EmptyState, SectionTitle, Surface, Text } from '@/components/ui'
 import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { getChecklist } from '@/domain/teleprompter/checklist'
-import { BatchBar, MarkShotButton, StepChecklist, type ShootBatch } from '@/features/shoot'
+import { MarkShotButton, StepChecklist, type ShootBatch } from '@/features/shoot'
+
+import { BatchBar } from './BatchBar'
 
 interface NoScriptViewProps {
   card: VideoCard

@@ -8,16 +8,11 @@ import { Divider } from '@/components/ui'
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { getChecklist } from '@/domain/teleprompter/checklist'
-import {
-  BatchBar,
-  ChecklistSheet,
-  TimingSheet,
-  useScriptTiming,
-  type ShootBatch,
-} from '@/features/shoot'
+import { ChecklistSheet, TimingSheet, useScriptTiming, type ShootBatch } from '@/features/shoot'
 import { usePreferencesStore } from '@/store/preferencesStore'
 import { radii, setOpacity, shootingColors, spacing } from '@/theme'
 
+import { BatchBar } from './BatchBar'
 import { FadingView } from './FadingView'
 import { PlaybackControls } from './PlaybackControls'
 import { ScriptEndActions } from './ScriptEndActions'

@@ -3,18 +3,16 @@ import { StyleSheet, View } from 'react-native'
 
 import { Badge, Button, Text } from '@/components/ui'
 import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
+import type { ShootBatch } from '@/features/shoot'
 import { spacing } from '@/theme'
-
-import type { ShootBatch } from './useShootBatch'
 
 interface BatchBarProps {
   batch: ShootBatch
   card: VideoCard
-  disabled?: boolean
 }
 
 /** The position in a Shoot all run, with Skip until the card is shot and Next video afterwards. */
-export function BatchBar({ batch, card, disabled }: BatchBarProps): ReactElement {
+export function BatchBar({ batch, card }: BatchBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <Badge label={batch.positionLabel} />
@@ -25,7 +23,6 @@ export function BatchBar({ batch, card, disabled }: BatchBarProps): ReactElement
         label={isUnshot(card) ? 'Skip' : batch.nextLabel}
         variant="plain"
         size="small"
-        disabled={disabled}
         onPress={batch.openNext}
       />
     </View>
@@ -37,7 +34,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
   title: { flex: 1 },
 })
