@@ -2,7 +2,7 @@ import { format } from 'date-fns/format'
 import { setHours } from 'date-fns/setHours'
 import { setMinutes } from 'date-fns/setMinutes'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button, Chip, SectionTitle, Sheet, Text } from '@/components/ui'
 import { dateSettings, formatTime } from '@/services/locale'
@@ -11,10 +11,12 @@ import type { TimePickerProps } from '@/services/timePicker'
 const HOURS = Array.from({ length: 24 }, (_, index) => index)
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5)
 const CELL_PADDING = 2
+const MIN_SIX_COLUMN_WIDTH = 360
 
 /** Replaces the phone's time picker, which a browser lacks. */
 export function FakeTimePicker({ value, onChange }: TimePickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
+  const columnCount = useWindowDimensions().width < MIN_SIX_COLUMN_WIDTH ? 4 : 6
   const is24Hour = dateSettings.hourCycle === 24
 
   return (
@@ -39,7 +41,7 @@ export function FakeTimePicker({ value, onChange }: TimePickerProps): ReactEleme
           label="Hour"
           times={HOURS.map((hour) => setHours(value, hour))}
           pattern={is24Hour ? 'HH' : 'h aaa'}
-          columnCount={is24Hour ? 6 : 4}
+          columnCount={is24Hour ? columnCount : 4}
           value={value}
           onChange={onChange}
         />
@@ -47,7 +49,7 @@ export function FakeTimePicker({ value, onChange }: TimePickerProps): ReactEleme
           label="Minute"
           times={MINUTES.map((minute) => setMinutes(value, minute))}
           pattern="mm"
-          columnCount={6}
+          columnCount={columnCount}
           value={value}
           onChange={onChange}
         />
@@ -94,5 +96,5 @@ function TimeGrid({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -CELL_PADDING },
-  cell: { minWidth: 56, paddingHorizontal: CELL_PADDING },
+  cell: { paddingHorizontal: CELL_PADDING },
 })

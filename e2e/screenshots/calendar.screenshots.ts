@@ -23,7 +23,10 @@ const TWO_BRAND_DATA = {
 }
 
 async function openCalendar(...[page, options]: Parameters<typeof openAppAtFixedTime>) {
-  await openAppAtFixedTime(page, options)
+  await openAppAtFixedTime(page, {
+    fakes: { permissions: { notifications: 'granted' } },
+    ...options,
+  })
   await openTab(page, 'Calendar')
   await expect(page.getByRole('heading', { name: 'January 2027' })).toBeVisible()
 }

@@ -23,6 +23,11 @@ captureScreen('schedule-past-day', async (page) => {
   await selectDay(page, '7 January')
 })
 
+captureScreen('schedule-reminder', async (page) => {
+  await openSheetOfNextVideo(page)
+  await pressButton(page, /^Reminder/)
+})
+
 captureScreen('schedule-time-picker', async (page) => {
   await openSheetOfNextVideo(page)
   await pressButton(page, /^Time, /)

@@ -4,8 +4,8 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 export const SYNC_DELAY_MS = 500
 
 interface DebouncedSync {
-  /** The stores that `applyChanges` reads. */
-  stores: { subscribe: (listener: () => void) => Unsubscribe }[]
+  /** Each reports the changes of one store that `applyChanges` reads. */
+  subscribeFunctions: ((listener: () => void) => Unsubscribe)[]
   /** Sends the system what differs from the previous call. */
   applyChanges: () => Promise<void>
   /** Makes the next `applyChanges` send everything. */
@@ -18,7 +18,7 @@ interface DebouncedSync {
  */
 export function startDebouncedSync(
   { lifecycle, reportError }: Pick<Services, 'lifecycle' | 'reportError'>,
-  { stores, applyChanges, clearCache }: DebouncedSync,
+  { subscribeFunctions, applyChanges, clearCache }: DebouncedSync,
 ): Unsubscribe {
   // Runs are sequential, so an older one never overwrites a newer one.
   let lastRun = Promise.resolve()
@@ -39,7 +39,7 @@ export function startDebouncedSync(
 
   enqueueRun()
   return combineSubscriptions([
-    ...stores.map((store) => store.subscribe(scheduleRun)),
+    ...subscribeFunctions.map((subscribe) => subscribe(scheduleRun)),
     lifecycle.subscribe((isActive) => {
       // The time zone or a system setting may have changed while the app was in the background.
       if (isActive) lastRun = lastRun.then(clearCache)

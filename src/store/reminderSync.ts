@@ -9,9 +9,10 @@ import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/subscription'
 
 import { useBrandStore } from './brandStore'
-import { getCards, useCardStore } from './cardStore'
+import { getCards } from './cardStore'
 import { startDebouncedSync } from './debouncedSync'
 import { usePermissionStore } from './permissionStore'
+import { subscribeToPlanningChanges } from './planningChanges'
 
 /**
  * Keeps the scheduled notifications equal to the reminders of the cards. Each foreground schedules
@@ -25,7 +26,11 @@ export function startReminderSync(
   let pendingNotifications: PendingNotification[] | undefined
 
   return startDebouncedSync(services, {
-    stores: [useCardStore, useBrandStore, usePermissionStore],
+    subscribeFunctions: [
+      subscribeToPlanningChanges,
+      useBrandStore.subscribe,
+      usePermissionStore.subscribe,
+    ],
     applyChanges: async () => {
       if (usePermissionStore.getState().notifications === undefined) return
       pendingNotifications ??= await notifications.getPending()

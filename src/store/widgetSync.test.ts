@@ -77,6 +77,16 @@ describe('startWidgetSync', () => {
     expect(setTimeline).not.toHaveBeenCalled()
   })
 
+  it('does not update the widget when only a reminder changes', async () => {
+    const { widget } = await startSync()
+    const setTimeline = jest.spyOn(widget, 'setTimeline')
+
+    updateCard(FIRST_CARD.id, (card) => ({ ...card, reminderOffsetMin: 60 }))
+    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
+
+    expect(setTimeline).not.toHaveBeenCalled()
+  })
+
   it('sends an unchanged timeline again on foreground, in case the time zone changed', async () => {
     const { widget, lifecycle } = await startSync()
     const setTimeline = jest.spyOn(widget, 'setTimeline')

@@ -3,9 +3,10 @@ import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/subscription'
 
 import { useBrandStore } from './brandStore'
-import { getCards, useCardStore } from './cardStore'
+import { getCards } from './cardStore'
 import { startDebouncedSync } from './debouncedSync'
 import { useEntitlementStore } from './entitlementStore'
+import { subscribeToPlanningChanges } from './planningChanges'
 
 /** Keeps the home-screen widgets' timeline equal to what the cards and the entitlement imply. */
 export function startWidgetSync(
@@ -26,7 +27,11 @@ export function startWidgetSync(
   }
 
   return startDebouncedSync(services, {
-    stores: [useCardStore, useBrandStore, useEntitlementStore],
+    subscribeFunctions: [
+      subscribeToPlanningChanges,
+      useBrandStore.subscribe,
+      useEntitlementStore.subscribe,
+    ],
     applyChanges: updateWidget,
     clearCache: () => {
       appliedCacheKey = undefined

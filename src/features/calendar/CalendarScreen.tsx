@@ -26,8 +26,6 @@ import { ExactAlarmButton } from './ExactAlarmButton'
 import { RemindersOffBanner } from './RemindersOffBanner'
 import { ShootAllButton } from './ShootAllButton'
 
-const UPCOMING_CARD_COUNT = 3
-
 export function CalendarScreen(): ReactElement {
   const navigation = useNavigation()
   const now = useNow()
@@ -44,7 +42,6 @@ export function CalendarScreen(): ReactElement {
   const day = parseDayKey(dayKey)
   const cardsByDay = groupCardsByDay(cards, day)
   const dayCards = cardsByDay.get(dayKey) ?? []
-  const upcomingCards = getUpcomingCards(cards, max([endOfDay(day), now]))
 
   function selectDay(date: Date): void {
     setSelectedDayKey(toDayKey(date))
@@ -84,13 +81,12 @@ export function CalendarScreen(): ReactElement {
   )
 
   const emptyAgenda = (
-    <View>
-      <EmptyDay isPast={endOfDay(day) < now} onAdd={() => setIsAddSheetVisible(true)} />
-      {upcomingCards.length > 0 && <SectionTitle title="Coming up" style={styles.upcomingTitle} />}
-      {upcomingCards.slice(0, UPCOMING_CARD_COUNT).map((card) => (
-        <View key={card.id}>{renderCard(card)}</View>
-      ))}
-    </View>
+    <EmptyDay
+      isPast={endOfDay(day) < now}
+      upcomingCards={getUpcomingCards(cards, max([endOfDay(day), now]))}
+      renderCard={renderCard}
+      onAdd={() => setIsAddSheetVisible(true)}
+    />
   )
 
   return (
@@ -134,5 +130,4 @@ export function CalendarScreen(): ReactElement {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   card: { marginBottom: spacing.sm },
-  upcomingTitle: { marginTop: spacing.sm },
 })

@@ -55,7 +55,7 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
           />
           <ListItem
             title="Camera"
-            subtitle="Record with the script by the lens"
+            subtitle="Record while you read"
             icon="video"
             iconColor="rose"
             trailing={!isAllowed({ feature: 'camera' }) && <Badge label="Pro" icon="lock" />}

@@ -25,7 +25,7 @@ export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps)
   const hiddenCount = matchingCards.length - MAX_ROW_COUNT
 
   if (cards.length === 0) {
-    return <Text color="textSecondary">No cards are waiting for a date. Start a new one.</Text>
+    return <Text color="textSecondary">No cards are waiting for a date.</Text>
   }
   return (
     <>

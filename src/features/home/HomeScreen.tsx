@@ -26,7 +26,8 @@ export function HomeScreen(): ReactElement {
   const now = useNow()
   const brand = useActiveBrand()
   const cards = useAllCards().filter((card) => card.brandId === brand?.id)
-  const nextStep = getNextStep(cards, now)
+  // The first upcoming card is the cover.
+  const laterCards = getUpcomingCards(cards, now).slice(1)
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
   useScrollToTop(scrollViewRef)
 
@@ -56,7 +57,7 @@ export function HomeScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <UnsavedClipBanner />
-        <NextStepCover step={nextStep} now={now} />
+        <NextStepCover step={getNextStep(cards, now)} now={now} />
         <QuotaMeter />
         <QuickActions />
         <OverdueSection cards={getOverdueCards(cards, now)} now={now} />
@@ -70,11 +71,11 @@ export function HomeScreen(): ReactElement {
         />
         <CardSection
           title="Coming up"
-          cards={getUpcomingCards(cards, now).slice(1)}
+          cards={laterCards}
           now={now}
           onSeeAll={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
         />
-        {brand && nextStep.kind !== 'shoot' && <TemplateSection sector={brand.sector} />}
+        {brand && laterCards.length === 0 && <TemplateSection sector={brand.sector} />}
       </ScreenScrollView>
     </Screen>
   )

@@ -8,7 +8,7 @@ import { coverGradients, radii, spacing } from '@/theme'
 
 import { CoverActions } from './CoverActions'
 
-/** Takes the place of the next video when no card is left to shoot. */
+/** Replaces the next video's cover when no card is left to shoot. */
 export function IdeasCover({ title, message }: { title: string; message: string }): ReactElement {
   const navigation = useNavigation()
 
@@ -19,7 +19,7 @@ export function IdeasCover({ title, message }: { title: string; message: string 
           {title}
         </Text>
         <View style={styles.illustration}>
-          <CoverFan coverWidth={46} icons={['edit-3', 'play-filled', 'video']} />
+          <CoverFan coverWidth={48} icons={['mic', 'play-filled', 'smartphone']} />
         </View>
       </View>
       <Text variant="subhead" color="onFill">

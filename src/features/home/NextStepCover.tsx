@@ -25,10 +25,7 @@ export function NextStepCover({ step, now }: { step: NextStep; now: Date }): Rea
       )
     case 'createMore':
       return (
-        <IdeasCover
-          title="You’re all caught up"
-          message="Nothing is left to shoot. What do you want to say next?"
-        />
+        <IdeasCover title="You’re all caught up" message="Nothing is left to shoot. What’s next?" />
       )
   }
 }

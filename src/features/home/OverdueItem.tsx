@@ -50,8 +50,8 @@ export function OverdueItem({ card, now }: { card: DatedCard; now: Date }): Reac
             {title}
           </Text>
           <View style={styles.dueRow}>
-            <Icon name="alert-circle" size={13} color="warning" />
-            <Text variant="footnoteStrong" color="warning" style={styles.fill}>
+            <Icon name="alert-circle" size={13} color="danger" />
+            <Text variant="footnoteStrong" color="danger" style={styles.fill}>
               {dueLabel}
             </Text>
           </View>

@@ -134,6 +134,11 @@ export function MonthGrid({
 
 const styles = StyleSheet.create({
   surface: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 18, paddingRight: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   title: { flex: 1 },
 })

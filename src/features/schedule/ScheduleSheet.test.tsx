@@ -23,6 +23,11 @@ function getOption(name: string) {
   return screen.getByRole('radio', { name })
 }
 
+async function selectReminder(label: string) {
+  await pressButton(/^Reminder/)
+  await user.press(getOption(label))
+}
+
 async function saveSheet() {
   await pressButton('Save')
   await advanceTime(SYNC_DELAY_MS)
@@ -33,7 +38,7 @@ describe('acceptance check 6: scheduling', () => {
     const preferences = buildPreferences({ defaultReminderOffsetMin: null })
     const services = await openSheet(IDEA_CARD, { preferences })
     await user.press(getOption('Tomorrow'))
-    await user.press(getOption('1 h before'))
+    await selectReminder('1 h before')
     await saveSheet()
     return services
   }
@@ -131,14 +136,25 @@ describe('reminder options', () => {
   it('selects the default from Settings', async () => {
     await openSheet(IDEA_CARD, { preferences: buildPreferences({ defaultReminderOffsetMin: 0 }) })
 
-    expect(getOption('At time')).toBeChecked()
+    expect(screen.getByLabelText('Reminder, At time')).toBeOnTheScreen()
   })
 
   it('disables a reminder that would be in the past, with the reason', async () => {
     await openSheet(buildScheduledCard('2027-01-09T16:30'))
 
-    expect(getOption('1 day before')).toBeDisabled()
-    expect(screen.getByText('1 day before has already passed')).toBeOnTheScreen()
+    await pressButton(/^Reminder/)
+
+    expect(getOption('1 day before, Already passed')).toBeDisabled()
+  })
+
+  it('says why it shortens the preferred reminder', async () => {
+    await openSheet(buildScheduledCard('2027-01-12T16:30', { reminderOffsetMin: 1440 }))
+
+    await user.press(getOption('Today'))
+
+    expect(
+      screen.getByLabelText('Reminder, Too late for 1 day before, 1 h before'),
+    ).toBeOnTheScreen()
   })
 
   it('restores the preferred reminder when a later day makes it possible again', async () => {
@@ -146,7 +162,7 @@ describe('reminder options', () => {
 
     await user.press(getOption('Next weekend'))
 
-    expect(getOption('1 day before')).toBeChecked()
+    expect(screen.getByLabelText('Reminder, 1 day before')).toBeOnTheScreen()
   })
 })
 
@@ -154,7 +170,7 @@ describe('notification permission', () => {
   it('is not requested for a date without a reminder', async () => {
     const { permissions } = await openSheet(IDEA_CARD)
 
-    await user.press(getOption('None'))
+    await selectReminder('None')
     await saveSheet()
 
     expect(await permissions.getStatus('notifications')).toBe('requestable')

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ChipGroup, Sheet } from '@/components/ui'
+import { Button, ChipGroup, ListGroup, Sheet } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { clearSchedule } from '@/domain/cards/status'
 import { parseDayKey, toDayKey } from '@/domain/dates'
@@ -53,7 +53,6 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
   const [preferredOffsetMin, setPreferredOffsetMin] = useState(
     hasDate ? card.reminderOffsetMin : defaultOffsetMin,
   )
-  const offsetMin = resolveReminderOffset(preferredOffsetMin, scheduledAt, now)
 
   function selectDay(day: Date): void {
     setScheduledAt(moveToDay(scheduledAt, day, now))
@@ -61,7 +60,7 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
   }
 
   function saveDate(): void {
-    saveSchedule(card, scheduledAt, offsetMin)
+    saveSchedule(card, scheduledAt, resolveReminderOffset(preferredOffsetMin, scheduledAt, now))
     onScheduled?.(scheduledAt)
     onClose()
   }
@@ -105,13 +104,20 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
         onSelectDay={selectDay}
         onChangeMonth={setMonth}
       />
-      <TimeField value={scheduledAt} otherCards={otherCards} now={now} onChange={setScheduledAt} />
-      <ReminderField
-        value={offsetMin}
-        scheduledAt={scheduledAt}
-        now={now}
-        onChange={setPreferredOffsetMin}
-      />
+      <ListGroup>
+        <TimeField
+          value={scheduledAt}
+          otherCards={otherCards}
+          now={now}
+          onChange={setScheduledAt}
+        />
+        <ReminderField
+          value={preferredOffsetMin}
+          scheduledAt={scheduledAt}
+          now={now}
+          onChange={setPreferredOffsetMin}
+        />
+      </ListGroup>
     </Sheet>
   )
 }

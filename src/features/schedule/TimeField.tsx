@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Surface, Text } from '@/components/ui'
+import { Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
 import { groupCardsByDay } from '@/domain/planning/agenda'
@@ -22,7 +22,7 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
   const { TimePicker } = useServices()
 
   return (
-    <Surface padding={spacing.sm} style={styles.row}>
+    <View style={styles.row}>
       <View style={styles.texts}>
         <Text variant="headline">{formatWeekdayDate(value, now)}</Text>
         <Text variant="footnote" color="textSecondary" numberOfLines={1}>
@@ -30,7 +30,7 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
         </Text>
       </View>
       <TimePicker value={value} onChange={(time) => onChange(combineDayAndTime(value, time))} />
-    </Surface>
+    </View>
   )
 }
 
@@ -46,6 +46,12 @@ function describeOtherShoots(cards: readonly VideoCard[], day: Date): string {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 18 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: 10,
+    paddingLeft: spacing.lg,
+  },
   texts: { flex: 1 },
 })
