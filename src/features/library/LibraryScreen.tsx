@@ -2,9 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
-import { DEFAULT_FILTERS, filterCards } from '@/domain/cards/filters'
-import { sortByStatusDate, sortNewestFirst } from '@/domain/cards/sorting'
-import { useAllCards } from '@/hooks/useCards'
+import { DEFAULT_FILTERS } from '@/domain/cards/filters'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import type { TabScreenProps } from '@/navigation/routes'
 
@@ -14,18 +12,16 @@ import { FilterBar } from './FilterBar'
 import { FilterSheet } from './FilterSheet'
 import { LibrarySummary } from './LibrarySummary'
 import { NoMatches } from './NoMatches'
+import { useLibraryCards } from './useLibraryCards'
 import { useLibraryFilters } from './useLibraryFilters'
-import { useSearchIndexing } from './useSearchIndexing'
 
 export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElement {
-  const cards = sortNewestFirst(useAllCards())
   const createCard = useCreateCard()
   const [filters, changeFilters] = useLibraryFilters(route.params?.status)
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
   // The search field shows a keystroke before the rows render.
   const appliedFilters = useDeferredValue(filters)
-  const matches = sortByStatusDate(filterCards(cards, appliedFilters), appliedFilters.status)
-  useSearchIndexing(cards)
+  const { cards, matches } = useLibraryCards(appliedFilters)
 
   function openNewCard(): void {
     // A filter could hide the new card on return.

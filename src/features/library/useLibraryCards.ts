@@ -1,0 +1,21 @@
+import type { VideoCard } from '@/domain/cards/card'
+import { filterCards, type CardFilters } from '@/domain/cards/filters'
+import { sortByStatusDate, sortNewestFirst } from '@/domain/cards/sorting'
+import { useAllCards } from '@/hooks/useCards'
+
+import { useSearchIndexing } from './useSearchIndexing'
+
+interface LibraryCards {
+  cards: VideoCard[]
+  /** The cards that pass the filters, in display order. */
+  matches: VideoCard[]
+}
+
+/** Sorts before filtering, so that a keystroke in the search field does not sort every card again. */
+export function useLibraryCards(filters: CardFilters): LibraryCards {
+  const unsortedCards = useAllCards()
+  const cards = sortNewestFirst(unsortedCards)
+  useSearchIndexing(cards)
+
+  return { cards, matches: sortByStatusDate(filterCards(cards, filters), filters.status) }
+}
