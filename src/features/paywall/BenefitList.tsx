@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Icon, Text } from '@/components/ui'
 import { spacing, type ColorValue } from '@/theme'
@@ -11,15 +11,17 @@ interface BenefitListProps {
   color?: ColorValue
   /** Uses smaller text and spacing. */
   compact?: boolean
+  style?: StyleProp<ViewStyle>
 }
 
 export function BenefitList({
   benefits,
   color = 'onFill',
   compact = false,
+  style,
 }: BenefitListProps): ReactElement {
   return (
-    <View style={compact ? styles.compactList : styles.list}>
+    <View style={[compact ? styles.compactList : styles.list, style]}>
       {benefits.map(({ icon, title }) => (
         <View key={title} style={styles.row}>
           <Icon name={icon} size={compact ? 18 : 20} color={color} />
@@ -34,7 +36,7 @@ export function BenefitList({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.lg, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  compactList: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  compactList: { gap: spacing.sm, padding: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flexShrink: 1 },
 })

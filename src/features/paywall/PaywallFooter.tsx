@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Banner, Button, Text, useAnnouncement } from '@/components/ui'
 import { useNow } from '@/hooks/useNow'
 import type { Product } from '@/services/billing'
-import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, spacing, useTheme } from '@/theme'
 
 import { formatPurchaseLabel, formatRenewalTerms } from './productLabels'
 import { TermsSheet } from './TermsSheet'
@@ -22,13 +22,14 @@ interface PaywallFooterProps {
 export function PaywallFooter({ product, purchase }: PaywallFooterProps): ReactElement {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
+  const { colors } = useTheme()
   const now = useNow()
   const [areTermsVisible, setAreTermsVisible] = useState(false)
   // `Banner` announces only the danger tone.
   useAnnouncement(purchase.notice?.tone === 'info' ? purchase.notice.message : undefined)
 
   return (
-    <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.footer, { paddingBottom: insets.bottom, borderColor: colors.divider }]}>
       {purchase.notice && <Banner {...purchase.notice} style={styles.notice} />}
       {product && (
         <View style={styles.purchase}>
@@ -68,8 +69,8 @@ export function PaywallFooter({ product, purchase }: PaywallFooterProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  notice: { marginBottom: spacing.sm },
-  purchase: { gap: spacing.sm },
+  footer: { paddingHorizontal: spacing.gutter, borderTopWidth: 1 },
+  notice: { marginTop: spacing.md },
+  purchase: { gap: spacing.sm, paddingTop: spacing.md },
   links: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
 })

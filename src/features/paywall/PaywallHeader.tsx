@@ -11,6 +11,7 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS, getFeaturedBenefit } from './benefits'
+import { useIsShortScreen } from './useIsShortScreen'
 
 interface PaywallHeaderProps {
   reason: PaywallReason
@@ -19,6 +20,7 @@ interface PaywallHeaderProps {
 
 /** The title and the benefits, starting with the one that `reason` names. */
 export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): ReactElement {
+  const isShortScreen = useIsShortScreen()
   const now = useNow()
   const { renewsAt } = useQuota()
   const featured = getFeaturedBenefit(reason, formatLongDate(renewsAt, now))
@@ -43,7 +45,13 @@ export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): R
           </View>
         </View>
       )}
-      {hasBenefitList && <BenefitList benefits={otherBenefits} compact={featured !== null} />}
+      {hasBenefitList && (
+        <BenefitList
+          benefits={otherBenefits}
+          compact={featured !== null || isShortScreen}
+          style={featured && styles.indentedList}
+        />
+      )}
     </LinearGradient>
   )
 }
@@ -66,5 +74,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     backgroundColor: coverColors.control,
   },
+  indentedList: { paddingHorizontal: spacing.lg },
   featuredTexts: { flex: 1, gap: 2 },
 })

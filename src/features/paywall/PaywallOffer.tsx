@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Button, IconButton, Text } from '@/components/ui'
+import { Button, IconButton } from '@/components/ui'
 import type { PaywallReason } from '@/domain/billing/access'
 import type { PaidPlan } from '@/domain/billing/entitlement'
 import { useCreateCard } from '@/hooks/useCreateCard'
@@ -16,16 +16,15 @@ import { BENEFITS } from './benefits'
 import { PaywallFooter } from './PaywallFooter'
 import { PaywallHeader } from './PaywallHeader'
 import { PlanList } from './PlanList'
+import { useIsShortScreen } from './useIsShortScreen'
 import { usePurchase } from './usePurchase'
-
-/** On a shorter screen the benefits follow the plans, so that the prices show without scrolling. */
-const MIN_FULL_HEADER_SCREEN_HEIGHT = 740
 
 /** What the Paywall shows to a user without Pro. */
 export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElement {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
-  const isShortScreen = useWindowDimensions().height < MIN_FULL_HEADER_SCREEN_HEIGHT
+  // A featured benefit fills a short screen's header, so the list moves to keep the prices visible.
+  const areBenefitsBelowPlans = useIsShortScreen() && reason !== 'upgrade'
   const { billing } = useServices()
   const createCard = useCreateCard()
   const purchase = usePurchase()
@@ -70,7 +69,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
         overScrollMode="never"
         contentContainerStyle={styles.content}
       >
-        <PaywallHeader reason={reason} hasBenefitList={!isShortScreen} />
+        <PaywallHeader reason={reason} hasBenefitList={!areBenefitsBelowPlans} />
         <View style={styles.plans}>
           <PlanList
             productsQuery={productsQuery}
@@ -88,7 +87,9 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
               style={styles.manualCardButton}
             />
           )}
-          {isShortScreen && <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />}
+          {areBenefitsBelowPlans && (
+            <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />
+          )}
         </View>
       </ScrollView>
       <PaywallFooter product={selectedProduct} purchase={purchase} />

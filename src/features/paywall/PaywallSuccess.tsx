@@ -11,6 +11,7 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS } from './benefits'
+import { useIsShortScreen } from './useIsShortScreen'
 
 const TITLE = 'You’re on Pro'
 
@@ -22,6 +23,7 @@ interface PaywallSuccessProps {
 /** What the Paywall shows once Pro is active. */
 export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps): ReactElement {
   const insets = useSafeAreaInsets()
+  const isShortScreen = useIsShortScreen()
   const plan = useEntitlementStore((state) => state.entitlement.plan)
   const benefits = { ...BENEFITS, quota: { ...BENEFITS.quota, title: formatPlanQuota(plan) } }
   useAnnouncement(TITLE)
@@ -36,12 +38,12 @@ export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps):
           <Text role="heading" variant="largeTitle" color="onFill" align="center">
             {TITLE}
           </Text>
-          <Text color="onFill" align="center">
+          <Text variant="subhead" color="onFill" align="center">
             {statusText}
           </Text>
         </View>
         <View style={styles.benefits}>
-          <BenefitList benefits={Object.values(benefits)} />
+          <BenefitList benefits={Object.values(benefits)} compact={isShortScreen} />
         </View>
       </ScreenScrollView>
       <StickyFooter>

@@ -47,7 +47,7 @@ export function PlanList({
     return (
       <EmptyState
         title={isOnline ? 'Prices didn’t load' : 'No connection'}
-        message={`Hookline can’t reach ${APP_STORE.name}. Check your connection and try again.`}
+        message={`Hookline can’t reach ${APP_STORE.name}. Check your connection.`}
         primaryAction={{ label: 'Retry', icon: 'refresh-cw', onPress: () => void refetch() }}
       />
     )

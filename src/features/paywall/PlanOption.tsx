@@ -41,22 +41,22 @@ export function PlanOption({
       style={[surfaceStyle, styles.option, { borderColor }]}
     >
       <CheckMark checked={selected} />
-      <View style={styles.description}>
-        <View style={styles.titleRow}>
+      <View style={styles.rows}>
+        <View style={styles.row}>
           <Text variant="headline">{PLAN_LABELS[plan]}</Text>
           {trialLabel !== null && <Badge label={trialLabel} tone="success" />}
+          <Text variant="heading" style={styles.trailingText}>
+            {price}
+          </Text>
         </View>
-        <Text variant="subhead" color="textSecondary">
-          {formatPlanQuota(plan)}
-        </Text>
-      </View>
-      <View style={styles.price}>
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {price}
-        </Text>
-        <Text variant="footnote" color="textSecondary">
-          {period}
-        </Text>
+        <View style={styles.row}>
+          <Text variant="subhead" color="textSecondary">
+            {formatPlanQuota(plan)}
+          </Text>
+          <Text variant="footnote" color="textSecondary" style={styles.trailingText}>
+            {period}
+          </Text>
+        </View>
       </View>
     </Touchable>
   )
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderCurve: 'continuous',
   },
-  description: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  price: { alignItems: 'flex-end', maxWidth: '45%' },
+  rows: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  trailingText: { marginLeft: 'auto' },
 })

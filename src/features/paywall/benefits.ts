@@ -9,9 +9,9 @@ export interface Benefit {
 
 export const BENEFITS = {
   quota: { icon: 'zap', title: `Up to ${MONTHLY_CARD_LIMITS.annual} AI cards a month` },
-  camera: { icon: 'video', title: 'Record with your script by the lens' },
+  camera: { icon: 'video', title: 'Record with your script in view' },
   brands: { icon: 'briefcase', title: 'All your brands, every template' },
-  widget: { icon: 'smartphone', title: 'Next video on your home screen' },
+  widget: { icon: 'smartphone', title: 'A widget for your next video' },
   stats: { icon: 'bar-chart-2', title: 'Statistics on what you finish' },
 } as const satisfies Record<string, Benefit>
 

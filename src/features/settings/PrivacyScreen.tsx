@@ -37,13 +37,13 @@ export function PrivacyScreen(): ReactElement {
           />
           <ListItem
             title="When you ask for AI cards"
-            subtitle="The brand’s profile, the last 20 messages of its chat with the latest cards, and your choice of template, length and number of cards. Our server passes them to the AI model and doesn’t store them."
+            subtitle="The brand’s profile, the last 20 messages of its chat with the latest cards, and your choice of template, length and number of cards. Our server stores none of this text. It passes it to an AI model, which another company may run."
             icon="zap"
             iconColor="violet"
           />
           <ListItem
             title="When you report a reply"
-            subtitle="That reply, which is emailed to our support team."
+            subtitle="That reply and its cards, which are emailed to our support team with your account ID."
             icon="flag"
             iconColor="orange"
           />
@@ -54,7 +54,7 @@ export function PrivacyScreen(): ReactElement {
         >
           <ListItem
             title="Your account"
-            subtitle="Your email address, sign-ins, purchase date and how many AI cards you have used. Delete account, in Settings, erases them all."
+            subtitle="Your email address, sign-ins, billing day and how many AI cards you have used. Delete account, in Settings, erases them all."
             icon="server"
             iconColor="green"
           />
