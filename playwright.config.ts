@@ -3,6 +3,9 @@ import which from 'which'
 
 import { TIME_ZONE } from './test/clock'
 
+// Test data is built in Node, so Node must be in the page's time zone.
+process.env.TZ = TIME_ZONE
+
 const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8082'
 const LARGE_VIEWPORT = { width: 390, height: 844 }
 const SMALL_VIEWPORT = { width: 320, height: 568 }

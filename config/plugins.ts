@@ -67,8 +67,20 @@ export const plugins: ExpoConfig['plugins'] = [
     'react-native-android-widget',
     {
       widgets: [
-        { ...androidWidget, name: 'NextVideoSmall', minWidth: '110dp', targetCellWidth: 2 },
-        { ...androidWidget, name: 'NextVideoMedium', minWidth: '250dp', targetCellWidth: 4 },
+        {
+          ...androidWidget,
+          name: 'NextVideoSmall',
+          minWidth: '110dp',
+          targetCellWidth: 2,
+          previewImage: './assets/widget-preview-small.png',
+        },
+        {
+          ...androidWidget,
+          name: 'NextVideoMedium',
+          minWidth: '250dp',
+          targetCellWidth: 4,
+          previewImage: './assets/widget-preview-medium.png',
+        },
       ],
     },
   ],

@@ -4,7 +4,8 @@ import { usePreferencesStore } from '@/store/preferencesStore'
 
 /** Returns the brands from oldest to newest. */
 export function useBrands(): BrandProfile[] {
-  return sortBrands(useBrandStore().values())
+  const brands = useBrandStore()
+  return sortBrands(brands.values())
 }
 
 /** Returns the selected brand, or else the oldest. It is undefined only when no brand exists. */
