@@ -17,10 +17,4 @@ export { coverGradients, getCoverGradient, type CoverGradient, type CoverName } 
 export { fontAssets } from './fontAssets'
 export { DISABLED_OPACITY, radii, sizes, spacing, springs } from './metrics'
 export { ThemeProvider, useTheme, type Theme } from './ThemeProvider'
-export {
-  fontFamilies,
-  getMaxFontScale,
-  MAX_COMPACT_FONT_SCALE,
-  typography,
-  type TextVariant,
-} from './typography'
+export { getMaxFontScale, MAX_COMPACT_FONT_SCALE, typography, type TextVariant } from './typography'

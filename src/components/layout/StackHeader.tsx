@@ -14,24 +14,17 @@ interface StackHeaderProps {
   title?: string
   /** The first button: "Back" on a pushed screen, "Close" on a modal one. */
   leading?: keyof typeof LEADING_BUTTONS
-  /** Replaces `navigation.goBack()`. */
-  onBack?: () => void
   /** Buttons at the end of the row. */
   actions?: ReactNode
 }
 
 /** The header of a stack screen, with its own gutter and 12 pt of space below. */
-export function StackHeader({
-  title,
-  leading = 'back',
-  onBack,
-  actions,
-}: StackHeaderProps): ReactElement {
+export function StackHeader({ title, leading = 'back', actions }: StackHeaderProps): ReactElement {
   const navigation = useNavigation()
 
   return (
     <View style={styles.header}>
-      <IconButton {...LEADING_BUTTONS[leading]} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton {...LEADING_BUTTONS[leading]} onPress={() => navigation.goBack()} />
       <View style={styles.title}>
         {title ? (
           <Text role="heading" variant="headline" numberOfLines={1}>

@@ -5,7 +5,7 @@ import { ListGroup } from './ListGroup'
 import { ListItem } from './ListItem'
 import { Sheet, type SheetProps } from './Sheet'
 
-export interface SheetAction extends ButtonAction {
+interface SheetAction extends ButtonAction {
   description?: string
   destructive?: boolean
   disabled?: boolean

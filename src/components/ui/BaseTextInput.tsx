@@ -37,7 +37,13 @@ export function BaseTextInput({
       selectionHandleColor={cursorColor}
       // iOS draws its cursor in this colour; Android draws it behind the selected text as given.
       selectionColor={Platform.OS === 'android' ? setOpacity(cursorColor, 0.3) : cursorColor}
-      style={[typography[variant], styles.input, { color: textColor }, style]}
+      style={[
+        typography[variant],
+        styles.input,
+        !props.multiline && styles.singleLine,
+        { color: textColor },
+        style,
+      ]}
       {...props}
     />
   )
@@ -45,4 +51,6 @@ export function BaseTextInput({
 
 const styles = StyleSheet.create({
   input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  // With a `lineHeight`, iOS draws the text of a single-line input below its centre.
+  singleLine: { lineHeight: undefined },
 })

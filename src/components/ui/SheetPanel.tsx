@@ -1,19 +1,10 @@
-import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { use, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler'
-import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller'
-import Animated, {
-  FadeIn,
-  FadeOut,
-  SlideOutDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated'
+import { GestureDetector } from 'react-native-gesture-handler'
+import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { scheduleOnRN } from 'react-native-worklets'
 
-import { radii, sizes, spacing, springs, useTheme } from '@/theme'
+import { radii, sizes, spacing, useTheme } from '@/theme'
 
 import { Backdrop } from './Backdrop'
 import { IconButton } from './IconButton'
@@ -22,9 +13,8 @@ import { IsTopPortalContext } from './OverlayProvider'
 import { Text } from './Text'
 import { useAndroidBackPress } from './useAndroidBackPress'
 import { useAnnouncement } from './useAnnouncement'
+import { useSheetAnimation } from './useSheetAnimation'
 
-const CLOSE_DISTANCE = 90
-const CLOSE_VELOCITY = 900
 const TRANSITION_DURATION_MS = 220
 
 export interface SheetPanelProps {
@@ -44,9 +34,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const isTopSheet = use(IsTopPortalContext)
   const bottomOffset = useBottomOffset()
   const insets = useSafeAreaInsets()
-  const { height: keyboardOffset } = useReanimatedKeyboardAnimation()
-  const hiddenPercentage = useSharedValue(100)
-  const dragOffset = useSharedValue(0)
+  const { panelStyle, createDragGesture } = useSheetAnimation(onClose)
   const [viewportHeight, setViewportHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
   const isScrollable = contentHeight > viewportHeight + 1
@@ -54,40 +42,18 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   useAndroidBackPress(onClose)
   useAnnouncement(title)
 
-  useEffect(() => {
-    hiddenPercentage.set(withSpring(0, springs.sheet))
-  }, [hiddenPercentage])
-
-  function createDragGesture(): PanGesture {
-    return Gesture.Pan()
-      .activeOffsetY(10)
-      .failOffsetX([-12, 12])
-      .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-      .onEnd((event) => {
-        if (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY) {
-          scheduleOnRN(onClose)
-        }
-        // Also after `onClose`, which may keep the sheet open.
-        dragOffset.set(withSpring(0, { ...springs.sheet, velocity: event.velocityY }))
-      })
+  const footerStyle = {
+    paddingBottom: bottomOffset,
+    borderTopColor: isScrollable ? colors.divider : 'transparent',
   }
-
-  const panelStyle = useAnimatedStyle(() => ({
-    // `keyboardOffset` is negative while the keyboard is open.
-    paddingBottom: Math.max(bottomOffset - spacing.sm, -keyboardOffset.get()),
-    transform: [{ translateY: `${hiddenPercentage.get()}%` }, { translateY: dragOffset.get() }],
-  }))
 
   return (
     <>
       <Animated.View
-        aria-hidden
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      </Animated.View>
+      />
       <Animated.View
         role="dialog"
         aria-modal={isTopSheet}
@@ -97,6 +63,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.dialog, { paddingTop: insets.top + spacing.md }]}
       >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.panel, { backgroundColor: colors.background }, panelStyle]}>
           <Backdrop />
           <GestureDetector gesture={createDragGesture().withTestId('sheet-header')}>
@@ -122,16 +89,18 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
               gesture={createDragGesture().enabled(!isScrollable)}
               touchAction="pan-y"
             >
-              <View collapsable={false} style={styles.content}>
+              <View
+                collapsable={false}
+                style={[
+                  styles.content,
+                  { paddingBottom: footer ? spacing.lg : bottomOffset + spacing.sm },
+                ]}
+              >
                 {children}
               </View>
             </GestureDetector>
           </ScrollView>
-          {footer ? (
-            <View style={[styles.footer, isScrollable && { borderTopColor: colors.divider }]}>
-              {footer}
-            </View>
-          ) : null}
+          {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
         </Animated.View>
       </Animated.View>
     </>
@@ -139,8 +108,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1 },
-  dialog: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  dialog: { justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -162,13 +130,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
   },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
     borderTopWidth: 1,
-    borderTopColor: 'transparent',
   },
 })

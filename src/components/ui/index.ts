@@ -1,4 +1,4 @@
-export { ActionSheet, type SheetAction } from './ActionSheet'
+export { ActionSheet } from './ActionSheet'
 export { Backdrop } from './Backdrop'
 export { Badge } from './Badge'
 export { Banner } from './Banner'

@@ -1,13 +1,11 @@
 import { coverColors, type ColorPair, type Colors } from '@/theme'
 
-export type Tone = 'accent' | 'neutral' | 'success' | 'warning' | 'danger' | 'translucent'
+export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'translucent'
 
 export function getToneColors(colors: Colors, tone: Tone): ColorPair {
   switch (tone) {
     case 'accent':
       return { text: colors.accent, background: colors.accentBackground }
-    case 'neutral':
-      return { text: colors.textSecondary, background: colors.divider }
     case 'success':
       return { text: colors.success, background: colors.successBackground }
     case 'warning':

@@ -1,5 +1,3 @@
-import { splitNormalizedWords } from '@/domain/cards/search'
-
 export interface Language {
   /** The English name, which a brand stores as `outputLanguage`. */
   name: string
@@ -76,10 +74,13 @@ export function searchLanguages(query: string, selectedName: string): Language[]
     codes: [],
   }
   const languages = [selectedLanguage, ...LANGUAGES.filter(({ name }) => name !== selectedName)]
-  const terms = splitNormalizedWords(query)
+  const normalizedQuery = normalizeForSearch(query.trim())
 
-  return languages.filter(({ name, nativeName }) => {
-    const searchText = splitNormalizedWords(`${name} ${nativeName}`).join(' ')
-    return terms.every((term) => searchText.includes(term))
-  })
+  return languages.filter(({ name, nativeName }) =>
+    normalizeForSearch(`${name} ${nativeName}`).includes(normalizedQuery),
+  )
+}
+
+function normalizeForSearch(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase()
 }

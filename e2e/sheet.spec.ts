@@ -1,0 +1,24 @@
+import { expect, openApp, pressButton, test } from './support'
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page)
+  await pressButton(page, /switch brand/)
+})
+
+test('a sheet closes when it is dragged down', async ({ page }) => {
+  await page.getByRole('heading', { name: 'Your brands' }).hover()
+
+  await page.mouse.down()
+  await page.mouse.move(180, 800, { steps: 10 })
+  await page.mouse.up()
+
+  await expect(page.getByRole('dialog')).toBeHidden()
+})
+
+test('a sheet closes on a tap outside it', async ({ page }) => {
+  await expect(page.getByRole('dialog')).toBeVisible()
+
+  await page.mouse.click(180, 200)
+
+  await expect(page.getByRole('dialog')).toBeHidden()
+})
