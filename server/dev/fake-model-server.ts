@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import express, { type RequestHandler } from 'express'
 
-export interface FakeModelServer {
+interface FakeModelServer {
   baseUrl: string
   close(): Promise<void>
 }

@@ -95,7 +95,6 @@ export const generateResponseSchema = z
 
 export type GeneratedCard = z.infer<typeof generatedCardSchema>
 export type Sector = z.infer<typeof sectorSchema>
-export type Brand = z.infer<typeof brandSchema>
 export type Message = z.infer<typeof messageSchema>
 export type GenerateRequest = z.infer<typeof generateRequestSchema>
 export type GenerateResponse = z.infer<typeof generateResponseSchema>

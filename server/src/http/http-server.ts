@@ -5,7 +5,7 @@ import type { Express } from 'express'
 /** Longer than the model timeout, so that a generation in flight can finish. */
 const SHUTDOWN_TIMEOUT_MS = 28_000
 
-export interface HttpServer {
+interface HttpServer {
   port: number
   /** Stops accepting connections and resolves when the requests in flight have finished. */
   close(): Promise<void>
