@@ -52,8 +52,8 @@ const styles = StyleSheet.create({
   // A shadow instead of a fill, so the user can still frame the camera picture behind it.
   number: {
     paddingHorizontal: spacing.xxl,
-    fontSize: 120,
-    lineHeight: 136,
+    fontSize: 104,
+    lineHeight: 116,
     textShadowColor: shootingColors.overlay,
     textShadowOffset: { width: 0, height: 2 },
     textShadowRadius: 16,

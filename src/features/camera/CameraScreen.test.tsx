@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { addSeconds } from 'date-fns/addSeconds'
 
 import { navigationRef } from '@/navigation/navigationRef'
@@ -140,9 +140,7 @@ describe('before a recording', () => {
   it('says when the script will not fit', async () => {
     await openCamera({ cards: [{ ...card, script: buildScript(50) }] })
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'This script needs 3:20. A take stops at 3:00.',
-    )
+    expect(screen.getByRole('alert')).toHaveTextContent('This 3:20 script won’t fit in 3:00.')
   })
 
   it('fits a long script within the time limit', async () => {
@@ -191,6 +189,19 @@ describe('during a recording', () => {
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:04 / 3:00')
     expect(screen.getByRole('button', { name: 'Restart script' })).toBeOnTheScreen()
+  })
+
+  it('pauses only the script when the script is activated', async () => {
+    await openCamera()
+    await recordFor(0)
+
+    fireEvent(screen.getByRole('region', { name: 'Script' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    })
+    await advanceTime(5000)
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:05 / 3:00')
+    expect(screen.queryByRole('button', { name: 'Restart script' })).not.toBeOnTheScreen()
   })
 
   it('disables the camera switch', async () => {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Countdown } from '@/components/teleprompter'
 import { triggerHaptic } from '@/components/ui'
@@ -67,11 +67,13 @@ export function CaptureControls({
         <CameraHeader state={state} card={card} batch={batch} />
         <View style={styles.centre}>
           {isIdle(state) && (
-            <RecordingNotice
-              timing={timing}
-              isLocked={isLocked}
-              onOpenTeleprompter={onOpenTeleprompter}
-            />
+            <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+              <RecordingNotice
+                timing={timing}
+                isLocked={isLocked}
+                onOpenTeleprompter={onOpenTeleprompter}
+              />
+            </ScrollView>
           )}
           {state.status === 'countdown' ? (
             <Countdown
@@ -118,5 +120,6 @@ export function CaptureControls({
 const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
   centre: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  notice: { flexGrow: 0 },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 })

@@ -35,7 +35,7 @@ export function RecordingNotice({
   return (
     <Banner
       tone="warning"
-      message={`This script needs ${scriptDuration}. A take stops at ${formatDuration(MAX_CLIP_DURATION_SEC)}.`}
+      message={`This ${scriptDuration} script won’t fit in ${formatDuration(MAX_CLIP_DURATION_SEC)}.`}
       action={{
         label: `Fit to ${formatDuration(FITTED_DURATION_SEC)}`,
         onPress: () => timing.setTargetDurationSec(FITTED_DURATION_SEC),

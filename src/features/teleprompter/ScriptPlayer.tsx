@@ -39,7 +39,9 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
   const spokenText = getSpokenText(card)
   const timing = useScriptTiming(spokenText)
   const playback = usePlayback({ spokenText, durationSec: timing.durationSec, countdownSec })
-  const areControlsHidden = useAutoHide(playback.status === 'playing', preferences)
+  const isCountingDown = playback.status === 'countdown'
+  const isAutoHidden = useAutoHide(isCountingDown || playback.status === 'playing', preferences)
+  const areControlsHidden = isCountingDown || isAutoHidden
   const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null)
   const bottomOffset = useBottomOffset()
   const hasEnded = playback.status === 'ended'
@@ -70,7 +72,7 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
             isMirrored={mirror}
             onTap={playback.togglePlayback}
           />
-          {playback.status === 'countdown' && (
+          {isCountingDown && (
             <LinearGradient {...COUNTDOWN_SCRIM} style={StyleSheet.absoluteFill}>
               <Countdown
                 durationSec={countdownSec}
