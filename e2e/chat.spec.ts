@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { addMinutes } from 'date-fns/addMinutes'
 
 import { buildMessage, buildReply } from '@test/chatFactories'
@@ -47,11 +48,12 @@ test.describe('a chat with 10,000 messages', () => {
   })
 
   test('shows a reply that arrived while another tab was open', async ({ page }) => {
-    await page.route('**/generate', async (route) => {
-      await openTab(page, 'Home')
-      await route.continue()
-    })
+    const pendingRoutes: Route[] = []
+    await page.route('**/generate', (route) => pendingRoutes.push(route))
     await submitPrompt(page)
+    await openTab(page, 'Home')
+    await expect.poll(() => pendingRoutes.length).toBe(1)
+    await pendingRoutes[0]?.continue()
     await expect(page.getByText('2 of 3 AI cards left this month')).toBeVisible()
 
     await openTab(page, 'Chat')

@@ -30,7 +30,7 @@ captureScreen('chat-pending', async (page) => {
 captureScreen('chat-reply', async (page) => {
   await openChat(page, NEW_CHAT)
   await submitPrompt(page)
-  await page.getByText('Save to library').waitFor()
+  await page.getByLabel('Save to library').waitFor()
 })
 
 captureScreen('chat-three-cards', async (page) => {
@@ -38,12 +38,12 @@ captureScreen('chat-three-cards', async (page) => {
   await pressButton(page, '1 card')
   await page.getByRole('radio', { name: '3 cards' }).click()
   await submitPrompt(page)
-  await page.getByText('Save to library').first().click()
+  await page.getByLabel('Save to library').first().click()
 })
 
 captureScreen('chat-history', async (page) => {
   await openChat(page)
-  await page.getByText('Save to library').waitFor()
+  await page.getByLabel('Save to library').waitFor()
 })
 
 captureScreen('chat-preview', async (page) => {

@@ -42,7 +42,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     <SignInCard
       icon="zap"
       title="Sign in to use AI"
-      message="We will email you a 6-digit code. No password needed, and it works for new accounts too."
+      message="New or returning, we will email you a 6-digit code. No password needed."
     >
       <TextField
         label="Email"

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -32,6 +33,7 @@ interface BrandChatProps {
 export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
   const allMessages = useMessageStore()
   const isOnline = useIsOnline()
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat')
   const tabBarInset = useFloatingBarInset()
   const { sendDraft, retryMessage, sheet, closeSheet } = useSendFlow(brand.id)
   const [reportedReply, setReportedReply] = useState<ChatMessage | null>(null)
@@ -53,16 +55,20 @@ export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
       keyboardVerticalOffset={spacing.sm - tabBarInset}
       style={styles.chat}
     >
-      {messages.length === 0 ? (
-        <EmptyChat brand={brand} isLocked={isLocked} onSelectPrompt={prefillInput} />
-      ) : (
-        <MessageList
-          messages={messages}
-          isReplyPending={isReplyPending}
-          onRetry={retryMessage}
-          onReport={setReportedReply}
-        />
-      )}
+      <View style={styles.messages}>
+        {messages.length === 0 && (
+          <EmptyChat brand={brand} isLocked={isLocked} onSelectPrompt={prefillInput} />
+        )}
+        {/* A detached list cannot follow new messages, so each visit mounts it at the latest one. */}
+        {messages.length > 0 && isTabSelected && (
+          <MessageList
+            messages={messages}
+            isReplyPending={isReplyPending}
+            onRetry={retryMessage}
+            onReport={setReportedReply}
+          />
+        )}
+      </View>
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
         {isLocked ? (
           <LockedChatNotice />
@@ -92,6 +98,8 @@ export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chat: { flex: 1 },
+  // On a small phone a tall input overflows at the top, and not under the keyboard.
+  chat: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
+  messages: { flex: 1 },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
 })

@@ -68,15 +68,6 @@ export function useSendFlow(brandId: string): SendFlow {
     else setSheet({ name: 'aiNotice', onAgree: recordConsent })
   }
 
-  function submitPrompt(prompt: Prompt): void {
-    sendPrompt(services, prompt).then((failure) => {
-      // The result must not interrupt another screen. A failure also shows under its message.
-      if (!navigation.isFocused()) return
-      if (failure === null) AccessibilityInfo.announceForAccessibility('Reply received')
-      else handleFailure(failure, () => submitPrompt(prompt))
-    }, services.reportError)
-  }
-
   function handleFailure({ reason }: SendFailure, retryPrompt: Action): void {
     if (reason === 'unauthorized') {
       openSignIn(retryPrompt)
@@ -85,6 +76,15 @@ export function useSendFlow(brandId: string): SendFlow {
     } else if (reason === 'rateLimited' && getQuotaSummary().plan === 'none') {
       openPaywall('upgrade', retryPrompt)
     }
+  }
+
+  function submitPrompt(prompt: Prompt): void {
+    sendPrompt(services, prompt).then((failure) => {
+      // The result must not interrupt another screen. A failure also shows under its message.
+      if (!navigation.isFocused()) return
+      if (failure === null) AccessibilityInfo.announceForAccessibility('Reply received')
+      else handleFailure(failure, () => submitPrompt(prompt))
+    }, services.reportError)
   }
 
   function submitDraft(): void {

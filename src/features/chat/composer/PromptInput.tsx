@@ -11,7 +11,7 @@ import { radii, spacing } from '@/theme'
 import { TemplateLabel } from './TemplateLabel'
 
 const COUNTER_THRESHOLD = MAX_MESSAGE_LENGTH * 0.9
-const MAX_INPUT_HEIGHT = 132
+const MAX_INPUT_HEIGHT = 154
 
 interface PromptInputProps {
   ref: Ref<TextInput>

@@ -62,7 +62,7 @@ export function MessageList({
       getItemType={(message) => `${message.role}-${message.cards.length}`}
       initialScrollIndex={messages.length - 1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
     />
   )

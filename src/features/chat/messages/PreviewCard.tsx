@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Button, Icon, Surface, Text, triggerHaptic, type ButtonAction } from '@/components/ui'
@@ -13,6 +14,9 @@ import { spacing } from '@/theme'
 
 import { PreviewSheet } from './PreviewSheet'
 
+/** On a narrower screen "Save to library" does not fit beside "Read all". */
+const MIN_FULL_LABEL_SCREEN_WIDTH = 360
+
 interface PreviewCardProps {
   messageId: string
   preview: CardPreview
@@ -22,6 +26,7 @@ interface PreviewCardProps {
 export function PreviewCard({ messageId, preview, width }: PreviewCardProps): ReactElement {
   const navigation = useNavigation()
   const isSaved = useCardStore((cards) => cards.has(preview.id))
+  const isNarrow = useSafeAreaFrame().width < MIN_FULL_LABEL_SCREEN_WIDTH
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
   function saveCard(): void {
@@ -71,7 +76,13 @@ export function PreviewCard({ messageId, preview, width }: PreviewCardProps): Re
               </Text>
             </View>
           ) : (
-            <Button {...saveAction} size="small" style={styles.mainAction} />
+            <Button
+              {...saveAction}
+              label={isNarrow ? 'Save' : saveAction.label}
+              aria-label={saveAction.label}
+              size="small"
+              style={styles.mainAction}
+            />
           )}
           <Button {...(isSaved ? openAction : readAction)} variant="secondary" size="small" />
         </View>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CardHeader, formatCardSummary } from '@/components/cards'
-import { SectionTitle, Sheet, Surface, Text } from '@/components/ui'
+import { Badge, SectionTitle, Sheet, Surface, Text } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview } from '@/domain/chat/message'
 import { splitDirections } from '@/domain/script/directions'
@@ -24,9 +24,7 @@ export function PreviewSheet({ preview, footer, onClose }: PreviewSheetProps): R
       <Section title="Steps">
         {steps.map((step, index) => (
           <View key={index} style={styles.step}>
-            <Text variant="headline" color="accent" style={styles.stepNumber}>
-              {index + 1}
-            </Text>
+            <Badge label={String(index + 1)} style={styles.stepNumber} />
             <Text style={styles.stepText}>{step}</Text>
           </View>
         ))}
@@ -35,7 +33,7 @@ export function PreviewSheet({ preview, footer, onClose }: PreviewSheetProps): R
         <Section title="Script">
           <Text selectable>
             {splitDirections(script).map(({ text, isDirection }, index) => (
-              <Text key={index} color={isDirection ? 'textSecondary' : 'text'}>
+              <Text key={index} color={isDirection ? 'warning' : 'text'}>
                 {text}
               </Text>
             ))}
@@ -68,7 +66,7 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.sm },
   sectionBody: { gap: spacing.md },
-  step: { flexDirection: 'row', gap: spacing.sm },
-  stepNumber: { minWidth: spacing.xl },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  stepNumber: { justifyContent: 'center', minWidth: 22, paddingHorizontal: spacing.xs },
   stepText: { flex: 1 },
 })
