@@ -1,7 +1,14 @@
 import { NOW } from '@test/clock'
 import { BRAND_ID, buildCard, buildClip } from '@test/factories'
 
-import { addCard, discardCardIfEmpty, getCards, setCardFields, useCardStore } from './cardStore'
+import {
+  addCard,
+  discardCardIfEmpty,
+  duplicateCard,
+  getCards,
+  setCardFields,
+  useCardStore,
+} from './cardStore'
 import { useClipStore } from './clipStore'
 import { putRecords } from './records'
 
@@ -23,6 +30,14 @@ describe('setCardFields', () => {
 })
 
 describe('discardCardIfEmpty', () => {
+  it('discards the duplicate of an empty card', () => {
+    const card = addCard({ brandId: BRAND_ID, source: 'manual' })
+
+    discardCardIfEmpty(duplicateCard(card).id)
+
+    expect([...getCards().keys()]).toEqual([card.id])
+  })
+
   it('keeps an empty card that has a clip', () => {
     const card = addCard({ brandId: BRAND_ID, source: 'manual' })
     putRecords(useClipStore, [buildClip(card.id)])

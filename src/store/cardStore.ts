@@ -76,6 +76,6 @@ export function discardEmptyCards(): void {
 }
 
 function isDiscardable(card: VideoCard): boolean {
-  if (card.source !== 'manual' || !isCardEmpty(card)) return false
+  if (card.source === 'ai' || !isCardEmpty(card)) return false
   return [...useClipStore.getState().values()].every((clip) => clip.cardId !== card.id)
 }

@@ -62,7 +62,11 @@ function filterByTerm(cards: VideoCard[], term: string): VideoCard[] {
   const isMatchByDocumentId = new Array<boolean>(documentCount).fill(false)
   documentIdsByWord.forEach((documentIds, word) => {
     if (!word.includes(term)) return
-    for (const documentId of documentIds) isMatchByDocumentId[documentId] = true
+    // A one-letter term visits most of the index, where for...of takes about twice as long.
+    for (let index = 0; index < documentIds.length; index += 1) {
+      const documentId = documentIds[index]
+      if (documentId !== undefined) isMatchByDocumentId[documentId] = true
+    }
   })
   return cards.filter((card) => isMatchByDocumentId[indexCard(card)])
 }

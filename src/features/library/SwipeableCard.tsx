@@ -87,7 +87,7 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
       )}
       containerStyle={styles.container}
       // A pressed row is translucent, and the action must not show through it.
-      childrenContainerStyle={[styles.row, { backgroundColor: colors.background }]}
+      childrenContainerStyle={[styles.row, { backgroundColor: colors.surface }]}
     >
       <CardListItem
         card={card}
