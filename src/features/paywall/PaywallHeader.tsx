@@ -11,6 +11,7 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS, getFeaturedBenefit } from './benefits'
+import { ManualCardButton } from './ManualCardButton'
 import { useIsShortScreen } from './useIsShortScreen'
 
 interface PaywallHeaderProps {
@@ -42,6 +43,7 @@ export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): R
             <Text variant="subhead" color="onFill">
               {featured.message}
             </Text>
+            {reason === 'quota' && <ManualCardButton />}
           </View>
         </View>
       )}

@@ -7,7 +7,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button, IconButton } from '@/components/ui'
 import type { PaywallReason } from '@/domain/billing/access'
 import type { PaidPlan } from '@/domain/billing/entitlement'
-import { useCreateCard } from '@/hooks/useCreateCard'
 import { useServices } from '@/services/ServicesContext'
 import { coverGradients, spacing } from '@/theme'
 
@@ -26,7 +25,6 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
   // A featured benefit fills a short screen's header, so the list moves to keep the prices visible.
   const areBenefitsBelowPlans = useIsShortScreen() && reason !== 'upgrade'
   const { billing } = useServices()
-  const createCard = useCreateCard()
   const purchase = usePurchase()
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('monthly')
   // A purchase changes trial eligibility, so the products are not cached between visits.
@@ -38,11 +36,6 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
   const products = productsQuery.data ?? []
   const selectedProduct = products.find(({ plan }) => plan === preferredPlan) ?? products[0]
   const isRequestPending = purchase.pendingRequest !== null
-
-  function openManualCard(): void {
-    navigation.goBack()
-    createCard()
-  }
 
   return (
     <>
@@ -77,16 +70,6 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
             disabled={isRequestPending}
             onSelect={setPreferredPlan}
           />
-          {reason === 'quota' && (
-            <Button
-              label="Write a card yourself"
-              icon="edit-3"
-              variant="secondary"
-              size="small"
-              onPress={openManualCard}
-              style={styles.manualCardButton}
-            />
-          )}
           {areBenefitsBelowPlans && (
             <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />
           )}
@@ -110,5 +93,4 @@ const styles = StyleSheet.create({
   restoreButton: { flexShrink: 1, paddingHorizontal: spacing.xs, backgroundColor: 'transparent' },
   content: { flexGrow: 1 },
   plans: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
-  manualCardButton: { alignSelf: 'center' },
 })

@@ -32,7 +32,7 @@ export function getFeaturedBenefit(
     case 'quota':
       return {
         benefit: BENEFITS.quota,
-        title: `You’ve used your ${MONTHLY_CARD_LIMITS.none} free AI cards`,
+        title: 'No free AI cards left',
         message: `They reset on ${quotaResetDate}. Pro gives you up to ${MONTHLY_CARD_LIMITS.annual} a month.`,
       }
     case 'camera':

@@ -53,10 +53,12 @@ export function SubscriptionCard(): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.card,
   },
-  texts: { flex: 1, gap: 2 },
+  // With large text the button moves to its own line.
+  texts: { flexGrow: 1, flexBasis: '55%', gap: 2 },
 })
