@@ -41,6 +41,7 @@ export function createFakeNotificationService(): FakeNotificationService {
     cancel: async (notificationId) => {
       reminders.delete(notificationId)
     },
+    clearAll: async () => reminders.clear(),
     consumeInitialUrl: () => {
       const { initialUrl } = service
       service.initialUrl = null

@@ -2,12 +2,14 @@ import type { PendingNotification, Reminder } from '@/domain/planning/reminders'
 
 import type { Unsubscribe } from './subscription'
 
-/** Local notifications. Only `startReminderSync` schedules and cancels them. */
+/** Local notifications. Only `startReminderSync` calls `schedule` and `cancel`. */
 export interface NotificationService {
   getPending: () => Promise<PendingNotification[]>
   /** Replaces a scheduled notification that has the same `notificationId`. */
   schedule: (reminder: Reminder) => Promise<void>
   cancel: (notificationId: string) => Promise<void>
+  /** Cancels every pending notification and removes the delivered ones from the system's list. */
+  clearAll: () => Promise<void>
   /** Returns the URL of the notification that launched the app, once. */
   consumeInitialUrl: () => string | null
   subscribeToOpenedUrl: (listener: (url: string) => void) => Unsubscribe

@@ -7,8 +7,10 @@ jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
   addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -60,6 +62,13 @@ describe('scheduling', () => {
     await createDeviceNotificationService().cancel('reminder-1')
 
     expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder-1')
+  })
+
+  it('clears both pending and delivered notifications', async () => {
+    await createDeviceNotificationService().clearAll()
+
+    expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
+    expect(library.dismissAllNotificationsAsync).toHaveBeenCalled()
   })
 
   it('shows a notification that triggers in the foreground', async () => {

@@ -22,6 +22,10 @@ export function createDeviceNotificationService(): NotificationService {
     getPending: getPendingNotifications,
     schedule: scheduleReminder,
     cancel: Notifications.cancelScheduledNotificationAsync,
+    clearAll: async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync()
+      await Notifications.dismissAllNotificationsAsync()
+    },
     consumeInitialUrl: () => consumeResponseUrl(Notifications.getLastNotificationResponse()),
     subscribeToOpenedUrl: (listener) => {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
