@@ -14,20 +14,14 @@ const CELL_PADDING = 2
 const MIN_SIX_COLUMN_WIDTH = 360
 
 /** Replaces the phone's time picker, which a browser lacks. */
-export function FakeTimePicker({ value, onChange }: TimePickerProps): ReactElement {
+export function FakeTimePicker({ value, onChange, renderButton }: TimePickerProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false)
   const columnCount = useWindowDimensions().width < MIN_SIX_COLUMN_WIDTH ? 4 : 6
   const is24Hour = dateSettings.hourCycle === 24
 
   return (
     <>
-      <Button
-        label={formatTime(value)}
-        aria-label={`Time, ${formatTime(value)}`}
-        variant="secondary"
-        size="small"
-        onPress={() => setIsOpen(true)}
-      />
+      {renderButton(() => setIsOpen(true))}
       <Sheet
         title="Time"
         visible={isOpen}
@@ -58,7 +52,7 @@ export function FakeTimePicker({ value, onChange }: TimePickerProps): ReactEleme
   )
 }
 
-interface TimeGridProps extends TimePickerProps {
+interface TimeGridProps extends Pick<TimePickerProps, 'value' | 'onChange'> {
   label: string
   times: Date[]
   /** The date-fns format of a chip's label. */

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button, type ButtonAction } from '@/components/ui'
 import { spacing } from '@/theme'
+
+const MIN_LARGE_BUTTON_WINDOW_WIDTH = 360
 
 export interface CoverActionsProps {
   primaryAction: ButtonAction
@@ -11,16 +13,18 @@ export interface CoverActionsProps {
 
 /** A cover's two buttons, which stack when one row is too narrow for their labels. */
 export function CoverActions({ primaryAction, secondaryAction }: CoverActionsProps): ReactElement {
+  const size = useWindowDimensions().width < MIN_LARGE_BUTTON_WINDOW_WIDTH ? 'small' : 'large'
+
   return (
     <View style={styles.row}>
-      <Button {...primaryAction} variant="white" style={styles.primary} />
-      <Button {...secondaryAction} variant="translucent" style={styles.secondary} />
+      <Button {...primaryAction} variant="white" size={size} style={styles.primary} />
+      <Button {...secondaryAction} variant="translucent" size={size} style={styles.secondary} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  primary: { flexGrow: 3, paddingHorizontal: spacing.md },
-  secondary: { flexGrow: 2, paddingHorizontal: spacing.md },
+  primary: { flexGrow: 3, paddingHorizontal: 10 },
+  secondary: { flexGrow: 2, paddingHorizontal: 10 },
 })

@@ -133,7 +133,7 @@ describe('Ready to post', () => {
 
     await pressButton('See all: Ready to post')
 
-    expect(screen.getByRole('radio', { name: 'Shot' })).toBeChecked()
+    expect(screen.getByRole('checkbox', { name: 'Shot' })).toBeChecked()
   })
 })
 

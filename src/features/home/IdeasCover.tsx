@@ -19,7 +19,7 @@ export function IdeasCover({ title, message }: { title: string; message: string 
           {title}
         </Text>
         <View style={styles.illustration}>
-          <CoverFan coverWidth={48} icons={['mic', 'play-filled', 'smartphone']} />
+          <CoverFan coverWidth={46} icons={['edit-3', 'play-filled', 'video']} />
         </View>
       </View>
       <Text variant="subhead" color="onFill">

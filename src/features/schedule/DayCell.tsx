@@ -6,6 +6,8 @@ import type { DateData } from 'react-native-calendars/src/types'
 import { Text, Touchable } from '@/components/ui'
 import { MAX_COMPACT_FONT_SCALE, radii, useTheme, type ColorName } from '@/theme'
 
+export const DAY_CELL_HEIGHT = 46
+
 interface DayCellProps {
   date?: DateData
   marking?: MarkingProps
@@ -56,7 +58,13 @@ function getTextColor({ selected, today, inactive }: MarkingProps): ColorName {
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: 'stretch', alignItems: 'center', gap: 2, height: 46, paddingTop: 2 },
+  cell: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: 2,
+    height: DAY_CELL_HEIGHT,
+    paddingTop: 2,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',

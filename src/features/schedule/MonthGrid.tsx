@@ -17,14 +17,22 @@ import { formatCount } from '@/domain/text'
 import { dateSettings, formatWeekdayDate } from '@/services/locale'
 import { spacing, useTheme } from '@/theme'
 
-import { DayCell } from './DayCell'
+import { DAY_CELL_HEIGHT, DayCell } from './DayCell'
 import { WeekdayRow } from './WeekdayRow'
 
 const MAX_DOT_COUNT = 3
+const MAX_WEEK_COUNT = 6
 const SWIPE_DISTANCE = 50
 
 // The library caches its styles at mount, so every colour is drawn by this feature's components.
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 }
+
+const FIXED_HEIGHT_THEME = {
+  ...CALENDAR_THEME,
+  'stylesheet.calendar.main': {
+    monthView: { height: MAX_WEEK_COUNT * DAY_CELL_HEIGHT, justifyContent: 'space-around' },
+  },
+}
 
 interface MonthGridProps {
   /** Any date in the visible month. */
@@ -33,6 +41,8 @@ interface MonthGridProps {
   now: Date
   /** The result of `groupCardsByDay` for `month`. Each card is a dot in its status colour. */
   cardsByDay: ReadonlyMap<string, readonly VideoCard[]>
+  /** Gives every month the same height, so that the arrows do not move in a bottom sheet. */
+  fixedHeight?: boolean
   onSelectDay: (day: Date) => void
   /** Receives the first day of the month. */
   onChangeMonth: (month: Date) => void
@@ -45,6 +55,7 @@ export function MonthGrid({
   selectedDay,
   now,
   cardsByDay,
+  fixedHeight = false,
   onSelectDay,
   onChangeMonth,
   onSelectToday,
@@ -123,7 +134,7 @@ export function MonthGrid({
             disableMonthChange
             customHeader={WeekdayRow}
             dayComponent={DayCell}
-            theme={CALENDAR_THEME}
+            theme={fixedHeight ? FIXED_HEIGHT_THEME : CALENDAR_THEME}
             onDayPress={({ dateString }) => selectDay(dateString)}
           />
         </View>

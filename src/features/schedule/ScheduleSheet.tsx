@@ -97,6 +97,7 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
         onChange={(dayKey) => selectDay(parseDayKey(dayKey))}
       />
       <MonthGrid
+        fixedHeight
         month={month}
         selectedDay={scheduledAt}
         now={now}

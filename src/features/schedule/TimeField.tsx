@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Text } from '@/components/ui'
+import { Button, Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
 import { groupCardsByDay } from '@/domain/planning/agenda'
@@ -29,7 +29,19 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
           {describeOtherShoots(otherCards, value)}
         </Text>
       </View>
-      <TimePicker value={value} onChange={(time) => onChange(combineDayAndTime(value, time))} />
+      <TimePicker
+        value={value}
+        onChange={(time) => onChange(combineDayAndTime(value, time))}
+        renderButton={(openPicker) => (
+          <Button
+            label={formatTime(value)}
+            aria-label={`Time, ${formatTime(value)}`}
+            variant="secondary"
+            size="small"
+            onPress={openPicker}
+          />
+        )}
+      />
     </View>
   )
 }

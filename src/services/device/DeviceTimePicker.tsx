@@ -2,8 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 
-import { Button } from '@/components/ui'
-import { dateSettings, formatTime } from '@/services/locale'
+import { dateSettings } from '@/services/locale'
 import type { TimePickerProps } from '@/services/timePicker'
 import { useTheme } from '@/theme'
 
@@ -28,25 +27,13 @@ function IosTimePicker({ value, onChange }: TimePickerProps): ReactElement {
 }
 
 /** Uses the imperative API, because the component reopens its dialog when a callback changes. */
-function AndroidTimePicker({ value, onChange }: TimePickerProps): ReactElement {
-  const label = formatTime(value)
-
-  function openDialog(): void {
+function AndroidTimePicker({ value, onChange, renderButton }: TimePickerProps): ReactElement {
+  return renderButton(() =>
     DateTimePickerAndroid.open({
       mode: 'time',
       value,
       is24Hour: dateSettings.hourCycle === 24,
       onValueChange: (_event, time) => onChange(time),
-    })
-  }
-
-  return (
-    <Button
-      label={label}
-      aria-label={`Time, ${label}`}
-      variant="secondary"
-      size="small"
-      onPress={openDialog}
-    />
+    }),
   )
 }
