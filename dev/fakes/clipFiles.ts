@@ -24,5 +24,6 @@ export function createFakeClipFileService(): FakeClipFileService {
       listFileNames().includes(fileName) ? FAKE_CLIP_DIRECTORY_URI + fileName : null,
     deleteFile: (fileName) =>
       store.setState({ fileNames: listFileNames().filter((name) => name !== fileName) }),
+    deleteAllFiles: () => store.setState({ fileNames: [] }),
   }
 }

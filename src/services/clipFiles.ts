@@ -5,4 +5,6 @@ export interface ClipFileService {
   findUri: (fileName: string) => string | null
   listFileNames: () => string[]
   deleteFile: (fileName: string) => void
+  /** Also deletes the temporary files that failed recordings left behind. */
+  deleteAllFiles: () => void
 }

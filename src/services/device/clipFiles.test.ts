@@ -36,3 +36,22 @@ describe('createDeviceClipFileService', () => {
     expect(clipFiles.findUri('clip')).toBeNull()
   })
 })
+
+describe('deleteAllFiles', () => {
+  it('deletes the clip files', () => {
+    const clipFiles = moveRecording()
+
+    clipFiles.deleteAllFiles()
+
+    expect(clipFiles.listFileNames()).toEqual([])
+  })
+
+  it('deletes a recording that was never moved', () => {
+    const recording = new File(Paths.cache, 'Camera', 'recording.mov')
+    recording.create({ intermediates: true })
+
+    createDeviceClipFileService().deleteAllFiles()
+
+    expect(recording.exists).toBe(false)
+  })
+})

@@ -8,6 +8,8 @@ const FILE_EXTENSION = Platform.OS === 'ios' ? '.mov' : '.mp4'
 
 export function createDeviceClipFileService(): ClipFileService {
   const directory = new Directory(Paths.document, 'clips')
+  // expo-camera records into this directory on both platforms.
+  const recordingDirectory = new Directory(Paths.cache, 'Camera')
 
   function getFile(fileName: string): File {
     return new File(directory, fileName + FILE_EXTENSION)
@@ -26,5 +28,9 @@ export function createDeviceClipFileService(): ClipFileService {
     listFileNames: () =>
       directory.exists ? directory.list().map(({ name }) => name.replace(FILE_EXTENSION, '')) : [],
     deleteFile: (fileName) => getFile(fileName).delete(),
+    deleteAllFiles: () => {
+      if (directory.exists) directory.delete()
+      if (recordingDirectory.exists) recordingDirectory.delete()
+    },
   }
 }
