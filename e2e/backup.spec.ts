@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test'
 
 import { KEY_PREFIXES } from '@/store/storage/storageKeys'
 
-import { pickBackupFile } from './backupActions'
 import { expect, openApp, pressButton, test } from './support'
+import { pickBackupFile } from './support/backup'
 
 async function readStoredRecords(page: Page) {
   const entries = await page.evaluate(() => Object.entries<string>(localStorage))

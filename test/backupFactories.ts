@@ -23,7 +23,7 @@ export function buildBackupText(overrides: Partial<BackupData> = {}): string {
 
 /** Parses the content of a backup file that is expected to be valid. */
 export function parseValidBackup(text: string): Backup {
-  const result = parseBackup(new TextEncoder().encode(text))
+  const result = parseBackup(text)
   if (!result.success)
     throw new Error(`text is not a valid backup: ${JSON.stringify(result.error)}`)
   return result.backup

@@ -13,7 +13,7 @@ export function createBrowserDocumentPickerService(): DocumentPickerService {
       const { file, uri } = asset
       return {
         sizeBytes: file.size,
-        readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        readText: () => file.text(),
         release: () => URL.revokeObjectURL(uri),
       }
     },

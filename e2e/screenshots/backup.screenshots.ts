@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test'
 import { createSampleData } from '@dev/sampleData'
 import { buildBackupText } from '@test/backupFactories'
 
-import { pickBackupFile } from '../backupActions'
 import { captureScreen, openApp, pressButton } from '../support'
+import { pickBackupFile } from '../support/backup'
 
 const sampleData = createSampleData(new Date())
 const backupText = buildBackupText(sampleData)
@@ -25,6 +25,18 @@ captureScreen('backup-onboarding', async (page) => {
 captureScreen('backup-merge', (page) =>
   pickInSettings(page, backupText, { ...sampleData, cards: sampleData.cards.slice(5) }),
 )
+
+captureScreen('backup-part', (page) => {
+  const partText = JSON.stringify({ ...JSON.parse(backupText), part: { number: 1, count: 2 } })
+  return pickInSettings(page, partText, { ...sampleData, cards: [] })
+})
+
+captureScreen('backup-nothing-to-restore', async (page) => {
+  await page.goto('/')
+  await pickBackupFile(page, backupText)
+  await pressButton(page, 'Have Pro? Restore purchases')
+  await page.getByText('Nothing to restore').waitFor()
+})
 
 captureScreen('backup-up-to-date', (page) => pickInSettings(page, backupText))
 

@@ -1,6 +1,6 @@
 export interface PickedFile {
   sizeBytes: number
-  readBytes: () => Promise<Uint8Array>
+  readText: () => Promise<string>
   /** Frees the picker's temporary copy. The user's own file is not affected. */
   release: () => void
 }

@@ -1,10 +1,5 @@
-import {
-  COLLECTION_NAMES,
-  getBackupFileName,
-  serializeBackup,
-  type Backup,
-  type Collections,
-} from '@/domain/backup/backup'
+import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup/backup'
+import { buildBackupFiles, type BackupFile } from '@/domain/backup/backupFiles'
 import { planRestore } from '@/domain/backup/planRestore'
 import type { Services } from '@/services/services'
 
@@ -27,16 +22,18 @@ export function getCollections(): Collections {
   }
 }
 
-/** Opens the share sheet with a backup file, and records the date of the export. */
-export async function exportBackup({ sharing }: Pick<Services, 'sharing'>): Promise<void> {
-  const now = new Date()
+export function createBackupFiles(): BackupFile[] {
   const data = { ...getCollections(), preferences: usePreferencesStore.getState() }
-  await sharing.shareFile({
-    fileName: getBackupFileName(now),
-    mimeType: 'application/json',
-    content: serializeBackup(data, now),
-  })
-  updatePreferences({ lastExportedAt: now.toISOString() })
+  return buildBackupFiles(data, new Date())
+}
+
+/** Opens the share sheet with one file. The last file of a backup sets `lastExportedAt`. */
+export async function shareBackupFile(
+  { sharing }: Pick<Services, 'sharing'>,
+  { fileName, content, part }: BackupFile,
+): Promise<void> {
+  await sharing.shareFile({ fileName, mimeType: 'application/json', content })
+  if (part.number === part.count) updatePreferences({ lastExportedAt: new Date().toISOString() })
 }
 
 /** Merges `backup` into the stores, and resolves to whether the result is in storage. */

@@ -12,8 +12,11 @@ import { SESSION_TOKEN } from '@test/fakes/apiServer'
 import { createFakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { SYNC_DELAY_MS } from './debouncedSync'
+import { useBrandStore } from './brandStore'
+import { deleteCardWithUndo, useCardUndoStore } from './cardUndoStore'
+import { addRecordedClip } from './clipSaveStore'
 import { deleteAllData } from './deleteAllData'
+import { getDraft, setDraftText } from './draftStore'
 
 const entitlement = buildProEntitlement()
 const card = buildCard({
@@ -80,30 +83,67 @@ describe('deleteAllData', () => {
     expect(services.sharing.deleteTemporaryFiles).toHaveBeenCalled()
   })
 
-  it('cancels the reminders', async () => {
+  it('cancels the reminders before it resolves', async () => {
     const services = await startWithData()
     expect(services.notifications.getReminders()).toHaveLength(1)
 
     await deleteAllData(services)
-    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
 
     expect(services.notifications.getReminders()).toEqual([])
   })
 
-  it('clears the widget', async () => {
+  it('clears the widget before it resolves', async () => {
     const services = await startWithData()
     expect(services.widget.getContent()).toMatchObject({ kind: 'card' })
 
     await deleteAllData(services)
-    await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
 
     expect(services.widget.getContent()).toEqual({ kind: 'empty' })
   })
 
-  it('rejects when the records cannot be removed', async () => {
+  it('deletes the clip files before it resolves', async () => {
+    const services = await startWithData()
+    addRecordedClip(services, { cardId: card.id, uri: 'file:///cache/clip.mov', durationSec: 5 })
+
+    await deleteAllData(services)
+
+    expect(services.clipFiles.listFileNames()).toEqual([])
+  })
+
+  it('removes the records while the sign-out request is pending', async () => {
+    const services = await startWithData()
+    services.api.signOut.mockReturnValue(new Promise(() => undefined))
+
+    void deleteAllData(services)
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(services.storage.values.has(`card:${card.id}`)).toBe(false)
+  })
+
+  it('clears the chat drafts', async () => {
+    const services = await startWithData()
+    setDraftText(card.brandId, 'Our spring offer')
+
+    await deleteAllData(services)
+
+    expect(getDraft(card.brandId).text).toBe('')
+  })
+
+  it('clears the undo entries', async () => {
+    const services = await startWithData()
+    deleteCardWithUndo(card.id)
+
+    await deleteAllData(services)
+
+    expect(useCardUndoStore.getState().deletions).toEqual([])
+  })
+
+  it('rejects and keeps the stores when the records cannot be removed', async () => {
     const services = await startWithData()
     jest.spyOn(services.storage, 'multiRemove').mockRejectedValueOnce(new Error('EIO'))
 
-    await expect(deleteAllData(services)).rejects.toThrow('could not remove the records')
+    await expect(deleteAllData(services)).rejects.toThrow('EIO')
+
+    expect(useBrandStore.getState().size).toBe(1)
   })
 })

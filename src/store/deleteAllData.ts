@@ -1,22 +1,66 @@
+import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
 
+import { useCardUndoStore } from './cardUndoStore'
 import { clearDrafts } from './draftStore'
 import { useEntitlementStore } from './entitlementStore'
 import { signOut } from './sessionStore'
 import { flushWrites, replaceStoreData } from './storage/persistence'
+import { KEY_PREFIXES, STORAGE_KEYS } from './storage/storageKeys'
 import { useStorageStatusStore } from './storage/storageStatusStore'
 
+const USER_DATA_KEY_PREFIXES = [
+  ...Object.values(KEY_PREFIXES),
+  STORAGE_KEYS.account,
+  STORAGE_KEYS.preferences,
+  STORAGE_KEYS.quota,
+]
+
 /**
- * Signs out and deletes everything that the user has stored. Reminders, the widget and clip files
- * are derived from the stores, so their subscriptions clear them. Rejects if anything remains.
+ * Signs out and deletes everything that the user has stored. Rejects if anything remains.
+ *
+ * Empty stores show Onboarding, and the user may close the app at that moment. So everything that
+ * outlives the process is deleted first, instead of by the stores' delayed subscriptions.
  */
 export async function deleteAllData(services: Services): Promise<void> {
   await services.sharing.deleteTemporaryFiles()
-  await deleteUnreadableKeys(services)
-  await signOut(services)
+  await deleteStoredKeys(services)
+  services.clipFiles.listFileNames().forEach(services.clipFiles.deleteFile)
+  await cancelReminders(services)
+  await clearWidget(services)
 
+  // `signOut` waits for the server, which must not delay Onboarding.
+  await Promise.all([signOut(services), clearStores()])
+}
+
+async function deleteStoredKeys({ storage }: Pick<Services, 'storage'>): Promise<void> {
+  const { unreadableKeys } = useStorageStatusStore.getState()
+  const keys = (await storage.getAllKeys()).filter(
+    (key) =>
+      USER_DATA_KEY_PREFIXES.some((prefix) => key.startsWith(prefix)) ||
+      unreadableKeys.includes(key),
+  )
+  // AsyncStorage rejects an empty list of keys.
+  if (keys.length > 0) await storage.multiRemove(keys)
+  useStorageStatusStore.setState({ unreadableKeys: [] })
+}
+
+async function cancelReminders({ notifications }: Pick<Services, 'notifications'>): Promise<void> {
+  const pendingNotifications = await notifications.getPending()
+  await Promise.all(
+    pendingNotifications.map(({ notificationId }) => notifications.cancel(notificationId)),
+  )
+}
+
+function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
+  const { entitlement } = useEntitlementStore.getState()
+  return widget.setTimeline(buildWidgetTimeline({ cards: [], brands: [], entitlement }, new Date()))
+}
+
+async function clearStores(): Promise<void> {
   clearDrafts()
+  useCardUndoStore.setState({ deletions: [] })
   replaceStoreData({
     account: null,
     brands: [],
@@ -29,14 +73,5 @@ export async function deleteAllData(services: Services): Promise<void> {
     entitlement: useEntitlementStore.getState().entitlement,
   })
   const isStored = await flushWrites()
-  if (!isStored) throw new Error('deleteAllData could not remove the records from storage')
-}
-
-/** No store holds these records, so persistence does not remove them. */
-async function deleteUnreadableKeys({ storage }: Pick<Services, 'storage'>): Promise<void> {
-  const { unreadableKeys } = useStorageStatusStore.getState()
-  // AsyncStorage rejects an empty list of keys.
-  if (unreadableKeys.length === 0) return
-  await storage.multiRemove(unreadableKeys)
-  useStorageStatusStore.setState({ unreadableKeys: [] })
+  if (!isStored) throw new Error('flushWrites failed after the stores were cleared')
 }

@@ -1,10 +1,9 @@
 import type { PickedFile } from '@/services/documentPicker'
 
 export function buildPickedFile(content: string, overrides: Partial<PickedFile> = {}): PickedFile {
-  const bytes = new TextEncoder().encode(content)
   return {
-    sizeBytes: bytes.length,
-    readBytes: jest.fn(async () => bytes),
+    sizeBytes: Buffer.byteLength(content),
+    readText: jest.fn(async () => content),
     release: jest.fn(),
     ...overrides,
   }

@@ -1,15 +1,18 @@
+import { parseISO } from 'date-fns/parseISO'
 import * as z from 'zod'
 
 import { brandSchema } from '@/domain/brands/brand'
 import { cardSchema } from '@/domain/cards/card'
 import { messageSchema } from '@/domain/chat/message'
 import { clipSchema } from '@/domain/clips/clip'
-import { toDayKey } from '@/domain/dates'
 import { timestampSchema } from '@/domain/fields'
 import { preferencesSchema } from '@/domain/preferences'
 
 export const BACKUP_FORMAT = 'hookline-backup'
 export const BACKUP_FORMAT_VERSION = 1
+
+export const MAX_BACKUP_SIZE_MB = 50
+export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000
 
 export const COLLECTION_NAMES = ['brands', 'cards', 'messages', 'clips'] as const
 
@@ -23,27 +26,72 @@ const backupPreferencesSchema = preferencesSchema.pick({
   teleprompter: true,
 })
 
+const UTC_OFFSET_PATTERN = /(Z|[+-]\d{2}:?\d{2})$/
+
+/**
+ * Some JSON tools save timestamps in another ISO 8601 form, which is converted to that of
+ * `timestampSchema`. One without a UTC offset is ambiguous and stays invalid.
+ */
+const isoTimestampSchema = timestampSchema.or(
+  z
+    .string()
+    .regex(UTC_OFFSET_PATTERN)
+    .transform((value) => parseISO(value))
+    .pipe(z.date())
+    .transform((date) => date.toISOString()),
+)
+
+/** The position of a file in a backup that has several. `number` starts at 1. */
+const backupPartSchema = z.object({ number: z.int().positive(), count: z.int().positive() })
+
+const backupBrandSchema = brandSchema.extend({
+  createdAt: isoTimestampSchema,
+  updatedAt: isoTimestampSchema,
+})
+
+const backupCardSchema = cardSchema.extend({
+  scheduledAt: isoTimestampSchema.nullable(),
+  shotAt: isoTimestampSchema.nullable(),
+  publishedAt: isoTimestampSchema.nullable(),
+  createdAt: isoTimestampSchema,
+  updatedAt: isoTimestampSchema,
+})
+
+const backupFailureSchema = messageSchema.shape.failure
+  .unwrap()
+  .extend({ retryAt: isoTimestampSchema.optional() })
+
+const backupMessageSchema = messageSchema.extend({
+  failure: backupFailureSchema.optional(),
+  createdAt: isoTimestampSchema,
+})
+
+const backupClipSchema = clipSchema.extend({ recordedAt: isoTimestampSchema })
+
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   formatVersion: z.int().positive(),
-  exportedAt: timestampSchema,
+  exportedAt: isoTimestampSchema,
+  part: backupPartSchema.optional(),
   preferences: backupPreferencesSchema,
-  brands: z.array(brandSchema),
-  cards: z.array(cardSchema),
-  messages: z.array(messageSchema),
-  clips: z.array(clipSchema),
+  brands: z.array(backupBrandSchema),
+  cards: z.array(backupCardSchema),
+  messages: z.array(backupMessageSchema),
+  clips: z.array(backupClipSchema),
 })
 
 export type Backup = z.infer<typeof backupSchema>
+export type BackupPart = z.infer<typeof backupPartSchema>
 export type Collections = Pick<Backup, CollectionName>
 export type BackupData = Pick<Backup, CollectionName | 'preferences'>
 
 /** Returns the text of a backup file. It copies named fields only, so no account data gets in. */
-export function serializeBackup(data: BackupData, now: Date): string {
+export function serializeBackup(data: BackupData, now: Date, part?: BackupPart): string {
   const backup: Backup = {
     format: BACKUP_FORMAT,
     formatVersion: BACKUP_FORMAT_VERSION,
     exportedAt: now.toISOString(),
+    part,
     preferences: backupPreferencesSchema.parse(data.preferences),
     brands: data.brands,
     cards: data.cards,
@@ -51,8 +99,4 @@ export function serializeBackup(data: BackupData, now: Date): string {
     clips: data.clips,
   }
   return JSON.stringify(backup, null, '\t')
-}
-
-export function getBackupFileName(now: Date): string {
-  return `hookline-backup-${toDayKey(now)}.json`
 }

@@ -1,33 +1,27 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
 import { ConfirmSheet, ListItem, Spinner } from '@/components/ui'
+import { MAX_BACKUP_SIZE_MB } from '@/domain/backup/backup'
 import { useNow } from '@/hooks/useNow'
-import { useShowError } from '@/hooks/useShowError'
 import { formatShortDate } from '@/services/locale'
-import { useServices } from '@/services/ServicesContext'
-import { exportBackup } from '@/store/backup'
 import { usePreferencesStore } from '@/store/preferencesStore'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 import { listUnreadableData } from './backupLabels'
+import { useBackupExport } from './useBackupExport'
 
 /** The "Export all data" row of Settings. */
 export function ExportBackupItem(): ReactElement {
-  const services = useServices()
-  const showError = useShowError()
   const now = useNow()
   const lastExportedAt = usePreferencesStore((state) => state.lastExportedAt)
-  const unreadableData = listUnreadableData(useStorageStatusStore((state) => state.unreadableKeys))
+  const unreadableKeys = useStorageStatusStore((state) => state.unreadableKeys)
+  const unreadableData = listUnreadableData(unreadableKeys)
   const [isWarningVisible, setIsWarningVisible] = useState(false)
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => exportBackup(services),
-    onError: (error) => showError('Your data couldn’t be exported. Try again.', error),
-  })
+  const { exportBackup, cancelExport, isPending, nextPart } = useBackupExport()
 
   function startExport(): void {
     setIsWarningVisible(false)
-    mutate()
+    exportBackup()
   }
 
   return (
@@ -55,6 +49,17 @@ export function ExportBackupItem(): ReactElement {
         onConfirm={startExport}
         onClose={() => setIsWarningVisible(false)}
       />
+      {nextPart && (
+        <ConfirmSheet
+          visible
+          title={`Your backup needs ${nextPart.count} files`}
+          message={`One file holds up to ${MAX_BACKUP_SIZE_MB} MB. Save them all, and restore each one to get everything back.`}
+          confirmLabel={`Export file ${nextPart.number} of ${nextPart.count}`}
+          pending={isPending}
+          onConfirm={exportBackup}
+          onClose={cancelExport}
+        />
+      )}
     </>
   )
 }

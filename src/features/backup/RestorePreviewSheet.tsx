@@ -1,24 +1,15 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 
-import {
-  Banner,
-  Button,
-  ConfirmSheet,
-  ListGroup,
-  ListItem,
-  Sheet,
-  showToast,
-  Text,
-} from '@/components/ui'
+import { Banner, Button, ConfirmSheet, ListGroup, ListItem, Sheet, Text } from '@/components/ui'
 import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup/backup'
 import { countRecords, planRestore } from '@/domain/backup/planRestore'
-import type { BrandProfile } from '@/domain/brands/brand'
 import { formatNumber } from '@/domain/text'
-import { useAccess } from '@/hooks/useAccess'
 import { formatAbsoluteDateTime } from '@/services/locale'
-import { getCollections, restoreBackup } from '@/store/backup'
+import { getCollections } from '@/store/backup'
 import { indexById } from '@/store/records'
+
+import { LockedBrandsNotice } from './LockedBrandsNotice'
+import { useBackupRestore } from './useBackupRestore'
 
 const COLLECTION_ROWS = {
   brands: { title: 'Brands', icon: 'briefcase', iconColor: 'rose' },
@@ -38,21 +29,7 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
   const [local] = useState(getCollections)
   const changes = planRestore(backup, local)
   const exportDate = formatAbsoluteDateTime(new Date(backup.exportedAt))
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => restoreBackup(backup),
-    onSuccess: (isStored) => {
-      onClose()
-      showToast(
-        isStored
-          ? { tone: 'success', message: 'Backup restored' }
-          : {
-              tone: 'danger',
-              message: 'The backup isn’t saved yet. Free some space on this phone.',
-            },
-      )
-    },
-    gcTime: 0,
-  })
+  const { mutate, isPending } = useBackupRestore(backup, onClose)
 
   if (countRecords(changes) === 0) {
     return (
@@ -65,6 +42,7 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
         <Text color="textSecondary">
           This phone already has everything in the backup from {exportDate}.
         </Text>
+        <BackupPartNotice part={backup.part} />
       </Sheet>
     )
   }
@@ -78,6 +56,7 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
       onConfirm={mutate}
       onClose={onClose}
     >
+      <BackupPartNotice part={backup.part} />
       <BackupContents backup={backup} changes={changes} />
       {local.brands.length > 0 && (
         <Text variant="footnote" color="textSecondary">
@@ -86,6 +65,16 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
       )}
       <LockedBrandsNotice brands={[...indexById([...local.brands, ...changes.brands]).values()]} />
     </ConfirmSheet>
+  )
+}
+
+function BackupPartNotice({ part }: Pick<Backup, 'part'>): ReactElement | null {
+  if (part === undefined) return null
+  return (
+    <Banner
+      tone="warning"
+      message={`This is file ${part.number} of ${part.count}. Restore each one in Settings to get everything back.`}
+    />
   )
 }
 
@@ -107,22 +96,6 @@ function BackupContents({
         />
       ))}
     </ListGroup>
-  )
-}
-
-/** `brands` are all that the phone will have after the restore. */
-function LockedBrandsNotice({ brands }: { brands: BrandProfile[] }): ReactElement | null {
-  const { isAllowed } = useAccess()
-  const unlockedNames = brands
-    .filter(({ id }) => isAllowed({ feature: 'brandGeneration', brandId: id, brands }))
-    .map(({ name }) => name)
-  if (unlockedNames.length === brands.length) return null
-
-  return (
-    <Banner
-      icon="lock"
-      message={`On the free plan, AI writes only for ${unlockedNames.join(', ')}. You can edit every brand’s cards.`}
-    />
   )
 }
 

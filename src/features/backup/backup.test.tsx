@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/parseBackup'
+import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/backup'
 import type { PickedFile } from '@/services/documentPicker'
 import { getCards } from '@/store/cardStore'
+import { SYNC_DELAY_MS } from '@/store/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBackupText } from '@test/backupFactories'
-import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
+import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
 import { buildPickedFile } from '@test/fakes/documentPicker'
 import { createFakeServices } from '@test/fakes/services'
-import { launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
+import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
 const cards = [buildCard(), buildCard(), buildCard({ status: 'idea' })]
 const backupText = buildBackupText({ cards })
@@ -17,6 +18,13 @@ async function pickFileInSettings(file: PickedFile | null, data: Partial<StoredD
   const services = await renderApp(data)
   services.documentPicker.pickJsonFile.mockResolvedValue(file)
   await navigateTo('Settings')
+  await pressButton('Restore a backup')
+  return services
+}
+
+async function pickFileInOnboarding(text: string) {
+  const services = await launchApp()
+  services.documentPicker.pickJsonFile.mockResolvedValue(buildPickedFile(text))
   await pressButton('Restore a backup')
   return services
 }
@@ -38,6 +46,21 @@ describe('Export all data', () => {
     await pressButton('Export all data, Never exported')
 
     expect(await screen.findByText('Last export: 9 Jan')).toBeOnTheScreen()
+  })
+
+  it('shares data over 50 MB as several JSON files', async () => {
+    const caption = 'a'.repeat(MAX_BACKUP_SIZE_BYTES / 2)
+    const { sharing } = await renderApp({ cards: [buildCard({ caption }), buildCard({ caption })] })
+    await navigateTo('Settings')
+
+    await pressButton(/^Export all data/)
+    await pressButton('Export file 1 of 2')
+    await pressButton('Export file 2 of 2')
+
+    expect(sharing.shareFile.mock.calls.map(([file]) => [file.fileName, file.mimeType])).toEqual([
+      ['hookline-backup-2027-01-09-file-1-of-2.json', 'application/json'],
+      ['hookline-backup-2027-01-09-file-2-of-2.json', 'application/json'],
+    ])
   })
 
   it('shows an error when the file cannot be written', async () => {
@@ -112,14 +135,57 @@ describe('Restore a backup', () => {
     expect(await screen.findByText(/AI writes only for Studio Luna\./)).toBeOnTheScreen()
   })
 
-  it('goes from Onboarding to Home', async () => {
-    const { documentPicker } = await launchApp()
-    documentPicker.pickJsonFile.mockResolvedValue(buildPickedFile(backupText))
+  it('restores the subscription from the preview of several brands', async () => {
+    const { billing } = await pickFileInOnboarding(
+      buildBackupText({ brands: [buildBrand(), buildSecondBrand()] }),
+    )
+    billing.store.setState({ restorableEntitlement: buildProEntitlement() })
 
-    await pressButton('Restore a backup')
+    await pressButton('Have Pro? Restore purchases')
+    await pressButton('Restore')
+
+    expect(await screen.findByText('50 of 50 AI cards left this month')).toBeOnTheScreen()
+  })
+
+  it('says when the file is one of several', async () => {
+    const text = JSON.stringify({ ...JSON.parse(backupText), part: { number: 1, count: 2 } })
+
+    await pickFileInSettings(buildPickedFile(text))
+
+    expect(await screen.findByText(/^This is file 1 of 2\./)).toBeOnTheScreen()
+  })
+
+  it('goes from Onboarding to Home', async () => {
+    await pickFileInOnboarding(backupText)
+
     await pressButton('Restore')
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected()
+  })
+
+  it('schedules a reminder on a phone that has not requested the permission yet', async () => {
+    const card = buildCard({
+      status: 'scheduled',
+      scheduledAt: '2027-01-10T09:00:00.000Z',
+      reminderOffsetMin: 60,
+    })
+    const { notifications } = await pickFileInOnboarding(buildBackupText({ cards: [card] }))
+
+    await pressButton('Restore')
+    await advanceTime(SYNC_DELAY_MS)
+
+    expect(notifications.getReminders()).toMatchObject([
+      { triggerAt: new Date('2027-01-10T08:00:00.000Z') },
+    ])
+  })
+
+  it('requests no permission for a backup without reminders', async () => {
+    const { permissions } = await pickFileInOnboarding(backupText)
+
+    await pressButton('Restore')
+    await screen.findByText('Backup restored')
+
+    expect(await permissions.getStatus('notifications')).toBe('requestable')
   })
 
   it('shows an error when the restored records cannot be written', async () => {
@@ -153,13 +219,13 @@ describe('Restore a backup', () => {
     await pickFileInSettings(file)
 
     expect(await screen.findByText(/larger than 50 MB/)).toBeOnTheScreen()
-    expect(file.readBytes).not.toHaveBeenCalled()
+    expect(file.readText).not.toHaveBeenCalled()
   })
 
   it('shows an error when the file cannot be read', async () => {
-    const readBytes = jest.fn().mockRejectedValue(new Error('EIO'))
+    const readText = jest.fn().mockRejectedValue(new Error('EIO'))
 
-    await pickFileInSettings(buildPickedFile(backupText, { readBytes }))
+    await pickFileInSettings(buildPickedFile(backupText, { readText }))
 
     expect(await screen.findByText(/^That file couldn’t be opened/)).toBeOnTheScreen()
   })

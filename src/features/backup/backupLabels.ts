@@ -1,5 +1,5 @@
-import { COLLECTION_NAMES, type CollectionName } from '@/domain/backup/backup'
-import { MAX_BACKUP_SIZE_MB, type BackupError } from '@/domain/backup/parseBackup'
+import { COLLECTION_NAMES, MAX_BACKUP_SIZE_MB, type CollectionName } from '@/domain/backup/backup'
+import type { BackupError } from '@/domain/backup/parseBackup'
 import { formatCount, formatNumber } from '@/domain/text'
 import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 
@@ -16,8 +16,6 @@ export function formatBackupError(error: BackupError): string {
       return `This file is larger than ${MAX_BACKUP_SIZE_MB} MB, the limit for a backup.`
     case 'empty':
       return 'This file is empty. It may not have finished downloading.'
-    case 'notUtf8':
-      return 'This file isn’t UTF-8 text. If you edited your backup, save it again as UTF-8.'
     case 'invalidJson':
       return 'This file is cut short or isn’t valid JSON. Download it again, or choose an unedited copy.'
     case 'notBackup':

@@ -1,10 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
-import {
-  MAX_BACKUP_SIZE_BYTES,
-  parseBackup,
-  type ParseBackupResult,
-} from '@/domain/backup/parseBackup'
+import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/backup'
+import { parseBackup, type ParseBackupResult } from '@/domain/backup/parseBackup'
 import { useShowError } from '@/hooks/useShowError'
 import type { DocumentPickerService } from '@/services/documentPicker'
 import { useServices } from '@/services/ServicesContext'
@@ -35,9 +32,10 @@ async function pickBackup(picker: DocumentPickerService): Promise<ParseBackupRes
   if (file === null) return null
 
   try {
-    if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES)
+    if (file.sizeBytes > MAX_BACKUP_SIZE_BYTES) {
       return { success: false, error: { code: 'tooLarge' } }
-    return parseBackup(await file.readBytes())
+    }
+    return parseBackup(await file.readText())
   } finally {
     file.release()
   }

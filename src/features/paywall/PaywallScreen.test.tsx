@@ -10,9 +10,25 @@ import { useClipStore } from '@/store/clipStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import type { FakeBillingState } from '@dev/fakes/billing'
 import { buildQuota } from '@test/chatFactories'
-import { buildAccount, buildCard, buildClip, buildProEntitlement } from '@test/factories'
+import {
+  buildAccount,
+  buildBrand,
+  buildCard,
+  buildClip,
+  buildPreferences,
+  buildProEntitlement,
+  buildSecondBrand,
+} from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+import {
+  advanceTime,
+  navigateTo,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  user,
+} from '@test/renderApp'
 
 const card = buildCard()
 
@@ -147,26 +163,6 @@ describe('purchase', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen()
   })
 
-  it('continues to the feature that opened the Paywall', async () => {
-    await openCard()
-    await pressButton(/^Record/)
-
-    await startTrialAndContinue()
-
-    expect(getRouteNames()).toEqual(['Tabs', 'CardDetail', 'Camera'])
-  })
-
-  it('does not run the action of an earlier visit that was closed', async () => {
-    const { links } = await openCard()
-    await pressButton(/^Record/)
-    await pressButton('Close')
-    await act(async () => links.receiveUrl(WIDGET_PAYWALL_URL))
-
-    await startTrialAndContinue()
-
-    expect(getRouteNames()).toEqual(['Tabs', 'CardDetail'])
-  })
-
   it('updates the quota meter before the server answers', async () => {
     const { api } = await renderApp({ account: buildAccount(), quota: buildQuota({ used: 3 }) })
     api.getQuota.mockReturnValue(new Promise(() => undefined))
@@ -185,6 +181,74 @@ describe('purchase', () => {
     await restartApp(services)
 
     expect(await screen.findByText('50 of 50 AI cards left this month')).toBeOnTheScreen()
+  })
+})
+
+describe('after a purchase', () => {
+  const scheduledCard = buildCard({ status: 'scheduled', scheduledAt: '2027-01-09T15:00:00.000Z' })
+
+  it('opens the Camera from Card detail', async () => {
+    await openCard()
+    await pressButton(/^Record/)
+
+    await startTrialAndContinue()
+
+    expect(getRouteNames()).toEqual(['Tabs', 'CardDetail', 'Camera'])
+  })
+
+  it('opens the Camera from Home', async () => {
+    await renderApp({ cards: [scheduledCard] })
+    await pressButton(/^Record/)
+
+    await startTrialAndContinue()
+
+    expect(getRouteNames()).toEqual(['Tabs', 'Camera'])
+  })
+
+  it('opens the Brand editor from Add brand', async () => {
+    await renderApp()
+    await pressButton(/switch brand/)
+    await pressButton(/^Add brand/)
+
+    await startTrialAndContinue()
+
+    expect(getRouteNames()).toEqual(['Tabs', 'BrandEditor'])
+  })
+
+  it('returns to the chat of a brand that was locked', async () => {
+    const bakery = buildSecondBrand()
+    await renderApp({
+      brands: [buildBrand(), bakery],
+      preferences: buildPreferences({ activeBrandId: bakery.id }),
+    })
+    await openTab('Chat')
+    await pressButton('Get Pro')
+
+    await startTrialAndContinue()
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen()
+  })
+
+  it('also continues when the user goes back from the confirmation', async () => {
+    await openCard()
+    await pressButton(/^Record/)
+    await pressButton('Start 7-day free trial')
+    await screen.findByRole('heading', { name: 'You’re on Pro' })
+
+    await act(async () => navigationRef.goBack())
+
+    expect(getRouteNames()).toEqual(['Tabs', 'CardDetail', 'Camera'])
+  })
+
+  it('does not run the action of an earlier visit that was closed', async () => {
+    const { links } = await openCard()
+    await pressButton(/^Record/)
+    await pressButton('Close')
+    await act(async () => links.receiveUrl(WIDGET_PAYWALL_URL))
+
+    await startTrialAndContinue()
+
+    expect(getRouteNames()).toEqual(['Tabs', 'CardDetail'])
   })
 })
 

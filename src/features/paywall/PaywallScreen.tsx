@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactElement } from 'react'
 
@@ -13,6 +13,7 @@ import { useSubscription } from './useSubscription'
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const isFocused = useIsFocused()
   const subscription = useSubscription()
+  const pendingAction = usePaywallStore((state) => state.pendingAction)
 
   // A later visit through a deep link must not run the action of this one.
   useEffect(
@@ -20,17 +21,20 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     [navigation],
   )
 
-  function resumePendingAction(): void {
-    const { pendingAction } = usePaywallStore.getState()
-    navigation.goBack()
-    pendingAction?.()
-  }
+  // After a purchase, Continue and Android's back button both close the Paywall, then run the action.
+  usePreventRemove(subscription.isActive, ({ data }) => {
+    navigation.dispatch(data.action)
+    if (data.action.type === 'GO_BACK') pendingAction?.()
+  })
 
   return (
     <Screen topInset={false}>
       {isFocused && <StatusBar style="light" />}
       {subscription.isActive ? (
-        <PaywallSuccess statusText={subscription.statusText} onContinue={resumePendingAction} />
+        <PaywallSuccess
+          statusText={subscription.statusText}
+          onContinue={() => navigation.goBack()}
+        />
       ) : (
         <PaywallOffer reason={route.params.reason} />
       )}

@@ -1,4 +1,5 @@
 export { APP_STORE } from './appStore'
 export { PaywallScreen } from './PaywallScreen'
 export { TermsSheet } from './TermsSheet'
+export { usePurchase } from './usePurchase'
 export { useSubscription } from './useSubscription'

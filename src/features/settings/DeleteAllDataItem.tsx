@@ -20,7 +20,7 @@ export function DeleteAllDataItem(): ReactElement {
   const { mutate, isPending } = useMutation({
     mutationFn: () => deleteAllData(services),
     // A toast stays visible if the failure comes after Onboarding has replaced this screen.
-    onError: (error) => showError('Some of your data couldn’t be deleted yet.', error),
+    onError: (error) => showError('Some of your data couldn’t be deleted. Try again.', error),
   })
 
   return (

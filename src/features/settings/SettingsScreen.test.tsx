@@ -168,6 +168,6 @@ describe('Delete all data', () => {
 
     await pressButton('Delete everything')
 
-    expect(await screen.findByText('Some of your data couldn’t be deleted yet.')).toBeOnTheScreen()
+    expect(await screen.findByText(/^Some of your data couldn’t be deleted/)).toBeOnTheScreen()
   })
 })

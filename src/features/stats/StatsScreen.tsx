@@ -21,8 +21,11 @@ export function StatsScreen({ navigation }: RootScreenProps<'Stats'>): ReactElem
   const { isAllowed } = useAccess()
   const brands = useBrands()
   const [brandId, setBrandId] = useState<string | null>(null)
-  const cards = filterByBrand(useAllCards(), brandId)
-  const messages = filterByBrand([...useMessageStore().values()], brandId)
+  const allCards = useAllCards()
+  const messagesById = useMessageStore()
+
+  const cards = filterByBrand(allCards, brandId)
+  const messages = filterByBrand(Array.from(messagesById.values()), brandId)
   const creations = listCardCreations(cards, messages)
   const brandOptions = [
     { value: null, label: 'All brands' },

@@ -18,7 +18,7 @@ async function pickJsonFile(): Promise<PickedFile | null> {
   const cachedFile = new File(uri)
   return {
     sizeBytes: cachedFile.size,
-    readBytes: () => cachedFile.bytes(),
+    readText: () => cachedFile.text(),
     release: () => cachedFile.delete(),
   }
 }

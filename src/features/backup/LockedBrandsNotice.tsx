@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react'
+
+import { Banner, Button } from '@/components/ui'
+import type { BrandProfile } from '@/domain/brands/brand'
+import { usePurchase } from '@/features/paywall'
+import { useAccess } from '@/hooks/useAccess'
+
+interface LockedBrandsNoticeProps {
+  /** All the brands that the phone will have after the restore. */
+  brands: BrandProfile[]
+}
+
+/** On a new phone a subscriber can be on the free tier until they restore their purchases. */
+export function LockedBrandsNotice({ brands }: LockedBrandsNoticeProps): ReactElement | null {
+  const { isAllowed } = useAccess()
+  const { restorePurchases, pendingRequest, notice } = usePurchase()
+  const unlockedNames = brands
+    .filter(({ id }) => isAllowed({ feature: 'brandGeneration', brandId: id, brands }))
+    .map(({ name }) => name)
+  if (unlockedNames.length === brands.length) return null
+
+  return (
+    <>
+      <Banner
+        icon="lock"
+        message={`On the free plan, AI writes only for ${unlockedNames.join(', ')}. You can edit every brand’s cards.`}
+      />
+      {notice && <Banner {...notice} />}
+      <Button
+        label="Have Pro? Restore purchases"
+        variant="secondary"
+        size="small"
+        loading={pendingRequest !== null}
+        onPress={restorePurchases}
+      />
+    </>
+  )
+}
