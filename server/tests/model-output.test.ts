@@ -21,6 +21,7 @@ describe('parseModelOutput', () => {
     ['adds a missing #', ['curls'], ['#curls']],
     ['removes spaces from a hashtag', ['# curly hair'], ['#curlyhair']],
     ['splits hashtags that share a string', ['#curls #salon'], ['#curls', '#salon']],
+    ['splits hashtags at commas', ['#curls, salon'], ['#curls', '#salon']],
     ['converts a full-width #', ['＃美容室'], ['#美容室']],
     ['removes empty and repeated hashtags', ['#', '#curls', 'curls'], ['#curls']],
   ])('%s', ([, hashtags, expected]) => {

@@ -3,10 +3,10 @@ import { ApiError } from '../http/api-error.js'
 import { formatIssues } from '../http/validation.js'
 import { generatedCardSchema, MAX_CARDS_PER_REQUEST, messageTextSchema } from './schemas.js'
 
-/** Example: `['hair care', '#curls #salon']` becomes `['#haircare', '#curls', '#salon']`. */
+/** Example: `['hair care', '#curls, #salon']` becomes `['#haircare', '#curls', '#salon']`. */
 function normalizeHashtags(hashtags: string[]): string[] {
   const names = hashtags
-    .flatMap((hashtag) => hashtag.replace(/\s/g, '').split(/[#＃]/))
+    .flatMap((hashtag) => hashtag.replace(/\s/g, '').split(/[#＃,]/))
     .filter((name) => name !== '')
   return [...new Set(names)].map((name) => `#${name}`)
 }
@@ -27,6 +27,14 @@ const modelOutputSchema = z.object({
   cards: z.array(modelCardSchema).max(MAX_CARDS_PER_REQUEST),
 })
 
+/** Truncated and refused completions also arrive with status 200. */
+const finishedChoiceSchema = z.object({
+  finish_reason: z.literal('stop'),
+  message: z.object({ content: z.string().min(1), refusal: z.literal('').nullish() }),
+})
+
+const completionSchema = z.object({ choices: z.tuple([finishedChoiceSchema]) })
+
 export type ModelOutput = z.infer<typeof modelOutputSchema>
 
 function parseJson(text: string): unknown {
@@ -37,12 +45,21 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Corrects formatting only. Output that breaks a limit throws `invalid_model_output`. */
-export function parseModelOutput(text: string): ModelOutput {
-  const result = modelOutputSchema.safeParse(parseJson(removeCodeFence(text)))
+function parseModelJson<Output>(schema: z.ZodType<Output>, text: string): Output {
+  const result = schema.safeParse(parseJson(text))
   if (!result.success) {
     const issues = formatIssues(result.error)
     throw new ApiError('invalid_model_output', `The model output is invalid. ${issues}`)
   }
   return result.data
+}
+
+/** Returns the text that the model wrote, from the body of a chat completions response. */
+export function extractCompletionContent(responseBody: string): string {
+  return parseModelJson(completionSchema, responseBody).choices[0].message.content
+}
+
+/** Corrects formatting only. Output that breaks a limit throws `invalid_model_output`. */
+export function parseModelOutput(text: string): ModelOutput {
+  return parseModelJson(modelOutputSchema, removeCodeFence(text))
 }

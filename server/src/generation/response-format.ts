@@ -1,9 +1,8 @@
-import type { ResponseFormatJSONSchema } from 'openai/resources'
 import { CARD_LIMITS } from './schemas.js'
 
 const STRING_SCHEMA = { type: 'string' }
 
-function buildObjectSchema(properties: Record<string, object>): Record<string, unknown> {
+function buildObjectSchema(properties: Record<string, object>): object {
   return {
     type: 'object',
     properties,
@@ -16,7 +15,7 @@ function buildObjectSchema(properties: Record<string, object>): Record<string, u
  * States structure and array bounds only, because llama.cpp silently drops the whole grammar for a
  * large `maxLength` or an unsupported `pattern`. `parseModelOutput` enforces the other limits.
  */
-export function buildResponseFormat(cardCount: number): ResponseFormatJSONSchema {
+export function buildResponseFormat(cardCount: number): object {
   const cardSchema = buildObjectSchema({
     title: STRING_SCHEMA,
     hook: STRING_SCHEMA,

@@ -67,7 +67,7 @@ export const it = test
         cardWriter: createModelCardWriter({
           MODEL_BASE_URL: modelServer.baseUrl,
           MODEL_NAME: 'test-model',
-          MODEL_API_KEY: overrides.modelApiKey,
+          ...overrides.modelConfig,
         }),
         rateLimiter: createRateLimiter(pool, DEV_SETTINGS.hmacSecret),
         ...overrides,
