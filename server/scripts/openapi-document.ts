@@ -16,6 +16,7 @@ import { errorResponseSchema, STATUS_BY_ERROR_CODE, type ErrorCode } from '../sr
 import { quotaParamsSchema, quotaSchema } from '../src/quota/schemas.js'
 import { reportRequestSchema } from '../src/reports/schemas.js'
 
+const COMMON_ERROR_CODES: ErrorCode[] = ['internal_error', 'database_unavailable']
 const BODY_ERROR_CODES: ErrorCode[] = ['invalid_request', 'payload_too_large']
 
 const rateLimitHeadersSchema = z.object({
@@ -32,7 +33,7 @@ function describeResponse(description: string, schema: z.ZodType): ZodOpenApiRes
 
 /** Returns one response per HTTP status, which lists the error codes with that status. */
 function describeErrors(routeCodes: ErrorCode[]): Record<string, ZodOpenApiResponseObject> {
-  const codes: ErrorCode[] = [...routeCodes, 'internal_error']
+  const codes: ErrorCode[] = [...routeCodes, ...COMMON_ERROR_CODES]
   const responses: Record<string, ZodOpenApiResponseObject> = {}
   for (const status of new Set(codes.map((code) => STATUS_BY_ERROR_CODE[code]))) {
     const codeList = codes.filter((code) => STATUS_BY_ERROR_CODE[code] === status).join(', ')
@@ -149,7 +150,7 @@ const paths: ZodOpenApiPathsObject = {
       security: [],
       responses: {
         200: describeResponse('The server can reach its database.', healthSchema),
-        ...describeErrors(['database_unavailable']),
+        ...describeErrors([]),
       },
     },
   },

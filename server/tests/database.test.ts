@@ -1,36 +1,66 @@
 import { describe, expect } from 'vitest'
 import { upsertUser } from '../src/account/queries.js'
 import { runInTransaction } from '../src/database/pool.js'
-import { expectError } from './helpers/api-client.js'
+import { expectError, getUsedCount } from './helpers/api-client.js'
 import { startDatabaseProxy } from './helpers/database-proxy.js'
 import { countRows } from './helpers/database.js'
 import { EMAIL } from './helpers/factories.js'
-import { it } from './helpers/fixtures.js'
+import { it as baseIt } from './helpers/fixtures.js'
+import { sendRequestedCards } from './helpers/model-server.js'
+
+const it = baseIt
+  .extend('proxy', ({ databaseUrl }) => startDatabaseProxy(databaseUrl))
+  .extend('proxiedApi', async ({ startApp, proxy, session }) => {
+    const api = await startApp({ databaseUrl: proxy.url })
+    // Leaves an open connection in the pool, which the outage then drops.
+    await api.getHealth().expect(200)
+    return api.withToken(session.sessionToken)
+  })
 
 describe('GET /health', () => {
   it('returns 200 when the database is reachable', async ({ api }) => {
     expect(await api.getHealth()).toMatchObject({ status: 200, body: { status: 'ok' } })
   })
+})
 
-  it('returns 503 during a database outage', async ({ startApp, databaseUrl }) => {
-    const proxy = await startDatabaseProxy(databaseUrl)
-    const api = await startApp({ databaseUrl: proxy.url })
-
+describe('a database outage', () => {
+  it.for([
+    ['POST /auth/request-code', (client) => client.requestCode(EMAIL)],
+    ['POST /auth/verify', (client) => client.verifyCode(EMAIL, '000000')],
+    ['POST /auth/sign-out', (client) => client.signOut()],
+    ['POST /generate', (client) => client.generateCards()],
+    ['GET /quota', (client) => client.getQuota()],
+    ['POST /reports', (client) => client.reportReply()],
+    ['DELETE /account', (client) => client.deleteAccount()],
+    ['GET /health', (client) => client.getHealth()],
+  ])('makes %s return 503', async ([, sendRequest], { proxy, proxiedApi }) => {
     proxy.startOutage()
 
-    expectError(await api.getHealth(), 503, 'database_unavailable')
+    expectError(await sendRequest(proxiedApi), 503, 'database_unavailable')
   })
 
-  it('returns 200 again after a database restart', async ({ startApp, databaseUrl }) => {
-    const proxy = await startDatabaseProxy(databaseUrl)
-    const api = await startApp({ databaseUrl: proxy.url })
-    await api.getHealth().expect(200)
+  it('charges nothing when it starts during the model call', async ({
+    proxy,
+    proxiedApi,
+    signedInApi,
+    modelServer,
+  }) => {
+    modelServer.handleNextRequest((response) => {
+      proxy.startOutage()
+      sendRequestedCards(response)
+    })
 
+    expectError(await proxiedApi.generateCards(), 503, 'database_unavailable')
+    expect(await getUsedCount(signedInApi)).toBe(0)
+  })
+
+  it('does not affect requests after it ends', async ({ proxy, proxiedApi }) => {
     proxy.startOutage()
-    await api.getHealth().expect(503)
+    await proxiedApi.getQuota().expect(503)
+
     proxy.endOutage()
 
-    expect((await api.getHealth()).status).toBe(200)
+    expect((await proxiedApi.getQuota()).status).toBe(200)
   })
 })
 
