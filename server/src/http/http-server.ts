@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import type { ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
 import type { Express } from 'express'
 
@@ -7,17 +8,30 @@ const SHUTDOWN_TIMEOUT_MS = 28_000
 
 interface HttpServer {
   port: number
-  /** Stops accepting connections and resolves when the requests in flight have finished. */
+  /** Stops accepting requests and resolves when the requests in flight have finished. */
   close(): Promise<void>
+}
+
+/** Otherwise a client, such as a reverse proxy, keeps sending requests to a closed server. */
+function disableKeepAlive(response: ServerResponse): void {
+  if (!response.headersSent) {
+    response.setHeader('Connection', 'close')
+  }
 }
 
 export async function startHttpServer(app: Express, port: number): Promise<HttpServer> {
   const server = app.listen(port)
+  const pendingResponses = new Set<ServerResponse>()
+  server.on('request', (_request, response) => {
+    pendingResponses.add(response)
+    response.on('close', () => pendingResponses.delete(response))
+  })
   await once(server, 'listening')
 
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
+      pendingResponses.forEach(disableKeepAlive)
       const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS)
       await once(server.close(), 'close')
       clearTimeout(timer)
