@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import { Client, escapeIdentifier, type QueryResult } from 'pg'
+import { checkConnectionOrExit } from '../src/database/connection-check.js'
 import { runMigrations } from '../src/database/migrations.js'
 import { devConfig } from './config.js'
 import { devLogger } from './logger.js'
@@ -16,11 +17,11 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href
 }
 
+/** Every server has this database, whereas the one in `DATABASE_URL` may not exist yet. */
+const ADMIN_DATABASE_URL = getDatabaseUrl('postgres')
+
 async function runAdminQuery(text: string, values: unknown[] = []): Promise<QueryResult> {
-  const client = new Client({
-    connectionString: getDatabaseUrl('postgres'),
-    connectionTimeoutMillis: 10_000,
-  })
+  const client = new Client(ADMIN_DATABASE_URL)
   await client.connect()
   try {
     return await client.query(text, values)
@@ -29,18 +30,8 @@ async function runAdminQuery(text: string, values: unknown[] = []): Promise<Quer
   }
 }
 
-export async function checkPostgresOrExit(): Promise<void> {
-  try {
-    await runAdminQuery('SELECT 1')
-  } catch (error) {
-    // A refused connection to a host with several addresses has a code and an empty message.
-    const { message, code } = error as NodeJS.ErrnoException
-    const { host } = new URL(devConfig.DATABASE_URL)
-    console.error(
-      `Cannot connect to PostgreSQL at ${host} (${message || code}). Start it or set DATABASE_URL.`,
-    )
-    process.exit(1)
-  }
+export function checkPostgresOrExit(): Promise<void> {
+  return checkConnectionOrExit(ADMIN_DATABASE_URL)
 }
 
 /** Creates the database that `DATABASE_URL` names if it is missing, and migrates it. */

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process'
 import { once } from 'node:events'
+import { createServer } from 'node:net'
 import { describe, expect, onTestFinished } from 'vitest'
 import { createTemporaryDatabase } from '../dev/databases.js'
 import { buildServerEnvironment, startServerProcess } from '../dev/server-process.js'
@@ -23,6 +24,14 @@ const it = baseIt.extend(
 
 function runEntryPoint(file, env) {
   return spawnSync(process.execPath, ['--import', 'tsx', file], { env, encoding: 'utf8' })
+}
+
+async function findUnusedPort() {
+  const server = createServer()
+  await once(server.listen(0, '127.0.0.1'), 'listening')
+  const { port } = server.address()
+  await once(server.close(), 'close')
+  return port
 }
 
 describe('src/main.ts', () => {
@@ -77,4 +86,20 @@ describe('src/migrate.ts', () => {
     const api = await startApp({ databaseUrl: database.url })
     expect((await api.requestCode(EMAIL)).status).toBe(204)
   })
+})
+
+describe('when PostgreSQL is unreachable', () => {
+  it.for(['src/migrate.ts', 'dev/check-postgres.ts'])(
+    '%s exits and names the host and the variable',
+    async (file) => {
+      const host = `127.0.0.1:${await findUnusedPort()}`
+
+      const result = runEntryPoint(file, { DATABASE_URL: `postgres://${host}/hookline` })
+
+      expect(result).toMatchObject({
+        status: 1,
+        stderr: `Cannot connect to PostgreSQL at ${host} (connect ECONNREFUSED ${host}). Start it or set DATABASE_URL.\n`,
+      })
+    },
+  )
 })

@@ -1,7 +1,7 @@
 import { Pool, type PoolClient } from 'pg'
 import type { Logger } from 'pino'
 
-const CONNECTION_TIMEOUT_MS = 10_000
+export const CONNECTION_TIMEOUT_MS = 10_000
 const QUERY_TIMEOUT_MS = 10_000
 
 /** The pool, or the client of a transaction. */
