@@ -10,8 +10,8 @@ export const databaseConfigSchema = z.object({
 
 export const modelConfigSchema = z.object({
   MODEL_BASE_URL: z.url({ protocol: /^https?$/, error: 'Must be an http:// or https:// URL' }),
-  MODEL_NAME: z.string('Must be the name of a model'),
-  MODEL_API_KEY: z.string().optional(),
+  MODEL_NAME: z.string('Must be the name of a model').trim(),
+  MODEL_API_KEY: z.string().trim().optional(),
 })
 
 export const serverConfigSchema = z.object({

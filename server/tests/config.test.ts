@@ -46,6 +46,12 @@ describe('serverConfigSchema', () => {
     expect(config.CORS_ORIGINS).toEqual(['https://a.example.com', 'https://b.example.com'])
   })
 
+  it('ignores a trailing newline in MODEL_API_KEY', () => {
+    const config = serverConfigSchema.parse({ ...ENVIRONMENT, MODEL_API_KEY: 'model-key\n' })
+
+    expect(config.MODEL_API_KEY).toBe('model-key')
+  })
+
   it('has the same variables as .env.example', () => {
     const example = parseEnv(readFileSync('.env.example', 'utf8'))
 

@@ -75,16 +75,19 @@ describe('POST /auth/verify', () => {
     expect(body.userId).toBe(session.userId)
   })
 
-  it('ignores spaces and capitals in the email', async ({ api, code }) => {
-    const response = await api.verifyCode(` ${EMAIL.toUpperCase()} `, code)
-
-    expect(response.status).toBe(200)
+  it.for([
+    ['spaces and capitals', ` ${EMAIL.toUpperCase()} `],
+    ['a full-width @', EMAIL.replace('@', '＠')],
+    ['direction marks', `\u202A${EMAIL}\u202C`],
+  ])('accepts an email with %s', async ([, email], { api, code }) => {
+    expect((await api.verifyCode(email, code)).status).toBe(200)
   })
 
   it.for([
     ['a space', (code) => `${code.slice(0, 3)} ${code.slice(3)}`],
     ['a hyphen', (code) => `${code.slice(0, 3)}-${code.slice(3)}`],
     ['a trailing newline', (code) => `${code}\n`],
+    ['a zero-width space', (code) => `\u200B${code}`],
     ['full-width digits', (code) => code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit])],
   ])('accepts a code with %s', async ([, formatCode], { api, code }) => {
     expect((await api.verifyCode(EMAIL, formatCode(code))).status).toBe(200)

@@ -63,6 +63,19 @@ describe('the log', () => {
     expectLogWithout(logEntries, PRIVATE_TEXT)
   })
 
+  it('omits the email and the session token of a sign-in', async ({
+    api,
+    smtpServer,
+    logEntries,
+  }) => {
+    await api.requestCode(EMAIL).expect(204)
+    const { body } = await api.verifyCode(EMAIL, smtpServer.getLatestCode()).expect(200)
+    await api.withToken(body.sessionToken).getQuota().expect(200)
+
+    expectLogWithout(logEntries, EMAIL)
+    expectLogWithout(logEntries, body.sessionToken)
+  })
+
   it('omits the address in an SMTP error', async ({ api, smtpServer, logEntries }) => {
     smtpServer.rejectMessages()
 

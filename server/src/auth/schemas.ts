@@ -1,7 +1,16 @@
 import { z } from 'zod'
 
+/**
+ * Converts the full-width characters of Japanese and Chinese keyboards, and removes the invisible
+ * format characters, such as direction marks, that pasted text can contain.
+ */
+function normalizeTypedText(text: string): string {
+  return text.normalize('NFKC').replace(/\p{Format}/gu, '')
+}
+
 const emailSchema = z
   .string()
+  .overwrite(normalizeTypedText)
   .trim()
   .toLowerCase()
   .max(254)
@@ -11,8 +20,7 @@ const emailSchema = z
 const loginCodeSchema = z
   .string()
   .max(32)
-  // NFKC converts the full-width digits of Japanese and Chinese keyboards.
-  .transform((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .transform((code) => normalizeTypedText(code).replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, 'Must be 6 digits'))
   .meta({ description: 'Six digits. Spaces and hyphens are ignored.' })
 
