@@ -1,4 +1,6 @@
-export interface Language {
+import { normalizeSearchText } from '@/domain/searchText'
+
+interface Language {
   /** The English name, which a brand stores as `outputLanguage`. */
   name: string
   nativeName: string
@@ -74,13 +76,9 @@ export function searchLanguages(query: string, selectedName: string): Language[]
     codes: [],
   }
   const languages = [selectedLanguage, ...LANGUAGES.filter(({ name }) => name !== selectedName)]
-  const normalizedQuery = normalizeForSearch(query.trim())
+  const normalizedQuery = normalizeSearchText(query.trim())
 
   return languages.filter(({ name, nativeName }) =>
-    normalizeForSearch(`${name} ${nativeName}`).includes(normalizedQuery),
+    normalizeSearchText(`${name} ${nativeName}`).includes(normalizedQuery),
   )
-}
-
-function normalizeForSearch(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase()
 }
