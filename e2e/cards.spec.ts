@@ -84,7 +84,7 @@ test.describe('Card detail', () => {
     ['Script', 'Rinse really well'],
     ['Step 1', 'Before really shot'],
   ] as const) {
-    test(`the cursor stays in place when typing in the middle of ${name}`, async ({ page }) => {
+    test(`the cursor keeps its position when typing in the middle of ${name}`, async ({ page }) => {
       const input = getInput(page, name)
       await input.click()
       await input.press('End')

@@ -9,6 +9,7 @@ import { requestPermission } from '@/store/permissionStore'
 import { usePreferencesStore } from '@/store/preferencesStore'
 
 import { useActiveBrand } from './useBrands'
+import { useOncePerFocus } from './useOncePerFocus'
 
 interface CreateCardOptions {
   content?: CardContent
@@ -21,6 +22,7 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
   const navigation = useNavigation()
   const services = useServices()
   const brand = useActiveBrand()
+  const runOnce = useOncePerFocus()
   const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
 
   function scheduleWithDefaultReminder(cardId: string, scheduledAt: Date): void {
@@ -29,10 +31,12 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
     if (offsetMin !== null) requestPermission(services, 'notifications').catch(services.reportError)
   }
 
-  return ({ content, templateId, scheduledAt } = {}) => {
+  function openNewCard({ content, templateId, scheduledAt }: CreateCardOptions = {}): void {
     if (brand === undefined) throw new Error('A card cannot be created before the first brand')
     const card = addCard({ brandId: brand.id, source: 'manual', content, templateId })
     if (scheduledAt) scheduleWithDefaultReminder(card.id, scheduledAt)
     navigation.navigate('CardDetail', { cardId: card.id, isNew: true })
   }
+
+  return (options) => runOnce(() => openNewCard(options))
 }

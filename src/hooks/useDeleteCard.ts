@@ -2,6 +2,7 @@ import { useState, type ComponentProps } from 'react'
 
 import { showToast, type ConfirmSheet } from '@/components/ui'
 import { formatCount } from '@/domain/text'
+import { getCards } from '@/store/cardStore'
 import { deleteCardWithUndo, UNDO_TIMEOUT_MS, undoCardDeletions } from '@/store/cardUndoStore'
 import { countUnsavedClips } from '@/store/clipStore'
 
@@ -18,6 +19,9 @@ export function useDeleteCard(onBeforeDelete?: () => void): CardDeletion {
   function deleteCard(cardId: string): void {
     setConfirmation(null)
     onBeforeDelete?.()
+    // Closing Card detail discards an empty card, which leaves nothing to undo.
+    if (!getCards().has(cardId)) return
+
     const deletedCount = deleteCardWithUndo(cardId)
     showToast({
       message: deletedCount === 1 ? 'Card deleted' : `${deletedCount} cards deleted`,

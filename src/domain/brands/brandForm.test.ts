@@ -1,9 +1,9 @@
 import { buildBrand } from '@test/factories'
 
-import { brandFormSchema, toFormValues, type BrandFormValues } from './brandForm'
+import { brandFormSchema, convertToFormValues, type BrandFormValues } from './brandForm'
 
 function parseForm(overrides: Partial<BrandFormValues>) {
-  return brandFormSchema.safeParse({ ...toFormValues(buildBrand()), ...overrides })
+  return brandFormSchema.safeParse({ ...convertToFormValues(buildBrand()), ...overrides })
 }
 
 function getInvalidFields(overrides: Partial<BrandFormValues>) {
@@ -55,9 +55,9 @@ describe('brandFormSchema', () => {
   })
 })
 
-describe('toFormValues', () => {
+describe('convertToFormValues', () => {
   it('selects custom for a tone that is not a preset', () => {
-    expect(toFormValues(buildBrand({ tone: 'Dry' }))).toMatchObject({
+    expect(convertToFormValues(buildBrand({ tone: 'Dry' }))).toMatchObject({
       toneChoice: 'custom',
       customTone: 'Dry',
     })

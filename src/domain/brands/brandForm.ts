@@ -61,7 +61,7 @@ export function createEmptyFormValues(languageCode: string): BrandFormValues {
   }
 }
 
-export function toFormValues({
+export function convertToFormValues({
   name,
   description,
   audience,

@@ -26,8 +26,6 @@ export function BrandEditorScreen({
     useLeaveConfirmation(isDirty)
 
   function saveAndClose(fields: BrandFields): void {
-    // A second press during the closing transition would add the brand twice.
-    if (!navigation.isFocused()) return
     if (brand) updateBrand(brand, fields)
     else addBrand(fields)
     goBackWithoutConfirmation()

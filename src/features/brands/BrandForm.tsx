@@ -15,6 +15,7 @@ import {
 } from '@/components/ui'
 import { BRAND_LIMITS, SECTOR_LABELS, SECTORS, type BrandFields } from '@/domain/brands/brand'
 import type { BrandFormValues } from '@/domain/brands/brandForm'
+import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 import { spacing } from '@/theme'
 
 import { LanguageField } from './LanguageField'
@@ -37,6 +38,7 @@ const SECTOR_OPTIONS = SECTORS.map((sector) => ({
 
 interface BrandFormProps {
   form: BrandFormMethods
+  /** Called once, so it must close the screen. */
   onSave: (fields: BrandFields) => void
   /** Content below the last field. */
   children?: ReactNode
@@ -48,10 +50,11 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
   const { field: tone, fieldState: toneState } = useController({ control, name: 'toneChoice' })
   const sector = useController({ control, name: 'sector' }).field
   const language = useController({ control, name: 'outputLanguage' }).field
+  const runOnce = useOncePerFocus()
 
   function saveBrand(fields: BrandFields): void {
     triggerHaptic('success')
-    onSave(fields)
+    runOnce(() => onSave(fields))
   }
 
   const submitForm = handleSubmit(saveBrand, () => triggerHaptic('error'))

@@ -65,8 +65,9 @@ function countBrandRecords(brandId: string): RecordCounts {
 }
 
 function formatDeletionMessage({ cardCount, messageCount }: RecordCounts): string {
-  if (cardCount + messageCount === 0)
+  if (cardCount + messageCount === 0) {
     return 'It has no cards or chat messages. You cannot undo this.'
+  }
   const cards = formatCount(cardCount, 'card')
   const messages = formatCount(messageCount, 'chat message')
   return `This also deletes its ${cards} and ${messages}. You cannot undo this.`

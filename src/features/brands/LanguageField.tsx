@@ -51,6 +51,7 @@ function LanguageList({ value, onChange }: LanguageFieldProps): ReactElement {
   const { height: minHeight } = useWindowDimensions()
   const languages = searchLanguages(query, value)
   const typedName = query.trim()
+  const isTooLong = countCharacters(typedName) > BRAND_LIMITS.outputLanguage
 
   return (
     <View style={[styles.list, { minHeight }]}>
@@ -76,8 +77,12 @@ function LanguageList({ value, onChange }: LanguageFieldProps): ReactElement {
             icon="plus"
             variant="accent"
             title={`Use “${typedName}”`}
-            subtitle="It is not on the list, but the AI can try it."
-            disabled={countCharacters(typedName) > BRAND_LIMITS.outputLanguage}
+            subtitle={
+              isTooLong
+                ? `Use ${BRAND_LIMITS.outputLanguage} characters or fewer.`
+                : 'It is not on the list, but the AI can try it.'
+            }
+            disabled={isTooLong}
             onPress={() => onChange(typedName)}
           />
         </ListGroup>

@@ -12,6 +12,7 @@ import {
   buildProEntitlement,
   buildSecondBrand,
 } from '@test/factories'
+import { pressTwice } from '@test/pressTwice'
 import { navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
 
 const TWO_BRANDS = [buildBrand(), buildSecondBrand()]
@@ -77,6 +78,18 @@ describe('acceptance check 5: second brand on free', () => {
   })
 })
 
+describe('CreateBrandScreen', () => {
+  it('creates one brand on a double tap', async () => {
+    await renderApp({ brands: [] })
+    await fillField('Name', 'Corner Bakery')
+    await fillField('What you do', 'Sourdough and pastries.')
+
+    await pressTwice('Save brand')
+
+    expect(useBrandStore.getState().size).toBe(1)
+  })
+})
+
 describe('BrandEditorScreen', () => {
   it('keeps a saved change after a restart', async () => {
     const services = await renderEditor()
@@ -138,6 +151,15 @@ describe('BrandEditorScreen', () => {
     await pressButton(/Use “Sardinian”/)
 
     expect(screen.getByRole('button', { name: 'Write cards in, Sardinian' })).toBeOnTheScreen()
+  })
+
+  it('explains why a typed language past 60 characters is refused', async () => {
+    await renderEditor()
+    await pressButton(/Write cards in/)
+
+    await fillField('Search languages', 'x'.repeat(61))
+
+    expect(screen.getByText('Use 60 characters or fewer.')).toBeOnTheScreen()
   })
 })
 

@@ -5,7 +5,7 @@ import type { BrandFields } from '@/domain/brands/brand'
 import {
   brandFormSchema,
   createEmptyFormValues,
-  toFormValues,
+  convertToFormValues,
   type BrandFormValues,
 } from '@/domain/brands/brandForm'
 import { getDeviceLanguageCode } from '@/services/locale'
@@ -16,6 +16,8 @@ export type BrandFormMethods = UseFormReturn<BrandFormValues, unknown, BrandFiel
 export function useBrandForm(brand?: BrandFields): BrandFormMethods {
   return useForm({
     resolver: zodResolver(brandFormSchema),
-    defaultValues: brand ? toFormValues(brand) : createEmptyFormValues(getDeviceLanguageCode()),
+    defaultValues: brand
+      ? convertToFormValues(brand)
+      : createEmptyFormValues(getDeviceLanguageCode()),
   })
 }

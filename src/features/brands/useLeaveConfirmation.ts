@@ -8,7 +8,7 @@ interface LeaveConfirmation {
   goBackWithoutConfirmation: () => void
 }
 
-/** Holds any navigation that removes the screen until the user confirms it. */
+/** Blocks any navigation that removes the screen until the user confirms it. */
 export function useLeaveConfirmation(hasUnsavedChanges: boolean): LeaveConfirmation {
   const navigation = useNavigation()
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null)

@@ -8,6 +8,7 @@ import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toggleFavourite } from '@/domain/cards/editing'
 import { ExportSheet } from '@/features/export'
 import { useDeleteCard } from '@/hooks/useDeleteCard'
+import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 import { duplicateCard, updateCard } from '@/store/cardStore'
 
 /** The header's buttons, with the sheets that they open. */
@@ -16,7 +17,8 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
   const navigation = useNavigation()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const [openSheet, setOpenSheet] = useState<'export' | 'menu' | null>(null)
-  const { requestDeletion, confirmation } = useDeleteCard(navigation.goBack)
+  const runOnce = useOncePerFocus()
+  const { requestDeletion, confirmation } = useDeleteCard(() => runOnce(navigation.goBack))
 
   function closeSheet(): void {
     setOpenSheet(null)
@@ -53,7 +55,7 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
           visible
           title={getCardTitle(card)}
           actions={[
-            { label: 'Duplicate', icon: 'copy', onPress: openDuplicate },
+            { label: 'Duplicate', icon: 'copy', onPress: () => runOnce(openDuplicate) },
             {
               label: 'Delete',
               icon: 'trash-2',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getCards } from '@/store/cardStore'
@@ -11,6 +12,7 @@ import {
   buildSecondBrand,
   buildSteps,
 } from '@test/factories'
+import { pressTwice } from '@test/pressTwice'
 import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
 
 const CARD_ID = '00000000-0000-4000-8000-0000000000c1'
@@ -125,6 +127,24 @@ describe('hashtags', () => {
     await user.type(screen.getByLabelText('Add hashtags'), 'bob', { skipBlur: true })
 
     expect(getCards().get(CARD_ID)?.hashtags).toEqual(['#hair', '#bob'])
+  })
+
+  it('does not modify the card when the empty input loses focus', async () => {
+    await renderCard()
+    const card = getCards().get(CARD_ID)
+
+    fireEvent(screen.getByLabelText('Add hashtags'), 'blur')
+
+    expect(getCards().get(CARD_ID)).toBe(card)
+  })
+
+  it('dismisses the keyboard on return in the empty input', async () => {
+    await renderCard()
+    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
+
+    fireEvent(screen.getByLabelText('Add hashtags'), 'submitEditing')
+
+    expect(dismiss).toHaveBeenCalled()
   })
 
   it('removes a hashtag', async () => {
@@ -271,6 +291,15 @@ describe('actions', () => {
     await pressButton('Duplicate')
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Box dye (copy)')
+  })
+
+  it('creates one duplicate on a double tap', async () => {
+    await renderCard()
+    await pressButton('More')
+
+    await pressTwice('Duplicate')
+
+    expect(getCards().size).toBe(2)
   })
 
   it('deletes the card and returns to the tabs', async () => {

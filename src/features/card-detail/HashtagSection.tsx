@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { Chip, Divider, FieldError, SectionTitle, Surface } from '@/components/ui'
 import { CARD_LIMITS } from '@/domain/cards/card'
@@ -41,7 +41,12 @@ export function HashtagSection({ cardId, hashtags }: HashtagSectionProps): React
   }
 
   function convertTextToChips(): void {
-    saveDraft(hashtags, rejected.map(({ hashtag }) => hashtag).join(' '))
+    if (text !== '') saveDraft(hashtags, rejected.map(({ hashtag }) => hashtag).join(' '))
+  }
+
+  function handleSubmit(): void {
+    if (text === '') Keyboard.dismiss()
+    else convertTextToChips()
   }
 
   return (
@@ -75,7 +80,7 @@ export function HashtagSection({ cardId, hashtags }: HashtagSectionProps): React
           autoCorrect={false}
           enterKeyHint="done"
           onChangeText={(nextText) => saveDraft(chips, nextText)}
-          onSubmitEditing={convertTextToChips}
+          onSubmitEditing={handleSubmit}
           onBlur={convertTextToChips}
           style={styles.input}
         />

@@ -15,7 +15,7 @@ interface TextSectionProps {
   value: string
   /** The length past which the counter warns. */
   limit: number
-  /** `value` with colours, drawn in its place while the input is not focused. */
+  /** `value` with colours, drawn over the input while that is not focused. */
   highlightedValue?: ReactNode
   onChangeText: (text: string) => void
 }

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { getCards } from '@/store/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildClip, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
+import { pressTwice } from '@test/pressTwice'
 import {
   advanceTime,
   navigateTo,
@@ -55,7 +57,7 @@ async function runRowAction(title: string, actionName: 'favourite' | 'delete') {
   await advanceTime(0)
 }
 
-async function searchFor(query: string) {
+async function enterQuery(query: string) {
   await user.paste(screen.getByRole('searchbox'), query)
 }
 
@@ -103,7 +105,7 @@ describe('search and filters', () => {
   it('finds accented text in a caption', async () => {
     await renderLibrary()
 
-    await searchFor('PERCHE')
+    await enterQuery('PERCHE')
 
     expect(getRowTitles()).toEqual(['Balayage'])
   })
@@ -111,14 +113,14 @@ describe('search and filters', () => {
   it('shows "No matches" when nothing is found', async () => {
     await renderLibrary()
 
-    await searchFor('sourdough')
+    await enterQuery('sourdough')
 
     expect(screen.getByRole('heading', { name: 'No matches' })).toBeOnTheScreen()
   })
 
   it('offers the archive when only an archived card matches', async () => {
     await renderLibrary()
-    await searchFor('summer')
+    await enterQuery('summer')
 
     await pressButton('Show archived')
 
@@ -154,7 +156,7 @@ describe('search and filters', () => {
 
   it('clears the search and the filters together', async () => {
     await renderLibrary()
-    await searchFor('fringe')
+    await enterQuery('fringe')
     await pressChip('Shot')
 
     await pressButton('Clear filters')
@@ -259,6 +261,35 @@ describe('New card', () => {
     expect(getRowTitles()).toContain('Meet the team')
   })
 
+  it('creates one card on a double tap', async () => {
+    await renderLibrary({ cards: [] })
+
+    await pressTwice('New card')
+
+    expect(getCards().size).toBe(1)
+  })
+
+  it('creates another card after a return to the Library', async () => {
+    await renderLibrary({ cards: [] })
+    await pressButton('New card')
+    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
+    await pressButton('Back')
+
+    await pressButton('New card')
+
+    expect(getCards().size).toBe(2)
+  })
+
+  it('offers no Undo for the deletion of an empty card', async () => {
+    await renderLibrary({ cards: [] })
+    await pressButton('New card')
+
+    await pressButton('More')
+    await pressButton('Delete')
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
+  })
+
   it('discards a card that is left empty', async () => {
     await renderLibrary({ cards: [] })
     await pressButton('Write one myself')
@@ -285,7 +316,7 @@ describe('acceptance check 10: Offline chat', () => {
     services.network.store.setState({ isOnline: false })
     await renderLibrary({}, services)
 
-    await searchFor('fringe')
+    await enterQuery('fringe')
 
     expect(getRowTitles()).toEqual(['Fringe mistakes'])
   })

@@ -51,7 +51,7 @@ function OutlineLine({ line }: { line: string }): ReactElement {
   return (
     <Text variant="subhead">
       {splitDirections(line).map(({ text, isDirection }, index) => (
-        <Text key={index} variant="subhead" color={isDirection ? 'accent' : 'text'}>
+        <Text key={index} variant="subhead" color={isDirection ? 'warning' : 'text'}>
           {text}
         </Text>
       ))}

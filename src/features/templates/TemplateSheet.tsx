@@ -5,6 +5,7 @@ import { Banner, Button, Sheet } from '@/components/ui'
 import type { Template } from '@/domain/templates'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import { useIsOnline } from '@/hooks/useIsOnline'
+import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 
 import { TemplateOutline } from './TemplateOutline'
 
@@ -17,6 +18,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactE
   const navigation = useNavigation()
   const createCard = useCreateCard()
   const isOnline = useIsOnline()
+  const runOnce = useOncePerFocus()
 
   function openChat(): void {
     const params = { templateId: template.id }
@@ -40,7 +42,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactE
         label="Start without AI"
         icon="edit-3"
         variant={isOnline ? 'secondary' : 'primary'}
-        onPress={createOutlineCard}
+        onPress={() => runOnce(createOutlineCard)}
       />
     </>
   )
