@@ -25,7 +25,7 @@ type PromptServices = Pick<Services, 'api' | 'network' | 'lifecycle' | 'reportEr
 
 const FAILURE_REASONS: Partial<Record<ApiErrorCode, SendFailure['reason']>> = {
   invalid_model_output: 'invalidOutput',
-  invalid_response: 'invalidOutput',
+  invalid_response: 'network',
   model_timeout: 'timeout',
   network_error: 'network',
   quota_exhausted: 'quotaExhausted',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { BaseTextInput, Text } from '@/components/ui'
 import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/account'
-import { MAX_COMPACT_FONT_SCALE, radii, spacing, useTheme } from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, radii, useTheme } from '@/theme'
 
 interface CodeInputProps {
   code: string
@@ -48,14 +48,14 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: 'row', gap: spacing.sm },
+  boxes: { flexDirection: 'row', gap: 6 },
   box: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    height: 58,
+    aspectRatio: 0.8,
     borderWidth: 1,
-    borderRadius: radii.input,
+    borderRadius: radii.tile,
     borderCurve: 'continuous',
   },
   // iOS delivers no touches, and so no Paste menu, to a view with an opacity of 0.01 or less.

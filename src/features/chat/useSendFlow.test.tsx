@@ -46,31 +46,34 @@ describe('acceptance check 3: quota exhausted', () => {
 })
 
 describe.each([
-  ['from the model', buildErrorResponse(502, 'invalid_model_output')],
-  ['in the response', { status: 200, body: '{"reply": "Here is' }],
-])('acceptance check 4: invalid AI output (malformed JSON %s)', (_source, response) => {
-  it('shows an error with Retry and leaves the quota unchanged', async () => {
-    const { api } = await renderChat()
-    api.server.respondOnce('/generate', response)
+  ['from the model', buildErrorResponse(502, 'invalid_model_output'), /could not be used/],
+  ['in the response', { status: 200, body: '{"reply": "Here is' }, /did not get through/],
+])(
+  'acceptance check 4: invalid AI output (malformed JSON %s)',
+  (_source, response, expectedMessage) => {
+    it('shows an error with Retry and leaves the quota unchanged', async () => {
+      const { api } = await renderChat()
+      api.server.respondOnce('/generate', response)
 
-    await submitPrompt()
+      await submitPrompt()
 
-    expect(await screen.findByRole('alert', { name: /could not be used/ })).toBeOnTheScreen()
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
-    expect(screen.getByText(/3 cards left/)).toBeOnTheScreen()
-  })
+      expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen()
+      expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+      expect(screen.getByText(/3 cards left/)).toBeOnTheScreen()
+    })
 
-  it('answers the same message on Retry', async () => {
-    const { api } = await renderChat()
-    api.server.respondOnce('/generate', response)
-    await submitPrompt('About red hair')
+    it('answers the same message on Retry', async () => {
+      const { api } = await renderChat()
+      api.server.respondOnce('/generate', response)
+      await submitPrompt('About red hair')
 
-    await pressButton('Retry')
+      await pressButton('Retry')
 
-    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
-    expect(screen.getAllByText('About red hair')).toHaveLength(1)
-  })
-})
+      expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+      expect(screen.getAllByText('About red hair')).toHaveLength(1)
+    })
+  },
+)
 
 describe('a charged request', () => {
   it('is charged once when it is retried after a timeout', async () => {

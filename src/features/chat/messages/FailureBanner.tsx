@@ -35,7 +35,7 @@ function describeFailure({ reason, retryAt }: SendFailure, quota: QuotaSummary, 
     case 'invalidOutput':
       return 'The AI’s reply could not be used, so it does not count.'
     case 'network':
-      return 'Could not reach Hookline. Retrying never counts twice.'
+      return 'The reply did not get through. Retrying never counts twice.'
     case 'quotaExhausted':
       return quota.remainingCount === 0
         ? `No AI cards left. You get ${quota.limit} more on ${formatLongDate(quota.renewsAt, now)}.`
