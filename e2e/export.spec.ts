@@ -68,6 +68,12 @@ test.describe('PDF layout', () => {
     await expect(page.getByText('اشطفي بماء بارد.')).toHaveCSS('direction', 'rtl')
   })
 
+  test('does not split a step across pages', async ({ page }) => {
+    await renderPdfHtml(page, { steps: buildSteps(['Before shot', 'After shot']) })
+
+    await expect(page.getByText('After shot')).toHaveCSS('break-inside', 'avoid')
+  })
+
   test('wraps text without spaces inside the page width', async ({ page }) => {
     const text = 'W'.repeat(2000)
 

@@ -28,6 +28,14 @@ captureScreen('export-over-limit', (page) =>
   }),
 )
 
+captureScreen('export-placeholder', (page) =>
+  openExportSheet(page, {
+    ...card,
+    templateId: 'hairdresser-before-after',
+    caption: 'From box dye to balayage in [number] hours.',
+  }),
+)
+
 captureScreen('export-no-caption', (page) =>
   openExportSheet(page, { ...card, caption: '', hashtags: [] }),
 )

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ListGroup, Text } from '@/components/ui'
+import { Banner, Button, ListGroup, Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import {
   buildCaptionText,
+  findPlaceholder,
   measureCaption,
   measureLength,
   splitHashtags,
@@ -25,6 +26,7 @@ interface CaptionPreviewProps {
 export function CaptionPreview({ card, platform, onEditCard }: CaptionPreviewProps): ReactElement {
   const title = getCardTitle(card)
   const captionText = buildCaptionText(card)
+  const placeholder = findPlaceholder(card)
 
   return (
     <ListGroup>
@@ -63,6 +65,9 @@ export function CaptionPreview({ card, platform, onEditCard }: CaptionPreviewPro
             usages={measureCaption(captionText, platform)}
             platformName={platform.name}
           />
+          {placeholder !== null && (
+            <Banner tone="warning" message={`Fill in ${placeholder} before you post.`} />
+          )}
           <CopyButton label="Copy caption" text={captionText} />
         </View>
       )}

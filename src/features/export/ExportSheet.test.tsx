@@ -147,6 +147,12 @@ describe('Copy caption', () => {
     expect(screen.getByText('Remove 10 characters before you post to TikTok.')).toBeOnTheScreen()
   })
 
+  it('warns about a placeholder left from a template', async () => {
+    await openExportSheet({ templateId: 'retail-just-arrived', caption: 'Just in: [product].' })
+
+    expect(screen.getByText('Fill in [product] before you post.')).toBeOnTheScreen()
+  })
+
   it('copies a caption past the limit in full', async () => {
     const caption = 'x'.repeat(2300)
     const sharing = await openExportSheet({ caption, hashtags: [] })

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
-import { buildCardText } from '@/domain/export/cardText'
 import { createFileName } from '@/domain/export/fileName'
+import { buildPlainText } from '@/domain/export/plainText'
 import { useShowError } from '@/hooks/useShowError'
 import { formatAbsoluteDateTime } from '@/services/locale'
 import { useServices } from '@/services/ServicesContext'
@@ -41,10 +41,10 @@ export function useShareCard(card: VideoCard): CardSharing {
         return sharing.shareFile({
           fileName: createFileName(getCardTitle(card), 'txt'),
           mimeType: 'text/plain',
-          content: buildCardText(cardDocument),
+          content: buildPlainText(cardDocument),
         })
       case 'text':
-        return sharing.shareText(buildCardText(cardDocument))
+        return sharing.shareText(buildPlainText(cardDocument))
     }
   }
 

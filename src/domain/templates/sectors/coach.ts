@@ -32,7 +32,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     id: 'coach-client-turning-point',
     sector: 'coach',
     name: 'The turning point',
-    description: 'A client’s story that sounds like theirs.',
+    description: 'A client story that viewers recognise.',
     icon: 'trending-up',
     proOnly: true,
     promptSeed:
@@ -157,7 +157,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
       steps: [
         'Your desk or room, as a client sees it',
         'You, to camera, counting the three parts',
-        'A blank copy of the notes that they take away',
+        'A blank copy of the notes that a client takes away',
       ],
       script: [
         'You don’t need to prepare, and you won’t have to [the common worry].',

@@ -20,7 +20,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
       ],
       script: [
         '[Show the fault]',
-        'See how my [body part] is [the fault]? That moves the work to the wrong place.',
+        'Watch my [body part]: [what goes wrong]. That moves the work to the wrong place.',
         'Go lighter, and think: “[your cue]”.',
         '[Show three good reps]',
         'Now you should feel it in your [target muscle].',
@@ -50,7 +50,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
       ],
       script: [
         'Forty seconds on, twenty off. Warm up for a minute first.',
-        'One: [move]. Keep [the cue].',
+        'One: [move]. Think: “[your cue]”.',
         'Two: [move]. Too much today? [The easier version] counts.',
         'Three: [move]. Go slower than you want to.',
         '[Stop the timer]',
@@ -71,7 +71,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     promptSeed:
       'Show one exercise at three levels, from first attempt to advanced. Give a clear test for when to move up, and make level one feel like a win.',
     outline: {
-      hook: 'Can’t do a [exercise] yet? Start here.',
+      hook: 'Can’t do [the exercise] yet? Start here.',
       steps: [
         'Fix the phone in one spot for all three levels',
         'Level one, five slow reps',
@@ -80,7 +80,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
       ],
       script: [
         'Level one: [the easiest version]. This is real training, so stay until you can do [number] with control.',
-        'Level two: [the middle version]. Watch that your [the cue].',
+        'Level two: [the middle version]. Remember: [the cue].',
         'When you have [number] of those, you’re ready.',
         '[Show the full move]',
         'Level three. Which level are you on today?',
@@ -116,7 +116,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
         'What would your milestone be?',
       ].join('\n'),
       caption:
-        '[Name]’s first [milestone], after [number] months of turning up. Shared with permission. Leave them a well done.',
+        '[Name]’s first [milestone], after [number] months of turning up. Shared with permission. Cheer them on below.',
       hashtags: ['#memberspotlight', '#nonscalevictory', '#fitnessjourney'],
     },
   },

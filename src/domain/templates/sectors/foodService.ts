@@ -66,7 +66,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     promptSeed:
       'Write a voice-over for our kitchen before opening, told by the clock. Show what we make from scratch, and finish on the first order.',
     outline: {
-      hook: 'Your [dish] takes five minutes. We started it at [time].',
+      hook: 'You’ll finish this [dish] in five minutes. We started it at [time].',
       steps: [
         'The dark kitchen and the clock',
         'Three quick cuts: chopping, mixing, stirring',
@@ -93,7 +93,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     icon: 'clipboard',
     proOnly: true,
     promptSeed:
-      'Tell a first-time guest what to order: the best seller, the staff favourite, and the one that people overlook. Give each one tempting line.',
+      'Tell a first-time guest what to order: the best seller, the staff favourite, and the one that people overlook. Give each dish one tempting line.',
     outline: {
       hook: 'First time here? Order exactly this.',
       steps: [

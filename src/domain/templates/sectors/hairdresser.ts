@@ -62,7 +62,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     id: 'hairdresser-three-mistakes',
     sector: 'hairdresser',
     name: 'Three mistakes',
-    description: 'What people get wrong at home.',
+    description: 'What clients get wrong at home.',
     icon: 'list',
     proOnly: true,
     promptSeed:
@@ -154,7 +154,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     promptSeed:
       'I have a cancellation this week. Write a very short video that says what fits in the slot and how to claim it, without offering a discount.',
     outline: {
-      hook: 'Someone just gave you their [day].',
+      hook: 'Someone just cancelled. Who wants new hair on [day]?',
       steps: [
         'The empty chair, turning slowly',
         'A recent result that fits the slot',
@@ -164,7 +164,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
         'I have one chair free on [day] at [time].',
         '[Show the result]',
         'That’s long enough for [service] or [service].',
-        'After that, my next space is [date]. Message me the word “chair”, and the first one gets it.',
+        'After that, my next space is [date]. Message me the word “chair”, and if you’re first, it’s yours.',
       ].join('\n'),
       caption: 'One cancellation: [day], [time], in [your area]. Message “chair” to take it.',
       hashtags: ['#lastminuteappointment', '#hairsalon', '#booknow'],

@@ -120,13 +120,13 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     id: 'other-lesson-learnt',
     sector: 'other',
     name: 'The hard lesson',
-    description: 'A mistake that earns their trust.',
+    description: 'Own a mistake and earn trust.',
     icon: 'book-open',
     proOnly: true,
     promptSeed:
       'Tell the story of a mistake I made early on: what happened, what it cost, and the rule I work by now. Leave gaps for the real details.',
     outline: {
-      hook: 'This mistake cost me [what it cost]. You can have the lesson free.',
+      hook: 'This mistake cost me [what it cost]. You can have the lesson for free.',
       steps: [
         'You, seated, to camera, in one take',
         'An object or photo from that time',

@@ -21,7 +21,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
       script: [
         'I first saw these at [where], and ordered them on the spot.',
         '[Lift it out]',
-        'It’s the [product], by [maker]. Look at [the detail]. A photo doesn’t show how [how it feels].',
+        'It’s the [product], by [maker]. Look at [the detail]. What a photo can’t show you is [how it feels].',
         'We have [number], in [colours or sizes], at [price].',
         'They’re on the shelf now. Message me and I’ll put one aside.',
       ].join('\n'),
@@ -34,7 +34,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     id: 'retail-three-ways',
     sector: 'retail',
     name: 'Three ways',
-    description: 'Show how much use it will get.',
+    description: 'One product, worn or used three ways.',
     icon: 'shuffle',
     proOnly: true,
     promptSeed:

@@ -72,9 +72,11 @@ function renderSteps(steps: readonly Step[]): string {
 function renderScript(card: VideoCard): string {
   return getScriptLines(card)
     .map(({ text, startSec }) => {
-      const timeHtml =
-        startSec === null ? '' : `<span class="start-time">${formatDuration(startSec)}</span>`
-      return `<p class="script-line" dir="auto">${timeHtml}${renderDirections(text)}</p>`
+      const textHtml = renderDirections(text)
+      if (startSec === null) return `<p class="direction-line" dir="auto">${textHtml}</p>`
+
+      const timeHtml = `<span class="start-time">${formatDuration(startSec)}</span>`
+      return `<p class="script-line" dir="auto">${timeHtml}${textHtml}</p>`
     })
     .join('')
 }

@@ -40,7 +40,7 @@ export function buildStyleSheet([accent, darkAccent]: CoverGradient): string {
     section + section { border-top: 0.75pt solid ${divider}; }
     h2 { font-size: 8.5pt; line-height: 16.5pt; letter-spacing: 0.08em; text-transform: uppercase; }
     section h2 { float: left; margin-left: -84pt; color: ${textSecondary}; }
-    section p + p, li + li { margin-top: 7pt; }
+    section p + p, li + li { margin-top: 7pt; break-inside: avoid; }
 
     .hook {
       margin-bottom: 8pt;
@@ -75,6 +75,7 @@ export function buildStyleSheet([accent, darkAccent]: CoverGradient): string {
     }
 
     .script-line { margin-right: 44pt; }
+    .direction-line { break-after: avoid; }
     .start-time { float: right; margin-right: -44pt; font-size: 8.5pt; line-height: 16.5pt; color: ${textSecondary}; }
     .direction { font-size: 10pt; font-weight: 600; color: ${accent}; }
     .caption { unicode-bidi: plaintext; }

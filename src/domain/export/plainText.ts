@@ -4,7 +4,7 @@ import { isBlankStep } from '@/domain/cards/steps'
 import { getDocumentDetails, type CardDocument } from './cardDocument'
 
 /** The title comes first, because notes and reminders apps use the first line as the name. */
-export function buildCardText(cardDocument: CardDocument): string {
+export function buildPlainText(cardDocument: CardDocument): string {
   const { card, brandName } = cardDocument
   const details = getDocumentDetails(cardDocument).map(({ label, value }) => `${label}: ${value}`)
   const blocks = [

@@ -2,7 +2,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { createDateFormatter } from '@/domain/dates'
 import { buildCard, buildSteps } from '@test/factories'
 
-import { buildCardText } from './cardText'
+import { buildPlainText } from './plainText'
 
 const { formatAbsoluteDateTime } = createDateFormatter({
   hourCycle: 24,
@@ -11,14 +11,14 @@ const { formatAbsoluteDateTime } = createDateFormatter({
 })
 
 function buildText(overrides: Partial<VideoCard>) {
-  return buildCardText({
+  return buildPlainText({
     card: buildCard(overrides),
     brandName: 'Studio Luna',
     formatAbsoluteDateTime,
   })
 }
 
-describe('buildCardText', () => {
+describe('buildPlainText', () => {
   it('lists every part of the card under its heading', () => {
     const text = buildText({
       title: 'Cool rinse',
