@@ -1,16 +1,13 @@
 import Feather from '@expo/vector-icons/Feather'
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular'
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium'
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold'
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold'
+import type { FontSource } from 'expo-font'
 
 import { fontFamilies } from './typography'
 
 /** The argument of expo-font's `useFonts`. It includes Feather, so icons draw on first render. */
-export const fontAssets = {
-  [fontFamilies.regular]: Inter_400Regular,
-  [fontFamilies.medium]: Inter_500Medium,
-  [fontFamilies.semibold]: Inter_600SemiBold,
-  [fontFamilies.bold]: Inter_700Bold,
+export const fontAssets: Record<string, FontSource> = {
+  [fontFamilies.regular]: require('../../assets/fonts/Inter-Regular.ttf'),
+  [fontFamilies.medium]: require('../../assets/fonts/Inter-Medium.ttf'),
+  [fontFamilies.semibold]: require('../../assets/fonts/Inter-SemiBold.ttf'),
+  [fontFamilies.bold]: require('../../assets/fonts/Inter-Bold.ttf'),
   ...Feather.font,
 }
