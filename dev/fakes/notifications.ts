@@ -4,6 +4,7 @@ import type { NotificationService } from '@/services/notifications'
 export interface FakeNotificationService extends NotificationService {
   /** The URL of the notification that launched the app. */
   initialUrl: string | null
+  areForegroundAlertsEnabled: boolean
   getReminders: () => Reminder[]
   /** Removes the reminders whose time has come and returns them, as the system delivers them. */
   deliverDueReminders: () => Reminder[]
@@ -17,6 +18,7 @@ export function createFakeNotificationService(): FakeNotificationService {
 
   const service: FakeNotificationService = {
     initialUrl: null,
+    areForegroundAlertsEnabled: true,
     getReminders: () => [...reminders.values()],
     deliverDueReminders: () => {
       const dueReminders = service.getReminders().filter(({ triggerAt }) => triggerAt <= new Date())
@@ -42,6 +44,9 @@ export function createFakeNotificationService(): FakeNotificationService {
       reminders.delete(notificationId)
     },
     clearAll: async () => reminders.clear(),
+    setForegroundAlertsEnabled: (isEnabled) => {
+      service.areForegroundAlertsEnabled = isEnabled
+    },
     consumeInitialUrl: () => {
       const { initialUrl } = service
       service.initialUrl = null

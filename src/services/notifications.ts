@@ -10,6 +10,8 @@ export interface NotificationService {
   cancel: (notificationId: string) => Promise<void>
   /** Cancels every pending notification and removes the delivered ones from the system's list. */
   clearAll: () => Promise<void>
+  /** While `false`, a notification that triggers in the foreground has no banner or sound. */
+  setForegroundAlertsEnabled: (isEnabled: boolean) => void
   /** Returns the URL of the notification that launched the app, once. */
   consumeInitialUrl: () => string | null
   subscribeToOpenedUrl: (listener: (url: string) => void) => Unsubscribe

@@ -81,6 +81,18 @@ describe('scheduling', () => {
       shouldShowList: true,
     })
   })
+
+  it('only lists a notification while foreground alerts are disabled', async () => {
+    createDeviceNotificationService().setForegroundAlertsEnabled(false)
+
+    const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall
+
+    expect(await handleNotification()).toMatchObject({
+      shouldShowBanner: false,
+      shouldPlaySound: false,
+      shouldShowList: true,
+    })
+  })
 })
 
 describe('opening a notification', () => {

@@ -8,12 +8,14 @@ const CHANNEL_ID = 'reminders'
 const ANDROID_12_API_LEVEL = 31
 
 export function createDeviceNotificationService(): NotificationService {
+  let areForegroundAlertsEnabled = true
+
   // Without a handler, a notification that triggers in the foreground is not shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: true,
+      shouldShowBanner: areForegroundAlertsEnabled,
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: areForegroundAlertsEnabled,
       shouldSetBadge: false,
     }),
   })
@@ -25,6 +27,9 @@ export function createDeviceNotificationService(): NotificationService {
     clearAll: async () => {
       await Notifications.cancelAllScheduledNotificationsAsync()
       await Notifications.dismissAllNotificationsAsync()
+    },
+    setForegroundAlertsEnabled: (isEnabled) => {
+      areForegroundAlertsEnabled = isEnabled
     },
     consumeInitialUrl: () => consumeResponseUrl(Notifications.getLastNotificationResponse()),
     subscribeToOpenedUrl: (listener) => {
