@@ -87,7 +87,7 @@ export function ScrollingScript({
                 />
               ))}
             </View>
-            <View style={[styles.end, { height: lineHeight }]}>
+            <View style={[styles.end, { minHeight: lineHeight }]}>
               <View style={styles.endRule} />
               <Text variant="overline" color={shootingColors.textSecondary}>
                 End

@@ -12,8 +12,8 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { splitScriptBlocks, type ScriptBlock } from '@/domain/teleprompter/scriptBlocks'
 import { advancePosition, convertToPosition } from '@/domain/teleprompter/scrollPosition'
 
-/** A longer gap between frames means that the app was suspended, which is not reading time. */
-const MAX_FRAME_GAP_MS = 1000
+/** A gap this long is a suspension of the process. Any shorter gap counts in full as reading time. */
+export const SUSPENSION_GAP_MS = 5000
 /** Used until a block has been measured. */
 const ESTIMATED_BLOCK_HEIGHT = 100
 
@@ -49,31 +49,37 @@ export function useScriptScroll({
   const position = useSharedValue(0)
   const dragOffset = useSharedValue(0)
   const isDragging = useSharedValue(false)
+  // `timeSincePreviousFrame` omits a frame whenever the callback changes, as with the font size.
+  const previousTimestamp = useSharedValue<number | null>(null)
   const isScrolling = isPlaying && !isAtEnd && durationSec > 0
 
-  // `useFrameCallback` drops a frame's time whenever its callback changes, so these are memoised.
+  // `useFrameCallback` restarts its loop whenever its callback changes, so these are memoised.
   const blocks = useMemo(() => splitScriptBlocks(spokenText), [spokenText])
   const blockHeights = useMemo(
     () => blocks.map((_block, index) => measuredHeights[index] ?? ESTIMATED_BLOCK_HEIGHT),
     [blocks, measuredHeights],
   )
   const advanceFrame = useCallback(
-    ({ timeSincePreviousFrame }: FrameInfo) => {
+    ({ timestamp }: FrameInfo) => {
       'worklet'
-      if (timeSincePreviousFrame === null || isDragging.get()) return
-      const elapsedMs = Math.min(timeSincePreviousFrame, MAX_FRAME_GAP_MS)
+      const elapsedMs = timestamp - (previousTimestamp.get() ?? timestamp)
+      previousTimestamp.set(timestamp)
+      if (isDragging.get() || elapsedMs >= SUSPENSION_GAP_MS) return
       position.set(advancePosition(position.get(), blockHeights, elapsedMs, durationSec))
     },
-    [blockHeights, durationSec, isDragging, position],
+    [blockHeights, durationSec, isDragging, position, previousTimestamp],
   )
 
   // Unlike `withTiming`, a frame callback also runs under Reduce Motion.
   const frameCallback = useFrameCallback(advanceFrame, false)
 
   useEffect(() => {
-    if (isScrolling) cancelAnimation(dragOffset)
+    if (isScrolling) {
+      cancelAnimation(dragOffset)
+      previousTimestamp.set(null)
+    }
     frameCallback.setActive(isScrolling)
-  }, [dragOffset, frameCallback, isScrolling])
+  }, [dragOffset, frameCallback, isScrolling, previousTimestamp])
 
   useAnimatedReaction(
     () => dragOffset.get(),

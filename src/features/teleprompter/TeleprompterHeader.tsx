@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    height: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: 13,
     borderRadius: radii.capsule,
     backgroundColor: shootingColors.control,
