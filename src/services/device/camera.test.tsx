@@ -1,11 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { CameraView } from 'expo-camera'
 import { useVideoPlayer } from 'expo-video'
 import { createRef } from 'react'
+import { AppState } from 'react-native'
 
 import type { RecorderHandle } from '@/services/camera'
 
-import { createDeviceCameraService } from './camera'
+import { CAMERA_MOUNT_DELAY_MS, createDeviceCameraService } from './camera'
 
 const mockPlayer = { loop: false, play: jest.fn() }
 
@@ -16,16 +17,23 @@ jest.mock('expo-video', () => ({
 
 const { RecorderView, PlayerView } = createDeviceCameraService()
 
-function renderRecorder() {
+function renderRecorder(elapsedMs = CAMERA_MOUNT_DELAY_MS) {
   const ref = createRef<RecorderHandle>()
   const onError = jest.fn()
   render(
     <RecorderView ref={ref} facing="front" isMuted={false} onReady={jest.fn()} onError={onError} />,
   )
+  act(() => jest.advanceTimersByTime(elapsedMs))
   return { handle: ref.current, onError }
 }
 
 describe('RecorderView', () => {
+  it('does not mount the camera while a player can still change the audio session', () => {
+    renderRecorder(CAMERA_MOUNT_DELAY_MS - 1)
+
+    expect(screen.UNSAFE_queryByType(CameraView)).toBeNull()
+  })
+
   it('configures the camera for 1080p video with sound', () => {
     renderRecorder()
 
@@ -72,7 +80,19 @@ describe('RecorderView', () => {
 })
 
 describe('PlayerView', () => {
+  beforeEach(() => mockPlayer.play.mockClear())
+
+  it('does not play when it mounts in the background', () => {
+    AppState.currentState = 'background'
+
+    render(<PlayerView uri="file:///clips/clip.mov" />)
+
+    expect(mockPlayer.play).not.toHaveBeenCalled()
+  })
+
   it('plays the local file in a loop', () => {
+    AppState.currentState = 'active'
+
     render(<PlayerView uri="file:///clips/clip.mov" />)
 
     expect(useVideoPlayer).toHaveBeenCalledWith('file:///clips/clip.mov', expect.any(Function))

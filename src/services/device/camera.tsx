@@ -1,9 +1,15 @@
 import { CameraView } from 'expo-camera'
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video'
-import { useImperativeHandle, useRef, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react'
+import { AppState, StyleSheet } from 'react-native'
 
 import type { CameraService, PlayerViewProps, RecorderViewProps } from '@/services/camera'
+
+/**
+ * On iOS a player that stops sets the audio session to playback from another thread, which takes up
+ * to 70 ms. A camera that started first could lose its microphone, so it mounts after this delay.
+ */
+export const CAMERA_MOUNT_DELAY_MS = 300
 
 export function createDeviceCameraService(): CameraService {
   return { RecorderView: DeviceRecorderView, PlayerView: DevicePlayerView }
@@ -15,8 +21,14 @@ function DeviceRecorderView({
   isMuted,
   onReady,
   onError,
-}: RecorderViewProps): ReactElement {
+}: RecorderViewProps): ReactElement | null {
   const cameraRef = useRef<CameraView>(null)
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), CAMERA_MOUNT_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [])
 
   useImperativeHandle(ref, () => ({
     startRecording: async (maxDurationSec) => {
@@ -27,6 +39,7 @@ function DeviceRecorderView({
     stopRecording: () => cameraRef.current?.stopRecording(),
   }))
 
+  if (!hasDelayElapsed) return null
   return (
     <CameraView
       ref={cameraRef}
@@ -60,5 +73,6 @@ function DevicePlayerView({ uri }: PlayerViewProps): ReactElement {
 
 function startLoop(player: VideoPlayer): void {
   player.loop = true
-  player.play()
+  // Leaving the app ends a recording, whose sound must not then play over another app or a call.
+  if (AppState.currentState === 'active') player.play()
 }
