@@ -22,6 +22,8 @@ export function createFakeClipFileService(): FakeClipFileService {
       store.setState({ fileNames: [...listFileNames(), fileName] }),
     findUri: (fileName) =>
       listFileNames().includes(fileName) ? FAKE_CLIP_DIRECTORY_URI + fileName : null,
+    // The fake camera writes no file.
+    listTemporaryFiles: () => [],
     deleteFile: (fileName) =>
       store.setState({ fileNames: listFileNames().filter((name) => name !== fileName) }),
     deleteAllFiles: () => store.setState({ fileNames: [] }),

@@ -1,5 +1,6 @@
 import type { Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
+import type { TemporaryFile } from '@/domain/clips/temporaryFile'
 import { createFakeClipFileService } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard, buildClip } from '@test/factories'
 
@@ -13,14 +14,20 @@ import { useStorageStatusStore } from './storage/storageStatusStore'
 
 const card = buildCard()
 const unsavedClip = buildClip(card.id, { assetId: null })
+const unfinishedClip = { ...unsavedClip, durationSec: 0 }
+const temporaryFile = {
+  uri: 'file:///cache/recording.mov',
+  modifiedAtMs: Date.parse(unsavedClip.recordedAt) + 45_000,
+}
 
 /** Starts the sync with `clips` in the store and a file for each of `fileClips`. */
-function startSync(clips: Clip[], fileClips = clips) {
+function startSync(clips: Clip[], fileClips = clips, temporaryFiles: TemporaryFile[] = []) {
   putRecords(useBrandStore, [buildBrand()])
   putRecords(useCardStore, [card])
   putRecords(useClipStore, clips)
   const clipFiles = createFakeClipFileService()
   clipFiles.store.setState({ fileNames: fileClips.map(getClipFileName) })
+  jest.spyOn(clipFiles, 'listTemporaryFiles').mockReturnValue(temporaryFiles)
   startClipFileSync({ clipFiles, reportError: jest.fn() })
   return clipFiles
 }
@@ -38,6 +45,30 @@ describe('at launch', () => {
     startSync([], [unsavedClip])
 
     expect(useClipStore.getState().get(unsavedClip.id)).toEqual(unsavedClip)
+  })
+
+  it('takes the duration from the file name when only the start of the clip was stored', () => {
+    startSync([unfinishedClip], [unsavedClip])
+
+    expect(useClipStore.getState().get(unsavedClip.id)).toEqual(unsavedClip)
+  })
+
+  it('repeats a move that failed', () => {
+    const clipFiles = startSync([unsavedClip], [], [temporaryFile])
+
+    expect(clipFiles.listFileNames()).toEqual([getClipFileName(unsavedClip)])
+  })
+
+  it('finishes a clip whose process ended during the recording', () => {
+    startSync([unfinishedClip], [], [temporaryFile])
+
+    expect(useClipStore.getState().get(unfinishedClip.id)?.durationSec).toBe(45)
+  })
+
+  it('removes an unfinished clip that has no video', () => {
+    startSync([unfinishedClip], [])
+
+    expect(useClipStore.getState().size).toBe(0)
   })
 
   it('deletes a file whose card no longer exists', () => {

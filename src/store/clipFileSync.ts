@@ -1,12 +1,14 @@
-import { isUnsaved, sortClips, type Clip } from '@/domain/clips/clip'
+import { isUnfinished, isUnsaved, sortClips, type Clip } from '@/domain/clips/clip'
 import { getClipFileName, parseClipFileName } from '@/domain/clips/clipFileName'
+import { findTemporaryFile } from '@/domain/clips/temporaryFile'
+import { getElapsedSec } from '@/domain/recording/recorder'
 import type { ClipFileService } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
 import { getCards } from './cardStore'
 import { useCardUndoStore } from './cardUndoStore'
-import { putClip, useClipStore } from './clipStore'
+import { putClip, removeClip, useClipStore } from './clipStore'
 import { KEY_PREFIXES } from './storage/storageKeys'
 import { useStorageStatusStore } from './storage/storageStatusStore'
 
@@ -38,6 +40,7 @@ export function startClipFileSync({
   try {
     recoverClips(clipFiles)
     deleteUnusedFiles(clipFiles)
+    recoverTemporaryFiles(clipFiles)
   } catch (error) {
     reportError(error)
   }
@@ -50,10 +53,32 @@ export function startClipFileSync({
   ])
 }
 
-/** Links each file whose clip was not written to storage before the process ended. */
+/** Links each file whose finished clip was not written to storage before the process ended. */
 function recoverClips(clipFiles: ClipFileService): void {
-  for (const clip of listFileClips(clipFiles)) {
-    if (!useClipStore.getState().has(clip.id) && getCards().has(clip.cardId)) putClip(clip)
+  for (const fileClip of listFileClips(clipFiles)) {
+    const clip = useClipStore.getState().get(fileClip.id)
+    const isStored = clip !== undefined && !isUnfinished(clip)
+    if (!isStored && getCards().has(fileClip.cardId)) putClip(fileClip)
+  }
+}
+
+/** Moves each video that a failed move or the end of the process left in the camera's cache. */
+function recoverTemporaryFiles(clipFiles: ClipFileService): void {
+  const clipsWithoutFile = [...useClipStore.getState().values()]
+    .filter(isUnsaved)
+    .filter((clip) => clipFiles.findUri(getClipFileName(clip)) === null)
+
+  // Newest first, so that a clip without a video cannot take the file of a later one.
+  for (const clip of sortClips(clipsWithoutFile).reverse()) {
+    const file = findTemporaryFile(clip, clipFiles.listTemporaryFiles())
+    if (file !== undefined) {
+      const durationSec = getElapsedSec(Date.parse(clip.recordedAt), file.modifiedAtMs)
+      const recoveredClip = isUnfinished(clip) ? { ...clip, durationSec } : clip
+      clipFiles.moveFile(file.uri, getClipFileName(recoveredClip))
+      putClip(recoveredClip)
+    } else if (isUnfinished(clip)) {
+      removeClip(clip)
+    }
   }
 }
 

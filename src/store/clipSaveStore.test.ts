@@ -2,19 +2,19 @@ import { buildCard, buildClip } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 
 import { deleteCards, getCards, useCardStore } from './cardStore'
-import { addRecordedClip, saveClip } from './clipSaveStore'
+import { finishClip, saveClip, startClip } from './clipSaveStore'
 import { countUnsavedClips, useClipStore } from './clipStore'
 import { putRecords } from './records'
 
 const card = buildCard()
-const RECORDING = { cardId: card.id, uri: 'file:///cache/recording.mov', durationSec: 12 }
+const RECORDING = { uri: 'file:///cache/recording.mov', durationSec: 12 }
 
 function addClip(services = createFakeServices()) {
   putRecords(useCardStore, [card])
-  return { services, clip: addRecordedClip(services, RECORDING) }
+  return { services, clip: finishClip(services, startClip(card.id), RECORDING) }
 }
 
-describe('addRecordedClip', () => {
+describe('finishClip', () => {
   it('links an unsaved clip to the card', () => {
     addClip()
 

@@ -22,7 +22,6 @@ interface ClipSaveState {
 }
 
 interface Recording {
-  cardId: string
   uri: string
   durationSec: number
 }
@@ -39,13 +38,21 @@ export function useIsSavingClips(clips: readonly Clip[]): boolean {
   )
 }
 
-/** Moves a finished recording to durable storage, and links it to its card as an unsaved clip. */
-export function addRecordedClip(
-  { clipFiles, reportError }: ClipSaveServices,
-  { cardId, uri, durationSec }: Recording,
-): Clip {
+/** Stores a clip as its recording starts, so a launch can recover the video if the process ends. */
+export function startClip(cardId: string): Clip {
   const recordedAt = new Date().toISOString()
-  const clip = { id: randomUUID(), cardId, assetId: null, durationSec, recordedAt }
+  const clip = { id: randomUUID(), cardId, assetId: null, durationSec: 0, recordedAt }
+  putClip(clip)
+  return clip
+}
+
+/** Moves a finished recording to durable storage, and stores the clip's duration. */
+export function finishClip(
+  { clipFiles, reportError }: ClipSaveServices,
+  unfinishedClip: Clip,
+  { uri, durationSec }: Recording,
+): Clip {
+  const clip = { ...unfinishedClip, durationSec }
   try {
     clipFiles.moveFile(uri, getClipFileName(clip))
   } catch (error) {

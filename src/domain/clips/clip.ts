@@ -7,7 +7,9 @@ export const clipSchema = z.object({
   cardId: idSchema,
   /** The photo library's id, or `null` while only the app's own file holds the video. */
   assetId: z.string().nullable(),
+  /** 0 until the recording has ended. */
   durationSec: z.number().nonnegative(),
+  /** The start of the recording. */
   recordedAt: timestampSchema,
 })
 
@@ -16,6 +18,11 @@ export type Clip = z.infer<typeof clipSchema>
 /** Whether the photo library does not have the clip's video yet. */
 export function isUnsaved(clip: Clip): boolean {
   return clip.assetId === null
+}
+
+/** Whether the app has not received the end of the clip's recording. */
+export function isUnfinished(clip: Clip): boolean {
+  return isUnsaved(clip) && clip.durationSec === 0
 }
 
 /** Returns the clips from oldest to newest. */

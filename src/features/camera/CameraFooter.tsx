@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { useBottomOffset } from '@/components/layout'
 import { Badge, Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { getCardClips, isUnfinished } from '@/domain/clips/clip'
 import { getChecklist } from '@/domain/teleprompter/checklist'
 import type { ShootBatch } from '@/features/shoot'
-import { useClipCounts } from '@/hooks/useCards'
+import { useClipStore } from '@/store/clipStore'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
 
 import { TEXT_BACKDROP_COLOR } from './textBackdrop'
@@ -19,13 +20,14 @@ interface CameraFooterProps {
 
 /** The current step. It is beneath the preview, and overlaps it on a short screen. */
 export function CameraFooter({ card, batch, isMuted }: CameraFooterProps): ReactElement {
-  const clipCount = useClipCounts().get(card.id) ?? 0
+  const clips = getCardClips(useClipStore().values(), card.id)
+  const finishedClipCount = clips.filter((clip) => !isUnfinished(clip)).length
   const bottomOffset = useBottomOffset()
   const { steps, currentStep, isComplete } = getChecklist(card)
   const details = [
     currentStep && `Step ${steps.indexOf(currentStep) + 1} of ${steps.length}`,
     isComplete && 'Steps done',
-    `Take ${clipCount + 1}`,
+    `Take ${finishedClipCount + 1}`,
   ]
 
   return (

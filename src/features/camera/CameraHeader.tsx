@@ -47,7 +47,7 @@ export function CameraHeader({ state, card, batch }: CameraHeaderProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', height: sizes.touchTarget },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   leading: { flex: 1 },
   trailing: { flex: 1, alignItems: 'flex-end' },
 })

@@ -63,6 +63,15 @@ async function recordClip() {
   await advanceTime(0)
 }
 
+function reportCameraError() {
+  screen.UNSAFE_getByType(services.camera.RecorderView).props.onError(new Error('Session reset'))
+}
+
+function writeTemporaryFile() {
+  const temporaryFile = { uri: 'file:///cache/recording.mov', modifiedAtMs: Date.now() }
+  jest.spyOn(services.clipFiles, 'listTemporaryFiles').mockReturnValue([temporaryFile])
+}
+
 function getSavedUris() {
   return services.mediaLibrary.store.getState().savedUris
 }
@@ -204,6 +213,14 @@ describe('during a recording', () => {
     expect(screen.queryByRole('button', { name: 'Restart script' })).not.toBeOnTheScreen()
   })
 
+  it('keeps the take number', async () => {
+    await openCamera()
+
+    await recordFor(1000)
+
+    expect(screen.getByText(/Take 1$/)).toBeOnTheScreen()
+  })
+
   it('disables the camera switch', async () => {
     await openCamera()
 
@@ -228,6 +245,7 @@ describe('the end of a recording', () => {
     ['the background', () => act(async () => services.lifecycle.setActive(false))],
     ['a deep link', () => navigateTo('Privacy')],
     ['the system', () => act(async () => services.camera.endRecording())],
+    ['a camera error', () => act(async () => reportCameraError())],
   ])('saves the clip when %s ends it', async (_cause, endRecording) => {
     await openCamera()
     await recordFor(2000)
@@ -274,6 +292,41 @@ describe('the end of a recording', () => {
     },
   )
 
+  it.each(['record', 'stop'] as const)(
+    'keeps no clip when the camera fails to %s',
+    async (failure) => {
+      services.camera.store.setState({ failure })
+      await openCamera()
+
+      await recordClip()
+      await advanceTime(STOP_TIMEOUT_MS)
+
+      expect(useClipStore.getState().size).toBe(0)
+    },
+  )
+
+  it('saves the file of a recording that the camera rejected', async () => {
+    services.camera.store.setState({ failure: 'record' })
+    await openCamera()
+    await recordFor(2000)
+    writeTemporaryFile()
+
+    await act(async () => services.camera.endRecording())
+
+    expect(screen.getByText('Saved to Photos')).toBeOnTheScreen()
+  })
+
+  it('saves the video on Retry after the process ended during the recording', async () => {
+    await openCamera()
+    await recordFor(2000)
+    writeTemporaryFile()
+    await restartApp(services)
+
+    await pressButton('Retry')
+
+    expect(await screen.findByText('1 take saved')).toBeOnTheScreen()
+  })
+
   it('saves a file that arrives after the stop timeout', async () => {
     services.camera.store.setState({ failure: 'stop' })
     await openCamera()
@@ -311,6 +364,23 @@ describe('review', () => {
     await recordClip()
 
     expect(screen.getByRole('heading', { name: 'Take 2 · 0:02' })).toBeOnTheScreen()
+  })
+
+  it('ticks the filmed step and returns to the camera on Next step', async () => {
+    await openCamera({ cards: [{ ...card, steps: buildSteps(['Wide', 'Hands']) }] })
+    await recordClip()
+
+    await pressButton(/^Next step/)
+
+    expect(screen.getByText('Step 2 of 2 · Take 2')).toBeOnTheScreen()
+  })
+
+  it('offers no next step after the last one', async () => {
+    await openCamera()
+
+    await recordClip()
+
+    expect(screen.queryByRole('button', { name: /^Next step/ })).not.toBeOnTheScreen()
   })
 
   it('closes the Camera on Done', async () => {

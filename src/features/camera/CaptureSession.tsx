@@ -47,13 +47,15 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
 
   function handleCameraError(error: Error): void {
     reportError(error)
+    // Closes the file of a running recording, which Try again would otherwise discard.
+    handleRef.current?.stopRecording()
     dispatch({ type: 'failed', failure: 'camera' })
   }
 
   if (state.status === 'review') {
     return (
       <ClipReview
-        cardId={card.id}
+        card={card}
         clipId={state.clipId}
         stopReason={state.stopReason}
         batch={batch}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { StickyFooter } from '@/components/layout'
 import { Badge, Banner, Button, Text } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
 import { getCardClips, isUnsaved } from '@/domain/clips/clip'
 import { formatDuration } from '@/domain/dates'
 import { MAX_CLIP_DURATION_SEC, type StopReason } from '@/domain/recording/recorder'
@@ -14,6 +15,7 @@ import { findClipUri, useIsSavingClips } from '@/store/clipSaveStore'
 import { useClipStore } from '@/store/clipStore'
 import { spacing } from '@/theme'
 
+import { NextStepButton } from './NextStepButton'
 import { VideoFrame } from './VideoFrame'
 
 const STOP_MESSAGES = {
@@ -22,7 +24,7 @@ const STOP_MESSAGES = {
 }
 
 interface ClipReviewProps {
-  cardId: string
+  card: VideoCard
   clipId: string
   stopReason: StopReason
   batch: ShootBatch | null
@@ -31,7 +33,7 @@ interface ClipReviewProps {
 
 /** Plays the clip that was just recorded, and shows whether the photo library has it. */
 export function ClipReview({
-  cardId,
+  card,
   clipId,
   stopReason,
   batch,
@@ -41,7 +43,7 @@ export function ClipReview({
   const isFocused = useIsFocused()
   const services = useServices()
   const { PlayerView } = services.camera
-  const clips = getCardClips(useClipStore().values(), cardId)
+  const clips = getCardClips(useClipStore().values(), card.id)
   const isSaving = useIsSavingClips(clips)
   // Undefined when the clip was unlinked in a screen opened above this one.
   const clip = clips.find(({ id }) => id === clipId)
@@ -64,6 +66,7 @@ export function ClipReview({
         )}
         {stopReason !== 'user' && <Banner message={STOP_MESSAGES[stopReason]} />}
         {!isSaving && <SaveRetryBanner clips={clips} />}
+        <NextStepButton card={card} onStepDone={onRetake} />
         <View style={styles.row}>
           <Button label="Retake" variant="secondary" onPress={onRetake} style={styles.button} />
           <Button

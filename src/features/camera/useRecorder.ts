@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useReducer, type RefObject } from 'react'
+import { useEffect, useEffectEvent, useReducer, useRef, type RefObject } from 'react'
 
 import { triggerHaptic } from '@/components/ui'
+import type { Clip } from '@/domain/clips/clip'
+import { findTemporaryFile } from '@/domain/clips/temporaryFile'
 import {
   getElapsedSec,
   INITIAL_RECORDER_STATE,
@@ -15,7 +17,8 @@ import {
 import { useInterruption } from '@/features/shoot'
 import type { RecorderHandle } from '@/services/camera'
 import { useServices } from '@/services/ServicesContext'
-import { addRecordedClip, saveClip } from '@/store/clipSaveStore'
+import { finishClip, saveClip, startClip } from '@/store/clipSaveStore'
+import { removeClip } from '@/store/clipStore'
 
 export const STOP_TIMEOUT_MS = 10_000
 const STOP_RETRY_INTERVAL_MS = 250
@@ -32,24 +35,36 @@ export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle 
   const navigation = useNavigation()
   const services = useServices()
   const [state, dispatch] = useReducer(reduceRecorder, INITIAL_RECORDER_STATE)
+  const unfinishedClipRef = useRef<Clip>(null)
 
   function requestStop(stopReason: StopReason): void {
     dispatch({ type: 'stopRequested', stopReason, nowMs: Date.now() })
   }
 
   /** The one completion path, whatever ended the recording. */
-  const completeRecording = useEffectEvent(async (uri: string, startedAtMs: number) => {
+  const completeRecording = useEffectEvent(async (uri: string, unfinishedClip: Clip) => {
+    unfinishedClipRef.current = null
     const nowMs = Date.now()
+    const startedAtMs = Date.parse(unfinishedClip.recordedAt)
     const durationSec =
       state.status === 'stopping' ? state.durationSec : getElapsedSec(startedAtMs, nowMs)
-    const clip = addRecordedClip(services, { cardId, uri, durationSec })
+    const clip = finishClip(services, unfinishedClip, { uri, durationSec })
     dispatch({ type: 'completed', clipId: clip.id, nowMs })
     const result = await saveClip(services, clip)
     triggerHaptic(result === 'saved' ? 'success' : 'error')
   })
 
+  /** Android rejects when storage runs out, although its file holds the video up to then. */
+  const recoverUri = useEffectEvent((error: unknown, unfinishedClip: Clip) => {
+    const file = findTemporaryFile(unfinishedClip, services.clipFiles.listTemporaryFiles())
+    if (file === undefined) throw error
+    services.reportError(error)
+    return file.uri
+  })
+
   const failRecording = useEffectEvent((error: unknown) => {
     services.reportError(error)
+    if (unfinishedClipRef.current) removeClip(unfinishedClipRef.current)
     dispatch({ type: 'failed', failure: 'recording' })
   })
 
@@ -57,13 +72,16 @@ export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle 
 
   useEffect(() => {
     if (state.status !== 'recording') return undefined
+    const clip = startClip(cardId)
+    unfinishedClipRef.current = clip
     handleRef.current
       ?.startRecording(MAX_CLIP_DURATION_SEC)
-      .then((uri) => completeRecording(uri, state.startedAtMs))
+      .catch((error: unknown) => recoverUri(error, clip))
+      .then((uri) => completeRecording(uri, clip))
       .catch((error: unknown) => failRecording(error))
     const timer = setTimeout(() => stopAtTimeLimit(), MAX_CLIP_DURATION_SEC * 1000)
     return () => clearTimeout(timer)
-  }, [handleRef, state])
+  }, [cardId, handleRef, state])
 
   useEffect(() => {
     if (state.status !== 'stopping') return undefined

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 
 import { createDeviceClipFileService } from './clipFiles'
@@ -11,7 +11,14 @@ function moveRecording() {
   return clipFiles
 }
 
-afterEach(() => new Directory(Paths.document).list().forEach((entry) => entry.delete()))
+function writeTemporaryFile(content: string) {
+  const recording = new File(Paths.cache, 'Camera', 'recording.mov')
+  recording.create({ intermediates: true })
+  recording.write(content)
+  return recording
+}
+
+afterEach(() => createDeviceClipFileService().deleteAllFiles())
 
 describe('createDeviceClipFileService', () => {
   it('moves a recording to the document directory with the platform’s extension', () => {
@@ -37,6 +44,22 @@ describe('createDeviceClipFileService', () => {
   })
 })
 
+describe('listTemporaryFiles', () => {
+  it('lists a recording that was never moved', () => {
+    const recording = writeTemporaryFile('video')
+
+    expect(createDeviceClipFileService().listTemporaryFiles()).toEqual([
+      { uri: recording.uri, modifiedAtMs: recording.lastModified },
+    ])
+  })
+
+  it('omits an empty file', () => {
+    writeTemporaryFile('')
+
+    expect(createDeviceClipFileService().listTemporaryFiles()).toEqual([])
+  })
+})
+
 describe('deleteAllFiles', () => {
   it('deletes the clip files', () => {
     const clipFiles = moveRecording()
@@ -47,8 +70,7 @@ describe('deleteAllFiles', () => {
   })
 
   it('deletes a recording that was never moved', () => {
-    const recording = new File(Paths.cache, 'Camera', 'recording.mov')
-    recording.create({ intermediates: true })
+    const recording = writeTemporaryFile('video')
 
     createDeviceClipFileService().deleteAllFiles()
 

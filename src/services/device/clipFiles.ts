@@ -27,6 +27,11 @@ export function createDeviceClipFileService(): ClipFileService {
     },
     listFileNames: () =>
       directory.exists ? directory.list().map(({ name }) => name.replace(FILE_EXTENSION, '')) : [],
+    listTemporaryFiles: () =>
+      (recordingDirectory.exists ? recordingDirectory.list() : [])
+        .filter((entry) => entry instanceof File)
+        .filter((file) => file.size > 0)
+        .map((file) => ({ uri: file.uri, modifiedAtMs: file.lastModified ?? 0 })),
     deleteFile: (fileName) => getFile(fileName).delete(),
     deleteAllFiles: () => {
       if (directory.exists) directory.delete()
