@@ -10,6 +10,8 @@ import { formatStatusDetail, getExcerpt } from './cardLabels'
 import { CardThumbnail } from './CardThumbnail'
 import { StatusBadge } from './StatusBadge'
 
+const MIN_BRAND_NAME_WIDTH = 48
+
 interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   card: VideoCard
   now: Date
@@ -67,10 +69,22 @@ export function CardListItem({
         </Text>
         <View style={[styles.row, styles.statusRow]}>
           <StatusBadge status={card.status} />
-          <Text variant="footnote" color="textSecondary" numberOfLines={1} style={styles.detail}>
-            {[detail, brandName].filter(Boolean).join(' · ')}
-          </Text>
-          {hasReminderIcon && <Icon name="bell" size={14} color="textSecondary" />}
+          <View style={styles.details}>
+            <Text variant="footnote" color="textSecondary" style={styles.detail}>
+              {detail}
+            </Text>
+            {hasReminderIcon && <Icon name="bell" size={14} color="textSecondary" />}
+            {brandName ? (
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.brandName}
+              >
+                {detail ? `· ${brandName}` : brandName}
+              </Text>
+            ) : null}
+          </View>
         </View>
       </View>
     </Touchable>
@@ -89,7 +103,17 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 3 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  statusRow: { marginTop: spacing.xs },
+  // The details wrap below the badge when the date would be truncated.
+  statusRow: { flexWrap: 'wrap', rowGap: 2, marginTop: spacing.xs },
   title: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.xs,
+  },
   detail: { flexShrink: 1 },
+  // It takes only the remaining width, so a long name does not wrap the row.
+  brandName: { flexGrow: 1, width: MIN_BRAND_NAME_WIDTH },
 })

@@ -1,11 +1,14 @@
-import { useRef, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 
-import { sizes, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
 import { Chip } from './Chip'
 import { triggerHaptic } from './haptics'
 import type { IconName } from './Icon'
+
+/** The distance from the start of a scrolling row to its selected chip. */
+const SELECTED_CHIP_INSET = 132
 
 export interface ChipOption<Value> {
   value: Value
@@ -23,6 +26,8 @@ export interface ChipGroupProps<Value> {
   onChange: (value: Value) => void
   /** `scroll` is one row that extends through the parent's 16 pt gutter to the screen's edges. */
   layout?: 'wrap' | 'scroll'
+  /** With `layout="scroll"`: chips at the start of the row that are not part of the choice. */
+  leading?: ReactNode
 }
 
 /** A single choice among chips, each with the role `radio`. */
@@ -32,12 +37,20 @@ export function ChipGroup<Value>({
   value,
   onChange,
   layout = 'wrap',
+  leading,
 }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null)
+  const [groupOffset, setGroupOffset] = useState(0)
+  const [chipOffsets, setChipOffsets] = useState(new Map<Value | undefined, number>())
+  const chipOffset = chipOffsets.get(value)
+  const selectedOffset = chipOffset === undefined ? 0 : groupOffset + chipOffset
 
-  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
-    const x = Math.max(0, nativeEvent.layout.x - sizes.touchTarget * 3)
-    scrollViewRef.current?.scrollTo({ x, animated: false })
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_INSET) })
+  }, [selectedOffset])
+
+  function recordChipOffset(chipValue: Value, { nativeEvent }: LayoutChangeEvent): void {
+    setChipOffsets((offsets) => new Map(offsets).set(chipValue, nativeEvent.layout.x))
   }
 
   function selectValue(nextValue: Value): void {
@@ -46,7 +59,12 @@ export function ChipGroup<Value>({
   }
 
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, styles[layout]]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setGroupOffset(event.nativeEvent.layout.x)}
+      style={[styles.group, layout === 'wrap' && styles.wrap]}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -55,7 +73,7 @@ export function ChipGroup<Value>({
           icon={option.icon}
           disabled={option.disabled}
           selected={option.value === value}
-          onLayout={option.value === value ? scrollToChip : undefined}
+          onLayout={(event) => recordChipOffset(option.value, event)}
           onPress={() => selectValue(option.value)}
         />
       ))}
@@ -70,7 +88,9 @@ export function ChipGroup<Value>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
     >
+      {leading}
       {group}
     </ScrollView>
   )
@@ -79,6 +99,6 @@ export function ChipGroup<Value>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', columnGap: spacing.sm },
   wrap: { flexWrap: 'wrap' },
-  scroll: { paddingHorizontal: spacing.gutter },
+  scrollContent: { columnGap: spacing.sm, paddingHorizontal: spacing.gutter },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
 })
