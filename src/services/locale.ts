@@ -2,19 +2,18 @@ import { getCalendars, getLocales } from 'expo-localization'
 
 import { createDateFormatter, type DateSettings, type Weekday } from '@/domain/dates'
 
+// Intl cannot supply this: for a region without an English locale, such as BR, it uses the US order.
+const MONTH_FIRST_REGIONS = ['US', 'PR', 'CA', 'PH', 'CN', 'TW', 'JP', 'KR', 'HU', 'LT']
+
 function readDateSettings(): DateSettings {
   const [{ uses24hourClock, firstWeekday }] = getCalendars()
   const [{ regionCode }] = getLocales()
-  const sampleDate = new Intl.DateTimeFormat(`en-${regionCode ?? 'GB'}`, {
-    day: 'numeric',
-    month: 'long',
-  }).format(new Date(2000, 0, 31))
 
   return {
     hourCycle: uses24hourClock === false ? 12 : 24,
-    isMonthFirst: sampleDate.startsWith('January'),
+    isMonthFirst: regionCode !== null && MONTH_FIRST_REGIONS.includes(regionCode),
     // expo-localization numbers the days from 1 (Sunday).
-    firstWeekday: firstWeekday === null ? 1 : ((firstWeekday - 1) as Weekday),
+    firstWeekday: firstWeekday ? ((firstWeekday - 1) as Weekday) : 1,
   }
 }
 
