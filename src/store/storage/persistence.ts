@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand'
 
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 import { useBrandStore } from '@/store/brandStore'
 import { useCardStore } from '@/store/cardStore'
 import { useClipStore } from '@/store/clipStore'
@@ -55,7 +55,7 @@ export function startPersistence({
   activeQueue = queue
   queue.enqueue(STORAGE_KEYS.formatVersion, STORAGE_FORMAT_VERSION)
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     persistRecords(queue, KEY_PREFIXES.brands, useBrandStore),
     persistRecords(queue, KEY_PREFIXES.cards, useCardStore),
     persistRecords(queue, KEY_PREFIXES.clips, useClipStore),
@@ -71,10 +71,10 @@ export function startPersistence({
     persistValue(queue, STORAGE_KEYS.account, useSessionStore, (state) => state.account),
     // The system may terminate a background app before the write delay ends.
     lifecycle.subscribe(() => void queue.flush()),
-  ]
+  ])
 
   return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe())
+    unsubscribe()
     void queue.flush()
   }
 }

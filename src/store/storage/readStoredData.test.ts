@@ -51,6 +51,15 @@ describe('readStoredData', () => {
     await expect(readStoredData(storage)).rejects.toThrow('Database is locked')
   })
 
+  it('rejects when no key can be read', async () => {
+    const storage = createFakeStorage(cardEntries)
+    const error = new Error('Database is locked')
+    jest.spyOn(storage, 'multiGet').mockRejectedValue(error)
+    jest.spyOn(storage, 'getItem').mockResolvedValueOnce('1').mockRejectedValue(error)
+
+    await expect(readStoredData(storage)).rejects.toThrow('Database is locked')
+  })
+
   it('rejects a newer format version', async () => {
     const storage = createFakeStorage([['format-version', '2']])
 

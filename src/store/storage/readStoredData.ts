@@ -77,9 +77,10 @@ async function readEntries(storage: KeyValueStorage): Promise<readonly Entry[]> 
   const keys = await storage.getAllKeys()
   try {
     return await storage.multiGet(keys)
-  } catch {
+  } catch (error) {
     // One unreadable row rejects the whole multiGet, so each key is read separately.
     const results = await Promise.allSettled(keys.map((key) => storage.getItem(key)))
+    if (results.every(({ status }) => status === 'rejected')) throw error
     return keys.map((key, index) => {
       const result = results[index]
       return [key, result?.status === 'fulfilled' ? result.value : null]
