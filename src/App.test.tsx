@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { CALENDAR_URL, getCardUrl, WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
+import { navigationRef } from '@/navigation/navigationRef'
 import { useBrandStore } from '@/store/brandStore'
 import { WRITE_DELAY_MS } from '@/store/storage/writeQueue'
 import { updatePreferences } from '@/store/preferencesStore'
 import { putRecords } from '@/store/records'
 import { buildBrand, buildCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, launchApp, pressButton, renderApp } from '@test/renderApp'
+import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
 const WRITE_ERROR_TITLE = 'Your latest changes are not saved yet'
 
@@ -22,6 +23,13 @@ async function renderWithFailedWrite() {
   jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'))
   act(() => updatePreferences({ appearance: 'dark' }))
   await advanceTime(WRITE_DELAY_MS)
+}
+
+function causeRenderError() {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation()
+  act(() => putRecords(useBrandStore, [buildBrand({ name: { isRenderable: false } })]))
+  act(() => putRecords(useBrandStore, [buildBrand()]))
 }
 
 describe('startup', () => {
@@ -78,11 +86,19 @@ describe('a failed write', () => {
 
 describe('a render error', () => {
   it('offers a way back to Home', async () => {
-    // React logs each error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation()
     await renderApp()
-    act(() => putRecords(useBrandStore, [buildBrand({ name: { isRenderable: false } })]))
-    act(() => putRecords(useBrandStore, [buildBrand()]))
+    causeRenderError()
+
+    await pressButton('Back to Home')
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen()
+  })
+
+  it('does not reopen the link that launched the app', async () => {
+    const services = createFakeServices()
+    services.links.initialUrl = CALENDAR_URL
+    await renderApp({}, services)
+    causeRenderError()
 
     await pressButton('Back to Home')
 
@@ -99,6 +115,20 @@ describe('deep links', () => {
     await renderApp({ cards: [card] }, services)
 
     expect(await screen.findByDisplayValue(card.hook)).toBeOnTheScreen()
+  })
+
+  it('returns to a card that is already in the stack', async () => {
+    const card = buildCard()
+    const { links } = await renderApp({ cards: [card] })
+    await navigateTo('CardDetail', { cardId: card.id })
+    await navigateTo('Teleprompter', { cardId: card.id })
+
+    await act(async () => links.receiveUrl(getCardUrl(card.id)))
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'CardDetail' },
+    ])
   })
 
   it.each([

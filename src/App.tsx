@@ -9,7 +9,6 @@ import { Navigation } from '@/navigation/Navigation'
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/ServicesContext'
 import { createQueryClient } from '@/startup/createQueryClient'
-import { ErrorBoundary } from '@/startup/ErrorBoundary'
 import { StartupLoader } from '@/startup/StartupLoader'
 import { usePreferredColorScheme } from '@/startup/usePreferredColorScheme'
 import { ThemeProvider } from '@/theme'
@@ -27,9 +26,7 @@ export function App({ services }: { services: Services }): ReactElement {
               <ThemeProvider colorScheme={colorScheme}>
                 <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
                 <StartupLoader>
-                  <ErrorBoundary onError={services.reportError}>
-                    <Navigation />
-                  </ErrorBoundary>
+                  <Navigation />
                 </StartupLoader>
               </ThemeProvider>
             </KeyboardProvider>

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { OverlayProvider } from '@/components/ui'
+import { useServices } from '@/services/ServicesContext'
+import { ErrorBoundary } from '@/startup/ErrorBoundary'
 import { useTheme } from '@/theme'
 
 import { navigationRef } from './navigationRef'
@@ -11,7 +13,9 @@ import { useDeepLinks } from './useDeepLinks'
 
 export function Navigation(): ReactElement {
   const { colors, colorScheme } = useTheme()
+  const { reportError } = useServices()
   const [isReady, setIsReady] = useState(false)
+  // Outside `ErrorBoundary`, so that recovery does not reopen the link that launched the app.
   useDeepLinks(isReady)
 
   const navigationTheme = {
@@ -21,17 +25,19 @@ export function Navigation(): ReactElement {
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
-      <OverlayProvider>
-        <StorageBannerLayout>
-          <RootStack />
-        </StorageBannerLayout>
-      </OverlayProvider>
-    </NavigationContainer>
+    <ErrorBoundary onError={reportError}>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        documentTitle={{ enabled: false }}
+        onReady={() => setIsReady(true)}
+      >
+        <OverlayProvider>
+          <StorageBannerLayout>
+            <RootStack />
+          </StorageBannerLayout>
+        </OverlayProvider>
+      </NavigationContainer>
+    </ErrorBoundary>
   )
 }

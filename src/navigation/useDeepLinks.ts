@@ -24,12 +24,13 @@ export function useDeepLinks(isNavigationReady: boolean): void {
 }
 
 function openDeepLink(url: string | null): void {
+  if (url === null || !navigationRef.isReady()) return
   // Without a brand the navigator holds only the onboarding screens.
-  if (url === null || useBrandStore.getState().size === 0) return
+  if (useBrandStore.getState().size === 0) return
 
   const cardId = parseCardUrl(url)
   if (cardId !== null) {
-    navigationRef.navigate('CardDetail', { cardId })
+    navigationRef.navigate('CardDetail', { cardId }, { pop: true })
   } else if (url === CALENDAR_URL) {
     navigationRef.navigate('Tabs', { screen: 'Calendar' }, { pop: true })
   } else if (url === WIDGET_PAYWALL_URL) {
