@@ -33,6 +33,8 @@ export function BaseTextInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       placeholderTextColor={colors.textSecondary}
+      // Otherwise iOS treats a scroll that starts and ends on the input as a tap, and focuses it.
+      rejectResponderTermination={false}
       cursorColor={cursorColor}
       selectionHandleColor={cursorColor}
       // iOS draws its cursor in this colour; Android draws it behind the selected text as given.

@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native'
 import type { ComponentProps, ReactElement } from 'react'
 import { BackHandler, Platform } from 'react-native'
+import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
 import { darkColors, ThemeProvider } from '@/theme'
@@ -24,9 +25,13 @@ async function pressButton(name: string) {
   await userEvent.press(screen.getByRole('button', { name }))
 }
 
-async function dragSheet(translationY: number) {
+async function dragSheet(event: { translationY: number; velocityY?: number; state?: State }) {
   await act(async () => {
-    fireGestureHandler(getByGestureTestId('sheet-header'), [{ translationY }])
+    fireGestureHandler(getByGestureTestId('sheet-header'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, velocityY: 0, ...event },
+    ])
     await jest.advanceTimersByTimeAsync(0)
   })
 }
@@ -74,18 +79,25 @@ describe('Sheet', () => {
     expect(screen.getByRole('heading')).toHaveStyle({ color: darkColors.text })
   })
 
-  it('calls onClose after a long drag', async () => {
+  it.each([
+    ['a long drag', { translationY: 200 }],
+    ['a short, fast drag', { translationY: 30, velocityY: 1200 }],
+  ])('calls onClose after %s', async (_description, event) => {
     renderWithOverlays(<Sheet {...sheetProps} />)
 
-    await dragSheet(200)
+    await dragSheet(event)
 
     expect(onClose).toHaveBeenCalledTimes(1)
   })
 
-  it('stays open after a short drag', async () => {
+  it.each([
+    ['a short drag', { translationY: 30 }],
+    ['a long drag that ends upwards', { translationY: 150, velocityY: -1200 }],
+    ['a drag that the system cancels', { translationY: 200, state: State.CANCELLED }],
+  ])('stays open after %s', async (_description, event) => {
     renderWithOverlays(<Sheet {...sheetProps} />)
 
-    await dragSheet(30)
+    await dragSheet(event)
 
     expect(onClose).not.toHaveBeenCalled()
   })

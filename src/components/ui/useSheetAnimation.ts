@@ -5,6 +5,7 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withSpring,
   type AnimatedStyle,
 } from 'react-native-reanimated'
@@ -15,7 +16,8 @@ import { spacing, springs } from '@/theme'
 import { useBottomOffset } from './insets'
 
 const CLOSE_DISTANCE = 90
-const CLOSE_VELOCITY = 900
+const VELOCITY_PROJECTION_SEC = 0.1
+const UNMOUNT_TIMEOUT_MS = 400
 
 interface SheetAnimation {
   panelStyle: AnimatedStyle<ViewStyle>
@@ -39,12 +41,13 @@ export function useSheetAnimation(onClose: () => void): SheetAnimation {
       .activeOffsetY(10)
       .failOffsetX([-12, 12])
       .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-      .onEnd((event) => {
-        if (event.translationY > CLOSE_DISTANCE || event.velocityY > CLOSE_VELOCITY) {
-          scheduleOnRN(onClose)
-        }
-        // Also after `onClose`, which may keep the sheet open.
-        dragOffset.set(withSpring(0, springs.sheet))
+      .onEnd(({ translationY, velocityY }, isCompleted) => {
+        const projectedDistance = translationY + velocityY * VELOCITY_PROJECTION_SEC
+        const shouldClose = isCompleted && projectedDistance > CLOSE_DISTANCE
+        if (shouldClose) scheduleOnRN(onClose)
+        // `onClose` may keep the sheet open, so the panel returns unless it unmounts first.
+        const delayMs = shouldClose ? UNMOUNT_TIMEOUT_MS : 0
+        dragOffset.set(withDelay(delayMs, withSpring(0, springs.sheet)))
       })
   }
 
