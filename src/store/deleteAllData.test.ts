@@ -1,3 +1,4 @@
+import { getClipFileName } from '@/domain/clips/clipFileName'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import { buildCollections } from '@test/backupFactories'
 import { buildQuota, buildReply } from '@test/chatFactories'
@@ -14,7 +15,6 @@ import { startStores, stopStores } from '@test/startStores'
 
 import { useBrandStore } from './brandStore'
 import { deleteCardWithUndo, useCardUndoStore } from './cardUndoStore'
-import { addRecordedClip } from './clipSaveStore'
 import { deleteAllData } from './deleteAllData'
 import { getDraft, setDraftText } from './draftStore'
 
@@ -103,7 +103,7 @@ describe('deleteAllData', () => {
 
   it('deletes the clip files before it resolves', async () => {
     const services = await startWithData()
-    addRecordedClip(services, { cardId: card.id, uri: 'file:///cache/clip.mov', durationSec: 5 })
+    services.clipFiles.store.setState({ fileNames: [getClipFileName(buildClip(card.id))] })
 
     await deleteAllData(services)
 

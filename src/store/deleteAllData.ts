@@ -26,8 +26,8 @@ const USER_DATA_KEY_PREFIXES = [
 export async function deleteAllData(services: Services): Promise<void> {
   await services.sharing.deleteTemporaryFiles()
   await deleteStoredKeys(services)
-  services.clipFiles.listFileNames().forEach(services.clipFiles.deleteFile)
-  await cancelReminders(services)
+  services.clipFiles.deleteAllFiles()
+  await services.notifications.clearAll()
   await clearWidget(services)
 
   // `signOut` waits for the server, which must not delay Onboarding.
@@ -44,13 +44,6 @@ async function deleteStoredKeys({ storage }: Pick<Services, 'storage'>): Promise
   // AsyncStorage rejects an empty list of keys.
   if (keys.length > 0) await storage.multiRemove(keys)
   useStorageStatusStore.setState({ unreadableKeys: [] })
-}
-
-async function cancelReminders({ notifications }: Pick<Services, 'notifications'>): Promise<void> {
-  const pendingNotifications = await notifications.getPending()
-  await Promise.all(
-    pendingNotifications.map(({ notificationId }) => notifications.cancel(notificationId)),
-  )
 }
 
 function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {

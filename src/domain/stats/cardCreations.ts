@@ -6,7 +6,7 @@ const MAX_RANKED_TEMPLATES = 5
 
 export type CardCreation = Pick<VideoCard, 'source' | 'templateId' | 'createdAt'>
 
-export interface TemplateUsage {
+interface TemplateUsage {
   template: Template
   count: number
 }

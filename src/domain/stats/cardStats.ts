@@ -2,9 +2,9 @@ import type { CardStatus, VideoCard } from '@/domain/cards/card'
 
 const FUNNEL_STAGES = ['idea', 'scripted', 'scheduled', 'shot', 'published'] as const
 
-export type FunnelStage = Exclude<CardStatus, 'archived'>
+type FunnelStage = Exclude<CardStatus, 'archived'>
 
-export interface FunnelRow {
+interface FunnelRow {
   stage: FunnelStage
   count: number
 }

@@ -13,10 +13,13 @@ interface LockedBrandsNoticeProps {
 /** On a new phone a subscriber can be on the free tier until they restore their purchases. */
 export function LockedBrandsNotice({ brands }: LockedBrandsNoticeProps): ReactElement | null {
   const { isAllowed } = useAccess()
-  const { restorePurchases, pendingRequest, notice } = usePurchase()
+  const { restorePurchases, pendingRequest, hasUnlockedPro, notice } = usePurchase()
   const unlockedNames = brands
     .filter(({ id }) => isAllowed({ feature: 'brandGeneration', brandId: id, brands }))
     .map(({ name }) => name)
+
+  if (hasUnlockedPro)
+    return <Banner icon="check-circle" message="Pro is restored for every brand." />
   if (unlockedNames.length === brands.length) return null
 
   return (

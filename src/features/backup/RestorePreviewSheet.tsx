@@ -25,11 +25,11 @@ interface RestorePreviewSheetProps {
 
 /** Shows what a valid backup holds, and restores it on confirmation. */
 export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProps): ReactElement {
+  const { mutate, isPending } = useBackupRestore(backup, onClose)
   // The counts describe the phone before the restore, so they stay the same while it is written.
   const [local] = useState(getCollections)
   const changes = planRestore(backup, local)
   const exportDate = formatAbsoluteDateTime(new Date(backup.exportedAt))
-  const { mutate, isPending } = useBackupRestore(backup, onClose)
 
   if (countRecords(changes) === 0) {
     return (

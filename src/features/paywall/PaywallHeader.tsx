@@ -12,7 +12,6 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 import { BenefitList } from './BenefitList'
 import { BENEFITS, getFeaturedBenefit } from './benefits'
 import { ManualCardButton } from './ManualCardButton'
-import { useIsShortScreen } from './useIsShortScreen'
 
 interface PaywallHeaderProps {
   reason: PaywallReason
@@ -21,7 +20,6 @@ interface PaywallHeaderProps {
 
 /** The title and the benefits, starting with the one that `reason` names. */
 export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): ReactElement {
-  const isShortScreen = useIsShortScreen()
   const now = useNow()
   const { renewsAt } = useQuota()
   const featured = getFeaturedBenefit(reason, formatLongDate(renewsAt, now))
@@ -47,10 +45,13 @@ export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): R
           </View>
         </View>
       )}
+      {!featured && !hasBenefitList && (
+        <Text color="onFill">More AI cards, the camera and all your brands.</Text>
+      )}
       {hasBenefitList && (
         <BenefitList
           benefits={otherBenefits}
-          compact={featured !== null || isShortScreen}
+          compact={featured !== null}
           style={featured && styles.indentedList}
         />
       )}

@@ -22,8 +22,8 @@ import { usePurchase } from './usePurchase'
 export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElement {
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
-  // A featured benefit fills a short screen's header, so the list moves to keep the prices visible.
-  const areBenefitsBelowPlans = useIsShortScreen() && reason !== 'upgrade'
+  // On a short screen the list would push the prices out of view.
+  const areBenefitsBelowPlans = useIsShortScreen()
   const { billing } = useServices()
   const purchase = usePurchase()
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('monthly')

@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { PaywallReason } from '@/domain/billing/access'
 import { WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
+import { getSectorTemplates } from '@/domain/templates'
 import { navigationRef } from '@/navigation/navigationRef'
 import { createUnavailableBillingService } from '@/services/device/billing'
 import { getCards } from '@/store/cardStore'
@@ -203,6 +204,27 @@ describe('after a purchase', () => {
     await startTrialAndContinue()
 
     expect(getRouteNames()).toEqual(['Tabs', 'Camera'])
+  })
+
+  it('opens the Camera from the Calendar', async () => {
+    await renderApp({ cards: [scheduledCard] })
+    await openTab('Calendar')
+    await pressButton('Shoot')
+    await pressButton(/^Camera/)
+
+    await startTrialAndContinue()
+
+    expect(getRouteNames()).toEqual(['Tabs', 'Camera'])
+  })
+
+  it('prefills the chat with the Pro template that was pressed on Home', async () => {
+    const [template] = getSectorTemplates('hairdresser').filter(({ proOnly }) => proOnly)
+    await renderApp()
+    await pressButton(new RegExp(`^${template.name}`))
+
+    await startTrialAndContinue()
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue(template.promptSeed)
   })
 
   it('opens the Brand editor from Add brand', async () => {

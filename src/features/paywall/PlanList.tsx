@@ -38,7 +38,7 @@ export function PlanList({
       <View style={styles.loading}>
         <Spinner label="Loading prices" size="large" />
         <Text variant="subhead" color="textSecondary" align="center">
-          Getting prices from {APP_STORE.name}…
+          Getting prices…
         </Text>
       </View>
     )

@@ -16,7 +16,7 @@ export const BENEFITS = {
 } as const satisfies Record<string, Benefit>
 
 /** The benefit that the Paywall shows first, worded for what the user tapped. */
-export interface FeaturedBenefit {
+interface FeaturedBenefit {
   benefit: Benefit
   title: string
   message: string

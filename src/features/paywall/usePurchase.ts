@@ -17,7 +17,7 @@ const NOTICES = {
   cancelled: { tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
   nothingToRestore: {
     tone: 'info',
-    message: `Nothing to restore. Your account with ${APP_STORE.name} has no active subscription.`,
+    message: `Nothing to restore. No active subscription in ${APP_STORE.name}.`,
   },
   purchaseFailed: { tone: 'danger', message: 'The purchase didn’t go through. Try again.' },
   restoreFailed: {
@@ -32,6 +32,7 @@ export interface Purchase {
   purchasePlan: (plan: PaidPlan) => void
   restorePurchases: () => void
   pendingRequest: BillingRequest['type'] | null
+  hasUnlockedPro: boolean
   /** Why the last request did not unlock Pro. */
   notice: PurchaseNotice | null
 }
@@ -52,6 +53,7 @@ export function usePurchase(): Purchase {
     purchasePlan: (plan) => mutate({ type: 'purchase', plan }),
     restorePurchases: () => mutate({ type: 'restore' }),
     pendingRequest: isPending ? variables.type : null,
+    hasUnlockedPro: data === null,
     notice: isError ? errorNotice : (data ?? null),
   }
 }

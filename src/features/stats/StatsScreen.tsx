@@ -24,6 +24,7 @@ export function StatsScreen({ navigation }: RootScreenProps<'Stats'>): ReactElem
   const allCards = useAllCards()
   const messagesById = useMessageStore()
 
+  const areChartsAllowed = isAllowed({ feature: 'stats' })
   const cards = filterByBrand(allCards, brandId)
   const messages = filterByBrand(Array.from(messagesById.values()), brandId)
   const creations = listCardCreations(cards, messages)
@@ -60,7 +61,7 @@ export function StatsScreen({ navigation }: RootScreenProps<'Stats'>): ReactElem
         ) : (
           <>
             <TotalsRow totals={computeTotals(cards)} />
-            {isAllowed({ feature: 'stats' }) ? (
+            {areChartsAllowed ? (
               <StatsCharts cards={cards} creations={creations} />
             ) : (
               <LockedCharts />
