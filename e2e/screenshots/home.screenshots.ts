@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 
+import { createSampleData } from '@dev/sampleData'
+import { NOW } from '@test/clock'
 import { buildCard } from '@test/factories'
 import { buildScheduledCard } from '@test/planningFactories'
 
@@ -37,6 +39,21 @@ captureScreen('home-caught-up', async (page) => {
 captureScreen('home-script-without-date', async (page) => {
   await openAppAtFixedTime(page, { cards: [buildCard({ id: CARD_ID })], clips: [] })
   await waitForText(page, 'Shoot now')
+})
+
+captureScreen('home-backlog', async (page) => {
+  const cards = createSampleData(NOW).cards.filter(({ status }) =>
+    ['idea', 'scripted'].includes(status),
+  )
+  await openAppAtFixedTime(page, { cards, clips: [] })
+  await expect(page.getByRole('heading', { name: 'No date yet' })).toBeVisible()
+})
+
+captureScreen('home-due-without-script', async (page) => {
+  const scheduledAt = NOW.toISOString()
+  const card = buildCard({ id: CARD_ID, status: 'scheduled', scheduledAt, hook: '', script: '' })
+  await openAppAtFixedTime(page, { cards: [card], clips: [] })
+  await waitForText(page, /Due now/)
 })
 
 captureScreen('home-idea', async (page) => {

@@ -38,11 +38,11 @@ describe('getOverdueCards', () => {
     expect(getOverdueCards([earlierCard, laterCard], NOW)).toEqual([laterCard, earlierCard])
   })
 
-  it('counts a card as overdue, not upcoming, at its exact time', () => {
-    const cards = [buildScheduledCard('2027-01-09T10:00')]
+  it('includes a card from exactly one hour after its time', () => {
+    const overdueCard = buildScheduledCard('2027-01-09T09:00')
+    const dueCard = buildScheduledCard('2027-01-09T09:01')
 
-    expect(getOverdueCards(cards, NOW)).toEqual(cards)
-    expect(getUpcomingCards(cards, NOW)).toEqual([])
+    expect(getOverdueCards([overdueCard, dueCard], NOW)).toEqual([overdueCard])
   })
 
   it('excludes a shot card', () => {

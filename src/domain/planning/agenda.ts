@@ -1,8 +1,11 @@
 import { addMonths } from 'date-fns/addMonths'
 import { startOfMonth } from 'date-fns/startOfMonth'
+import { subHours } from 'date-fns/subHours'
 
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
+
+const GRACE_PERIOD_HOURS = 1
 
 export interface DatedCard extends VideoCard {
   scheduledAt: string
@@ -27,9 +30,14 @@ export function getUpcomingCards(cards: readonly VideoCard[], now: Date): DatedC
     .sort(compareByScheduledAt)
 }
 
-/** Returns the unshot cards whose time has passed, latest first. */
+/** Returns the latest shoot time that is overdue at `now`. A later shoot may be in progress. */
+export function getOverdueCutoff(now: Date): Date {
+  return subHours(now, GRACE_PERIOD_HOURS)
+}
+
+/** Returns the unshot cards that are overdue at `now`, latest first. */
 export function getOverdueCards(cards: readonly VideoCard[], now: Date): DatedCard[] {
-  const timestamp = now.toISOString()
+  const timestamp = getOverdueCutoff(now).toISOString()
   return cards
     .filter(isOnCalendar)
     .filter((card) => isUnshot(card) && card.scheduledAt <= timestamp)

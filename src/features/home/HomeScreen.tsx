@@ -1,19 +1,18 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native'
 import { useRef, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import { Screen, ScreenScrollView, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
-import { getOverdueCards, getReadyToPostCards, getUpcomingCards } from '@/domain/planning/agenda'
-import { getNextStep } from '@/domain/planning/nextStep'
+import { getHomeAgenda } from '@/domain/planning/homeAgenda'
 import { BrandSwitcher } from '@/features/brands'
 import { UnsavedClipBanner } from '@/features/clips'
 import { QuotaMeter } from '@/features/quota'
 import { useActiveBrand } from '@/hooks/useBrands'
 import { useAllCards } from '@/hooks/useCards'
 import { useNow } from '@/hooks/useNow'
-import { spacing } from '@/theme'
+import { radii, spacing, useTheme } from '@/theme'
 
 import { CardSection } from './CardSection'
 import { NextStepCover } from './NextStepCover'
@@ -23,13 +22,16 @@ import { TemplateSection } from './TemplateSection'
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation()
+  const { shadows } = useTheme()
   const now = useNow()
   const brand = useActiveBrand()
-  const cards = useAllCards().filter((card) => card.brandId === brand?.id)
-  // The first upcoming card is the cover.
-  const laterCards = getUpcomingCards(cards, now).slice(1)
+  const cards = useAllCards()
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
   useScrollToTop(scrollViewRef)
+
+  const brandCards = cards.filter((card) => card.brandId === brand?.id)
+  const agenda = getHomeAgenda(brandCards, now)
+  const hasBacklog = agenda.upcomingCards.length + agenda.unscheduledCards.length > 0
 
   return (
     <Screen>
@@ -57,13 +59,15 @@ export function HomeScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <UnsavedClipBanner />
-        <NextStepCover step={getNextStep(cards, now)} now={now} />
+        <View style={[styles.cover, { boxShadow: shadows.floating }]}>
+          <NextStepCover step={agenda.nextStep} now={now} />
+        </View>
         <QuotaMeter />
         <QuickActions />
-        <OverdueSection cards={getOverdueCards(cards, now)} now={now} />
+        <OverdueSection cards={agenda.overdueCards} now={now} />
         <CardSection
           title="Ready to post"
-          cards={getReadyToPostCards(cards)}
+          cards={agenda.readyToPostCards}
           now={now}
           onSeeAll={() =>
             navigation.navigate('Tabs', { screen: 'Library', params: { status: 'shot' } })
@@ -71,11 +75,17 @@ export function HomeScreen(): ReactElement {
         />
         <CardSection
           title="Coming up"
-          cards={laterCards}
+          cards={agenda.upcomingCards}
           now={now}
           onSeeAll={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
         />
-        {brand && laterCards.length === 0 && <TemplateSection sector={brand.sector} />}
+        <CardSection
+          title="No date yet"
+          cards={agenda.unscheduledCards}
+          now={now}
+          onSeeAll={() => navigation.navigate('Tabs', { screen: 'Library' })}
+        />
+        {brand && !hasBacklog && <TemplateSection sector={brand.sector} />}
       </ScreenScrollView>
     </Screen>
   )
@@ -83,4 +93,5 @@ export function HomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
+  cover: { borderRadius: radii.cover },
 })

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState, type ReactElement } from 'react'
+
+import type { VideoCard } from '@/domain/cards/card'
+import { ScheduleSheet } from '@/features/schedule'
+
+import { CardCover } from './CardCover'
+
+interface UnscheduledCoverProps {
+  card: VideoCard
+  hasScript: boolean
+}
+
+export function UnscheduledCover({ card, hasScript }: UnscheduledCoverProps): ReactElement {
+  const navigation = useNavigation()
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const params = { cardId: card.id }
+  const scheduleAction = { label: 'Pick a date', onPress: () => setIsSheetVisible(true) }
+
+  return (
+    <>
+      {hasScript ? (
+        <CardCover
+          card={card}
+          badgeIcon="calendar"
+          badgeLabel="Script ready · No date yet"
+          primaryAction={{ ...scheduleAction, icon: 'calendar' }}
+          secondaryAction={{
+            label: 'Shoot now',
+            onPress: () => navigation.navigate('Teleprompter', params),
+          }}
+        />
+      ) : (
+        <CardCover
+          card={card}
+          badgeIcon="edit-3"
+          badgeLabel="Latest idea · No script yet"
+          primaryAction={{
+            label: 'Write script',
+            icon: 'edit-3',
+            onPress: () => navigation.navigate('CardDetail', params),
+          }}
+          secondaryAction={scheduleAction}
+        />
+      )}
+      <ScheduleSheet
+        card={card}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  )
+}
