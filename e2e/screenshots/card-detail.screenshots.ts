@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test'
 
+import { NOW } from '@test/clock'
 import { buildBrand, buildCard, buildSteps } from '@test/factories'
+import { buildScheduledCard } from '@test/planningFactories'
 
 import { captureScreen, expect, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
 
@@ -80,4 +82,25 @@ captureScreen('card-detail-hashtag-limit', async (page) => {
   await input.fill(Array.from({ length: 30 }, (_, index) => `day${index + 1}`).join(', '))
   await input.press('Enter')
   await input.evaluate((element) => element.scrollIntoView())
+})
+
+// The reminder is delivered first, and opened after its emptied card has been discarded.
+captureScreen('card-detail-deleted', async (page) => {
+  const card = buildScheduledCard('2027-01-10T10:00', {
+    source: 'manual',
+    reminderOffsetMin: 0,
+    hook: '',
+    steps: [],
+    script: '',
+    caption: '',
+    hashtags: [],
+  })
+  const fakes = { permissions: { notifications: 'granted' } }
+  await page.clock.install({ time: NOW })
+  await openCard(page, card.title, { cards: [card], clips: [], fakes })
+  await page.getByRole('textbox', { name: 'Title' }).clear()
+  await page.clock.fastForward('25:00:00')
+  await pressButton(page, 'Back')
+  await pressButton(page, 'Open')
+  await expect(page.getByRole('heading', { name: 'This card was deleted' })).toBeVisible()
 })

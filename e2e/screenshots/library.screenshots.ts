@@ -31,9 +31,10 @@ captureScreen('library-filter-sheet', async (page) => {
 captureScreen('library-filtered', async (page) => {
   await openLibrary(page)
   await pressButton(page, 'Filters')
-  await page.getByRole('radio', { name: 'Published' }).click()
+  await page.getByRole('dialog').getByRole('radio', { name: 'Published' }).click()
   await page.getByRole('radio', { name: 'Studio Luna' }).click()
   await pressButton(page, /^Show \d+ card/)
+  await expect(getFirstRow(page)).toHaveAccessibleName(/, Published/)
 })
 
 captureScreen('library-no-matches', async (page) => {

@@ -3,7 +3,7 @@ import { secondsInMinute } from 'date-fns/constants'
 import { removeDirections } from './directions'
 import { getSpokenText, type SpokenFields } from './spokenText'
 
-export const DEFAULT_WORDS_PER_MINUTE = 150
+const DEFAULT_WORDS_PER_MINUTE = 150
 
 /** The rates that equal `DEFAULT_WORDS_PER_MINUTE` in languages written without spaces. */
 const CHARACTERS_PER_MINUTE = { chinese: 250, japanese: 300, thai: 660 } as const

@@ -268,6 +268,20 @@ describe('status', () => {
     expect(screen.getByRole('button', { name: 'Status, Archived' })).toBeOnTheScreen()
   })
 
+  it('offers a reminder when Scheduled is chosen for a shot card', async () => {
+    await renderCard({ status: 'shot' })
+
+    await chooseStatus(/^Scheduled/)
+
+    expect(screen.getByText('Reminder')).toBeOnTheScreen()
+  })
+
+  it('does not mark a shoot as overdue within an hour of its time', async () => {
+    await renderCard({ status: 'scheduled', scheduledAt: '2027-01-09T08:30:00.000Z' })
+
+    expect(screen.getByLabelText('Shoot on, Today, 09:30')).toBeOnTheScreen()
+  })
+
   it('marks a missed shoot as overdue', async () => {
     await renderCard({ status: 'scheduled', scheduledAt: '2027-01-08T09:00:00.000Z' })
 

@@ -65,7 +65,8 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
       {openSheet === 'dateForStatus' && (
         <ScheduleSheet
           visible
-          card={card}
+          // The sheet offers a reminder only for an unshot card.
+          card={{ ...card, status: 'scheduled' }}
           onScheduled={() => applyStatus('scheduled')}
           onClose={closeSheet}
         />

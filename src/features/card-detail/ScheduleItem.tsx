@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon, ListItem, Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
+import { getOverdueCutoff } from '@/domain/planning/agenda'
 import { formatReminderOffset } from '@/domain/planning/reminders'
 import { useNow } from '@/hooks/useNow'
 import { formatDateTime } from '@/services/locale'
@@ -25,7 +26,7 @@ export function ScheduleItem({
   const now = useNow()
   const date = scheduledAt === null ? null : new Date(scheduledAt)
   const dateLabel = date === null ? 'Add a date' : formatDateTime(date, now)
-  const isOverdue = status === 'scheduled' && date !== null && date < now
+  const isOverdue = status === 'scheduled' && date !== null && date <= getOverdueCutoff(now)
   const hasReminder = status === 'scheduled' && reminderOffsetMin !== null
   const reminderLabel = hasReminder ? formatReminderOffset(reminderOffsetMin) : null
   const note = isOverdue ? 'Overdue' : reminderLabel

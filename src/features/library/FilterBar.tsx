@@ -48,8 +48,8 @@ function ActiveFilter({ label, onRemove }: { label: string; onRemove: () => void
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingBottom: spacing.xs },
-  searchField: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
-  activeFilters: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  bar: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  searchField: { marginBottom: spacing.sm },
+  activeFilters: { flexDirection: 'row', gap: spacing.sm },
   activeFilter: { flexShrink: 1 },
 })

@@ -61,8 +61,12 @@ async function enterQuery(query: string) {
   await user.paste(screen.getByRole('searchbox'), query)
 }
 
-async function pressChip(name: string) {
-  await user.press(screen.getByRole('checkbox', { name }))
+async function selectStatus(name: string) {
+  await user.press(screen.getByRole('radio', { name }))
+}
+
+async function toggleFavouritesOnly() {
+  await user.press(screen.getByRole('checkbox', { name: 'Favourites' }))
 }
 
 async function chooseSheetFilter(name: string) {
@@ -130,8 +134,8 @@ describe('search and filters', () => {
   it('combines a status with favourites', async () => {
     await renderLibrary()
 
-    await pressChip('Shot')
-    await pressChip('Favourites')
+    await selectStatus('Shot')
+    await toggleFavouritesOnly()
 
     expect(getRowTitles()).toEqual(['Fringe mistakes'])
   })
@@ -157,7 +161,7 @@ describe('search and filters', () => {
   it('clears the search and the filters together', async () => {
     await renderLibrary()
     await enterQuery('fringe')
-    await pressChip('Shot')
+    await selectStatus('Shot')
 
     await pressButton('Clear filters')
 
@@ -167,7 +171,7 @@ describe('search and filters', () => {
   it('replaces the filters each time another screen requests a status', async () => {
     await renderLibrary()
     await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
-    await pressChip('Favourites')
+    await toggleFavouritesOnly()
     await openTab('Home')
 
     await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
@@ -252,7 +256,7 @@ describe('New card', () => {
 
   it('clears a filter that would hide the new card', async () => {
     await renderLibrary()
-    await pressChip('Shot')
+    await selectStatus('Shot')
     await pressButton('New card')
 
     await user.paste(screen.getByLabelText('Title'), 'Meet the team')

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
@@ -19,9 +19,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
   const createCard = useCreateCard()
   const [filters, changeFilters] = useLibraryFilters(route.params?.status)
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
-  // The search field shows a keystroke before the rows render.
-  const appliedFilters = useDeferredValue(filters)
-  const { cards, matches } = useLibraryCards(appliedFilters)
+  const { cards, matches } = useLibraryCards(filters)
 
   function openNewCard(): void {
     // A filter could hide the new card on return.
@@ -48,9 +46,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
     <Screen>
       <TabHeader
         title="Library"
-        subtitle={
-          <LibrarySummary matches={matches} filters={appliedFilters} onChange={changeFilters} />
-        }
+        subtitle={<LibrarySummary matches={matches} filters={filters} onChange={changeFilters} />}
         actions={
           <>
             <IconButton icon="sliders" label="Filters" onPress={() => setIsFilterSheetOpen(true)} />
@@ -60,9 +56,9 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
       />
       <FilterBar filters={filters} onChange={changeFilters} />
       {matches.length > 0 ? (
-        <CardList cards={matches} filters={appliedFilters} />
+        <CardList cards={matches} filters={filters} />
       ) : (
-        <NoMatches cards={cards} filters={appliedFilters} onChange={changeFilters} />
+        <NoMatches cards={cards} filters={filters} onChange={changeFilters} />
       )}
       <FilterSheet
         visible={isFilterSheetOpen}
