@@ -8,6 +8,9 @@ import type { QuotaState } from '@/domain/chat/quota'
 import { NOW } from './clock'
 import { BRAND_ID } from './factories'
 
+/** The user that the fake API server signs in. */
+export const USER_ID = '00000000-0000-4000-8000-0000000000aa'
+
 /** A user message that was sent. */
 export function buildMessage(overrides: Partial<ChatMessage> = {}): ChatMessage {
   return {
@@ -59,6 +62,7 @@ export function buildQuota({ plan = 'none', ...overrides }: Partial<QuotaState> 
       ? { periodStart: '2027-01-01', periodEnd: '2027-02-01' }
       : { periodStart: '2026-12-16', periodEnd: '2027-01-16' }
   return {
+    userId: USER_ID,
     plan,
     ...period,
     limit: MONTHLY_CARD_LIMITS[plan],

@@ -33,6 +33,13 @@ export function extractLoginCode(text: string): string {
   return (completeCode ?? normalizedText).replace(/\D/g, '').slice(0, LOGIN_CODE_LENGTH)
 }
 
+/** Returns the code after an edit. A pasted code replaces `previousCode` instead of extending it. */
+export function applyLoginCodeEdit(previousCode: string, text: string): string {
+  const insertedCode = extractLoginCode(text.slice(previousCode.length))
+  const isCodePasted = text.startsWith(previousCode) && insertedCode.length === LOGIN_CODE_LENGTH
+  return isCodePasted ? insertedCode : extractLoginCode(text)
+}
+
 /** Converts full-width, Arabic and Persian digits, which localised keypads type, to ASCII. */
 function normalizeDigits(text: string): string {
   // Both digit ranges start at a multiple of 16.

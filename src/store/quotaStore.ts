@@ -26,12 +26,11 @@ export function getQuotaSummary(): QuotaSummary {
   return summarizeQuota(useQuotaStore.getState().quota, entitlement, new Date())
 }
 
-/** Stores the quota of `userId`, unless the account or the plan changed during the request. */
-export function cacheQuota(quota: QuotaState, userId: string | undefined): void {
-  const isSameUser = userId === getAccount()?.userId
+/** Stores `quota`, unless the account or the plan changed during the request. */
+export function cacheQuota(quota: QuotaState): void {
   const activePlan = getActivePlan(useEntitlementStore.getState().entitlement, new Date())
-  if (isSameUser && quota.plan === activePlan)
-    useQuotaStore.setState({ quota, hasSyncError: false })
+  if (quota.userId !== getAccount()?.userId || quota.plan !== activePlan) return
+  useQuotaStore.setState({ quota, hasSyncError: false })
 }
 
 /** Never rejects: after a failure the meter shows the cached quota with its "as of" time. */
@@ -45,7 +44,7 @@ export async function refreshQuota({ api, network }: QuotaServices): Promise<voi
     const quota = await api.getQuota(params)
     // A generation that ended during this request has stored a newer quota.
     if (useQuotaStore.getState().quota !== previousQuota) return
-    cacheQuota({ ...quota, plan: params.plan }, account.userId)
+    cacheQuota({ ...quota, userId: account.userId, plan: params.plan })
   } catch {
     useQuotaStore.setState({ hasSyncError: true })
   }
@@ -61,9 +60,11 @@ export function startQuotaSync(services: QuotaServices): Unsubscribe {
   return combineSubscriptions([
     subscribeToForeground(services.lifecycle, requestRefresh),
     services.network.subscribe(requestRefresh),
-    useSessionStore.subscribe(({ account }, previousState) => {
-      if (account === previousState.account) return
-      useQuotaStore.setState(EMPTY_CACHE)
+    useSessionStore.subscribe(({ account, signOutReason }) => {
+      // A sign-out does not reset the usage on the server, so it keeps the cache.
+      const cachedUserId = useQuotaStore.getState().quota?.userId
+      const isOtherUser = account !== null && account.userId !== cachedUserId
+      if (isOtherUser || signOutReason === 'accountDeleted') useQuotaStore.setState(EMPTY_CACHE)
       requestRefresh()
     }),
     useEntitlementStore.subscribe(({ entitlement }) => {

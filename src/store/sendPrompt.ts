@@ -74,7 +74,7 @@ async function requestReply({ api }: PromptServices, prompt: ChatMessage): Promi
   const request = buildGenerateRequest(prompt, brand, readConversation(brand.id))
   const response = await api.generateCards({ ...request, ...quotaParams })
 
-  cacheQuota({ ...response.quota, plan: quotaParams.plan }, account?.userId)
+  if (account) cacheQuota({ ...response.quota, userId: account.userId, plan: quotaParams.plan })
   storeReply(prompt, response)
   await flushWrites()
 }

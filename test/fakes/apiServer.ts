@@ -4,13 +4,12 @@ import type { Plan } from '@/domain/billing/entitlement'
 import type { QuotaState } from '@/domain/chat/quota'
 import type { ApiSchemas } from '@/services/api/apiTypes'
 import type { paths } from '@/services/api/schema.generated'
-import { buildGeneratedCard, buildQuota } from '@test/chatFactories'
+import { buildGeneratedCard, buildQuota, USER_ID } from '@test/chatFactories'
 
 export const LOGIN_CODE = '123456'
 export const SESSION_TOKEN = 'session-token'
 export const REPLY_TEXT = 'Here is an idea for this week.'
 
-const USER_ID = '00000000-0000-4000-8000-0000000000aa'
 const NO_CONTENT: FakeResponse = { status: 204, body: '' }
 
 export interface FakeResponse {

@@ -15,6 +15,8 @@ import { parseDayKey } from '@/domain/dates'
 import { timestampSchema } from '@/domain/fields'
 
 export const quotaSchema = z.object({
+  /** The cache outlives a sign-out. It is discarded when a user with another id signs in. */
+  userId: z.string(),
   /** The plan that the app reported in the request. */
   plan: entitlementSchema.shape.plan,
   periodStart: z.iso.date(),
@@ -58,7 +60,7 @@ export function summarizeQuota(
 }
 
 /** The server counts free and paid usage separately, and both paid plans together. */
-function isUsageCurrent(cachedQuota: QuotaState, plan: Plan, now: Date): boolean {
+export function isUsageCurrent(cachedQuota: QuotaState, plan: Plan, now: Date): boolean {
   const isSameTier = (cachedQuota.plan === 'none') === (plan === 'none')
   return isSameTier && now < parseDayKey(cachedQuota.periodEnd)
 }

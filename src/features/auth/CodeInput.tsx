@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { BaseTextInput, Text } from '@/components/ui'
-import { extractLoginCode, LOGIN_CODE_LENGTH } from '@/domain/account'
+import { applyLoginCodeEdit, LOGIN_CODE_LENGTH } from '@/domain/account'
 import { MAX_COMPACT_FONT_SCALE, radii, useTheme } from '@/theme'
 
 interface CodeInputProps {
@@ -38,7 +38,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactEl
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        onChangeText={(text) => onChange(extractLoginCode(text))}
+        onChangeText={(text) => onChange(applyLoginCodeEdit(code, text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}

@@ -70,7 +70,7 @@ export function CodeStep({
       message={
         <>
           Enter the code we sent to <Text variant="headline">{email}</Text>.
-          {hasPendingAction && ' Your message goes out right after.'}
+          {hasPendingAction && ' Your request goes out right after.'}
         </>
       }
     >

@@ -9,6 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
+import { useSessionStore } from '@/store/sessionStore'
 
 import { SignInCard } from './SignInCard'
 
@@ -21,6 +22,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const { api } = useServices()
   const isOnline = useIsOnline()
   const now = useNow()
+  const isSessionInvalid = useSessionStore((state) => state.signOutReason === 'invalidSession')
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
@@ -41,8 +43,12 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   return (
     <SignInCard
       icon="zap"
-      title="Sign in to use AI"
-      message="New or returning, we will email you a 6-digit code. No password needed."
+      title={isSessionInvalid ? 'Sign in again' : 'Sign in to use AI'}
+      message={
+        isSessionInvalid
+          ? 'Your sign-in has expired, but nothing is lost. We will email you a new code.'
+          : 'New or returning, we will email you a 6-digit code. No password needed.'
+      }
     >
       <TextField
         label="Email"

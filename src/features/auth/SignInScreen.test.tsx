@@ -58,6 +58,15 @@ describe('401 response', () => {
     expect(await tokenStorage.getToken()).toBeNull()
   })
 
+  it('says that the session has expired', async () => {
+    const { tokenStorage } = await renderChat()
+    await tokenStorage.setToken('revoked-token')
+
+    await submitPrompt()
+
+    expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen()
+  })
+
   it('sends the prompt again after sign-in', async () => {
     const { tokenStorage } = await renderChat()
     await tokenStorage.setToken('revoked-token')
@@ -111,6 +120,15 @@ describe('code step', () => {
     await renderCodeStep()
 
     await enterLoginCode(' 123 456 ')
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+  })
+
+  it('replaces typed digits with a pasted code', async () => {
+    await renderCodeStep()
+    await enterLoginCode('12')
+
+    await enterLoginCode('12123456')
 
     expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
   })

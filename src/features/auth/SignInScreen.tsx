@@ -16,7 +16,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
   const [step, setStep] = useState<'email' | 'code'>('email')
   const [email, setEmail] = useState('')
 
-  // The screen takes the action over from the store, so a cancelled one cannot run at a later sign-in.
+  // The action moves into component state, so a cancelled one cannot run at a later sign-in.
   const storedAction = useSignInStore((state) => state.pendingAction)
   const [pendingAction] = useState(() => storedAction)
   useEffect(() => setSignInAction(null), [])

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, ProgressBar, Surface, Text } from '@/components/ui'
-import { isClockBehind } from '@/domain/chat/quota'
+import type { Plan } from '@/domain/billing/entitlement'
+import { isClockBehind, isUsageCurrent } from '@/domain/chat/quota'
 import { useAccess } from '@/hooks/useAccess'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
 import { formatLongDate, formatShortDate, formatTime } from '@/services/locale'
 import { useQuotaStore } from '@/store/quotaStore'
+import { useSessionStore } from '@/store/sessionStore'
 import { spacing } from '@/theme'
 
 import { useQuota } from './useQuota'
@@ -19,7 +21,7 @@ export function QuotaMeter(): ReactElement {
   const { plan, limit, remainingCount, renewsAt } = useQuota()
   const { openPaywall } = useAccess()
   const now = useNow()
-  const staleSyncTime = useStaleSyncTime(now)
+  const staleSyncTime = useStaleSyncTime(plan, now)
   const isFree = plan === 'none'
 
   return (
@@ -58,12 +60,13 @@ export function QuotaMeter(): ReactElement {
 }
 
 /** Returns the time of the last sync when the cached quota may be out of date, or else `null`. */
-function useStaleSyncTime(now: Date): Date | null {
+function useStaleSyncTime(plan: Plan, now: Date): Date | null {
   const { quota, hasSyncError } = useQuotaStore()
   const isOnline = useIsOnline()
+  const isSignedIn = useSessionStore((state) => state.account !== null)
 
-  if (quota === null) return null
-  const isStale = !isOnline || hasSyncError || isClockBehind(quota, now)
+  if (quota === null || !isUsageCurrent(quota, plan, now)) return null
+  const isStale = !isOnline || !isSignedIn || hasSyncError || isClockBehind(quota, now)
   return isStale ? new Date(quota.syncedAt) : null
 }
 

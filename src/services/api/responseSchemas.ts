@@ -4,6 +4,7 @@ import { CARD_LIMITS } from '@/domain/cards/card'
 import { quotaSchema } from '@/domain/chat/quota'
 
 import type { ApiSchemas } from './apiTypes'
+import { errorCodeValues } from './schema.generated'
 
 export const MAX_CARDS_PER_REPLY = 3
 
@@ -31,7 +32,10 @@ export const sessionResponseSchema: z.ZodType<ApiSchemas['Session']> = z.object(
   sessionToken: z.string().min(1),
 })
 
-export const quotaResponseSchema: z.ZodType<ApiSchemas['Quota']> = quotaSchema.omit({ plan: true })
+export const quotaResponseSchema: z.ZodType<ApiSchemas['Quota']> = quotaSchema.omit({
+  userId: true,
+  plan: true,
+})
 
 export const generateResponseSchema: z.ZodType<ApiSchemas['GenerateResponse']> = z.object({
   reply: requiredTextSchema,
@@ -43,25 +47,5 @@ export const generateResponseSchema: z.ZodType<ApiSchemas['GenerateResponse']> =
 export const emptyResponseSchema = z.literal('')
 
 export const errorResponseSchema: z.ZodType<ApiSchemas['ErrorResponse']> = z.object({
-  error: z.object({
-    code: z.enum([
-      'invalid_request',
-      'invalid_code',
-      'code_expired',
-      'too_many_attempts',
-      'unauthorized',
-      'quota_exhausted',
-      'not_found',
-      'request_id_conflict',
-      'payload_too_large',
-      'rate_limited',
-      'internal_error',
-      'invalid_model_output',
-      'model_unavailable',
-      'mail_unavailable',
-      'database_unavailable',
-      'model_timeout',
-    ]),
-    message: z.string(),
-  }),
+  error: z.object({ code: z.enum(errorCodeValues), message: z.string() }),
 })
