@@ -15,6 +15,10 @@ export function failInterruptedMessages(): void {
   putRecords(useMessageStore, failedMessages)
 }
 
+export function isMessageFailed(messageId: string): boolean {
+  return useMessageStore.getState().get(messageId)?.status === 'failed'
+}
+
 export function deleteMessage(messageId: string): void {
   removeRecords(useMessageStore, (message) => message.id === messageId)
 }

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { deleteBrand } from '@/store/brandStore'
 import { useMessageStore } from '@/store/messageStore'
-import { renderChat, submitPrompt } from '@test/chatActions'
+import { renderChat, submitPrompt, typePrompt } from '@test/chatActions'
 import { buildQuota } from '@test/chatFactories'
 import { BRAND_ID, buildProEntitlement } from '@test/factories'
 import { buildErrorResponse, buildRateLimitResponse, REPLY_TEXT } from '@test/fakes/apiServer'
@@ -10,6 +10,15 @@ import { advanceTime, openTab, pressButton, restartApp } from '@test/renderApp'
 
 function findPaywall() {
   return screen.findByRole('heading', { name: 'Hookline Pro' })
+}
+
+/** Presses the button twice with no render between the presses. */
+async function pressButtonTwice(name: string) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => {
+    fireEvent.press(button)
+    fireEvent.press(button)
+  })
 }
 
 describe('acceptance check 3: quota exhausted', () => {
@@ -142,6 +151,31 @@ describe('a charged request', () => {
     await act(async () => sendResponse())
 
     expect(useMessageStore.getState().size).toBe(0)
+  })
+})
+
+describe('double tap', () => {
+  it('sends one request from Send', async () => {
+    const { api } = await renderChat()
+    typePrompt('About red hair')
+
+    await pressButtonTwice('Send')
+
+    expect(api.generateCards).toHaveBeenCalledTimes(1)
+  })
+
+  it.each([
+    ['Retry', buildErrorResponse(503, 'model_unavailable')],
+    ['Send as new request', buildErrorResponse(409, 'request_id_conflict')],
+  ])('sends one request from %s', async (buttonName, response) => {
+    const { api } = await renderChat()
+    api.server.respondOnce('/generate', response)
+    await submitPrompt()
+    api.generateCards.mockClear()
+
+    await pressButtonTwice(buttonName)
+
+    expect(api.generateCards).toHaveBeenCalledTimes(1)
   })
 })
 

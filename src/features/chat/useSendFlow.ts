@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
 import { AccessibilityInfo, Keyboard } from 'react-native'
 
 import type { Prompt } from '@/domain/chat/conversation'
@@ -10,92 +9,56 @@ import { findTemplate } from '@/domain/templates'
 import { useOpenSignIn } from '@/features/auth'
 import { useAccess } from '@/hooks/useAccess'
 import { useBrands } from '@/hooks/useBrands'
+import type { Services } from '@/services/services'
 import { useServices } from '@/services/ServicesContext'
 import { getDraft, resetDraft } from '@/store/draftStore'
-import { deleteMessage } from '@/store/messageStore'
-import { updatePreferences, usePreferencesStore } from '@/store/preferencesStore'
+import { deleteMessage, isMessageFailed } from '@/store/messageStore'
 import { getQuotaSummary } from '@/store/quotaStore'
 import { sendPrompt } from '@/store/sendPrompt'
-import { getAccount } from '@/store/sessionStore'
 
-type Action = () => void
-
-type SendFlowSheet = { name: 'aiNotice'; onAgree: Action } | { name: 'renewal' }
+import { useSendGuards, type GuardSheet } from './useSendGuards'
 
 interface SendFlow {
-  sendDraft: Action
+  sendDraft: () => void
   retryMessage: (message: ChatMessage) => void
-  sheet: SendFlowSheet | null
-  closeSheet: Action
+  sheet: GuardSheet | null
+  closeSheet: () => void
 }
 
-/**
- * Takes a prompt through the quota check, the AI notice and sign-in. Each step continues with the
- * next when the user completes it, and the draft stays in the input until all have passed.
- */
+/** Sends and retries a brand's prompts. The draft stays in the input until every guard passes. */
 export function useSendFlow(brandId: string): SendFlow {
   const services = useServices()
   const navigation = useNavigation()
   const { openPaywall, runWithAccess } = useAccess()
   const openSignIn = useOpenSignIn()
   const brands = useBrands()
-  const hasConsent = usePreferencesStore((state) => state.aiConsentAt !== null)
-  const [sheet, setSheet] = useState<SendFlowSheet | null>(null)
+  const { runWithQuota, runWithConsentAndSession, showQuotaExhausted, sheet, closeSheet } =
+    useSendGuards()
 
-  function showQuotaExhausted(actionAfterPurchase: Action): void {
-    if (getQuotaSummary().plan === 'none') openPaywall('quota', actionAfterPurchase)
-    else setSheet({ name: 'renewal' })
-  }
+  function showResult(failure: SendFailure | null, retryPrompt: () => void): void {
+    // The result must not interrupt another screen. A failure also shows under its message.
+    if (!navigation.isFocused()) return
 
-  function runWithQuota(action: Action): void {
-    if (getQuotaSummary().remainingCount > 0) action()
-    else showQuotaExhausted(action)
-  }
-
-  function runWithSession(action: Action): void {
-    if (getAccount() === null) openSignIn(action)
-    else action()
-  }
-
-  function runWithConsentAndSession(action: Action): void {
-    function recordConsent(): void {
-      updatePreferences({ aiConsentAt: new Date().toISOString() })
-      setSheet(null)
-      runWithSession(action)
-    }
-
-    if (hasConsent) runWithSession(action)
-    else setSheet({ name: 'aiNotice', onAgree: recordConsent })
-  }
-
-  function handleFailure({ reason }: SendFailure, retryPrompt: Action): void {
-    if (reason === 'unauthorized') {
+    if (failure === null) {
+      AccessibilityInfo.announceForAccessibility('Reply received')
+    } else if (failure.reason === 'unauthorized') {
       openSignIn(retryPrompt)
-    } else if (reason === 'quotaExhausted') {
+    } else if (failure.reason === 'quotaExhausted') {
       showQuotaExhausted(retryPrompt)
-    } else if (reason === 'rateLimited' && getQuotaSummary().plan === 'none') {
+    } else if (failure.reason === 'rateLimited' && getQuotaSummary().plan === 'none') {
       openPaywall('upgrade', retryPrompt)
     }
   }
 
-  function submitPrompt(prompt: Prompt): void {
-    sendPrompt(services, prompt).then((failure) => {
-      // The result must not interrupt another screen. A failure also shows under its message.
-      if (!navigation.isFocused()) return
-      if (failure === null) AccessibilityInfo.announceForAccessibility('Reply received')
-      else handleFailure(failure, () => submitPrompt(prompt))
-    }, services.reportError)
-  }
-
   function submitDraft(): void {
     const { text, templateId, cardCount, targetDurationSec } = getDraft(brandId)
-    // The second tap of a double tap finds the draft already sent.
+    // After the first tap of a double tap, `text` is empty.
     if (!isValidPromptText(text)) return
 
     const { remainingCount } = getQuotaSummary()
     const options = { cardCount: clampCardCount(cardCount, remainingCount), targetDurationSec }
     resetDraft(brandId)
-    submitPrompt({ id: randomUUID(), brandId, text, templateId, options })
+    submitPrompt(services, { id: randomUUID(), brandId, text, templateId, options }, showResult)
   }
 
   function sendDraft(): void {
@@ -106,21 +69,35 @@ export function useSendFlow(brandId: string): SendFlow {
     )
   }
 
-  function submitAsNewRequest(message: ChatMessage): void {
-    submitPrompt({ ...message, id: randomUUID() })
-    deleteMessage(message.id)
+  function resubmitMessage(message: ChatMessage, requestId: string): void {
+    // After the first tap of a double tap, the stored message is pending or deleted.
+    if (!isMessageFailed(message.id)) return
+
+    submitPrompt(services, { ...message, id: requestId }, showResult)
+    if (requestId !== message.id) deleteMessage(message.id)
   }
 
   function retryMessage(message: ChatMessage): void {
     if (message.failure?.reason === 'requestIdConflict') {
       runWithAccess({ feature: 'brandGeneration', brandId, brands }, () =>
-        runWithConsentAndSession(() => submitAsNewRequest(message)),
+        runWithConsentAndSession(() => resubmitMessage(message, randomUUID())),
       )
     } else {
       // No quota or plan check applies, because the server may have charged this request already.
-      runWithConsentAndSession(() => submitPrompt(message))
+      runWithConsentAndSession(() => resubmitMessage(message, message.id))
     }
   }
 
-  return { sendDraft, retryMessage, sheet, closeSheet: () => setSheet(null) }
+  return { sendDraft, retryMessage, sheet, closeSheet }
+}
+
+// Declared at module level, because the React Compiler skips a hook with a recursive function.
+function submitPrompt(
+  services: Services,
+  prompt: Prompt,
+  onResult: (failure: SendFailure | null, retryPrompt: () => void) => void,
+): void {
+  sendPrompt(services, prompt)
+    .then((failure) => onResult(failure, () => submitPrompt(services, prompt, onResult)))
+    .catch(services.reportError)
 }
