@@ -22,6 +22,7 @@ export function createFakeServices() {
   const tokenStorage = createFakeTokenStorage()
   return {
     api: createFakeApiClient(tokenStorage),
+    appearance: { setAppearance: jest.fn() },
     billing: createFakeBillingService(),
     camera: createFakeCameraService(),
     clipFiles: createFakeClipFileService(),
