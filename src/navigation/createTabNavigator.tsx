@@ -71,7 +71,7 @@ function TabNavigator(props: TabNavigatorProps): ReactElement {
   return (
     <NavigationContent>
       <View style={styles.container}>
-        <ScreenContainer enabled hasTwoStates style={styles.container}>
+        <ScreenContainer hasTwoStates style={styles.container}>
           {tabs.map(({ route, render }, index) => (
             <LazyTabScreen key={route.key} isFocused={index === state.index}>
               {render()}
@@ -97,9 +97,8 @@ function LazyTabScreen({ isFocused, children }: LazyTabScreenProps): ReactElemen
   if (!wasFocused) return null
   return (
     <Screen
-      enabled
       activityState={isFocused ? ACTIVITY_STATE.active : ACTIVITY_STATE.detached}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
     >
       <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
         {children}
@@ -110,4 +109,6 @@ function LazyTabScreen({ isFocused, children }: LazyTabScreenProps): ReactElemen
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  // With `display: 'none'`, a virtualised list measures its rows as 0 pt high and renders them all.
+  hidden: { visibility: 'hidden' },
 })
