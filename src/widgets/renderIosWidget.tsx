@@ -36,6 +36,7 @@ export function renderIosWidget(
 
   const palette = props.palettes[environment.colorScheme ?? 'light']
   const isMedium = environment.widgetFamily === 'systemMedium'
+  const hasDescription = isMedium && props.description !== ''
   const detailStyle = foregroundStyle(palette.detail)
   const gradient: Parameters<typeof containerBackground>[0] = {
     type: 'linearGradient',
@@ -68,12 +69,12 @@ export function renderIosWidget(
         modifiers={[
           font({ size: isMedium ? 22 : 17, weight: 'bold' }),
           foregroundStyle(palette.title),
-          lineLimit(isMedium && props.description !== '' ? 1 : 2),
+          lineLimit(hasDescription ? 1 : 3),
         ]}
       >
         {props.title}
       </Text>
-      {isMedium && props.description !== '' && (
+      {hasDescription && (
         <Text modifiers={[font({ size: 15 }), detailStyle, lineLimit(1)]}>{props.description}</Text>
       )}
       <Text

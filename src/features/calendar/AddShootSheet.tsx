@@ -17,7 +17,7 @@ interface AddShootSheetProps {
   onScheduled: (scheduledAt: Date) => void
 }
 
-/** Puts a new card on `day`, or an unscheduled one after asking for its time and reminder. */
+/** Schedules a new card on `day`, or an unscheduled one after asking for its time and reminder. */
 export function AddShootSheet({
   day,
   now,

@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { endOfDay } from 'date-fns/endOfDay'
+import { isSameDay } from 'date-fns/isSameDay'
 import { isSameMonth } from 'date-fns/isSameMonth'
 import { max } from 'date-fns/max'
 import { useRef, useState, type ReactElement } from 'react'
@@ -34,7 +35,7 @@ export function CalendarScreen(): ReactElement {
   const paddingBottom = useFloatingBarInset() + spacing.sm
   const listRef = useRef<FlashListRef<DatedCard>>(null)
   useScrollToTop(listRef)
-  // `null` follows today past midnight.
+  // `null` means the current day, so the selection advances at midnight.
   const [selectedDayKey, setSelectedDayKey] = useState<string | null>(null)
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false)
 
@@ -44,7 +45,7 @@ export function CalendarScreen(): ReactElement {
   const dayCards = cardsByDay.get(dayKey) ?? []
 
   function selectDay(date: Date): void {
-    setSelectedDayKey(toDayKey(date))
+    setSelectedDayKey(isSameDay(date, now) ? null : toDayKey(date))
   }
 
   function renderCard(card: DatedCard): ReactElement {
@@ -70,7 +71,7 @@ export function CalendarScreen(): ReactElement {
         cardsByDay={cardsByDay}
         onSelectDay={selectDay}
         onChangeMonth={(month) => selectDay(isSameMonth(month, now) ? now : month)}
-        onSelectToday={() => setSelectedDayKey(null)}
+        onSelectToday={() => selectDay(now)}
       />
       <SectionTitle
         variant="headline"

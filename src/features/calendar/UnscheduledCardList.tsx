@@ -18,7 +18,7 @@ interface UnscheduledCardListProps {
 }
 
 export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps): ReactElement {
-  const cards = getUnscheduledCards(useAllCards())
+  const cards = useUnscheduledCards()
   const brands = useBrandStore()
   const [query, setQuery] = useState('')
   const matchingCards = filterCards(cards, { ...DEFAULT_FILTERS, query })
@@ -57,4 +57,10 @@ export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps)
       )}
     </>
   )
+}
+
+/** A separate hook, so that the React Compiler memoises the sort independently of the query. */
+function useUnscheduledCards(): VideoCard[] {
+  const cards = useAllCards()
+  return getUnscheduledCards(cards)
 }

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { CardHeader, formatCardSummary } from '@/components/cards'
-import { Badge, type IconName } from '@/components/ui'
+import { Badge, Text, type IconName } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { spacing } from '@/theme'
 
 import { CoverActions, type CoverActionsProps } from './CoverActions'
 
@@ -23,6 +25,23 @@ export function CardCover({
   const navigation = useNavigation()
   const title = getCardTitle(card)
   const hook = card.hook.trim()
+  // Without a hook, the title is already the cover's large text.
+  const subtitle = hook === '' ? '' : card.title.trim()
+  const details = formatCardSummary({ ...card, title: '' })
+
+  // Separate texts, so that `details` wraps as a unit and a long title cannot truncate it.
+  const summary = (subtitle !== '' || details !== '') && (
+    <View style={styles.summary}>
+      {subtitle !== '' && (
+        <Text variant="subheadStrong" color="onFill" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+      <Text variant="subhead" color="onFill">
+        {details}
+      </Text>
+    </View>
+  )
 
   return (
     <CardHeader
@@ -30,7 +49,7 @@ export function CardCover({
       badge={<Badge tone="translucent" icon={badgeIcon} label={badgeLabel} />}
       hook={hook || title}
       hookLineCount={3}
-      summary={formatCardSummary(hook ? card : { ...card, title: '' })}
+      summary={summary}
       pressLabel={`${badgeLabel}, ${title}`}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
     >
@@ -38,3 +57,7 @@ export function CardCover({
     </CardHeader>
   )
 }
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+})

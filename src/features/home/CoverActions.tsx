@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Button, type ButtonAction } from '@/components/ui'
 import { spacing } from '@/theme'
 
-const MIN_LARGE_BUTTON_WINDOW_WIDTH = 360
+import { useIsNarrowWindow } from './useIsNarrowWindow'
 
 export interface CoverActionsProps {
   primaryAction: ButtonAction
@@ -13,7 +13,7 @@ export interface CoverActionsProps {
 
 /** A cover's two buttons, which stack when one row is too narrow for their labels. */
 export function CoverActions({ primaryAction, secondaryAction }: CoverActionsProps): ReactElement {
-  const size = useWindowDimensions().width < MIN_LARGE_BUTTON_WINDOW_WIDTH ? 'small' : 'large'
+  const size = useIsNarrowWindow() ? 'small' : 'large'
 
   return (
     <View style={styles.row}>

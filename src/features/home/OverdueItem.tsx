@@ -12,11 +12,12 @@ import { moveToTomorrow } from '@/domain/planning/shootTime'
 import { ScheduleSheet, useScheduleCard } from '@/features/schedule'
 import { formatDateTime, formatTime } from '@/services/locale'
 import { updateCard } from '@/store/cardStore'
-import { spacing, useTheme } from '@/theme'
+import { spacing, useIsLargeText, useTheme } from '@/theme'
 
 export function OverdueItem({ card, now }: { card: DatedCard; now: Date }): ReactElement {
   const navigation = useNavigation()
   const { colors } = useTheme()
+  const titleLineCount = useIsLargeText() ? 3 : 1
   const saveSchedule = useScheduleCard()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const title = getCardTitle(card)
@@ -46,7 +47,7 @@ export function OverdueItem({ card, now }: { card: DatedCard; now: Date }): Reac
           onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
           style={styles.texts}
         >
-          <Text variant="headline" numberOfLines={1}>
+          <Text variant="headline" numberOfLines={titleLineCount}>
             {title}
           </Text>
           <View style={styles.dueRow}>
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: spacing.xs },
   texts: { gap: 2, paddingBottom: 2 },
   dueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   moveButton: { flex: 1, paddingHorizontal: spacing.sm },
 })

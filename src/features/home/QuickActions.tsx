@@ -6,6 +6,8 @@ import { Icon, Text, Touchable, useSurfaceStyle, type ButtonAction } from '@/com
 import { useCreateCard } from '@/hooks/useCreateCard'
 import { radii, spacing } from '@/theme'
 
+import { useIsNarrowWindow } from './useIsNarrowWindow'
+
 const MAX_SINGLE_ROW_FONT_SCALE = 1.2
 
 export function QuickActions(): ReactElement {
@@ -39,6 +41,7 @@ export function QuickActions(): ReactElement {
 function QuickAction({ label, icon, onPress }: Required<ButtonAction>): ReactElement {
   const surfaceStyle = useSurfaceStyle('control')
   const { fontScale } = useWindowDimensions()
+  const labelVariant = useIsNarrowWindow() ? 'badge' : 'footnoteStrong'
   // With large text the four buttons wrap into two rows.
   const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%'
 
@@ -49,7 +52,7 @@ function QuickAction({ label, icon, onPress }: Required<ButtonAction>): ReactEle
       style={[styles.action, surfaceStyle, { flexBasis }]}
     >
       <Icon name={icon} size={22} color="accent" />
-      <Text variant="footnoteStrong" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={labelVariant} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

@@ -15,7 +15,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { parseDayKey, toDayKey } from '@/domain/dates'
 import { formatCount } from '@/domain/text'
 import { dateSettings, formatWeekdayDate } from '@/services/locale'
-import { spacing, useTheme } from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, spacing, useTheme } from '@/theme'
 
 import { DAY_CELL_HEIGHT, DayCell } from './DayCell'
 import { WeekdayRow } from './WeekdayRow'
@@ -103,7 +103,14 @@ export function MonthGrid({
   return (
     <Surface padding={0} style={styles.surface}>
       <View style={styles.header}>
-        <Text role="heading" variant="headline" style={styles.title}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {format(month, 'MMMM yyyy')}
         </Text>
         {onSelectToday && (

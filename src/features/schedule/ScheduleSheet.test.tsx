@@ -139,6 +139,23 @@ describe('reminder options', () => {
     expect(screen.getByLabelText('Reminder, At time')).toBeOnTheScreen()
   })
 
+  it('hides the reminder for a shot card', async () => {
+    await openSheet(buildCard({ status: 'shot' }))
+
+    expect(screen.queryByRole('button', { name: /^Reminder/ })).not.toBeOnTheScreen()
+  })
+
+  it('offers a reminder when a shot card is set back to Scheduled', async () => {
+    const card = buildScheduledCard('2027-01-05T16:30', { status: 'shot', reminderOffsetMin: 60 })
+    await renderApp({ cards: [card] })
+    await navigateTo('CardDetail', { cardId: card.id })
+
+    await pressButton('Status, Shot')
+    await user.press(screen.getByRole('radio', { name: /^Scheduled/ }))
+
+    expect(screen.getByLabelText('Reminder, 1 h before')).toBeOnTheScreen()
+  })
+
   it('disables a reminder that would be in the past, with the reason', async () => {
     await openSheet(buildScheduledCard('2027-01-09T16:30'))
 
@@ -147,7 +164,7 @@ describe('reminder options', () => {
     expect(getOption('1 day before, Already passed')).toBeDisabled()
   })
 
-  it('says why it shortens the preferred reminder', async () => {
+  it('shows the reason when it shortens the preferred reminder', async () => {
     await openSheet(buildScheduledCard('2027-01-12T16:30', { reminderOffsetMin: 1440 }))
 
     await user.press(getOption('Today'))
@@ -205,7 +222,7 @@ describe('a tap on a reminder', () => {
     expect(await screen.findByDisplayValue(SCHEDULED_CARD.title)).toBeOnTheScreen()
   })
 
-  it('says so when the card was deleted', async () => {
+  it('shows a message when the card was deleted', async () => {
     const { notifications } = await renderApp()
 
     await act(async () => notifications.openUrl(getCardUrl(SCHEDULED_CARD.id)))

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, ChipGroup, ListGroup, Sheet } from '@/components/ui'
-import type { VideoCard } from '@/domain/cards/card'
+import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { clearSchedule } from '@/domain/cards/status'
 import { parseDayKey, toDayKey } from '@/domain/dates'
 import { groupCardsByDay } from '@/domain/planning/agenda'
@@ -40,9 +40,10 @@ export function ScheduleSheet({ visible, ...formProps }: ScheduleSheetProps): Re
 function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormProps): ReactElement {
   const now = useNow()
   const saveSchedule = useScheduleCard()
-  const otherCards = useAllCards().filter(({ id }) => id !== card.id)
+  const otherCards = useOtherCards(card.id)
   const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
   const hasDate = card.scheduledAt !== null
+  const canHaveReminder = isUnshot(card)
 
   const [scheduledAt, setScheduledAt] = useState(() => {
     const suggestedTime = suggestShootTime(card, now)
@@ -60,7 +61,8 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
   }
 
   function saveDate(): void {
-    saveSchedule(card, scheduledAt, resolveReminderOffset(preferredOffsetMin, scheduledAt, now))
+    const offsetMin = resolveReminderOffset(preferredOffsetMin, scheduledAt, now)
+    saveSchedule(card, scheduledAt, canHaveReminder ? offsetMin : null)
     onScheduled?.(scheduledAt)
     onClose()
   }
@@ -112,15 +114,23 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
           now={now}
           onChange={setScheduledAt}
         />
-        <ReminderField
-          value={preferredOffsetMin}
-          scheduledAt={scheduledAt}
-          now={now}
-          onChange={setPreferredOffsetMin}
-        />
+        {canHaveReminder && (
+          <ReminderField
+            value={preferredOffsetMin}
+            scheduledAt={scheduledAt}
+            now={now}
+            onChange={setPreferredOffsetMin}
+          />
+        )}
       </ListGroup>
     </Sheet>
   )
+}
+
+/** A separate hook, so that the React Compiler memoises the result independently of the form. */
+function useOtherCards(cardId: string): VideoCard[] {
+  const cards = useAllCards()
+  return cards.filter((card) => card.id !== cardId)
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { groupCardsByDay } from '@/domain/planning/agenda'
 import { combineDayAndTime } from '@/domain/planning/shootTime'
 import { formatTime, formatWeekdayDate } from '@/services/locale'
 import { useServices } from '@/services/ServicesContext'
-import { spacing } from '@/theme'
+import { spacing, useIsLargeText } from '@/theme'
 
 interface TimeFieldProps {
   value: Date
@@ -20,13 +20,14 @@ interface TimeFieldProps {
 
 export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps): ReactElement {
   const { TimePicker } = useServices()
+  const detailLineCount = useIsLargeText() ? 3 : 1
 
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
         <Text variant="headline">{formatWeekdayDate(value, now)}</Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
-          {describeOtherShoots(otherCards, value)}
+        <Text variant="footnote" color="textSecondary" numberOfLines={detailLineCount}>
+          {formatOtherShoots(otherCards, value)}
         </Text>
       </View>
       <TimePicker
@@ -46,7 +47,7 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
   )
 }
 
-function describeOtherShoots(cards: readonly VideoCard[], day: Date): string {
+function formatOtherShoots(cards: readonly VideoCard[], day: Date): string {
   const dayCards = groupCardsByDay(cards, day).get(toDayKey(day)) ?? []
   const [firstCard] = dayCards
   if (firstCard === undefined) return 'No other shoots that day'
