@@ -130,6 +130,32 @@ describe('sound', () => {
   })
 })
 
+describe('reminder alerts', () => {
+  it('are off while the Camera is focused', async () => {
+    await openCamera()
+
+    expect(services.notifications.areForegroundAlertsEnabled).toBe(false)
+  })
+
+  it('stay off when the Teleprompter replaces the Camera', async () => {
+    services.permissions.store.setState({ camera: 'blocked' })
+    await openCamera()
+
+    await pressButton('Use the teleprompter')
+    await advanceTime(1000)
+
+    expect(services.notifications.areForegroundAlertsEnabled).toBe(false)
+  })
+
+  it('are on again after Close', async () => {
+    await openCamera()
+
+    await pressButton('Close')
+
+    expect(services.notifications.areForegroundAlertsEnabled).toBe(true)
+  })
+})
+
 describe('before a recording', () => {
   it('shows the current step', async () => {
     await openCamera()

@@ -32,7 +32,7 @@ const DENIED_STATES = {
   camera: {
     icon: 'video-off',
     title: 'Camera access is off',
-    message: 'Turn on Camera for Hookline in Settings to film with your script on screen.',
+    message: 'Turn on Camera for Hookline in Settings to film while you read.',
   },
   microphone: {
     icon: 'mic-off',
@@ -81,7 +81,7 @@ export function PermissionExplainer({
           <EmptyState
             illustration={<CoverFan icons={['mic', 'video', 'image']} />}
             title="Set up your camera"
-            message="Your script scrolls beside the lens while you film. Takes stay on your phone."
+            message="Your script scrolls beside the lens. Takes stay on your phone."
           />
         )}
         <ListGroup>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Chip, IconButton } from '@/components/ui'
 import {
@@ -51,8 +51,15 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
     )
   }
 
+  // With large text the row scrolls, because a second row would cover the user's face.
   return (
-    <View style={styles.chips}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.chipScrollView}
+      contentContainerStyle={styles.chips}
+    >
       {timing.durationSec > 0 && (
         <>
           <Chip
@@ -78,12 +85,13 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
         />
       )}
       <TimingSheet timing={timing} visible={openControl === 'timing'} onClose={closeControl} />
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+  chipScrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.md },
+  chips: { flexGrow: 1, paddingHorizontal: spacing.md, justifyContent: 'center', columnGap: 6 },
   sliderPanel: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,13 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useKeepAwake } from 'expo-keep-awake'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { EmptyState } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { useCard } from '@/hooks/useCards'
+import { useServices } from '@/services/ServicesContext'
 import { shootingColors, ThemeProvider } from '@/theme'
 
 interface ShootingScreenProps {
@@ -21,6 +22,14 @@ export function ShootingScreen({ cardId, children }: ShootingScreenProps): React
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
   const card = useCard(cardId)
+  const { notifications } = useServices()
+
+  // A reminder's banner would cover the script, and the microphone would record its sound.
+  useEffect(() => {
+    if (!isFocused) return undefined
+    notifications.setForegroundAlertsEnabled(false)
+    return () => notifications.setForegroundAlertsEnabled(true)
+  }, [isFocused, notifications])
 
   return (
     <ThemeProvider colorScheme="dark">
