@@ -70,7 +70,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
             disabled={isRequestPending}
             onSelect={setPreferredPlan}
           />
-          {areBenefitsBelowPlans && (
+          {areBenefitsBelowPlans && products.length > 0 && (
             <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />
           )}
         </View>
