@@ -5,7 +5,7 @@ import { Badge, CheckMark, Text, Touchable, useSurfaceStyle } from '@/components
 import { formatPlanQuota, PLAN_LABELS } from '@/domain/billing/subscriptionStatus'
 import { formatCount } from '@/domain/text'
 import type { Product } from '@/services/billing'
-import { radii, spacing, useTheme } from '@/theme'
+import { radii, spacing, useIsLargeText, useTheme } from '@/theme'
 
 import { BILLING_PERIOD_LABELS } from './productLabels'
 
@@ -23,11 +23,13 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactElement {
   const { colors } = useTheme()
+  const isLargeText = useIsLargeText()
   const surfaceStyle = useSurfaceStyle()
   const { plan, price, trialDays } = product
   const period = BILLING_PERIOD_LABELS[plan]
+  const periodPrice = `${price} ${period}`
   const trialLabel = trialDays > 0 ? `${formatCount(trialDays, 'day')} free` : null
-  const labelParts = [PLAN_LABELS[plan], `${price} ${period}`, formatPlanQuota(plan), trialLabel]
+  const labelParts = [PLAN_LABELS[plan], periodPrice, formatPlanQuota(plan), trialLabel]
   const borderColor = selected ? colors.accent : colors.surface
 
   return (
@@ -45,17 +47,22 @@ export function PlanOption({
         <View style={styles.row}>
           <Text variant="headline">{PLAN_LABELS[plan]}</Text>
           {trialLabel !== null && <Badge label={trialLabel} tone="success" />}
-          <Text variant="heading" style={styles.trailingText}>
-            {price}
-          </Text>
+          {!isLargeText && (
+            <Text variant="heading" style={styles.trailingText}>
+              {price}
+            </Text>
+          )}
         </View>
+        {isLargeText && <Text variant="heading">{periodPrice}</Text>}
         <View style={styles.row}>
           <Text variant="subhead" color="textSecondary">
             {formatPlanQuota(plan)}
           </Text>
-          <Text variant="footnote" color="textSecondary" style={styles.trailingText}>
-            {period}
-          </Text>
+          {!isLargeText && (
+            <Text variant="footnote" color="textSecondary" style={styles.trailingText}>
+              {period}
+            </Text>
+          )}
         </View>
       </View>
     </Touchable>

@@ -6,13 +6,14 @@ import { APP_STORE, useSubscription } from '@/features/paywall'
 import { useAccess } from '@/hooks/useAccess'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { coverGradients, radii, spacing } from '@/theme'
+import { coverGradients, radii, spacing, useIsLargeText } from '@/theme'
 
 export function SubscriptionCard(): ReactElement {
   const { links } = useServices()
   const showError = useShowError()
   const { openPaywall } = useAccess()
   const { isActive, statusText } = useSubscription()
+  const isLargeText = useIsLargeText()
 
   function openStoreSubscriptions(): void {
     links
@@ -22,7 +23,7 @@ export function SubscriptionCard(): ReactElement {
 
   return (
     <Gradient colors={coverGradients.blue} style={styles.card}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isLargeText && styles.fullWidth]}>
         <Text variant="heading" color="onFill">
           {isActive ? 'Hookline Pro' : 'Free plan'}
         </Text>
@@ -59,6 +60,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     borderRadius: radii.card,
   },
-  // With large text the button moves to its own line.
   texts: { flexGrow: 1, flexBasis: '55%', gap: 2 },
+  fullWidth: { flexBasis: '100%' },
 })
