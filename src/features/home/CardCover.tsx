@@ -5,24 +5,29 @@ import { StyleSheet, View } from 'react-native'
 import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Badge, Text, type IconName } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
-import { spacing } from '@/theme'
+import { spacing, useIsLargeText } from '@/theme'
 
 import { CoverActions, type CoverActionsProps } from './CoverActions'
 
 interface CardCoverProps extends CoverActionsProps {
   card: VideoCard
   badgeIcon: IconName
-  badgeLabel: string
+  /** Not drawn with large text, so that `badgeDetail` fits the badge's one line. */
+  badgeTitle: string
+  badgeDetail: string
 }
 
 /** A card's cover with two actions. A tap elsewhere opens the card. */
 export function CardCover({
   card,
   badgeIcon,
-  badgeLabel,
+  badgeTitle,
+  badgeDetail,
   ...actions
 }: CardCoverProps): ReactElement {
   const navigation = useNavigation()
+  const isLargeText = useIsLargeText()
+  const badgeLabel = `${badgeTitle} · ${badgeDetail}`
   const title = getCardTitle(card)
   const hook = card.hook.trim()
   // Without a hook, the title is already the cover's large text.
@@ -46,7 +51,9 @@ export function CardCover({
   return (
     <CardHeader
       cardId={card.id}
-      badge={<Badge tone="translucent" icon={badgeIcon} label={badgeLabel} />}
+      badge={
+        <Badge tone="translucent" icon={badgeIcon} label={isLargeText ? badgeDetail : badgeLabel} />
+      }
       hook={hook || title}
       hookLineCount={3}
       summary={summary}

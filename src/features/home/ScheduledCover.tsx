@@ -6,7 +6,6 @@ import type { DatedCard } from '@/domain/planning/agenda'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { useAccess } from '@/hooks/useAccess'
 import { formatDateTime } from '@/services/locale'
-import { useIsLargeText } from '@/theme'
 
 import { CardCover } from './CardCover'
 
@@ -21,11 +20,7 @@ interface ScheduledCoverProps {
 export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): ReactElement {
   const navigation = useNavigation()
   const { isAllowed, runWithAccess } = useAccess()
-  const isLargeText = useIsLargeText()
   const params = { cardId: card.id }
-  const dateLabel = formatDateTime(new Date(card.scheduledAt), now)
-  // The badge is one line, which with large text fits only the date.
-  const badgeLabel = isLargeText ? dateLabel : `${TIMING_LABELS[timing]} · ${dateLabel}`
 
   const writeAction: ButtonAction = {
     label: 'Write script',
@@ -42,7 +37,8 @@ export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): Reac
     <CardCover
       card={card}
       badgeIcon={timing === 'overdue' ? 'alert-circle' : 'clock'}
-      badgeLabel={badgeLabel}
+      badgeTitle={TIMING_LABELS[timing]}
+      badgeDetail={formatDateTime(new Date(card.scheduledAt), now)}
       primaryAction={getSpokenText(card) === '' ? writeAction : teleprompterAction}
       secondaryAction={{
         label: 'Record',

@@ -23,7 +23,8 @@ export function UnscheduledCover({ card, hasScript }: UnscheduledCoverProps): Re
         <CardCover
           card={card}
           badgeIcon="calendar"
-          badgeLabel="Script ready · No date yet"
+          badgeTitle="Script ready"
+          badgeDetail="No date yet"
           primaryAction={{ ...scheduleAction, icon: 'calendar' }}
           secondaryAction={{
             label: 'Shoot now',
@@ -34,7 +35,8 @@ export function UnscheduledCover({ card, hasScript }: UnscheduledCoverProps): Re
         <CardCover
           card={card}
           badgeIcon="edit-3"
-          badgeLabel="Latest idea · No script yet"
+          badgeTitle="Latest idea"
+          badgeDetail="No script yet"
           primaryAction={{
             label: 'Write script',
             icon: 'edit-3',
