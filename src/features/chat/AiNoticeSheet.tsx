@@ -23,20 +23,20 @@ export function AiNoticeSheet({ onAgree, onClose }: AiNoticeSheetProps): ReactEl
         <ListItem
           icon="send"
           iconColor="blue"
-          title="What is sent"
-          subtitle="Your brand profile, the last 20 messages of this chat and the options you chose."
+          title="Sent to an AI model"
+          subtitle="Your brand profile, last 20 messages, latest cards, template and options. Our server passes them on, and another company may run the model."
         />
         <ListItem
-          icon="cpu"
+          icon="user"
           iconColor="violet"
-          title="Where it goes"
-          subtitle="Hookline’s server passes it to an AI model, which another company may run."
+          title="Sent only to our server"
+          subtitle="Account and request IDs, your plan, purchase date and time zone, to count your cards."
         />
         <ListItem
           icon="shield"
           iconColor="green"
-          title="What is kept"
-          subtitle="The server counts your cards. It stores no chat or brand text."
+          title="Not stored"
+          subtitle="Our server keeps no chat or brand text."
         />
       </ListGroup>
     </ConfirmSheet>

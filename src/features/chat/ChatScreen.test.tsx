@@ -151,6 +151,14 @@ describe('options', () => {
     expect(screen.getByRole('radio', { name: /^3 cards/ })).toBeDisabled()
   })
 
+  it('offers a manual card at zero quota', async () => {
+    await renderChat({ quota: buildQuota({ used: 3 }) })
+
+    await pressButton('Write one myself')
+
+    expect(await screen.findByLabelText('Hook')).toHaveDisplayValue('')
+  })
+
   it('returns to one card after sending', async () => {
     await renderChat({ entitlement: buildProEntitlement() })
     await pressButton('1 card')
@@ -254,6 +262,15 @@ describe('replies', () => {
 
 describe('AI notice', () => {
   const preferences = buildPreferences({ aiConsentAt: null })
+
+  it('names the content and the billing fields of the request', async () => {
+    await renderChat({ preferences })
+
+    await submitPrompt()
+
+    expect(screen.getByText(/brand profile.*20 messages.*latest cards.*template/)).toBeOnTheScreen()
+    expect(screen.getByText(/plan, purchase date and time zone/)).toBeOnTheScreen()
+  })
 
   it('sends nothing and keeps the prompt when the user declines', async () => {
     const { api } = await renderChat({ preferences })

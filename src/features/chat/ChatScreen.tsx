@@ -8,7 +8,7 @@ import { BrandSwitcher } from '@/features/brands'
 import { useQuota } from '@/features/quota'
 import { useAccess } from '@/hooks/useAccess'
 import { useActiveBrand, useBrands } from '@/hooks/useBrands'
-import { spacing } from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
 
 import { BrandChat } from './BrandChat'
 
@@ -28,7 +28,12 @@ export function ChatScreen(): ReactElement | null {
         subtitle={
           <>
             <BrandSwitcher />
-            <Text variant="subhead" color="textSecondary" style={styles.remainingCount}>
+            <Text
+              variant="subhead"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.remainingCount}
+            >
               {isLocked ? '· AI locked' : `· ${formatCount(remainingCount, 'card')} left`}
             </Text>
           </>

@@ -6,7 +6,7 @@ import { isValidPromptText } from '@/domain/chat/draft'
 import { MAX_MESSAGE_LENGTH } from '@/domain/chat/message'
 import { countCharacters } from '@/domain/text'
 import { setDraftText, useDraftField } from '@/store/draftStore'
-import { radii, spacing } from '@/theme'
+import { radii, spacing, useTheme } from '@/theme'
 
 import { TemplateLabel } from './TemplateLabel'
 
@@ -28,6 +28,7 @@ export function PromptInput({
   isReplyPending,
   onSend,
 }: PromptInputProps): ReactElement {
+  const { colors } = useTheme()
   const text = useDraftField(brandId, 'text')
   const characterCount = countCharacters(text.trim())
 
@@ -35,7 +36,7 @@ export function PromptInput({
     <Surface padding={6} style={styles.frame}>
       <TemplateLabel brandId={brandId} />
       {characterCount > COUNTER_THRESHOLD && (
-        <View style={styles.counter}>
+        <View style={[styles.counter, { borderColor: colors.divider }]}>
           <CharacterCounter count={characterCount} limit={MAX_MESSAGE_LENGTH} />
         </View>
       )}
@@ -67,7 +68,7 @@ export function PromptInput({
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.cover + 1 },
-  counter: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  counter: { marginHorizontal: spacing.md, paddingVertical: spacing.sm, borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   inputContainer: { flex: 1 },
   input: { paddingVertical: 11, paddingLeft: spacing.md },

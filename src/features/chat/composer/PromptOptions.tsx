@@ -7,6 +7,7 @@ import { clampCardCount } from '@/domain/chat/draft'
 import { CARD_COUNT_OPTIONS, DURATION_OPTIONS_SEC } from '@/domain/chat/message'
 import { formatCount } from '@/domain/text'
 import { useQuota } from '@/features/quota'
+import { useCreateCard } from '@/hooks/useCreateCard'
 import { updateDraft, useDraftField } from '@/store/draftStore'
 import { spacing } from '@/theme'
 
@@ -20,6 +21,7 @@ const DURATION_DESCRIPTIONS = {
 /** The row above the input: the template gallery, the number of cards and the video length. */
 export function PromptOptions({ brandId }: { brandId: string }): ReactElement {
   const navigation = useNavigation()
+  const createCard = useCreateCard()
   const { remainingCount } = useQuota()
   const cardCount = clampCardCount(useDraftField(brandId, 'cardCount'), remainingCount)
   const targetDurationSec = useDraftField(brandId, 'targetDurationSec')
@@ -35,12 +37,16 @@ export function PromptOptions({ brandId }: { brandId: string }): ReactElement {
         contentContainerStyle={styles.chips}
       >
         <Chip label="Templates" icon="grid" onPress={() => navigation.navigate('Templates')} />
-        <Chip
-          label={formatCount(cardCount, 'card')}
-          accessibilityHint="Changes the number of cards"
-          trailingIcon="chevron-down"
-          onPress={() => setVisibleSheet('cardCount')}
-        />
+        {remainingCount === 0 ? (
+          <Chip label="Write one myself" icon="edit-3" onPress={() => createCard()} />
+        ) : (
+          <Chip
+            label={formatCount(cardCount, 'card')}
+            accessibilityHint="Changes the number of cards"
+            trailingIcon="chevron-down"
+            onPress={() => setVisibleSheet('cardCount')}
+          />
+        )}
         <Chip
           label={formatCount(targetDurationSec, 'second')}
           accessibilityHint="Changes the video length"
