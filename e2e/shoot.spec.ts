@@ -89,7 +89,11 @@ test('a recorded take is listed on its card after a reload', async ({ page }) =>
   await openCamera(page)
   await recordClip(page)
   await pressButton(page, 'Done')
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.startsWith('clip:')))
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, value]) => key.startsWith('clip:') && value.includes('ph://'),
+    ),
+  )
 
   await page.reload()
   await openTab(page, 'Library')
