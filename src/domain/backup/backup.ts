@@ -14,6 +14,9 @@ export const BACKUP_FORMAT_VERSION = 1
 export const MAX_BACKUP_SIZE_MB = 50
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000
 
+/** What reading a file yields for each byte that is not valid UTF-8. */
+export const REPLACEMENT_CHARACTER = '\uFFFD'
+
 export const COLLECTION_NAMES = ['brands', 'cards', 'messages', 'clips'] as const
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number]
@@ -98,5 +101,6 @@ export function serializeBackup(data: BackupData, now: Date, part?: BackupPart):
     messages: data.messages,
     clips: data.clips,
   }
-  return JSON.stringify(backup, null, '\t')
+  // Escaping the user's own replacement characters lets a restore treat any other as lost text.
+  return JSON.stringify(backup, null, '\t').replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')
 }

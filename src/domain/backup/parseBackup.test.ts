@@ -81,6 +81,18 @@ describe('parseBackup', () => {
     })
   })
 
+  it('rejects a file that was saved as Latin-1', () => {
+    const bytes = Buffer.from(buildBackupText({ cards: [buildCard({ title: 'Caffè' })] }), 'latin1')
+
+    expect(parseBackup(bytes.toString())).toEqual({ success: false, error: { code: 'notUtf8' } })
+  })
+
+  it('keeps a replacement character that was in the exported text', () => {
+    const cards = [buildCard({ title: 'Caff\uFFFD' })]
+
+    expect(parseBackup(buildBackupText({ cards }))).toMatchObject({ backup: { cards } })
+  })
+
   it('returns the path of the first invalid value', () => {
     const text = replaceFields({ cards: [card, { ...card, status: 'filmed' }] })
 

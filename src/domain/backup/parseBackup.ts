@@ -1,11 +1,17 @@
-import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION, backupSchema, type Backup } from './backup'
+import {
+  BACKUP_FORMAT,
+  BACKUP_FORMAT_VERSION,
+  backupSchema,
+  REPLACEMENT_CHARACTER,
+  type Backup,
+} from './backup'
 
 // Every format version has these two fields, so they are checked before the rest.
 const formatSchema = backupSchema.pick({ format: true })
 const versionSchema = backupSchema.pick({ formatVersion: true })
 
 export type BackupError =
-  | { code: 'tooLarge' | 'empty' | 'invalidJson' | 'notBackup' | 'newerVersion' }
+  | { code: 'tooLarge' | 'empty' | 'invalidJson' | 'notBackup' | 'notUtf8' | 'newerVersion' }
   /** `path` locates the first invalid value, such as `['cards', 3, 'status']`. */
   | { code: 'invalidValue'; path: PropertyKey[] }
 
@@ -22,6 +28,7 @@ export function parseBackup(fileText: string): ParseBackupResult {
   } catch {
     return { success: false, error: classifyInvalidJson(text) }
   }
+  if (text.includes(REPLACEMENT_CHARACTER)) return { success: false, error: { code: 'notUtf8' } }
   return validateBackup(json)
 }
 

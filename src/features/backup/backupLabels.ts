@@ -20,6 +20,8 @@ export function formatBackupError(error: BackupError): string {
       return 'This file is cut short or isn’t valid JSON. Download it again, or choose an unedited copy.'
     case 'notBackup':
       return 'This file isn’t a Hookline backup. Look for a name that starts with “hookline-backup”.'
+    case 'notUtf8':
+      return 'Some letters in this file can’t be read. Use the original backup, or save it again as UTF-8.'
     case 'newerVersion':
       return 'This backup was made by a newer version of Hookline. Update the app, then try again.'
     case 'invalidValue':
