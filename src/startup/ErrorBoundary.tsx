@@ -1,7 +1,6 @@
 import { Component, type ReactNode } from 'react'
 
-import { Screen } from '@/components/layout'
-import { EmptyState } from '@/components/ui'
+import { ErrorScreen } from './ErrorScreen'
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void
@@ -28,17 +27,15 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     if (!this.state.hasError) return this.props.children
 
     return (
-      <Screen>
-        <EmptyState
-          icon="alert-triangle"
-          title="Something went wrong"
-          message="Your cards are safe on this phone."
-          primaryAction={{
-            label: 'Back to Home',
-            onPress: () => this.setState({ hasError: false }),
-          }}
-        />
-      </Screen>
+      <ErrorScreen
+        icon="alert-triangle"
+        title="Something went wrong"
+        message="Your cards are safe on this phone."
+        primaryAction={{
+          label: 'Back to Home',
+          onPress: () => this.setState({ hasError: false }),
+        }}
+      />
     )
   }
 }

@@ -40,6 +40,10 @@ const MAX_FONT_SCALE = 2
 /** The same limit for large titles and for text in a container of fixed size. */
 export const MAX_COMPACT_FONT_SCALE = 1.3
 
+/** Keeps a `heading` smaller than a `title`, which `MAX_COMPACT_FONT_SCALE` limits. */
+const MAX_HEADING_FONT_SCALE = 1.6
+
 export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'largeTitle' || variant === 'title' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+  if (variant === 'largeTitle' || variant === 'title') return MAX_COMPACT_FONT_SCALE
+  return variant === 'heading' ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text, Touchable, useSurfaceStyle, type TouchableProps } from '@/components/ui'
 import { CARD_STATUS_LABELS, getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
 import { formatTime } from '@/services/locale'
-import { radii, spacing } from '@/theme'
+import { radii, spacing, useIsLargeText } from '@/theme'
 
 import { formatStatusDetail, getExcerpt } from './cardLabels'
 import { CardThumbnail } from './CardThumbnail'
@@ -34,6 +34,7 @@ export function CardListItem({
   ...props
 }: CardListItemProps): ReactElement {
   const surfaceStyle = useSurfaceStyle('control')
+  const titleLineCount = useIsLargeText() ? 3 : 1
   const title = getCardTitle(card)
   const detail =
     timeOnly && card.scheduledAt
@@ -59,7 +60,7 @@ export function CardListItem({
       <CardThumbnail card={card} />
       <View style={styles.body}>
         <View style={styles.row}>
-          <Text variant="headline" numberOfLines={1} style={styles.title}>
+          <Text variant="headline" numberOfLines={titleLineCount} style={styles.title}>
             {title}
           </Text>
           {card.favourite && <Icon name="star-filled" size={17} color="favourite" />}

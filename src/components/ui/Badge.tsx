@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { radii, spacing, useTheme, type ColorPair } from '@/theme'
+import { radii, spacing, useIsLargeText, useTheme, type ColorPair } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -20,12 +20,13 @@ interface BadgeProps {
 /** A small capsule label. In a column, pass `alignSelf: 'flex-start'` to stop it stretching. */
 export function Badge({ label, tone = 'accent', colors, icon, style }: BadgeProps): ReactElement {
   const theme = useTheme()
+  const lineCount = useIsLargeText() ? 2 : 1
   const { text, background } = colors ?? getToneColors(theme.colors, tone)
 
   return (
     <View style={[styles.badge, { backgroundColor: background }, style]}>
       {icon && <Icon name={icon} size={12} color={text} />}
-      <Text variant="badge" color={text} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" color={text} numberOfLines={lineCount} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: radii.capsule,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 })

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { spacing, type CoverName } from '@/theme'
+import { spacing, useIsLargeText, type CoverName } from '@/theme'
 
 import { Button, type ButtonAction } from './Button'
 import type { IconName } from './Icon'
@@ -31,11 +31,13 @@ export function EmptyState({
   secondaryAction,
   style,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText()
+
   return (
     <View style={[styles.container, style]}>
       {illustration}
       {icon && <IconTile icon={icon} color={iconColor} size="large" />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.narrowTexts]}>
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
@@ -63,7 +65,8 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.lg,
   },
-  texts: { gap: spacing.sm, maxWidth: 280 },
+  texts: { gap: spacing.sm },
+  narrowTexts: { maxWidth: 280 },
   actions: { alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   primaryAction: { paddingHorizontal: spacing.xxl },
 })

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { sizes, spacing, type CoverName } from '@/theme'
+import { sizes, spacing, useIsLargeText, type CoverName } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable'
 export interface ListItemProps extends Omit<TouchableProps, 'children'> {
   title: string
   subtitle?: string
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the row, or below the title with large text. */
   value?: string
   icon?: IconName
   /** Draws `icon` on a tile of this colour. Without it the icon has the title's colour. */
@@ -39,6 +39,12 @@ export function ListItem({
   ...props
 }: ListItemProps): ReactElement {
   const color = variant === 'default' ? 'text' : variant
+  const isLargeText = useIsLargeText()
+  const valueText = value ? (
+    <Text variant="subhead" color="textSecondary" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  ) : null
   const content = (
     <>
       {leading}
@@ -55,12 +61,9 @@ export function ListItem({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="subhead" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
       {chevron && (
         <View style={styles.chevron}>
@@ -94,6 +97,6 @@ const styles = StyleSheet.create({
   },
   icon: { alignItems: 'center', width: sizes.iconTile },
   titles: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.sm, marginRight: -2 },
 })

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.capsule,
   },
-  input: { flex: 1, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  input: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.sm },
 })
