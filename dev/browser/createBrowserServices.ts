@@ -39,6 +39,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
   const tokenStorage = createFakeTokenStorage()
   const services = {
     api: createDevApiClient(tokenStorage),
+    appearance: { setAppearance: () => undefined },
     billing: createFakeBillingService(),
     camera: createFakeCameraService(),
     clipFiles: createFakeClipFileService(),

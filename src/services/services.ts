@@ -1,4 +1,5 @@
 import type { ApiClient } from './api/apiClient'
+import type { AppearanceService } from './appearance'
 import type { BillingService } from './billing'
 import type { CameraService } from './camera'
 import type { ClipFileService } from './clipFiles'
@@ -18,6 +19,7 @@ import type { WidgetService } from './widget'
 /** Everything outside the app's own code. An entry point creates it and hands it to `App`. */
 export interface Services {
   api: ApiClient
+  appearance: AppearanceService
   billing: BillingService
   camera: CameraService
   clipFiles: ClipFileService

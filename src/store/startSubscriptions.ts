@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
+import { startAppearanceSync } from './appearanceSync'
 import { discardEmptyCards } from './cardStore'
 import { startClipFileSync } from './clipFileSync'
 import { startEntitlementSync } from './entitlementStore'
@@ -16,6 +17,7 @@ import { startWidgetSync } from './widgetSync'
 export function startSubscriptions(services: Services): Unsubscribe {
   const subscriptions = [
     startPersistence(services),
+    startAppearanceSync(services),
     startPermissionSync(services),
     startSessionSync(services),
     startEntitlementSync(services),

@@ -4,6 +4,7 @@ import { createApiClient } from '@/services/api/apiClient'
 import { createHttpClient } from '@/services/api/httpClient'
 import type { Services } from '@/services/services'
 
+import { createDeviceAppearanceService } from './appearance'
 import { createUnavailableBillingService } from './billing'
 import { createDeviceCameraService } from './camera'
 import { createDeviceClipFileService } from './clipFiles'
@@ -21,18 +22,20 @@ import { createDeviceWidgetService } from './widget'
 
 export function createDeviceServices(apiBaseUrl: string): Services {
   const reportError = console.error
+  const lifecycle = createDeviceLifecycleService()
   const tokenStorage = createDeviceTokenStorage()
 
   return {
     api: createApiClient(createHttpClient(apiBaseUrl, tokenStorage)),
+    appearance: createDeviceAppearanceService(),
     billing: createUnavailableBillingService(),
     camera: createDeviceCameraService(),
     clipFiles: createDeviceClipFileService(),
     documentPicker: createDeviceDocumentPickerService(),
-    lifecycle: createDeviceLifecycleService(),
+    lifecycle,
     links: createDeviceLinkService(),
     mediaLibrary: createDeviceMediaLibraryService(),
-    network: createDeviceNetworkService(reportError),
+    network: createDeviceNetworkService(lifecycle, reportError),
     notifications: createDeviceNotificationService(),
     permissions: createDevicePermissionService(),
     sharing: createDeviceSharingService(),

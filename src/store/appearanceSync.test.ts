@@ -1,0 +1,28 @@
+import { Appearance } from 'react-native'
+
+import { createDeviceAppearanceService } from '@/services/device/appearance'
+
+import { startAppearanceSync } from './appearanceSync'
+import { updatePreferences } from './preferencesStore'
+
+describe('startAppearanceSync', () => {
+  let stopSync: () => void
+
+  beforeEach(() => {
+    jest.spyOn(Appearance, 'setColorScheme').mockImplementation()
+    updatePreferences({ appearance: 'dark' })
+    stopSync = startAppearanceSync({ appearance: createDeviceAppearanceService() })
+  })
+
+  afterEach(() => stopSync())
+
+  it('applies the stored appearance', () => {
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('dark')
+  })
+
+  it('removes the override when the appearance changes to system', () => {
+    updatePreferences({ appearance: 'system' })
+
+    expect(Appearance.setColorScheme).toHaveBeenLastCalledWith('unspecified')
+  })
+})
