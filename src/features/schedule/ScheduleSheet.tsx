@@ -91,22 +91,6 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
         </View>
       }
     >
-      <ChipGroup
-        label="Quick choices"
-        layout="scroll"
-        options={getQuickDays(now).map(({ label, day }) => ({ label, value: toDayKey(day) }))}
-        value={toDayKey(scheduledAt)}
-        onChange={(dayKey) => selectDay(parseDayKey(dayKey))}
-      />
-      <MonthGrid
-        fixedHeight
-        month={month}
-        selectedDay={scheduledAt}
-        now={now}
-        cardsByDay={groupCardsByDay(otherCards, month)}
-        onSelectDay={selectDay}
-        onChangeMonth={setMonth}
-      />
       <ListGroup>
         <TimeField
           value={scheduledAt}
@@ -123,6 +107,22 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
           />
         )}
       </ListGroup>
+      <ChipGroup
+        label="Quick choices"
+        layout="scroll"
+        options={getQuickDays(now).map(({ label, day }) => ({ label, value: toDayKey(day) }))}
+        value={toDayKey(scheduledAt)}
+        onChange={(dayKey) => selectDay(parseDayKey(dayKey))}
+      />
+      <MonthGrid
+        fixedHeight
+        month={month}
+        selectedDay={scheduledAt}
+        now={now}
+        cardsByDay={groupCardsByDay(otherCards, month)}
+        onSelectDay={selectDay}
+        onChangeMonth={setMonth}
+      />
     </Sheet>
   )
 }
