@@ -49,7 +49,7 @@ describe('startWidgetSync', () => {
     expect(widget.getContent()).toMatchObject({ cardId: SECOND_CARD.id })
   })
 
-  it('moves on to the following card while the app is closed', async () => {
+  it('advances to the following card while the app is closed', async () => {
     const { widget } = await startSync()
 
     stopSync()
