@@ -7,7 +7,7 @@ const CANVAS_WIDTH = 390
 const CANVAS_HEIGHT = 370
 const MAX_SCALE = 1.1
 
-/** Centres a decorative 390 × 370 pt picture and scales it to the available space. */
+/** Centres a decorative 390 × 370 pt illustration and scales it to the available space. */
 export function IllustrationFrame({ children }: { children: ReactNode }): ReactElement {
   const [scale, setScale] = useState(1)
 
@@ -22,7 +22,7 @@ export function IllustrationFrame({ children }: { children: ReactNode }): ReactE
   )
 }
 
-/** Text that is part of a picture, so it ignores the system text size. */
+/** Text that is part of an illustration, so it ignores the system text size. */
 export function IllustrationText(props: TextProps): ReactElement {
   return <Text allowFontScaling={false} {...props} />
 }

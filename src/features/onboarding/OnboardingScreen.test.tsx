@@ -41,7 +41,7 @@ describe('OnboardingScreen', () => {
     expect(screen.getByRole('heading')).toHaveTextContent('Give every idea a day to shoot')
   })
 
-  it('does not return after a restart once it is skipped', async () => {
+  it('is not shown after Skip and a restart', async () => {
     const services = await launchApp()
     await pressButton('Skip')
 
@@ -50,7 +50,7 @@ describe('OnboardingScreen', () => {
     expect(await screen.findByRole('heading', { name: 'Your brand' })).toBeOnTheScreen()
   })
 
-  it('leads to a brand form in the language of the phone', async () => {
+  it('defaults the output language to the device language', async () => {
     await launchApp()
     const [locale] = getLocales()
     jest.mocked(getLocales).mockReturnValueOnce([{ ...locale, languageCode: 'it' }])

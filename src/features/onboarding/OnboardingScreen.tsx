@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import {
   ScrollView,
   StyleSheet,
@@ -44,17 +44,29 @@ const PANELS: PanelContent[] = [
 /** Three swipe panels. The root stack replaces them with Create Brand when they are complete. */
 export function OnboardingScreen(): ReactElement {
   const pagerRef = useRef<ScrollView>(null)
+  // The destination of the running scroll animation, during which `pageIndex` is out of date.
+  const targetIndexRef = useRef<number | null>(null)
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width)
   const [pageIndex, setPageIndex] = useState(0)
   const isMotionReduced = useReducedMotion()
   const isLastPage = pageIndex === PANELS.length - 1
+
+  useEffect(() => {
+    if (pageIndex === targetIndexRef.current) targetIndexRef.current = null
+  }, [pageIndex])
+
+  function clearTargetIndex(): void {
+    targetIndexRef.current = null
+  }
 
   function updatePageIndex(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     setPageIndex(Math.round(event.nativeEvent.contentOffset.x / pageWidth))
   }
 
   function showNextPage(): void {
-    pagerRef.current?.scrollTo({ x: (pageIndex + 1) * pageWidth, animated: !isMotionReduced })
+    const nextIndex = Math.min((targetIndexRef.current ?? pageIndex) + 1, PANELS.length - 1)
+    targetIndexRef.current = nextIndex
+    pagerRef.current?.scrollTo({ x: nextIndex * pageWidth, animated: !isMotionReduced })
   }
 
   return (
@@ -77,6 +89,7 @@ export function OnboardingScreen(): ReactElement {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onScroll={updatePageIndex}
+        onScrollBeginDrag={clearTargetIndex}
         onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
       >
         {PANELS.map((panel, index) => (
