@@ -3,8 +3,8 @@ import { addMinutes } from 'date-fns/addMinutes'
 
 import { buildMessage, buildReply } from '@test/chatFactories'
 
-import { openChat, submitPrompt } from './chatActions'
 import { expect, openApp, openTab, pressButton, test } from './support'
+import { openChat, submitPrompt } from './support/chat'
 
 const MESSAGE_COUNT = 10_000
 const LATEST_TEXT = `Idea ${MESSAGE_COUNT}`
@@ -23,6 +23,14 @@ test('New chat focuses the input', async ({ page }) => {
   await pressButton(page, 'New chat')
 
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused()
+})
+
+test('opens at the start of the latest reply when it is taller than the list', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+
+  await openChat(page)
+
+  await expect(page.getByText('This one opens with a surprise')).toBeInViewport({ ratio: 1 })
 })
 
 test.describe('a chat with 10,000 messages', () => {

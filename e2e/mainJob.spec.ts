@@ -1,5 +1,5 @@
-import { enterLoginCode, submitEmail, submitPrompt } from './chatActions'
 import { expect, openTab, pressButton, test } from './support'
+import { enterLoginCode, submitEmail, submitPrompt } from './support/chat'
 
 test('a new user generates a card and finds it in the Library after a restart', async ({
   page,

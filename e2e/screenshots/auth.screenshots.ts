@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test'
 
-import { enterLoginCode, openChat, submitEmail, submitPrompt } from '../chatActions'
 import { captureScreen, openApp, pressButton } from '../support'
+import {
+  enterLoginCode,
+  openChat,
+  setFailureMode,
+  submitEmail,
+  submitPrompt,
+} from '../support/chat'
 
 async function openSignIn(page: Page): Promise<void> {
   await openChat(page)
@@ -15,6 +21,13 @@ captureScreen('auth-email-invalid', async (page) => {
   await openSignIn(page)
   await submitEmail(page, 'luna@example')
   await page.getByRole('alert').waitFor()
+})
+
+captureScreen('auth-session-expired', async (page) => {
+  await openChat(page, { isSignedIn: true })
+  await setFailureMode(page, 'unauthorized')
+  await submitPrompt(page)
+  await page.getByText('Sign in again').waitFor()
 })
 
 captureScreen('auth-code', async (page) => {

@@ -1,19 +1,10 @@
-import type { Page } from '@playwright/test'
-
 import { buildPreview, buildReply } from '@test/chatFactories'
 import { buildBrand, buildPreferences } from '@test/factories'
 
-import { openChat, submitPrompt } from '../chatActions'
 import { captureScreen, pressButton, PRO_ENTITLEMENT } from '../support'
+import { openChat, setFailureMode, submitPrompt } from '../support/chat'
 
 const NEW_CHAT = { isSignedIn: true, messages: [] }
-
-/** Makes the dev server fail each generation. */
-async function setFailureMode(page: Page, failureMode: string): Promise<void> {
-  await page.route('**/generate', (route) =>
-    route.continue({ headers: { ...route.request().headers(), 'x-failure-mode': failureMode } }),
-  )
-}
 
 captureScreen('chat-empty', async (page) => {
   await openChat(page, { messages: [] })
@@ -39,6 +30,14 @@ captureScreen('chat-three-cards', async (page) => {
   await page.getByRole('radio', { name: '3 cards' }).click()
   await submitPrompt(page)
   await page.getByLabel('Save to library').first().click()
+})
+
+captureScreen('chat-quota-exhausted', async (page) => {
+  await openChat(page, NEW_CHAT)
+  await pressButton(page, '1 card')
+  await page.getByRole('radio', { name: '3 cards' }).click()
+  await submitPrompt(page)
+  await page.getByText('0 cards left').waitFor()
 })
 
 captureScreen('chat-history', async (page) => {

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test'
 import { addDays } from 'date-fns/addDays'
 
 import type { QuotaState } from '@/domain/chat/quota'
@@ -18,13 +19,17 @@ function buildCurrentQuota(overrides: Partial<QuotaState>): QuotaState {
   })
 }
 
+async function scrollToMeter(page: Page): Promise<void> {
+  await page.getByText('As of').evaluate((element) => element.scrollIntoView({ block: 'center' }))
+}
+
 captureScreen('quota-exhausted-offline', async (page) => {
   await openApp(page, { ...OFFLINE_SESSION, quota: buildCurrentQuota({ used: 3 }) })
-  await page.getByText('As of').scrollIntoViewIfNeeded()
+  await scrollToMeter(page)
 })
 
 captureScreen('quota-pro-offline', async (page) => {
   const quota = buildCurrentQuota({ plan: 'monthly', used: 18 })
   await openApp(page, { ...OFFLINE_SESSION, entitlement: PRO_ENTITLEMENT, quota })
-  await page.getByText('As of').scrollIntoViewIfNeeded()
+  await scrollToMeter(page)
 })

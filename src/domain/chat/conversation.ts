@@ -21,9 +21,9 @@ export function getConversation(
     .sort(compareCreatedAt)
 }
 
-function compareCreatedAt(a: ChatMessage, b: ChatMessage): number {
-  if (a.createdAt === b.createdAt) return 0
-  return a.createdAt < b.createdAt ? -1 : 1
+function compareCreatedAt(first: ChatMessage, second: ChatMessage): number {
+  if (first.createdAt === second.createdAt) return 0
+  return first.createdAt < second.createdAt ? -1 : 1
 }
 
 /** Returns a `createdAt` that sorts after `conversation`, also when the clock has moved back. */

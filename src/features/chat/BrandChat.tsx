@@ -1,4 +1,3 @@
-import { useNavigationState } from '@react-navigation/native'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
@@ -33,7 +32,6 @@ interface BrandChatProps {
 export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
   const allMessages = useMessageStore()
   const isOnline = useIsOnline()
-  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat')
   const tabBarInset = useFloatingBarInset()
   const { sendDraft, retryMessage, sheet, closeSheet } = useSendFlow(brand.id)
   const [reportedReply, setReportedReply] = useState<ChatMessage | null>(null)
@@ -56,11 +54,9 @@ export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
       style={styles.chat}
     >
       <View style={styles.messages}>
-        {messages.length === 0 && (
+        {messages.length === 0 ? (
           <EmptyChat brand={brand} isLocked={isLocked} onSelectPrompt={prefillInput} />
-        )}
-        {/* A detached list cannot follow new messages, so each visit mounts it at the latest one. */}
-        {messages.length > 0 && isTabSelected && (
+        ) : (
           <MessageList
             messages={messages}
             isReplyPending={isReplyPending}

@@ -71,7 +71,7 @@ describe.each([
       expect(screen.getByText(/3 cards left/)).toBeOnTheScreen()
     })
 
-    it('answers the same message on Retry', async () => {
+    it('shows the reply without duplicating the prompt on Retry', async () => {
       const { api } = await renderChat()
       api.server.respondOnce('/generate', response)
       await submitPrompt('About red hair')

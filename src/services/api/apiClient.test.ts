@@ -89,7 +89,7 @@ it('accepts a response that arrives within 30 seconds', async () => {
   await expect(request).resolves.toMatchObject({ limit: 3 })
 })
 
-it('does not take an HTML page as confirmation of account deletion', async () => {
+it('rejects an HTML page in response to account deletion', async () => {
   const api = createClient()
   api.server.respondOnce('/account', { status: 200, body: '<html>Wi-Fi login</html>' })
 

@@ -6,7 +6,7 @@ import { ApiError, type ApiErrorCode } from './apiError'
 import { errorResponseSchema } from './responseSchemas'
 import type { paths } from './schema.generated'
 
-export const REQUEST_TIMEOUT_MS = 30_000
+const REQUEST_TIMEOUT_MS = 30_000
 
 /** Applies to an error response without the API's error body, such as one from a proxy. */
 const ERROR_CODE_BY_STATUS: Partial<Record<number, ApiErrorCode>> = {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
-import { createUniqueEmail, openApp, openTab, pressButton, TEST_LOGIN_CODE } from './support'
+import { openTab, pressButton } from './actions'
+import { createUniqueEmail, openApp, TEST_LOGIN_CODE } from './openApp'
 
 export async function openChat(page: Page, options?: Parameters<typeof openApp>[1]): Promise<void> {
   await openApp(page, options)
@@ -13,6 +14,13 @@ export async function submitPrompt(
 ): Promise<void> {
   await page.getByRole('textbox', { name: 'Message' }).fill(text)
   await pressButton(page, 'Send')
+}
+
+/** Makes the dev server fail each generation. */
+export async function setFailureMode(page: Page, failureMode: string): Promise<void> {
+  await page.route('**/generate', (route) =>
+    route.continue({ headers: { ...route.request().headers(), 'x-failure-mode': failureMode } }),
+  )
 }
 
 export async function submitEmail(page: Page, email = createUniqueEmail()): Promise<void> {
