@@ -45,7 +45,8 @@ export default defineConfig({
       reuseExistingServer: !process.env.CI,
     },
     {
-      command: 'npm run export:preview && serve dev/dist --listen 8082 --no-clipboard',
+      command:
+        'npm run export:preview && serve dev/dist --listen 8082 --no-clipboard --no-compression',
       env: { NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,
       timeout: 600_000,

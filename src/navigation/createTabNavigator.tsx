@@ -12,10 +12,14 @@ import {
 } from '@react-navigation/native'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Screen, ScreenContainer } from 'react-native-screens'
 
 import type { IconName } from '@/components/ui'
 
 import { TabBar } from './TabBar'
+
+// Values of the `activityState` prop of react-native-screens.
+const ACTIVITY_STATE = { detached: 0, active: 2 } as const
 
 interface TabOptions {
   title: string
@@ -67,11 +71,13 @@ function TabNavigator(props: TabNavigatorProps): ReactElement {
   return (
     <NavigationContent>
       <View style={styles.container}>
-        {tabs.map(({ route, render }, index) => (
-          <LazyTabScreen key={route.key} isFocused={index === state.index}>
-            {render()}
-          </LazyTabScreen>
-        ))}
+        <ScreenContainer enabled hasTwoStates style={styles.container}>
+          {tabs.map(({ route, render }, index) => (
+            <LazyTabScreen key={route.key} isFocused={index === state.index}>
+              {render()}
+            </LazyTabScreen>
+          ))}
+        </ScreenContainer>
         <TabBar items={tabBarItems} selectedIndex={state.index} />
       </View>
     </NavigationContent>
@@ -90,18 +96,18 @@ function LazyTabScreen({ isFocused, children }: LazyTabScreenProps): ReactElemen
 
   if (!wasFocused) return null
   return (
-    <View
-      aria-hidden={!isFocused}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, !isFocused && styles.hidden]}
+    <Screen
+      enabled
+      activityState={isFocused ? ACTIVITY_STATE.active : ACTIVITY_STATE.detached}
+      style={StyleSheet.absoluteFill}
     >
-      {children}
-    </View>
+      <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
+        {children}
+      </View>
+    </Screen>
   )
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // With `display: 'none'`, a virtualised list measures its rows as 0 pt high and renders them all.
-  hidden: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' },
 })
