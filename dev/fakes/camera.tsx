@@ -34,9 +34,11 @@ export function createFakeCameraService(): FakeCameraService {
       settleRecording = () => {
         clearTimeout(timer)
         const { failure, recordings } = store.getState()
-        if (failure === 'record')
+        if (failure === 'record') {
           reject(new Error('Recording rejected because failure is "record"'))
-        else resolve(`file:///cache/recording-${recordings.length}.mov`)
+        } else {
+          resolve(`file:///cache/recording-${recordings.length}.mov`)
+        }
       }
     })
   }

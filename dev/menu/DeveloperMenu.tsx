@@ -3,12 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button, showToast, Text, type ChipOption } from '@/components/ui'
-import { useBrandStore } from '@/store/brandStore'
-import { useCardStore } from '@/store/cardStore'
-import { useClipStore } from '@/store/clipStore'
-import { useMessageStore } from '@/store/messageStore'
+import { putCollections } from '@/store/backup'
 import { updatePreferences } from '@/store/preferencesStore'
-import { putRecords } from '@/store/records'
 import { darkColors, spacing } from '@/theme'
 import { failureModeStore, type FailureMode } from '@dev/devApiClient'
 import type { FakeBillingService } from '@dev/fakes/billing'
@@ -66,11 +62,7 @@ export function DeveloperMenu({ billing, children }: DeveloperMenuProps): ReactE
 }
 
 function loadSampleData(): void {
-  const { brands, cards, clips, messages } = createSampleData(new Date())
-  putRecords(useBrandStore, brands)
-  putRecords(useCardStore, cards)
-  putRecords(useClipStore, clips)
-  putRecords(useMessageStore, messages)
+  putCollections(createSampleData(new Date()))
   updatePreferences({ isOnboardingComplete: true })
   setMenuOpen(false)
   showToast({ message: 'Sample data loaded', tone: 'success' })

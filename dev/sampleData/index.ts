@@ -1,4 +1,4 @@
-import type { StoredData } from '@/store/storage/readStoredData'
+import type { Collections } from '@/domain/backup/backup'
 
 import { BAKERY_BRAND_ID, createSampleBrands, SALON_BRAND_ID } from './brands'
 import { BAKERY_CARDS } from './cards/bakery'
@@ -9,8 +9,6 @@ import { SALON_SCHEDULED_CARDS } from './cards/salonScheduled'
 import { createSampleMessages } from './messages'
 import { createSampleCard, createSampleClips } from './sampleCard'
 
-type SampleData = Pick<StoredData, 'brands' | 'cards' | 'clips' | 'messages'>
-
 const SALON_CARDS = [
   ...SALON_SCHEDULED_CARDS,
   ...SALON_BACKLOG_CARDS,
@@ -19,7 +17,7 @@ const SALON_CARDS = [
 ]
 
 /** Returns two brands with six months of work. Dates are relative to `now`; ids are fixed. */
-export function createSampleData(now: Date): SampleData {
+export function createSampleData(now: Date): Collections {
   return {
     brands: createSampleBrands(now),
     cards: [

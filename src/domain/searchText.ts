@@ -1,6 +1,6 @@
 // Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. The marks
 // of other scripts, such as Thai and Devanagari, are part of the spelling.
-const ACCENTS = /[\u0300-\u036F\u05B0-\u05BC\u05C1\u05C2\u064B-\u0652]/g
+const ACCENT_PATTERN = /[\u0300-\u036F\u05B0-\u05BC\u05C1\u05C2\u064B-\u0652]/g
 
 /** Characters that Unicode does not decompose, and the quotes that phone keyboards substitute. */
 const REPLACEMENTS: Record<string, string> = {
@@ -17,13 +17,13 @@ const REPLACEMENTS: Record<string, string> = {
   '“': '"',
   '”': '"',
 }
-const REPLACED_CHARACTERS = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g')
+const REPLACED_CHARACTER_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g')
 
 /** Removes case and accents. Apply it to both the query and the text that is searched. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTS, '')
-    .replace(REPLACED_CHARACTERS, (character) => REPLACEMENTS[character] ?? character)
+    .replace(ACCENT_PATTERN, '')
+    .replace(REPLACED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? character)
 }

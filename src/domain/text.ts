@@ -5,6 +5,17 @@ export function countCharacters(text: string): number {
   return Array.from(text).length
 }
 
+/** Keeps the first `maxLength` code points, so no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('')
+}
+
+/** Compares code units, which suits timestamps and ids and is much faster than `localeCompare`. */
+export function compareStrings(a: string | null, b: string | null): number {
+  if (a === b) return 0
+  return (a ?? '') < (b ?? '') ? -1 : 1
+}
+
 export function formatNumber(value: number): string {
   return numberFormat.format(value)
 }

@@ -11,7 +11,7 @@ export function useCard(cardId: string): VideoCard | undefined {
 
 /**
  * Returns every card, in no particular order. The result stays the same while the screen is not
- * focused, so a keystroke in Card detail does not render the lists beneath it.
+ * focused, so a keystroke in Card detail does not render the lists lower in the stack.
  */
 export function useAllCards(): VideoCard[] {
   const isFocused = useIsFocused()

@@ -8,18 +8,26 @@ import { useCardStore } from './cardStore'
 import { useClipStore } from './clipStore'
 import { useMessageStore } from './messageStore'
 import { updatePreferences, usePreferencesStore } from './preferencesStore'
-import { putRecords } from './records'
+import { listRecords, putRecords } from './records'
 import { flushWrites } from './storage/persistence'
 import { KEY_PREFIXES } from './storage/storageKeys'
 import { useStorageStatusStore } from './storage/storageStatusStore'
 
 export function getCollections(): Collections {
   return {
-    brands: [...useBrandStore.getState().values()],
-    cards: [...useCardStore.getState().values()],
-    messages: [...useMessageStore.getState().values()],
-    clips: [...useClipStore.getState().values()],
+    brands: listRecords(useBrandStore),
+    cards: listRecords(useCardStore),
+    messages: listRecords(useMessageStore),
+    clips: listRecords(useClipStore),
   }
+}
+
+/** Each record is written before those that refer to it, in case the write is interrupted. */
+export function putCollections({ brands, cards, messages, clips }: Collections): void {
+  putRecords(useBrandStore, brands)
+  putRecords(useCardStore, cards)
+  putRecords(useMessageStore, messages)
+  putRecords(useClipStore, clips)
 }
 
 export function createBackupFiles(): BackupFile[] {
@@ -45,11 +53,7 @@ export function restoreBackup(backup: Backup): Promise<boolean> {
   if (local.brands.length === 0) {
     updatePreferences({ ...backup.preferences, isOnboardingComplete: true })
   }
-  // Each record is written before those that refer to it, in case the write is interrupted.
-  putRecords(useBrandStore, changes.brands)
-  putRecords(useCardStore, changes.cards)
-  putRecords(useMessageStore, changes.messages)
-  putRecords(useClipStore, changes.clips)
+  putCollections(changes)
   markKeysReadable(changes)
 
   return flushWrites()

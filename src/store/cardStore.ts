@@ -7,15 +7,17 @@ import { isCardEmpty } from '@/domain/cards/editing'
 import type { Clip } from '@/domain/clips/clip'
 
 import { useClipStore } from './clipStore'
-import { putRecords, removeRecords, type RecordMap } from './records'
+import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
 export interface DeletedCards {
   cards: VideoCard[]
   clips: Clip[]
 }
 
-/** The fields that no status rule depends on. */
-type PlainCardFields = Pick<VideoCard, 'brandId' | 'title' | 'hook' | 'caption' | 'hashtags'>
+type StatusIndependentFields = Pick<
+  VideoCard,
+  'brandId' | 'title' | 'hook' | 'caption' | 'hashtags'
+>
 
 export const useCardStore = create<RecordMap<VideoCard>>(() => new Map())
 
@@ -49,7 +51,7 @@ export function updateCard(
   putRecords(useCardStore, [{ ...changedCard, updatedAt: now.toISOString() }])
 }
 
-export function setCardFields(cardId: string, fields: Partial<PlainCardFields>): void {
+export function setCardFields(cardId: string, fields: Partial<StatusIndependentFields>): void {
   updateCard(cardId, (card) => ({ ...card, ...fields }))
 }
 
@@ -77,5 +79,5 @@ export function discardEmptyCards(): void {
 
 function isDiscardable(card: VideoCard): boolean {
   if (card.source === 'ai' || !isCardEmpty(card)) return false
-  return [...useClipStore.getState().values()].every((clip) => clip.cardId !== card.id)
+  return listRecords(useClipStore).every((clip) => clip.cardId !== card.id)
 }

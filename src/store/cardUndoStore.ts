@@ -31,5 +31,9 @@ export function undoCardDeletions(): void {
   for (const deletion of useCardUndoStore.getState().deletions) {
     if (deletion.cards.every((card) => brands.has(card.brandId))) restoreCards(deletion)
   }
+  clearCardDeletions()
+}
+
+export function clearCardDeletions(): void {
   useCardUndoStore.setState({ deletions: [] })
 }

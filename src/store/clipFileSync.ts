@@ -9,6 +9,7 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 import { getCards } from './cardStore'
 import { useCardUndoStore } from './cardUndoStore'
 import { putClip, removeClip, useClipStore } from './clipStore'
+import { listRecords } from './records'
 import { KEY_PREFIXES } from './storage/storageKeys'
 import { useStorageStatusStore } from './storage/storageStatusStore'
 
@@ -24,7 +25,7 @@ export function startClipFileSync({
 
   function cleanUpAfterChange(): void {
     // The Camera may still be playing the newest clip from its file.
-    const newestClip = sortClips(useClipStore.getState().values()).at(-1)
+    const newestClip = sortClips(listRecords(useClipStore)).at(-1)
     try {
       deleteUnusedFiles(clipFiles, newestClip?.id)
     } catch (error) {
@@ -64,7 +65,7 @@ function recoverClips(clipFiles: ClipFileService): void {
 
 /** Moves each video that a failed move or the end of the process left in the camera's cache. */
 function recoverTemporaryFiles(clipFiles: ClipFileService): void {
-  const clipsWithoutFile = [...useClipStore.getState().values()]
+  const clipsWithoutFile = listRecords(useClipStore)
     .filter(isUnsaved)
     .filter((clip) => clipFiles.findUri(getClipFileName(clip)) === null)
 

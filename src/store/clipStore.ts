@@ -4,7 +4,7 @@ import { isUnsaved, type Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import type { Services } from '@/services/services'
 
-import { putRecords, removeRecords, type RecordMap } from './records'
+import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
 export const useClipStore = create<RecordMap<Clip>>(() => new Map())
 
@@ -26,7 +26,7 @@ export function unlinkClip({ clipFiles }: Pick<Services, 'clipFiles'>, clip: Cli
 
 /** Counts the clips that deleting these cards, or all cards by default, would destroy. */
 export function countUnsavedClips(cardIds?: readonly string[]): number {
-  return [...useClipStore.getState().values()]
+  return listRecords(useClipStore)
     .filter(isUnsaved)
     .filter((clip) => cardIds?.includes(clip.cardId) ?? true).length
 }

@@ -3,12 +3,12 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
 export const SYNC_DELAY_MS = 500
 
-interface DebouncedSync {
+interface DebouncedSyncOptions {
   /** Each reports the changes of one store that `applyChanges` reads. */
   subscribeFunctions: ((listener: () => void) => Unsubscribe)[]
-  /** Sends the system what differs from the previous call. */
+  /** Applies the changes since the previous call to the system. */
   applyChanges: () => Promise<void>
-  /** Makes the next `applyChanges` send everything. */
+  /** Makes the next `applyChanges` apply the whole state. */
   clearCache: () => void
 }
 
@@ -18,7 +18,7 @@ interface DebouncedSync {
  */
 export function startDebouncedSync(
   { lifecycle, reportError }: Pick<Services, 'lifecycle' | 'reportError'>,
-  { subscribeFunctions, applyChanges, clearCache }: DebouncedSync,
+  { subscribeFunctions, applyChanges, clearCache }: DebouncedSyncOptions,
 ): Unsubscribe {
   // Runs are sequential, so an older one never overwrites a newer one.
   let lastRun = Promise.resolve()

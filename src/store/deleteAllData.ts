@@ -2,9 +2,9 @@ import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
 
-import { useCardUndoStore } from './cardUndoStore'
+import { clearCardDeletions } from './cardUndoStore'
 import { clearDrafts } from './draftStore'
-import { useEntitlementStore } from './entitlementStore'
+import { getEntitlement } from './entitlementStore'
 import { signOut } from './sessionStore'
 import { flushWrites, replaceStoreData } from './storage/persistence'
 import { KEY_PREFIXES, STORAGE_KEYS } from './storage/storageKeys'
@@ -20,8 +20,8 @@ const USER_DATA_KEY_PREFIXES = [
 /**
  * Signs out and deletes everything that the user has stored. Rejects if anything remains.
  *
- * Empty stores show Onboarding, and the user may close the app at that moment. So everything that
- * outlives the process is deleted first, instead of by the stores' delayed subscriptions.
+ * Empty stores show Onboarding, and the user may close the app at that moment. So all persistent
+ * state is deleted first, instead of by the stores' delayed subscriptions.
  */
 export async function deleteAllData(services: Services): Promise<void> {
   await services.sharing.deleteTemporaryFiles()
@@ -47,13 +47,13 @@ async function deleteStoredKeys({ storage }: Pick<Services, 'storage'>): Promise
 }
 
 function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
-  const { entitlement } = useEntitlementStore.getState()
+  const entitlement = getEntitlement()
   return widget.setTimeline(buildWidgetTimeline({ cards: [], brands: [], entitlement }, new Date()))
 }
 
 async function clearStores(): Promise<void> {
   clearDrafts()
-  useCardUndoStore.setState({ deletions: [] })
+  clearCardDeletions()
   replaceStoreData({
     account: null,
     brands: [],
@@ -63,7 +63,7 @@ async function clearStores(): Promise<void> {
     preferences: DEFAULT_PREFERENCES,
     quota: null,
     // The subscription belongs to the store account and continues, also while offline.
-    entitlement: useEntitlementStore.getState().entitlement,
+    entitlement: getEntitlement(),
   })
   const isStored = await flushWrites()
   if (!isStored) throw new Error('flushWrites failed after the stores were cleared')

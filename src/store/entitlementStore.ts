@@ -10,14 +10,18 @@ interface EntitlementState {
   entitlement: Entitlement
 }
 
-/** The last answer of the billing service. It is persisted, so Pro also works offline. */
+/** The last response of the billing service. It is persisted, so Pro also works offline. */
 export const useEntitlementStore = create<EntitlementState>(() => ({
   entitlement: FREE_ENTITLEMENT,
 }))
 
+export function getEntitlement(): Entitlement {
+  return useEntitlementStore.getState().entitlement
+}
+
 /** Caches `entitlement`. An equal value does not notify subscribers. */
 export function setEntitlement(entitlement: Entitlement): void {
-  if (shallow(entitlement, useEntitlementStore.getState().entitlement)) return
+  if (shallow(entitlement, getEntitlement())) return
   useEntitlementStore.setState({ entitlement })
 }
 

@@ -3,13 +3,13 @@ import { create } from 'zustand'
 import { markFailed, type CardPreview, type ChatMessage } from '@/domain/chat/message'
 
 import { addCard, getCards } from './cardStore'
-import { putRecords, removeRecords, type RecordMap } from './records'
+import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
 export const useMessageStore = create<RecordMap<ChatMessage>>(() => new Map())
 
 /** Runs at startup, when no request can be pending, so that each unanswered prompt offers Retry. */
 export function failInterruptedMessages(): void {
-  const failedMessages = [...useMessageStore.getState().values()]
+  const failedMessages = listRecords(useMessageStore)
     .filter((message) => message.status === 'sending')
     .map((message) => markFailed(message, { reason: 'interrupted' }))
   putRecords(useMessageStore, failedMessages)

@@ -7,7 +7,7 @@ import { subscribeToForeground } from '@/services/lifecycle'
 import type { Services } from '@/services/services'
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
 
-import { useEntitlementStore } from './entitlementStore'
+import { getEntitlement, useEntitlementStore } from './entitlementStore'
 import { getAccount, useSessionStore } from './sessionStore'
 
 type QuotaServices = Pick<Services, 'api' | 'network' | 'lifecycle'>
@@ -22,13 +22,12 @@ const EMPTY_CACHE: QuotaCache = { quota: null, hasSyncError: false }
 export const useQuotaStore = create<QuotaCache>(() => EMPTY_CACHE)
 
 export function getQuotaSummary(): QuotaSummary {
-  const { entitlement } = useEntitlementStore.getState()
-  return summarizeQuota(useQuotaStore.getState().quota, entitlement, new Date())
+  return summarizeQuota(useQuotaStore.getState().quota, getEntitlement(), new Date())
 }
 
 /** Stores `quota`, unless the account or the plan changed during the request. */
 export function cacheQuota(quota: QuotaState): void {
-  const activePlan = getActivePlan(useEntitlementStore.getState().entitlement, new Date())
+  const activePlan = getActivePlan(getEntitlement(), new Date())
   if (quota.userId !== getAccount()?.userId || quota.plan !== activePlan) return
   useQuotaStore.setState({ quota, hasSyncError: false })
 }
@@ -39,7 +38,7 @@ export async function refreshQuota({ api, network }: QuotaServices): Promise<voi
   if (account === null || !network.isOnline()) return
 
   const previousQuota = useQuotaStore.getState().quota
-  const params = buildQuotaParams(useEntitlementStore.getState().entitlement, new Date())
+  const params = buildQuotaParams(getEntitlement(), new Date())
   try {
     const quota = await api.getQuota(params)
     // A generation that ended during this request has stored a newer quota.

@@ -7,6 +7,10 @@ export function indexById<T extends { id: string }>(records: readonly T[]): Reco
   return new Map(records.map((record) => [record.id, record]))
 }
 
+export function listRecords<T>(store: StoreApi<RecordMap<T>>): T[] {
+  return [...store.getState().values()]
+}
+
 /** Adds the records to `store`, replacing those with the same id. */
 export function putRecords<T extends { id: string }>(
   store: StoreApi<RecordMap<T>>,

@@ -9,10 +9,11 @@ import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/subscription'
 
 import { useBrandStore } from './brandStore'
-import { getCards } from './cardStore'
+import { useCardStore } from './cardStore'
 import { startDebouncedSync } from './debouncedSync'
 import { usePermissionStore } from './permissionStore'
 import { subscribeToPlanningChanges } from './planningChanges'
+import { listRecords } from './records'
 
 /**
  * Keeps the scheduled notifications equal to the reminders of the cards. Each foreground schedules
@@ -49,8 +50,8 @@ async function reconcileReminders(
 ): Promise<PendingNotification[]> {
   const now = new Date()
   const isGranted = usePermissionStore.getState().notifications === 'granted'
-  const cards = isGranted ? [...getCards().values()] : []
-  const brands = [...useBrandStore.getState().values()]
+  const cards = isGranted ? listRecords(useCardStore) : []
+  const brands = listRecords(useBrandStore)
   const expectedReminders = getExpectedReminders({ cards, brands }, now, formatDateTime)
 
   const lateNotifications = pendingNotifications.filter((pending) =>
@@ -58,7 +59,7 @@ async function reconcileReminders(
   )
   const keptNotifications = [...expectedReminders, ...lateNotifications]
   const keptIds = new Set(keptNotifications.map(({ notificationId }) => notificationId))
-  const serialisedPending = new Set(pendingNotifications.map((pending) => JSON.stringify(pending)))
+  const serializedPending = new Set(pendingNotifications.map((pending) => JSON.stringify(pending)))
 
   // Cancellations go first, so the pending count never exceeds the system's limit.
   await Promise.all(
@@ -68,7 +69,7 @@ async function reconcileReminders(
   )
   await Promise.all(
     expectedReminders
-      .filter((reminder) => !serialisedPending.has(JSON.stringify(reminder)))
+      .filter((reminder) => !serializedPending.has(JSON.stringify(reminder)))
       .map((reminder) => notifications.schedule(reminder)),
   )
   return keptNotifications

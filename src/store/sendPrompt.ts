@@ -14,7 +14,7 @@ import { buildGenerateRequest, buildQuotaParams } from '@/services/api/requestBu
 import type { Services } from '@/services/services'
 
 import { useBrandStore } from './brandStore'
-import { useEntitlementStore } from './entitlementStore'
+import { getEntitlement } from './entitlementStore'
 import { useMessageStore } from './messageStore'
 import { cacheQuota, refreshQuota } from './quotaStore'
 import { putRecords } from './records'
@@ -70,7 +70,7 @@ async function requestReply({ api }: PromptServices, prompt: ChatMessage): Promi
   if (brand === undefined) return
 
   const account = getAccount()
-  const quotaParams = buildQuotaParams(useEntitlementStore.getState().entitlement, new Date())
+  const quotaParams = buildQuotaParams(getEntitlement(), new Date())
   const request = buildGenerateRequest(prompt, brand, readConversation(brand.id))
   const response = await api.generateCards({ ...request, ...quotaParams })
 

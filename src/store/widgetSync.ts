@@ -3,10 +3,11 @@ import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/subscription'
 
 import { useBrandStore } from './brandStore'
-import { getCards } from './cardStore'
+import { useCardStore } from './cardStore'
 import { startDebouncedSync } from './debouncedSync'
-import { useEntitlementStore } from './entitlementStore'
+import { getEntitlement, useEntitlementStore } from './entitlementStore'
 import { subscribeToPlanningChanges } from './planningChanges'
+import { listRecords } from './records'
 
 /** Keeps the home-screen widgets' timeline equal to what the cards and the entitlement imply. */
 export function startWidgetSync(
@@ -15,9 +16,9 @@ export function startWidgetSync(
   let appliedCacheKey: string | undefined
 
   async function updateWidget(): Promise<void> {
-    const cards = [...getCards().values()]
-    const brands = [...useBrandStore.getState().values()]
-    const { entitlement } = useEntitlementStore.getState()
+    const cards = listRecords(useCardStore)
+    const brands = listRecords(useBrandStore)
+    const entitlement = getEntitlement()
     const timeline = buildWidgetTimeline({ cards, brands, entitlement }, new Date())
 
     const cacheKey = getCacheKey(timeline)
@@ -39,7 +40,7 @@ export function startWidgetSync(
   })
 }
 
-/** Leaves out the start of the first entry, which is always the current time. */
+/** Omits `startsAt` of the first entry, which is always the current time. */
 function getCacheKey([currentEntry, ...futureEntries]: WidgetTimeline): string {
   return JSON.stringify([currentEntry?.content, futureEntries])
 }

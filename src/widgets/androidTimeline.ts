@@ -14,7 +14,7 @@ import {
 import { renderAndroidWidget } from './renderAndroidWidget'
 import { getWidgetProps } from './widgetProps'
 
-/** Must equal the widgets' names in app.config.ts. */
+/** Must equal the widgets' names in config/plugins.ts. */
 const WIDGET_NAMES = { small: 'NextVideoSmall', medium: 'NextVideoMedium' } as const
 
 /** Android has no timeline API, so the timeline is stored for the periodic headless task. */

@@ -5,7 +5,7 @@ import type { WidgetTimeline } from '@/domain/planning/widgetContent'
 import { renderIosWidget } from './renderIosWidget'
 import { getWidgetProps } from './widgetProps'
 
-/** Must equal the widget's name in app.config.ts. */
+/** Must equal the widget's name in config/plugins.ts. */
 const WIDGET_NAME = 'NextVideo'
 
 export async function setIosTimeline(timeline: WidgetTimeline): Promise<void> {

@@ -14,14 +14,14 @@ export const BACKUP_FORMAT_VERSION = 1
 export const MAX_BACKUP_SIZE_MB = 50
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000
 
-/** What reading a file yields for each byte that is not valid UTF-8. */
+/** The decoder's output for each byte that is not valid UTF-8. */
 export const REPLACEMENT_CHARACTER = '\uFFFD'
 
 export const COLLECTION_NAMES = ['brands', 'cards', 'messages', 'clips'] as const
 
 export type CollectionName = (typeof COLLECTION_NAMES)[number]
 
-/** The user's own choices. The other preferences, such as AI consent, belong to one installation. */
+/** The omitted preferences, such as AI consent, apply to one installation only. */
 const backupPreferencesSchema = preferencesSchema.pick({
   activeBrandId: true,
   appearance: true,
@@ -88,7 +88,7 @@ export type BackupPart = z.infer<typeof backupPartSchema>
 export type Collections = Pick<Backup, CollectionName>
 export type BackupData = Pick<Backup, CollectionName | 'preferences'>
 
-/** Returns the text of a backup file. It copies named fields only, so no account data gets in. */
+/** Returns the text of a backup file. Only named fields are copied, which excludes account data. */
 export function serializeBackup(data: BackupData, now: Date, part?: BackupPart): string {
   const backup: Backup = {
     format: BACKUP_FORMAT,
@@ -101,6 +101,6 @@ export function serializeBackup(data: BackupData, now: Date, part?: BackupPart):
     messages: data.messages,
     clips: data.clips,
   }
-  // Escaping the user's own replacement characters lets a restore treat any other as lost text.
+  // U+FFFD in the data is escaped, so `parseBackup` can treat an unescaped one as a decoding error.
   return JSON.stringify(backup, null, '\t').replaceAll(REPLACEMENT_CHARACTER, '\\ufffd')
 }

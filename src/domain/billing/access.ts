@@ -2,14 +2,14 @@ import { sortBrands, type BrandProfile } from '@/domain/brands/brand'
 
 import { isProActive, type Entitlement } from './entitlement'
 
-/** A Pro feature, with what decides whether the free tier includes this use of it. */
+/** A Pro feature, with the values that determine whether the free tier allows the request. */
 export type AccessRequest =
   | { feature: 'camera' | 'widget' | 'stats' }
   | { feature: 'template'; proOnly: boolean }
   | { feature: 'addBrand'; brandCount: number }
   | { feature: 'brandGeneration'; brandId: string; brands: readonly BrandProfile[] }
 
-/** What the Paywall leads with: a locked feature, a used-up quota, or a general upgrade. */
+/** Why the Paywall opened: a locked feature, an exhausted quota, or a general upgrade. */
 export type PaywallReason = AccessRequest['feature'] | 'quota' | 'upgrade'
 
 export function hasAccess(request: AccessRequest, entitlement: Entitlement, now: Date): boolean {

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { idSchema, timestampSchema } from '@/domain/fields'
+import { compareStrings } from '@/domain/text'
 
 export const SECTORS = [
   'hairdresser',
@@ -50,5 +51,5 @@ export type BrandFields = Omit<BrandProfile, 'id' | 'createdAt' | 'updatedAt'>
 
 /** Returns the brands from oldest to newest. */
 export function sortBrands(brands: Iterable<BrandProfile>): BrandProfile[] {
-  return [...brands].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
+  return [...brands].sort((a, b) => compareStrings(a.createdAt, b.createdAt))
 }

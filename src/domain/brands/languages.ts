@@ -8,6 +8,8 @@ interface Language {
   codes: string[]
 }
 
+export const DEFAULT_LANGUAGE_NAME = 'English'
+
 const LANGUAGES: Language[] = [
   { name: 'Afrikaans', nativeName: 'Afrikaans', codes: ['af'] },
   { name: 'Albanian', nativeName: 'Shqip', codes: ['sq'] },
@@ -60,9 +62,9 @@ const LANGUAGES: Language[] = [
   { name: 'Welsh', nativeName: 'Cymraeg', codes: ['cy'] },
 ]
 
-/** Returns the English name for an ISO 639 code, or "English" when the code is not listed. */
+/** Returns the English name for an ISO 639 code, or the default when the code is not listed. */
 export function getLanguageName(languageCode: string): string {
-  return LANGUAGES.find(({ codes }) => codes.includes(languageCode))?.name ?? 'English'
+  return LANGUAGES.find(({ codes }) => codes.includes(languageCode))?.name ?? DEFAULT_LANGUAGE_NAME
 }
 
 /**

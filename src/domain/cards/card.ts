@@ -63,7 +63,7 @@ export const cardSchema = z.object({
   updatedAt: timestampSchema,
 })
 
-/** What the AI writes, a template outlines and Duplicate copies. */
+/** The text fields of a card, as a generated reply, a template or a duplicate supplies them. */
 export const cardContentSchema = z.object({
   title: z.string(),
   hook: z.string(),

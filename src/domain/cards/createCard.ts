@@ -42,7 +42,7 @@ export function createCard(newCard: NewCard, now: Date, createId: () => string):
   }
 }
 
-/** Copies the content only: the copy has no date, ticks, favourite or history. */
+/** Copies the content only: the status, the dates, `favourite` and each step's `done` are reset. */
 export function createDuplicate(card: VideoCard, now: Date, createId: () => string): VideoCard {
   const title = card.title.trim()
   const content = {

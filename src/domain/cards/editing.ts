@@ -4,8 +4,8 @@ import type { VideoCard } from './card'
 import { isBlankStep } from './steps'
 
 /**
- * What the editor refuses; lengths are in code points. Together they keep a card's JSON below the
- * 2 MB that Android can read from one storage row.
+ * The editor rejects input past these limits. Lengths are in code points. They keep a card's JSON
+ * below the 2 MB that Android can read from one storage row.
  */
 export const EDITOR_LIMITS = {
   fieldLength: 20_000,

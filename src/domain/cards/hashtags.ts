@@ -3,11 +3,12 @@ import { countCharacters } from '@/domain/text'
 import { CARD_LIMITS } from './card'
 import { EDITOR_LIMITS } from './editing'
 
-// White space, and the Latin, full-width, ideographic and Arabic forms of # , and ;
-const SEPARATORS = /[\s#＃,，、،;；؛]+/u
+// Whitespace, and the Latin, full-width, ideographic and Arabic forms of # , and ;
+const SEPARATOR_PATTERN = /[\s#＃,，、،;；؛]+/u
 // Platforms end a hashtag at punctuation. The joiners belong to Persian words and emoji sequences.
-const UNSUPPORTED_CHARACTERS = /(?!\u200C|\u200D)[^\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]/gu
-const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{So}]/u
+const UNSUPPORTED_CHARACTER_PATTERN =
+  /(?!\u200C|\u200D)[^\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]/gu
+const VISIBLE_CHARACTER_PATTERN = /[\p{L}\p{N}\p{So}]/u
 
 export interface RejectedHashtag {
   hashtag: string
@@ -23,9 +24,9 @@ interface AddHashtagsResult {
 export function parseHashtags(text: string): string[] {
   return text
     .normalize('NFC')
-    .split(SEPARATORS)
-    .filter((word) => VISIBLE_CHARACTER.test(word))
-    .map((word) => `#${word.replace(UNSUPPORTED_CHARACTERS, '')}`)
+    .split(SEPARATOR_PATTERN)
+    .filter((word) => VISIBLE_CHARACTER_PATTERN.test(word))
+    .map((word) => `#${word.replace(UNSUPPORTED_CHARACTER_PATTERN, '')}`)
 }
 
 /** Appends the hashtags in `text`. Those that differ only in case merge into the first spelling. */

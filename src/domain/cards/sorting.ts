@@ -1,3 +1,5 @@
+import { compareStrings } from '@/domain/text'
+
 import type { CardStatus, VideoCard } from './card'
 
 /** The id breaks ties, because storage returns cards in any order. */
@@ -19,10 +21,4 @@ export function sortByStatusDate(cards: VideoCard[], status: CardStatus | null):
     default:
       return cards
   }
-}
-
-/** Compares code units, which suits timestamps and ids and is much faster than `localeCompare`. */
-function compareStrings(a: string | null, b: string | null): number {
-  if (a === b) return 0
-  return (a ?? '') < (b ?? '') ? -1 : 1
 }

@@ -27,7 +27,7 @@ export function setStatus(card: VideoCard, status: CardStatus, now: Date): Video
   }
 }
 
-/** The automatic move after a finished checklist or a saved clip. It never moves a card back. */
+/** The automatic transition after a completed checklist or a saved clip, for unshot cards only. */
 export function markShot(card: VideoCard, now: Date): VideoCard {
   return isUnshot(card) ? setStatus(card, 'shot', now) : card
 }

@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants'
 
 import type { CardContent } from '@/domain/cards/card'
+import { compareStrings } from '@/domain/text'
 
 import type { ChatMessage } from './message'
 
@@ -18,12 +19,7 @@ export function getConversation(
 ): ChatMessage[] {
   return [...messages.values()]
     .filter((message) => message.brandId === brandId)
-    .sort(compareCreatedAt)
-}
-
-function compareCreatedAt(first: ChatMessage, second: ChatMessage): number {
-  if (first.createdAt === second.createdAt) return 0
-  return first.createdAt < second.createdAt ? -1 : 1
+    .sort((a, b) => compareStrings(a.createdAt, b.createdAt))
 }
 
 /** Returns a `createdAt` that sorts after `conversation`, also when the clock has moved back. */

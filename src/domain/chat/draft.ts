@@ -28,7 +28,7 @@ export function isValidPromptText(text: string): boolean {
   return characterCount > 0 && characterCount <= MAX_MESSAGE_LENGTH
 }
 
-/** Replaces the previous prefill, and keeps what the user typed after the new one. */
+/** Replaces the previous prefill. The text that the user typed is appended to the new one. */
 export function applyPrefill(draft: Draft, { text, templateId }: Prefill): Draft {
   const typedText = draft.text.replace(draft.prefilledText, '').trim()
   return { ...draft, text: `${text}\n${typedText}`.trim(), prefilledText: text, templateId }

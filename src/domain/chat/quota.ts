@@ -15,7 +15,7 @@ import { parseDayKey } from '@/domain/dates'
 import { timestampSchema } from '@/domain/fields'
 
 export const quotaSchema = z.object({
-  /** The cache outlives a sign-out. It is discarded when a user with another id signs in. */
+  /** The cache persists after sign-out. It is discarded when another `userId` signs in. */
   userId: z.string(),
   /** The plan that the app reported in the request. */
   plan: entitlementSchema.shape.plan,

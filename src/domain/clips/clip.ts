@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { idSchema, timestampSchema } from '@/domain/fields'
+import { compareStrings } from '@/domain/text'
 
 export const clipSchema = z.object({
   id: idSchema,
@@ -27,9 +28,7 @@ export function isUnfinished(clip: Clip): boolean {
 
 /** Returns the clips from oldest to newest. */
 export function sortClips(clips: Iterable<Clip>): Clip[] {
-  return [...clips].sort(
-    (first, second) => Date.parse(first.recordedAt) - Date.parse(second.recordedAt),
-  )
+  return [...clips].sort((a, b) => compareStrings(a.recordedAt, b.recordedAt))
 }
 
 /** Returns the clips of one card from oldest to newest. */

@@ -2,7 +2,7 @@ import { clipSchema, type Clip } from './clip'
 
 const SEPARATOR = '_'
 
-/** The name holds the whole clip, so a file can be linked again if its record was never written. */
+/** The name encodes the clip's fields, so a record that was never written can be recovered. */
 export function getClipFileName({ id, cardId, durationSec, recordedAt }: Clip): string {
   return [id, cardId, Math.round(durationSec * 1000), Date.parse(recordedAt)].join(SEPARATOR)
 }

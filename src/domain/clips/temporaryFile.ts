@@ -22,5 +22,5 @@ export function findTemporaryFile(
   return files
     .filter(({ modifiedAtMs }) => modifiedAtMs >= startedAtMs + MIN_WRITE_DURATION_MS)
     .filter(({ modifiedAtMs }) => modifiedAtMs <= startedAtMs + MAX_WRITE_DURATION_MS)
-    .sort((first, second) => first.modifiedAtMs - second.modifiedAtMs)[0]
+    .sort((a, b) => a.modifiedAtMs - b.modifiedAtMs)[0]
 }

@@ -1,3 +1,5 @@
+import { truncateText } from '@/domain/text'
+
 const DEFAULT_BASE_NAME = 'Video card'
 
 /** A code point takes at most 4 bytes, and file systems allow 255 bytes with the extension. */
@@ -11,7 +13,7 @@ const RESERVED_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i
 
 export function createFileName(title: string, extension: string): string {
   const words = title.normalize().match(WORD_PATTERN) ?? []
-  const baseName = Array.from(words.join(' ')).slice(0, MAX_BASE_NAME_LENGTH).join('').trim()
+  const baseName = truncateText(words.join(' '), MAX_BASE_NAME_LENGTH).trim()
   const isValid = baseName !== '' && !RESERVED_NAME_PATTERN.test(baseName)
   return `${isValid ? baseName : DEFAULT_BASE_NAME}.${extension}`
 }

@@ -4,8 +4,9 @@ import { subHours } from 'date-fns/subHours'
 
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
+import { compareStrings } from '@/domain/text'
 
-const GRACE_PERIOD_HOURS = 1
+const OVERDUE_GRACE_PERIOD_HOURS = 1
 
 export interface DatedCard extends VideoCard {
   scheduledAt: string
@@ -15,10 +16,9 @@ function isOnCalendar(card: VideoCard): card is DatedCard {
   return card.scheduledAt !== null && card.status !== 'archived'
 }
 
-/** Ties are ordered by id, so that every screen and the widget agree on the next card. */
+/** Ties are ordered by id, so that every screen and the widget select the same next card. */
 function compareByScheduledAt(a: DatedCard, b: DatedCard): number {
-  if (a.scheduledAt === b.scheduledAt) return a.id < b.id ? -1 : 1
-  return a.scheduledAt < b.scheduledAt ? -1 : 1
+  return compareStrings(a.scheduledAt, b.scheduledAt) || compareStrings(a.id, b.id)
 }
 
 /** Returns the unshot cards that are scheduled after `now`, earliest first. */
@@ -32,7 +32,7 @@ export function getUpcomingCards(cards: readonly VideoCard[], now: Date): DatedC
 
 /** Returns the latest shoot time that is overdue at `now`. A later shoot may be in progress. */
 export function getOverdueCutoff(now: Date): Date {
-  return subHours(now, GRACE_PERIOD_HOURS)
+  return subHours(now, OVERDUE_GRACE_PERIOD_HOURS)
 }
 
 /** Returns the unshot cards that are overdue at `now`, latest first. */
@@ -77,5 +77,5 @@ export function getReadyToPostCards(cards: readonly VideoCard[]): VideoCard[] {
 }
 
 function sortByLatestEdit(cards: VideoCard[]): VideoCard[] {
-  return cards.sort((a, b) => (a.updatedAt > b.updatedAt ? -1 : 1))
+  return cards.sort((a, b) => compareStrings(b.updatedAt, a.updatedAt))
 }

@@ -1,9 +1,10 @@
 import type { BrandProfile } from '@/domain/brands/brand'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { countCharacters, truncateText } from '@/domain/text'
 
 const MAX_LINE_LENGTH = 150
 
-/** What a notification or a widget says about a card. Each value is one line, possibly empty. */
+/** A card's text in a notification or a widget. Each value is one line, possibly empty. */
 export interface CardText {
   title: string
   /** Empty when the hook serves as the title. */
@@ -12,8 +13,8 @@ export interface CardText {
 }
 
 export function getCardText(card: VideoCard, brands: readonly BrandProfile[]): CardText {
-  const title = toSingleLine(getCardTitle(card))
-  const hook = toSingleLine(card.hook)
+  const title = formatSingleLine(getCardTitle(card))
+  const hook = formatSingleLine(card.hook)
   return {
     title,
     hook: hook === title ? '' : hook,
@@ -22,9 +23,7 @@ export function getCardText(card: VideoCard, brands: readonly BrandProfile[]): C
 }
 
 /** Truncates by code point, because the native serialisers reject half a surrogate pair. */
-function toSingleLine(text: string): string {
+function formatSingleLine(text: string): string {
   const line = text.trim().replace(/\s+/g, ' ')
-  const characters = Array.from(line)
-  if (characters.length <= MAX_LINE_LENGTH) return line
-  return `${characters.slice(0, MAX_LINE_LENGTH).join('')}…`
+  return countCharacters(line) <= MAX_LINE_LENGTH ? line : `${truncateText(line, MAX_LINE_LENGTH)}…`
 }

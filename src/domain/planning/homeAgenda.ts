@@ -28,7 +28,7 @@ export function getHomeAgenda(cards: readonly VideoCard[], now: Date): HomeAgend
   const overdueCards = getOverdueCards(cards, now)
   const unscheduledCards = getUnscheduledCards(cards)
 
-  /** Prefers the card that is closest to a shoot. */
+  /** In order of priority: due or upcoming, overdue, scripted, and then without a script. */
   function getNextStep(): NextStep {
     const [nextCard] = upcomingCards
     if (nextCard) {

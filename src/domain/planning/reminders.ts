@@ -35,8 +35,9 @@ export interface Reminder extends PendingNotification {
 export function formatReminderOffset(offsetMin: ReminderOffset): string {
   if (offsetMin === null) return 'None'
   if (offsetMin === 0) return 'At time'
-  if (offsetMin % minutesInDay === 0)
+  if (offsetMin % minutesInDay === 0) {
     return `${formatCount(offsetMin / minutesInDay, 'day')} before`
+  }
   if (offsetMin % minutesInHour === 0) return `${offsetMin / minutesInHour} h before`
   return `${offsetMin} min before`
 }
@@ -82,7 +83,7 @@ export function hasFutureReminder(card: VideoCard, now: Date): boolean {
   return triggerAt !== null && triggerAt > now
 }
 
-/** Whether a notification is past its time and still correct. Android's inexact alarms run late. */
+/** Whether `triggerAt` has passed and still matches its card. Android delays inexact alarms. */
 export function isDeliveryLate(
   { notificationId, triggerAt }: PendingNotification,
   cards: readonly VideoCard[],

@@ -2,7 +2,9 @@ import { getCalendars } from 'expo-localization'
 
 import { getActivePlan, type Entitlement, type Plan } from '@/domain/billing/entitlement'
 import { BRAND_LIMITS, type BrandProfile } from '@/domain/brands/brand'
+import { DEFAULT_LANGUAGE_NAME } from '@/domain/brands/languages'
 import { MAX_MESSAGE_LENGTH, type ChatMessage } from '@/domain/chat/message'
+import { truncateText } from '@/domain/text'
 
 import type { ApiSchemas, QuotaParams } from './apiTypes'
 import { generatedCardSchema, MAX_CARDS_PER_REPLY } from './responseSchemas'
@@ -70,7 +72,8 @@ function buildBrandFields(brand: BrandProfile): ApiSchemas['Brand'] {
     audience: sanitizeText(brand.audience, BRAND_LIMITS.audience),
     tone: sanitizeText(brand.tone, BRAND_LIMITS.tone),
     sector: brand.sector,
-    outputLanguage: sanitizeText(brand.outputLanguage, BRAND_LIMITS.outputLanguage) || 'English',
+    outputLanguage:
+      sanitizeText(brand.outputLanguage, BRAND_LIMITS.outputLanguage) || DEFAULT_LANGUAGE_NAME,
   }
 }
 
@@ -81,8 +84,7 @@ function getValidCards({ cards }: ChatMessage): ApiSchemas['GeneratedCard'][] {
 }
 
 function sanitizeText(text: string, maxLength: number): string {
-  const codePoints = Array.from(text.replace(UNPRINTABLE_PATTERN, '').trim())
-  return codePoints.slice(0, maxLength).join('')
+  return truncateText(text.replace(UNPRINTABLE_PATTERN, '').trim(), maxLength)
 }
 
 function sanitizeRequiredText(text: string, maxLength: number): string {
