@@ -24,7 +24,8 @@ export function buildBackupText(overrides: Partial<BackupData> = {}): string {
 /** Parses the content of a backup file that is expected to be valid. */
 export function parseValidBackup(text: string): Backup {
   const result = parseBackup(text)
-  if (!result.success)
+  if (!result.success) {
     throw new Error(`text is not a valid backup: ${JSON.stringify(result.error)}`)
+  }
   return result.backup
 }

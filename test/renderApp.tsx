@@ -5,27 +5,18 @@ import { navigationRef } from '@/navigation/navigationRef'
 import type { StoredData } from '@/store/storage/readStoredData'
 
 import { buildBrand, buildPreferences } from './factories'
-import { SESSION_TOKEN } from './fakes/apiServer'
 import { createFakeServices, type FakeServices } from './fakes/services'
-import { buildStorageEntries } from './storageEntries'
+import { seedServices } from './seedServices'
 import { resetStores } from './zustandMock'
 
 export const user = userEvent.setup()
 
-/**
- * Renders the whole app on storage that holds `data`. The default is a free, signed-out user with
- * one brand. An `account` also gets a session token, and the fake services report the same
- * `entitlement` and `quota`.
- */
+/** Renders the whole app with `data`. The default is a free, signed-out user with one brand. */
 export async function renderApp(
   data: Partial<StoredData> = {},
   services: FakeServices = createFakeServices(),
 ) {
-  const storedData = { brands: [buildBrand()], preferences: buildPreferences(), ...data }
-  await services.storage.multiSet(buildStorageEntries(storedData))
-  if (data.account) await services.tokenStorage.setToken(SESSION_TOKEN)
-  if (data.quota) services.api.server.setQuota(data.quota)
-  if (data.entitlement) services.billing.store.setState({ entitlement: data.entitlement })
+  await seedServices(services, { brands: [buildBrand()], preferences: buildPreferences(), ...data })
 
   return launchApp(services)
 }
@@ -59,6 +50,10 @@ export async function navigateTo(...target: Parameters<typeof navigationRef.navi
 
 export async function pressButton(name: string | RegExp) {
   await user.press(await screen.findByRole('button', { name }))
+}
+
+export async function pressRadio(name: string | RegExp) {
+  await user.press(screen.getByRole('radio', { name }))
 }
 
 export async function openTab(name: 'Home' | 'Chat' | 'Library' | 'Calendar') {

@@ -1,4 +1,4 @@
-import { emailFormSchema, extractLoginCode } from './account'
+import { applyLoginCodeEdit, emailFormSchema, extractLoginCode } from './account'
 
 describe('emailFormSchema', () => {
   it.each([' Luna@Example.com ', 'luna@example.com\n', 'ｌｕｎａ＠ｅｘａｍｐｌｅ．ｃｏｍ'])(
@@ -32,5 +32,15 @@ describe('extractLoginCode', () => {
 
   it('keeps the digits of an incomplete code', () => {
     expect(extractLoginCode('40a7')).toBe('407')
+  })
+})
+
+describe('applyLoginCodeEdit', () => {
+  it('appends a typed digit', () => {
+    expect(applyLoginCodeEdit('40', '407')).toBe('407')
+  })
+
+  it('replaces previousCode with a pasted code', () => {
+    expect(applyLoginCodeEdit('12', '12407912')).toBe('407912')
   })
 })

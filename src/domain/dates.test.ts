@@ -1,12 +1,8 @@
 import { NOW } from '@test/clock'
+import { britishFormatter } from '@test/dateFormatter'
 
 import { createDateFormatter, formatDuration, parseDayKey, toDayKey } from './dates'
 
-const britishFormatter = createDateFormatter({
-  hourCycle: 24,
-  isMonthFirst: false,
-  firstWeekday: 1,
-})
 const americanFormatter = createDateFormatter({
   hourCycle: 12,
   isMonthFirst: true,
@@ -42,11 +38,13 @@ describe('formatDuration', () => {
   })
 })
 
-describe('day keys', () => {
+describe('toDayKey', () => {
   it('uses the local day when UTC is still on the previous day', () => {
     expect(toDayKey(new Date('2027-01-09T23:30:00Z'))).toBe('2027-01-10')
   })
+})
 
+describe('parseDayKey', () => {
   it('parses a key as local midnight', () => {
     expect(parseDayKey('2027-01-10')).toEqual(new Date(2027, 0, 10))
   })

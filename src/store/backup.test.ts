@@ -12,7 +12,6 @@ import {
   buildPreferences,
   buildProEntitlement,
 } from '@test/factories'
-import { SESSION_TOKEN } from '@test/fakes/apiServer'
 import { createFakeServices, type FakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
@@ -37,13 +36,12 @@ async function readStorage(services: FakeServices) {
 }
 
 describe('createBackupFiles', () => {
-  it('leaves out the account, the token, the entitlement and the quota', async () => {
-    const services = createFakeServices()
-    await services.tokenStorage.setToken(SESSION_TOKEN)
-    await startStores(
-      { account: buildAccount(), entitlement: buildProEntitlement(), quota: buildQuota() },
-      services,
-    )
+  it('omits the account, the token, the entitlement and the quota', async () => {
+    await startStores({
+      account: buildAccount(),
+      entitlement: buildProEntitlement(),
+      quota: buildQuota(),
+    })
 
     const backup = JSON.parse(exportText())
 
@@ -89,7 +87,7 @@ describe('restoreBackup', () => {
     clips: [buildClip(card.id)],
   })
 
-  it('gives back the same data after an export and deleteAllData', async () => {
+  it('restores the same data after an export and deleteAllData', async () => {
     const property = fc.asyncProperty(backupDataArbitrary, async (data) => {
       const services = await startStores({
         ...data,
@@ -149,7 +147,7 @@ describe('restoreBackup', () => {
     expect(usePreferencesStore.getState().appearance).toBe('light')
   })
 
-  it('does not carry AI consent over to another installation', async () => {
+  it('does not restore AI consent on another installation', async () => {
     await startStores()
 
     await restoreData({ preferences: buildPreferences({ aiConsentAt: NOW.toISOString() }) })
@@ -157,14 +155,27 @@ describe('restoreBackup', () => {
     expect(usePreferencesStore.getState().aiConsentAt).toBeNull()
   })
 
-  it('repairs an unreadable record with its copy in the backup', async () => {
-    const services = createFakeServices()
-    services.storage.values.set(`card:${card.id}`, '{"id":')
-    await startStores(buildCollections(), services)
+  describe('with an unreadable record that the backup contains', () => {
+    function startWithUnreadableCard() {
+      const services = createFakeServices()
+      services.storage.values.set(`card:${card.id}`, '{"id":')
+      return startStores(buildCollections(), services)
+    }
 
-    await restoreData({ cards: [card] })
+    it('overwrites the stored value', async () => {
+      const services = await startWithUnreadableCard()
 
-    expect((await readStorage(services)).cards).toEqual([card])
-    expect(useStorageStatusStore.getState().unreadableKeys).toEqual([])
+      await restoreData({ cards: [card] })
+
+      expect((await readStorage(services)).cards).toEqual([card])
+    })
+
+    it('removes its key from unreadableKeys', async () => {
+      await startWithUnreadableCard()
+
+      await restoreData({ cards: [card] })
+
+      expect(useStorageStatusStore.getState().unreadableKeys).toEqual([])
+    })
   })
 })

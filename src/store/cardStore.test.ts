@@ -4,6 +4,7 @@ import { BRAND_ID, buildCard, buildClip } from '@test/factories'
 import {
   addCard,
   discardCardIfEmpty,
+  discardEmptyCards,
   duplicateCard,
   getCards,
   setCardFields,
@@ -45,5 +46,17 @@ describe('discardCardIfEmpty', () => {
     discardCardIfEmpty(card.id)
 
     expect(getCards().has(card.id)).toBe(true)
+  })
+})
+
+describe('discardEmptyCards', () => {
+  it('discards only the cards without content', () => {
+    const card = buildCard({ source: 'manual' })
+    putRecords(useCardStore, [card])
+    addCard({ brandId: BRAND_ID, source: 'manual' })
+
+    discardEmptyCards()
+
+    expect([...getCards().keys()]).toEqual([card.id])
   })
 })

@@ -32,7 +32,7 @@ function startSync(clips: Clip[], fileClips = clips, temporaryFiles: TemporaryFi
   return clipFiles
 }
 
-describe('at launch', () => {
+describe('startClipFileSync at launch', () => {
   it('keeps the file of an unsaved clip', () => {
     expect(startSync([unsavedClip]).listFileNames()).toHaveLength(1)
   })
@@ -53,7 +53,7 @@ describe('at launch', () => {
     expect(useClipStore.getState().get(unsavedClip.id)).toEqual(unsavedClip)
   })
 
-  it('repeats a move that failed', () => {
+  it('retries a move that failed', () => {
     const clipFiles = startSync([unsavedClip], [], [temporaryFile])
 
     expect(clipFiles.listFileNames()).toEqual([getClipFileName(unsavedClip)])
@@ -83,7 +83,7 @@ describe('at launch', () => {
   })
 })
 
-describe('after a change', () => {
+describe('startClipFileSync after a change', () => {
   it('keeps only the newest saved clip’s file, for playback', () => {
     const newestClip = buildClip(card.id, { assetId: null, recordedAt: new Date().toISOString() })
     const clipFiles = startSync([newestClip, unsavedClip])

@@ -2,21 +2,48 @@ import { act, renderHook } from '@testing-library/react-native'
 
 import { BRAND_ID } from '@test/factories'
 
-import { getDraft, resetDraft, setDraftText, updateDraft, useDraftField } from './draftStore'
+import {
+  getDraft,
+  prefillDraft,
+  resetDraft,
+  setDraftText,
+  updateDraft,
+  useDraftField,
+} from './draftStore'
 
-it('does not render a subscriber of another field on a keystroke', () => {
-  const onRender = jest.fn()
-  renderHook(() => onRender(useDraftField(BRAND_ID, 'cardCount')))
+describe('useDraftField', () => {
+  it('does not render a subscriber of another field on a keystroke', () => {
+    const onRender = jest.fn()
+    renderHook(() => onRender(useDraftField(BRAND_ID, 'cardCount')))
 
-  act(() => setDraftText(BRAND_ID, 'A'))
+    act(() => setDraftText(BRAND_ID, 'A'))
 
-  expect(onRender).toHaveBeenCalledTimes(1)
+    expect(onRender).toHaveBeenCalledTimes(1)
+  })
 })
 
-it('keeps the video length on reset', () => {
-  updateDraft(BRAND_ID, { text: 'About red hair', cardCount: 3, targetDurationSec: 60 })
+describe('resetDraft', () => {
+  it('keeps only targetDurationSec', () => {
+    updateDraft(BRAND_ID, { text: 'About red hair', cardCount: 3, targetDurationSec: 60 })
 
-  resetDraft(BRAND_ID)
+    resetDraft(BRAND_ID)
 
-  expect(getDraft(BRAND_ID)).toMatchObject({ text: '', cardCount: 1, targetDurationSec: 60 })
+    expect(getDraft(BRAND_ID)).toMatchObject({ text: '', cardCount: 1, targetDurationSec: 60 })
+  })
+})
+
+describe('setDraftText', () => {
+  beforeEach(() => prefillDraft(BRAND_ID, { text: 'Show the result', templateId: 'before-after' }))
+
+  it('keeps the template when the text is edited', () => {
+    setDraftText(BRAND_ID, 'Show the colour')
+
+    expect(getDraft(BRAND_ID).templateId).toBe('before-after')
+  })
+
+  it('removes the template when the text is empty', () => {
+    setDraftText(BRAND_ID, '')
+
+    expect(getDraft(BRAND_ID).templateId).toBeNull()
+  })
 })

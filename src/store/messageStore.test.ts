@@ -1,9 +1,37 @@
-import { buildPreview, buildReply } from '@test/chatFactories'
+import { buildMessage, buildPreview, buildReply } from '@test/chatFactories'
 import { BRAND_ID } from '@test/factories'
 
 import { deleteCards, getCards, updateCard } from './cardStore'
-import { savePreview, useMessageStore } from './messageStore'
+import {
+  failInterruptedMessages,
+  isMessageFailed,
+  savePreview,
+  useMessageStore,
+} from './messageStore'
 import { putRecords } from './records'
+
+describe('failInterruptedMessages', () => {
+  it('marks a message that was being sent as interrupted', () => {
+    const message = buildMessage({ status: 'sending' })
+    putRecords(useMessageStore, [message])
+
+    failInterruptedMessages()
+
+    expect(useMessageStore.getState().get(message.id)).toMatchObject({
+      status: 'failed',
+      failure: { reason: 'interrupted' },
+    })
+  })
+
+  it('ignores a sent message', () => {
+    const message = buildMessage()
+    putRecords(useMessageStore, [message])
+
+    failInterruptedMessages()
+
+    expect(isMessageFailed(message.id)).toBe(false)
+  })
+})
 
 describe('savePreview', () => {
   const preview = buildPreview()

@@ -1,30 +1,58 @@
-import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
-import { buildAccount } from '@test/factories'
-import { createFakeApiClient } from '@test/fakes/apiClient'
-import { SESSION_TOKEN } from '@test/fakes/apiServer'
+import { USER_ID } from '@test/chatFactories'
+import { LOGIN_CODE, SESSION_TOKEN } from '@test/fakes/apiServer'
+import { createFakeServices } from '@test/fakes/services'
+import { createSignedInServices } from '@test/signedInServices'
 
 import {
   deleteAccount,
   getAccount,
+  signIn,
   signOut,
   startSessionSync,
   useSessionStore,
 } from './sessionStore'
 
-function createSignedInServices() {
-  const tokenStorage = createFakeTokenStorage()
-  tokenStorage.store.setState({ token: SESSION_TOKEN })
-  useSessionStore.setState({ account: buildAccount() })
-  return { api: createFakeApiClient(tokenStorage), tokenStorage, reportError: jest.fn() }
-}
+describe('signIn', () => {
+  const credentials = { email: 'luna@example.com', code: LOGIN_CODE }
+
+  it('stores the account', async () => {
+    await signIn(createFakeServices(), credentials)
+
+    expect(getAccount()).toMatchObject({ userId: USER_ID, email: 'luna@example.com' })
+  })
+
+  it('stores the session token', async () => {
+    const services = createFakeServices()
+
+    await signIn(services, credentials)
+
+    expect(await services.tokenStorage.getToken()).toBe(SESSION_TOKEN)
+  })
+
+  it('rejects without an account when the token cannot be stored', async () => {
+    const services = createFakeServices()
+    jest.spyOn(services.tokenStorage, 'setToken').mockRejectedValue(new Error('Keychain is locked'))
+
+    await expect(signIn(services, credentials)).rejects.toThrow('Keychain is locked')
+
+    expect(getAccount()).toBeNull()
+  })
+})
 
 describe('signOut', () => {
-  it('revokes the session and deletes its token', async () => {
+  it('revokes the session on the server', async () => {
     const services = createSignedInServices()
 
     await signOut(services)
 
     expect(services.api.signOut).toHaveBeenCalledTimes(1)
+  })
+
+  it('deletes the session token', async () => {
+    const services = createSignedInServices()
+
+    await signOut(services)
+
     expect(await services.tokenStorage.getToken()).toBeNull()
   })
 

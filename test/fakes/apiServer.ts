@@ -93,7 +93,7 @@ export function createFakeApiServer() {
     interceptors.set(path, () => Promise.reject(new Error('Network Error')))
   }
 
-  /** Runs the next request to `path`, but delays its response until the result is called. */
+  /** Runs the next request to `path`, and defers its response until the returned function is called. */
   function deferResponse(path: keyof paths): () => void {
     let sendResponse = () => {}
     interceptors.set(path, (runRoute) => {

@@ -35,7 +35,7 @@ describe('parseBackup', () => {
       transformObjects((value) => Object.fromEntries(Object.entries(value).reverse())),
     ],
     ['unknown keys', transformObjects((value) => ({ ...value, comment: 'checked' }))],
-  ])('returns the same backup for a file with %s', (_name, text) => {
+  ])('returns the same backup for a file with %s', (_description, text) => {
     expect(text).not.toBe(backupText)
     expect(parseBackup(text)).toEqual(parseBackup(backupText))
   })
@@ -73,7 +73,7 @@ describe('parseBackup', () => {
   it.each([
     ['without a UTC offset', '2027-01-02T09:00:00'],
     ['with an invalid date', '2027-02-30T09:00:00Z'],
-  ])('rejects a timestamp %s', (_name, exportedAt) => {
+  ])('rejects a timestamp %s', (_description, exportedAt) => {
     const text = replaceFields({ exportedAt })
 
     expect(parseBackup(text)).toMatchObject({

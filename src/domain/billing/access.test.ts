@@ -27,19 +27,19 @@ const FREE_REQUESTS: [string, AccessRequest][] = [
 ]
 
 describe('hasAccess', () => {
-  it.each(FREE_REQUESTS)('allows %s on the free tier', (_name, request) => {
+  it.each(FREE_REQUESTS)('allows %s on the free tier', (_description, request) => {
     expect(hasAccess(request, FREE_ENTITLEMENT, NOW)).toBe(true)
   })
 
-  it.each(PRO_REQUESTS)('denies %s on the free tier', (_name, request) => {
+  it.each(PRO_REQUESTS)('denies %s on the free tier', (_description, request) => {
     expect(hasAccess(request, FREE_ENTITLEMENT, NOW)).toBe(false)
   })
 
-  it.each(PRO_REQUESTS)('allows %s with Pro', (_name, request) => {
+  it.each(PRO_REQUESTS)('allows %s with Pro', (_description, request) => {
     expect(hasAccess(request, buildProEntitlement(), NOW)).toBe(true)
   })
 
-  it.each(PRO_REQUESTS)('denies %s after Pro has expired', (_name, request) => {
+  it.each(PRO_REQUESTS)('denies %s after Pro has expired', (_description, request) => {
     const entitlement = buildProEntitlement({ expiresAt: NOW.toISOString(), willRenew: false })
 
     expect(hasAccess(request, entitlement, NOW)).toBe(false)

@@ -1,15 +1,11 @@
-import { createDateFormatter } from '@/domain/dates'
 import { NOW } from '@test/clock'
+import { britishFormatter } from '@test/dateFormatter'
 import { buildProEntitlement } from '@test/factories'
 
 import { FREE_ENTITLEMENT, type Entitlement } from './entitlement'
 import { formatSubscriptionStatus } from './subscriptionStatus'
 
-const { formatLongDate } = createDateFormatter({
-  hourCycle: 24,
-  isMonthFirst: false,
-  firstWeekday: 1,
-})
+const { formatLongDate } = britishFormatter
 const YESTERDAY = '2027-01-08T09:00:00.000Z'
 
 describe('formatSubscriptionStatus', () => {

@@ -8,7 +8,7 @@ describe('isEditAccepted', () => {
     expect(isEditAccepted('', '😀😀😀', 3)).toBe(true)
   })
 
-  it('refuses text past maxLength', () => {
+  it('rejects text past maxLength', () => {
     expect(isEditAccepted('abc', 'abcd', 3)).toBe(false)
   })
 
@@ -27,7 +27,7 @@ describe('isCardEmpty', () => {
     hashtags: [],
   })
 
-  it('treats white space and blank steps as empty', () => {
+  it('treats whitespace and blank steps as empty', () => {
     expect(isCardEmpty(blankCard)).toBe(true)
   })
 

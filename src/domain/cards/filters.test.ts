@@ -8,7 +8,7 @@ describe('filterCards', () => {
   const activeCard = buildCard()
   const archivedCard = buildCard({ status: 'archived' })
 
-  it('leaves out archived cards by default', () => {
+  it('excludes archived cards by default', () => {
     expect(filterCards([activeCard, archivedCard], DEFAULT_FILTERS)).toEqual([activeCard])
   })
 
@@ -53,7 +53,7 @@ describe('filterCards', () => {
 })
 
 describe('hasActiveFilters', () => {
-  it('does not count a query of white space', () => {
+  it('does not count a query of whitespace', () => {
     expect(hasActiveFilters({ ...DEFAULT_FILTERS, query: ' ' })).toBe(false)
   })
 

@@ -44,7 +44,7 @@ describe('addHashtags', () => {
     })
   })
 
-  it('rejects a hashtag longer than 100 characters instead of cutting it', () => {
+  it('rejects a hashtag longer than 100 characters instead of truncating it', () => {
     const hashtag = `#${'a'.repeat(100)}`
 
     expect(addHashtags([], hashtag)).toEqual({

@@ -1,7 +1,8 @@
-import * as fc from 'fast-check'
+import fc from 'fast-check'
 
 import { NOW } from '@test/clock'
 import { buildCard } from '@test/factories'
+import { buildScheduledCard } from '@test/planningFactories'
 
 import { CARD_STATUSES, cardSchema, isUnshot, type VideoCard } from './card'
 import { clearSchedule, markShot, scheduleCard, setScript, setStatus } from './status'
@@ -9,13 +10,7 @@ import { clearSchedule, markShot, scheduleCard, setScript, setStatus } from './s
 const TOMORROW = new Date('2027-01-10T09:00:00.000Z')
 const LAST_WEEK = '2027-01-02T09:00:00.000Z'
 
-function buildScheduledCard() {
-  return buildCard({
-    status: 'scheduled',
-    scheduledAt: TOMORROW.toISOString(),
-    reminderOffsetMin: 60,
-  })
-}
+const scheduledCard = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 60 })
 
 describe('setScript', () => {
   it('moves an idea to scripted on its first script', () => {
@@ -24,7 +19,7 @@ describe('setScript', () => {
     expect(setScript(card, 'Rinse cool.').status).toBe('scripted')
   })
 
-  it('does not count white space as a script', () => {
+  it('does not count whitespace as a script', () => {
     const card = buildCard({ status: 'idea', script: '' })
 
     expect(setScript(card, ' \n').status).toBe('idea')
@@ -49,7 +44,7 @@ describe('scheduleCard', () => {
 
 describe('clearSchedule', () => {
   it('returns a scheduled card to scripted without a date or reminder', () => {
-    expect(clearSchedule(buildScheduledCard())).toMatchObject({
+    expect(clearSchedule(scheduledCard)).toMatchObject({
       status: 'scripted',
       scheduledAt: null,
       reminderOffsetMin: null,
@@ -59,7 +54,7 @@ describe('clearSchedule', () => {
 
 describe('markShot', () => {
   it('moves an unshot card to shot and records the time', () => {
-    expect(markShot(buildScheduledCard(), NOW)).toMatchObject({
+    expect(markShot(scheduledCard, NOW)).toMatchObject({
       status: 'shot',
       shotAt: NOW.toISOString(),
     })
@@ -83,7 +78,7 @@ describe('setStatus', () => {
   })
 
   it('clears the date of a card that is set back to idea', () => {
-    expect(setStatus(buildScheduledCard(), 'idea', NOW).scheduledAt).toBeNull()
+    expect(setStatus(scheduledCard, 'idea', NOW).scheduledAt).toBeNull()
   })
 
   it('ignores scheduled for a card without a date', () => {

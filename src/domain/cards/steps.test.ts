@@ -19,7 +19,7 @@ function listSteps({ steps }: VideoCard) {
 }
 
 describe('toggleStep', () => {
-  it('ticks only the given step', () => {
+  it('sets done on the given step only', () => {
     expect(toggleStep(card, 'b').steps.map((step) => step.done)).toEqual([false, true, false])
   })
 })
@@ -59,7 +59,7 @@ describe('moveStep', () => {
 })
 
 describe('removeBlankSteps', () => {
-  it('removes a step that holds only white space', () => {
+  it('removes a step that holds only whitespace', () => {
     expect(listSteps(removeBlankSteps(setStepText(card, 'b', ' ')))).toEqual(['0:a', '1:c'])
   })
 

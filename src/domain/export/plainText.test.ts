@@ -1,14 +1,10 @@
 import type { VideoCard } from '@/domain/cards/card'
-import { createDateFormatter } from '@/domain/dates'
+import { britishFormatter } from '@test/dateFormatter'
 import { buildCard, buildSteps } from '@test/factories'
 
 import { buildPlainText } from './plainText'
 
-const { formatAbsoluteDateTime } = createDateFormatter({
-  hourCycle: 24,
-  isMonthFirst: false,
-  firstWeekday: 1,
-})
+const { formatAbsoluteDateTime } = britishFormatter
 
 function buildText(overrides: Partial<VideoCard>) {
   return buildPlainText({

@@ -11,7 +11,7 @@ const overdueCard = buildScheduledCard('2027-01-08T09:00')
 const scriptedCard = buildCard()
 const ideaCard = buildCard({ status: 'idea', script: '' })
 
-describe('the next step', () => {
+describe('nextStep of getHomeAgenda', () => {
   function getNextStep(cards: VideoCard[]) {
     return getHomeAgenda(cards, NOW).nextStep
   }
@@ -48,7 +48,7 @@ describe('the next step', () => {
   })
 })
 
-describe('the card of the next step', () => {
+describe('the card of nextStep', () => {
   it('is omitted from upcomingCards', () => {
     expect(getHomeAgenda([upcomingCard, dueCard], NOW).upcomingCards).toEqual([upcomingCard])
   })

@@ -1,6 +1,6 @@
 import type { VideoCard } from '@/domain/cards/card'
-import { createDateFormatter } from '@/domain/dates'
 import { NOW } from '@test/clock'
+import { britishFormatter } from '@test/dateFormatter'
 import { buildBrand } from '@test/factories'
 import { buildScheduledCard } from '@test/planningFactories'
 
@@ -13,11 +13,7 @@ import {
   resolveReminderOffset,
 } from './reminders'
 
-const { formatDateTime } = createDateFormatter({
-  hourCycle: 24,
-  isMonthFirst: false,
-  firstWeekday: 1,
-})
+const { formatDateTime } = britishFormatter
 
 function getReminders(cards: VideoCard[]) {
   return getExpectedReminders({ cards, brands: [buildBrand()] }, NOW, formatDateTime)

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays'
 import { addHours } from 'date-fns/addHours'
-import * as fc from 'fast-check'
+import fc from 'fast-check'
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
 import { CARD_STATUSES, type VideoCard } from '@/domain/cards/card'

@@ -9,7 +9,7 @@ describe('getSpokenText', () => {
     ['exactly', 'Don’t wash it yet. Wait two days.'],
     ['with other case and punctuation', "DON'T wash it yet! Wait two days."],
     ['after a direction', '[To camera] Don’t wash it yet. Wait two days.'],
-  ])('omits a hook that the script repeats %s', (_variant, script) => {
+  ])('omits a hook that the script repeats %s', (_description, script) => {
     expect(getSpokenText({ hook: 'Don’t wash it yet.', script })).toBe(script)
   })
 

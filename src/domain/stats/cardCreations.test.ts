@@ -47,7 +47,7 @@ describe('rankTemplates', () => {
     ['a duplicate', buildCard({ source: 'duplicate', templateId: firstTemplateId })],
     ['a card without a template', buildCard({ templateId: null })],
     ['a card with an unknown template', buildCard({ templateId: 'removed-template' })],
-  ])('ignores %s', (_name, card) => {
+  ])('ignores %s', (_description, card) => {
     expect(rankTemplates([card])).toEqual([])
   })
 })

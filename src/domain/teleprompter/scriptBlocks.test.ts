@@ -12,7 +12,7 @@ describe('splitScriptBlocks', () => {
     ['quoted', 'She said "stop." "Why?" I asked.', ['She said "stop."', '"Why?"', 'I asked.']],
     ['Chinese', '你好。为什么？因为！', ['你好。', '为什么？', '因为！']],
     ['Arabic', 'لماذا؟ لأن الماء ساخن.', ['لماذا؟', 'لأن الماء ساخن.']],
-  ])('starts a block at each %s sentence', (_name, text, expectedTexts) => {
+  ])('starts a block at each %s sentence', (_description, text, expectedTexts) => {
     expect(splitTexts(text)).toEqual(expectedTexts)
   })
 

@@ -19,84 +19,86 @@ function createClient(token = SESSION_TOKEN) {
   return createFakeApiClient(tokenStorage)
 }
 
-it('authenticates with the stored token', async () => {
-  await expect(createClient().getQuota({})).resolves.toMatchObject({ limit: 3, used: 0 })
-})
+describe('createApiClient', () => {
+  it('authenticates with the stored token', async () => {
+    await expect(createClient().getQuota({})).resolves.toMatchObject({ limit: 3, used: 0 })
+  })
 
-it('notifies the listener of a 401 response', async () => {
-  const api = createClient('revoked-token')
-  const listener = jest.fn()
-  api.subscribeToUnauthorized(listener)
+  it('notifies the listener of a 401 response', async () => {
+    const api = createClient('revoked-token')
+    const listener = jest.fn()
+    api.subscribeToUnauthorized(listener)
 
-  await expect(api.getQuota({})).rejects.toMatchObject({ code: 'unauthorized' })
+    await expect(api.getQuota({})).rejects.toMatchObject({ code: 'unauthorized' })
 
-  expect(listener).toHaveBeenCalledTimes(1)
-})
+    expect(listener).toHaveBeenCalledTimes(1)
+  })
 
-it('rejects with the error code of the response', async () => {
-  const api = createClient()
-  api.server.respondOnce('/quota', buildErrorResponse(503, 'database_unavailable'))
+  it('rejects with the error code of the response', async () => {
+    const api = createClient()
+    api.server.respondOnce('/quota', buildErrorResponse(503, 'database_unavailable'))
 
-  await expect(api.getQuota({})).rejects.toMatchObject({ code: 'database_unavailable' })
-})
+    await expect(api.getQuota({})).rejects.toMatchObject({ code: 'database_unavailable' })
+  })
 
-it.each([
-  [401, 'unauthorized'],
-  [429, 'rate_limited'],
-  [502, 'internal_error'],
-])('maps status %i without an error body to %s', async (status, code) => {
-  const api = createClient()
-  api.server.respondOnce('/quota', { status, body: '<html></html>' })
+  it.each([
+    [401, 'unauthorized'],
+    [429, 'rate_limited'],
+    [502, 'internal_error'],
+  ])('maps status %i without an error body to %s', async (status, code) => {
+    const api = createClient()
+    api.server.respondOnce('/quota', { status, body: '<html></html>' })
 
-  await expect(api.getQuota({})).rejects.toMatchObject({ code })
-})
+    await expect(api.getQuota({})).rejects.toMatchObject({ code })
+  })
 
-it('reads retryAt from the Retry-After header', async () => {
-  const api = createClient()
-  api.server.respondOnce('/quota', buildRateLimitResponse(90))
+  it('reads retryAt from the Retry-After header', async () => {
+    const api = createClient()
+    api.server.respondOnce('/quota', buildRateLimitResponse(90))
 
-  await expect(api.getQuota({})).rejects.toMatchObject({
-    retryAt: new Date('2027-01-09T09:01:30Z'),
+    await expect(api.getQuota({})).rejects.toMatchObject({
+      retryAt: new Date('2027-01-09T09:01:30Z'),
+    })
+  })
+
+  it('rejects with network_error when no response arrives', async () => {
+    const api = createClient()
+    api.server.disconnectOnce('/quota')
+
+    await expect(api.getQuota({})).rejects.toMatchObject({ code: 'network_error' })
+  })
+
+  it('rejects with request_timeout after 30 seconds', async () => {
+    const api = createClient()
+    api.server.deferResponse('/quota')
+    const onError = jest.fn()
+    api.getQuota({}).catch(onError)
+
+    await jest.advanceTimersByTimeAsync(30_000)
+
+    expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'request_timeout' }))
+  })
+
+  it('accepts a response that arrives within 30 seconds', async () => {
+    const api = createClient()
+    const sendResponse = api.server.deferResponse('/quota')
+    const request = api.getQuota({})
+
+    await jest.advanceTimersByTimeAsync(29_999)
+    sendResponse()
+
+    await expect(request).resolves.toMatchObject({ limit: 3 })
+  })
+
+  it('rejects an HTML page in response to account deletion', async () => {
+    const api = createClient()
+    api.server.respondOnce('/account', { status: 200, body: '<html>Wi-Fi login</html>' })
+
+    await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'invalid_response' })
   })
 })
 
-it('rejects with network_error when no response arrives', async () => {
-  const api = createClient()
-  api.server.disconnectOnce('/quota')
-
-  await expect(api.getQuota({})).rejects.toMatchObject({ code: 'network_error' })
-})
-
-it('rejects with request_timeout after 30 seconds', async () => {
-  const api = createClient()
-  api.server.deferResponse('/quota')
-  const onError = jest.fn()
-  api.getQuota({}).catch(onError)
-
-  await jest.advanceTimersByTimeAsync(30_000)
-
-  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'request_timeout' }))
-})
-
-it('accepts a response that arrives within 30 seconds', async () => {
-  const api = createClient()
-  const sendResponse = api.server.deferResponse('/quota')
-  const request = api.getQuota({})
-
-  await jest.advanceTimersByTimeAsync(29_999)
-  sendResponse()
-
-  await expect(request).resolves.toMatchObject({ limit: 3 })
-})
-
-it('rejects an HTML page in response to account deletion', async () => {
-  const api = createClient()
-  api.server.respondOnce('/account', { status: 200, body: '<html>Wi-Fi login</html>' })
-
-  await expect(api.deleteAccount()).rejects.toMatchObject({ code: 'invalid_response' })
-})
-
-describe('generated cards', () => {
+describe('generateCards', () => {
   function requestCard(card: object) {
     const api = createClient()
     const body = { reply: 'Done', cards: [card], quota: buildQuota() }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 
 import { getCalendars } from 'expo-localization'
-import * as fc from 'fast-check'
+import fc from 'fast-check'
 import * as z from 'zod'
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'

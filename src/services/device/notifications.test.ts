@@ -70,7 +70,9 @@ describe('scheduling', () => {
     expect(library.cancelAllScheduledNotificationsAsync).toHaveBeenCalled()
     expect(library.dismissAllNotificationsAsync).toHaveBeenCalled()
   })
+})
 
+describe('foreground alerts', () => {
   it('shows a notification that triggers in the foreground', async () => {
     createDeviceNotificationService()
 
@@ -96,12 +98,17 @@ describe('scheduling', () => {
 })
 
 describe('opening a notification', () => {
-  it('returns the URL of the response that launched the app, and clears it', () => {
+  it('returns the URL of the response that launched the app', () => {
     library.getLastNotificationResponse.mockReturnValue(RESPONSE)
 
-    const url = createDeviceNotificationService().consumeInitialUrl()
+    expect(createDeviceNotificationService().consumeInitialUrl()).toBe(REMINDER.url)
+  })
 
-    expect(url).toBe(REMINDER.url)
+  it('clears the response that launched the app', () => {
+    library.getLastNotificationResponse.mockReturnValue(RESPONSE)
+
+    createDeviceNotificationService().consumeInitialUrl()
+
     expect(library.clearLastNotificationResponse).toHaveBeenCalled()
   })
 

@@ -1,0 +1,48 @@
+import { buildMessage } from '@test/chatFactories'
+import { NOW } from '@test/clock'
+import { BRAND_ID, buildBrand, buildCard, buildClip, buildSecondBrand } from '@test/factories'
+
+import { getCollections, putCollections } from './backup'
+import { addBrand, deleteBrand, updateBrand, useBrandStore } from './brandStore'
+import { usePreferencesStore } from './preferencesStore'
+import { listRecords, putRecords } from './records'
+
+describe('addBrand', () => {
+  it('makes the new brand the active one', () => {
+    addBrand(buildBrand())
+
+    const { activeBrandId } = usePreferencesStore.getState()
+    expect(listRecords(useBrandStore)).toMatchObject([{ id: activeBrandId }])
+  })
+})
+
+describe('updateBrand', () => {
+  it('stores the fields with a new updatedAt', () => {
+    const brand = buildBrand()
+    putRecords(useBrandStore, [brand])
+
+    updateBrand(brand, { ...brand, name: 'Luna Hair' })
+
+    expect(listRecords(useBrandStore)).toEqual([
+      { ...brand, name: 'Luna Hair', updatedAt: NOW.toISOString() },
+    ])
+  })
+})
+
+describe('deleteBrand', () => {
+  function buildBrandCollections(brand = buildBrand()) {
+    const card = buildCard({ brandId: brand.id })
+    const message = buildMessage({ brandId: brand.id })
+    return { brands: [brand], cards: [card], messages: [message], clips: [buildClip(card.id)] }
+  }
+
+  it('leaves exactly the records of the other brand', () => {
+    const otherCollections = buildBrandCollections(buildSecondBrand())
+    putCollections(buildBrandCollections())
+    putCollections(otherCollections)
+
+    deleteBrand(BRAND_ID)
+
+    expect(getCollections()).toEqual(otherCollections)
+  })
+})

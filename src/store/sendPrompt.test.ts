@@ -1,0 +1,67 @@
+import { buildMessage } from '@test/chatFactories'
+import { buildAccount, buildBrand } from '@test/factories'
+import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
+import { startStores, stopStores } from '@test/startStores'
+
+import { deleteMessage, useMessageStore } from './messageStore'
+import { getQuotaSummary } from './quotaStore'
+import { listRecords } from './records'
+import { sendPrompt } from './sendPrompt'
+import { readStoredData } from './storage/readStoredData'
+
+const prompt = buildMessage()
+
+afterEach(stopStores)
+
+function startSignedIn() {
+  return startStores({ account: buildAccount(), brands: [buildBrand()] })
+}
+
+describe('sendPrompt', () => {
+  it('writes the conversation to storage before it resolves', async () => {
+    const services = await startSignedIn()
+
+    await sendPrompt(services, prompt)
+
+    expect((await readStoredData(services.storage)).data.messages).toMatchObject([
+      { id: prompt.id, status: 'sent' },
+      { role: 'assistant', text: REPLY_TEXT },
+    ])
+  })
+
+  it('caches the quota of the response', async () => {
+    const services = await startSignedIn()
+
+    await sendPrompt(services, prompt)
+
+    expect(getQuotaSummary().remainingCount).toBe(2)
+  })
+
+  it.each([
+    [401, 'unauthorized', 'unauthorized'],
+    [402, 'quota_exhausted', 'quotaExhausted'],
+    [409, 'request_id_conflict', 'requestIdConflict'],
+    [429, 'rate_limited', 'rateLimited'],
+    [500, 'internal_error', 'server'],
+    [502, 'invalid_model_output', 'invalidOutput'],
+    [504, 'model_timeout', 'timeout'],
+  ] as const)('stores a %i %s response as the failure reason %s', async (status, code, reason) => {
+    const services = await startSignedIn()
+    services.api.server.respondOnce('/generate', buildErrorResponse(status, code))
+
+    await sendPrompt(services, prompt)
+
+    expect(listRecords(useMessageStore)).toMatchObject([{ status: 'failed', failure: { reason } }])
+  })
+
+  it('stores no failure for a prompt that was deleted during the request', async () => {
+    const services = await startSignedIn()
+    services.api.server.disconnectOnce('/generate')
+
+    const request = sendPrompt(services, prompt)
+    deleteMessage(prompt.id)
+    await request
+
+    expect(listRecords(useMessageStore)).toEqual([])
+  })
+})

@@ -1,0 +1,42 @@
+import type { StoredData } from '@/store/storage/readStoredData'
+
+import { buildCard, buildProEntitlement, buildSteps } from './factories'
+import { createFakeServices, type FakeServices } from './fakes/services'
+import { advanceTime, navigateTo, pressButton, renderApp } from './renderApp'
+import { buildScript, buildTeleprompterPreferences, GRANTED_PERMISSIONS } from './shootFactories'
+
+/** The card that `renderCamera` opens. Its script takes four seconds. */
+export const CAMERA_CARD = buildCard({
+  hook: '',
+  script: buildScript(1),
+  steps: buildSteps(['Wide', 'Hands'], 1),
+})
+
+/** Returns fake services with every recording permission granted. */
+export function createCameraServices(): FakeServices {
+  const services = createFakeServices()
+  services.permissions.store.setState(GRANTED_PERMISSIONS)
+  return services
+}
+
+/** Renders the app on the Camera, with Pro and without a countdown. */
+export async function renderCamera(services: FakeServices, data: Partial<StoredData> = {}) {
+  const preferences = buildTeleprompterPreferences()
+  await renderApp(
+    { cards: [CAMERA_CARD], entitlement: buildProEntitlement(), preferences, ...data },
+    services,
+  )
+  await navigateTo('Camera', { cardId: CAMERA_CARD.id })
+}
+
+/** Starts a recording and leaves it running after `durationMs`. */
+export async function startRecording(durationMs = 0) {
+  await pressButton('Start recording')
+  await advanceTime(durationMs)
+}
+
+export async function recordClip(durationMs = 2000) {
+  await startRecording(durationMs)
+  await pressButton('Stop recording')
+  await advanceTime(0)
+}
