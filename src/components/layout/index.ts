@@ -1,5 +1,3 @@
-export { useBottomOffset, useFloatingBarInset } from '@/components/ui'
-
 export { FloatingBar } from './FloatingBar'
 export { Screen } from './Screen'
 export { ScreenScrollView } from './ScreenScrollView'

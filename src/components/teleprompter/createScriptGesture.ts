@@ -7,7 +7,7 @@ import type { ScriptScroll } from './useScriptScroll'
 
 const DRAG_THRESHOLD = 8
 
-/** A tap calls `onTap`. A drag holds the scroll and moves it, with momentum while it is paused. */
+/** A tap calls `onTap`. A drag overrides the automatic scroll, and has momentum while paused. */
 export function createScriptGesture(
   { position, dragOffset, isDragging, blockHeights, isScrolling }: ScriptScroll,
   onTap: () => void,

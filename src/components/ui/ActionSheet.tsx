@@ -6,9 +6,7 @@ import { ListItem } from './ListItem'
 import { Sheet, type SheetProps } from './Sheet'
 
 interface SheetAction extends ButtonAction {
-  description?: string
   destructive?: boolean
-  disabled?: boolean
 }
 
 interface ActionSheetProps extends Omit<SheetProps, 'children'> {
@@ -30,10 +28,8 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           <ListItem
             key={action.label}
             title={action.label}
-            subtitle={action.description}
             icon={action.icon}
             variant={action.destructive ? 'danger' : 'default'}
-            disabled={action.disabled}
             onPress={() => runAction(action)}
           />
         ))}

@@ -14,7 +14,7 @@ interface ConfirmSheetProps {
   /** Makes the confirm button red. */
   destructive?: boolean
   /** Shows a spinner on the confirm button and keeps the sheet open. */
-  pending?: boolean
+  loading?: boolean
   /** The reason why the last attempt failed. */
   error?: string
   /** Does not close the sheet: set `visible` to false when the action has succeeded. */
@@ -32,34 +32,34 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   destructive = false,
-  pending = false,
+  loading = false,
   error,
   onConfirm,
   onClose,
   children,
 }: ConfirmSheetProps): ReactElement {
-  function closeUnlessPending(): void {
-    if (!pending) onClose()
+  function closeUnlessLoading(): void {
+    if (!loading) onClose()
   }
 
   return (
     <Sheet
       visible={visible}
       title={title}
-      onClose={closeUnlessPending}
+      onClose={closeUnlessLoading}
       footer={
         <>
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            loading={pending}
+            loading={loading}
             onPress={() => onConfirm()}
           />
           <Button
             label={cancelLabel}
             variant="plain"
-            disabled={pending}
-            onPress={closeUnlessPending}
+            disabled={loading}
+            onPress={closeUnlessLoading}
           />
         </>
       }

@@ -1,8 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactElement } from 'react'
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import type { ViewProps } from 'react-native'
 
-import { spacing, useTheme } from '@/theme'
-
+import { Divider } from './Divider'
 import { Surface } from './Surface'
 
 /** A raised card that draws a divider between its direct children, usually `ListItem`s. */
@@ -20,14 +19,3 @@ export function ListGroup({ children, ...props }: ViewProps): ReactElement {
     </Surface>
   )
 }
-
-/** The line between two rows, inset by 16 pt on both sides. */
-export function Divider(): ReactElement {
-  const { colors } = useTheme()
-
-  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />
-}
-
-const styles = StyleSheet.create({
-  divider: { height: 1, marginHorizontal: spacing.lg },
-})

@@ -5,6 +5,7 @@ import { sizes, spacing, useIsLargeText, type CoverName } from '@/theme'
 
 import { Icon, type IconName } from './Icon'
 import { IconTile } from './IconTile'
+import { Spinner } from './Spinner'
 import { Text } from './Text'
 import { Touchable, type TouchableProps } from './Touchable'
 
@@ -21,6 +22,8 @@ export interface ListItemProps extends Omit<TouchableProps, 'children'> {
   /** Content after `value`. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode
   chevron?: boolean
+  /** Replaces the chevron with a spinner and ignores presses. */
+  loading?: boolean
   variant?: 'default' | 'accent' | 'danger'
 }
 
@@ -34,7 +37,9 @@ export function ListItem({
   leading,
   trailing,
   chevron = false,
+  loading = false,
   variant = 'default',
+  disabled,
   style,
   ...props
 }: ListItemProps): ReactElement {
@@ -65,7 +70,8 @@ export function ListItem({
       </View>
       {!isLargeText && valueText}
       {trailing}
-      {chevron && (
+      {loading && <Spinner />}
+      {chevron && !loading && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={18} color="textSecondary" />
         </View>
@@ -77,6 +83,8 @@ export function ListItem({
   return (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-busy={loading}
+      disabled={disabled || loading}
       pressedScale={0.98}
       style={[styles.row, style]}
       {...props}

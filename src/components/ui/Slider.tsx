@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider'
 import type { ReactElement } from 'react'
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { setOpacity, sizes, useTheme } from '@/theme'
 
@@ -13,19 +13,10 @@ interface SliderProps {
   step?: number
   /** Called for each step during a drag. */
   onChange: (value: number) => void
-  style?: StyleProp<ViewStyle>
 }
 
 /** The platform's slider in the theme's colours. */
-export function Slider({
-  label,
-  value,
-  min,
-  max,
-  step = 1,
-  onChange,
-  style,
-}: SliderProps): ReactElement {
+export function Slider({ label, value, min, max, step = 1, onChange }: SliderProps): ReactElement {
   const { colors, colorScheme } = useTheme()
 
   return (
@@ -43,7 +34,7 @@ export function Slider({
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={setOpacity(colors.inputBorder, 0.45)}
       thumbTintColor={colorScheme === 'dark' ? colors.onFill : colors.accentFill}
-      style={[styles.slider, style]}
+      style={styles.slider}
     />
   )
 }

@@ -11,7 +11,7 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {
-  /** The scale while pressed. Use 0.98 for a full-width card and 1 for a row in a group. */
+  /** The scale while pressed. Use 0.98 for a full-width card or row. */
   pressedScale?: number
   style?: StyleProp<ViewStyle>
   children?: ReactNode

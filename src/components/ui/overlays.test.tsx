@@ -127,14 +127,14 @@ describe('ConfirmSheet', () => {
     )
   }
 
-  it('disables the confirm button while pending', () => {
-    renderConfirmSheet({ pending: true })
+  it('disables the confirm button while loading', () => {
+    renderConfirmSheet({ loading: true })
 
     expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled()
   })
 
-  it('ignores Close while pending', async () => {
-    renderConfirmSheet({ pending: true })
+  it('ignores Close while loading', async () => {
+    renderConfirmSheet({ loading: true })
 
     await pressButton('Close')
 

@@ -5,7 +5,7 @@ import { Button, Text } from '@/components/ui'
 import { formatDuration } from '@/domain/dates'
 import { spacing } from '@/theme'
 
-import { useRemainingSeconds } from './useRemainingSeconds'
+import { useCountdown } from './useCountdown'
 
 const RESEND_DELAY_SEC = 30
 
@@ -21,7 +21,7 @@ export function ResendButton({
   isPending,
   onPress,
 }: ResendButtonProps): ReactElement {
-  const remainingSec = useRemainingSeconds(RESEND_DELAY_SEC)
+  const remainingSec = useCountdown(RESEND_DELAY_SEC)
 
   if (remainingSec > 0 && !isCodeExpired && !isPending) {
     return (

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
-import { ConfirmSheet, ListItem, Spinner } from '@/components/ui'
+import { ConfirmSheet, ListItem } from '@/components/ui'
 import { MAX_BACKUP_SIZE_MB } from '@/domain/backup/backup'
 import { useNow } from '@/hooks/useNow'
 import { formatShortDate } from '@/services/locale'
@@ -35,10 +35,8 @@ export function ExportBackupItem(): ReactElement {
         }
         icon="upload"
         iconColor="teal"
-        chevron={!isPending}
-        trailing={isPending && <Spinner label="Exporting" />}
-        aria-busy={isPending}
-        disabled={isPending}
+        chevron
+        loading={isPending}
         onPress={unreadableData.length > 0 ? () => setIsWarningVisible(true) : startExport}
       />
       <ConfirmSheet
@@ -55,7 +53,7 @@ export function ExportBackupItem(): ReactElement {
           title={`Your backup needs ${nextPart.count} files`}
           message={`One file holds up to ${MAX_BACKUP_SIZE_MB} MB. Save them all, and restore each one to get everything back.`}
           confirmLabel={`Export file ${nextPart.number} of ${nextPart.count}`}
-          pending={isPending}
+          loading={isPending}
           onConfirm={exportBackup}
           onClose={cancelExport}
         />

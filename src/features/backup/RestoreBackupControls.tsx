@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Button, ConfirmSheet, ListItem, Spinner } from '@/components/ui'
+import { Button, ConfirmSheet, ListItem } from '@/components/ui'
 
 import { formatBackupError } from './backupLabels'
 import { RestorePreviewSheet } from './RestorePreviewSheet'
@@ -36,10 +36,8 @@ export function RestoreBackupItem(): ReactElement {
         title={RESTORE_LABEL}
         icon="download"
         iconColor="green"
-        chevron={!picker.isPending}
-        trailing={picker.isPending && <Spinner label="Reading the backup" />}
-        aria-busy={picker.isPending}
-        disabled={picker.isPending}
+        chevron
+        loading={picker.isPending}
         onPress={picker.pickFile}
       />
       <PickerResultSheet picker={picker} />

@@ -52,7 +52,7 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
       title="Restore this backup?"
       message={`Exported on ${exportDate}.`}
       confirmLabel="Restore"
-      pending={isPending}
+      loading={isPending}
       onConfirm={mutate}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { Badge, ListItem } from '@/components/ui'
+import { ListItem, ProBadge } from '@/components/ui'
 import type { AccessRequest } from '@/domain/billing/access'
 import { useAccess } from '@/hooks/useAccess'
 import { useBrandStore } from '@/store/brandStore'
@@ -23,7 +23,7 @@ export function AddBrandItem({ onNavigate }: { onNavigate?: () => void }): React
       icon="plus"
       variant="accent"
       title="Add brand"
-      trailing={!isAllowed(request) && <Badge icon="lock" label="Pro" />}
+      trailing={!isAllowed(request) && <ProBadge />}
       onPress={openEditor}
     />
   )

@@ -8,7 +8,7 @@ import type { RootScreenProps } from '@/navigation/routes'
 import { addBrand, deleteBrand, updateBrand, useBrandStore } from '@/store/brandStore'
 
 import { BrandForm } from './BrandForm'
-import { DeleteBrandButton } from './DeleteBrandButton'
+import { DeleteBrandItem } from './DeleteBrandItem'
 import { useBrandForm } from './useBrandForm'
 import { useLeaveConfirmation } from './useLeaveConfirmation'
 
@@ -42,7 +42,7 @@ export function BrandEditorScreen({
     <Screen>
       <StackHeader title={brand ? 'Edit brand' : 'New brand'} />
       <BrandForm form={form} onSave={saveAndClose}>
-        {brand && <DeleteBrandButton brand={brand} onDelete={() => deleteAndClose(brand.id)} />}
+        {brand && <DeleteBrandItem brand={brand} onDelete={() => deleteAndClose(brand.id)} />}
       </BrandForm>
       <ConfirmSheet
         visible={isConfirming}

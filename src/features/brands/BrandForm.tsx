@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useController } from 'react-hook-form'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { ScreenScrollView, StickyFooter } from '@/components/layout'
 import {
   Button,
-  ChipGroup,
-  Text,
+  ChipField,
   TextField,
   triggerHaptic,
-  type ChipGroupProps,
   type ChipOption,
   type TextFieldProps,
 } from '@/components/ui'
@@ -95,6 +93,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
           options={TONE_OPTIONS}
           value={tone.value}
           onChange={tone.onChange}
+          style={styles.chipField}
         />
         {tone.value === 'custom' && (
           <BrandTextField
@@ -112,6 +111,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
           options={SECTOR_OPTIONS}
           value={sector.value}
           onChange={sector.onChange}
+          style={styles.chipField}
         />
         <LanguageField value={language.value} onChange={language.onChange} />
         {children}
@@ -144,19 +144,8 @@ function BrandTextField({ control, name, ...props }: BrandTextFieldProps): React
   )
 }
 
-function ChipField<Value>(props: ChipGroupProps<Value>): ReactElement {
-  return (
-    <View style={styles.chipField}>
-      <Text variant="overline" color="textSecondary">
-        {props.label}
-      </Text>
-      <ChipGroup {...props} />
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
   fields: { gap: 14, paddingTop: 2 },
   description: { minHeight: 72 },
-  chipField: { gap: spacing.xs, marginBottom: -spacing.xs },
+  chipField: { marginBottom: -spacing.xs },
 })

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
-import { Badge, Button, ListGroup, ListItem, Sheet } from '@/components/ui'
+import { Button, ListGroup, ListItem, ProBadge, Sheet } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { formatCount } from '@/domain/text'
-import { useAccess } from '@/hooks/useAccess'
+import { useCameraAccess } from '@/features/shoot'
 
 /** Starts a shoot of `cards`, in their order. */
 export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): ReactElement | null {
   const navigation = useNavigation()
-  const { isAllowed, runWithAccess } = useAccess()
+  const { isCameraLocked, openCamera } = useCameraAccess()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const [firstCard] = cards
 
@@ -20,14 +20,14 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
     batchCardIds: isBatch ? cards.map((card) => card.id) : undefined,
   }
 
-  function openTeleprompter(): void {
+  function selectTeleprompter(): void {
     setIsSheetVisible(false)
     navigation.navigate('Teleprompter', params)
   }
 
-  function openCamera(): void {
+  function selectCamera(): void {
     setIsSheetVisible(false)
-    runWithAccess({ feature: 'camera' }, () => navigation.navigate('Camera', params))
+    openCamera(params)
   }
 
   return (
@@ -51,16 +51,16 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
             icon="align-left"
             iconColor="blue"
             chevron
-            onPress={openTeleprompter}
+            onPress={selectTeleprompter}
           />
           <ListItem
             title="Camera"
             subtitle="Record while you read"
             icon="video"
             iconColor="rose"
-            trailing={!isAllowed({ feature: 'camera' }) && <Badge label="Pro" icon="lock" />}
+            trailing={isCameraLocked && <ProBadge />}
             chevron
-            onPress={openCamera}
+            onPress={selectCamera}
           />
         </ListGroup>
       </Sheet>

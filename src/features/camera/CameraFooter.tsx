@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useBottomOffset } from '@/components/layout'
-import { Badge, Text } from '@/components/ui'
+import { Badge, Text, useBottomOffset } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { getCardClips, isUnfinished } from '@/domain/clips/clip'
 import { getChecklist } from '@/domain/teleprompter/checklist'

@@ -17,7 +17,7 @@ interface CameraHeaderProps {
   batch: ShootBatch | null
 }
 
-/** The row beneath the script: the clip timer and, until a recording starts, the ways to leave. */
+/** The row beneath the script: the clip timer and, until a recording starts, Close and Skip. */
 export function CameraHeader({ state, card, batch }: CameraHeaderProps): ReactElement {
   const navigation = useNavigation()
 

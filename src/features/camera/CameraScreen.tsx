@@ -20,7 +20,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
   return (
     <ShootingScreen cardId={route.params.cardId}>
       {(card) =>
-        permissions.areSettled ? (
+        permissions.canRecord ? (
           <CaptureSession
             key={card.id}
             card={card}

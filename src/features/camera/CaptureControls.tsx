@@ -30,7 +30,7 @@ interface CaptureControlsProps {
   onOpenTeleprompter: () => void
 }
 
-/** Everything beneath the script. */
+/** The header, toolbar, buttons and footer beneath the script. */
 export function CaptureControls({
   card,
   batch,
@@ -65,7 +65,7 @@ export function CaptureControls({
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
         <CameraHeader state={state} card={card} batch={batch} />
-        <View style={styles.centre}>
+        <View style={styles.center}>
           {isIdle(state) && (
             <ScrollView alwaysBounceVertical={false} style={styles.notice}>
               <RecordingNotice
@@ -119,7 +119,7 @@ export function CaptureControls({
 
 const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
-  centre: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
+  center: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
   notice: { flexGrow: 0 },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 })

@@ -14,7 +14,7 @@ interface RecordingNoticeProps {
   onOpenTeleprompter: () => void
 }
 
-/** What the user must know before starting a recording, if anything. */
+/** A banner for a locked Camera, or for a script longer than `MAX_CLIP_DURATION_SEC`. */
 export function RecordingNotice({
   timing,
   isLocked,

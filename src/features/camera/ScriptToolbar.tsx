@@ -21,17 +21,17 @@ interface ScriptToolbarProps {
 /** The script's speed, size and timing. A slider opens in place, so the script stays in view. */
 export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElement {
   const { cameraFontSize, countdownSec } = usePreferencesStore((state) => state.teleprompter)
-  const [openControl, setOpenControl] = useState<'speed' | 'fontSize' | 'timing' | null>(null)
+  const [visibleControl, setVisibleControl] = useState<'speed' | 'fontSize' | 'timing' | null>(null)
 
   function closeControl(): void {
-    setOpenControl(null)
+    setVisibleControl(null)
   }
 
-  if (openControl === 'speed' || openControl === 'fontSize') {
+  if (visibleControl === 'speed' || visibleControl === 'fontSize') {
     return (
       <View style={styles.sliderPanel}>
         <View style={styles.slider}>
-          {openControl === 'speed' ? (
+          {visibleControl === 'speed' ? (
             <SpeedSlider timing={timing} />
           ) : (
             <FontSizeSlider
@@ -66,13 +66,13 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
             icon="fast-forward"
             label={`${timing.wordsPerMinute} wpm`}
             aria-label={`Speed, ${timing.wordsPerMinute} wpm`}
-            onPress={() => setOpenControl('speed')}
+            onPress={() => setVisibleControl('speed')}
           />
           <Chip
             icon="type"
             label={`${cameraFontSize} pt`}
             aria-label={`Text size, ${cameraFontSize} pt`}
-            onPress={() => setOpenControl('fontSize')}
+            onPress={() => setVisibleControl('fontSize')}
           />
         </>
       )}
@@ -81,10 +81,10 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
           icon="clock"
           label={formatCountdown(countdownSec)}
           aria-label={`Timing, countdown ${formatCountdown(countdownSec)}`}
-          onPress={() => setOpenControl('timing')}
+          onPress={() => setVisibleControl('timing')}
         />
       )}
-      <TimingSheet timing={timing} visible={openControl === 'timing'} onClose={closeControl} />
+      <TimingSheet timing={timing} visible={visibleControl === 'timing'} onClose={closeControl} />
     </ScrollView>
   )
 }

@@ -30,7 +30,7 @@ export interface Recorder {
   requestStop: (stopReason: StopReason) => void
 }
 
-/** Runs the recorder's state machine: each effect performs what one state asks of the camera. */
+/** Runs the recorder's state machine: each effect makes the camera calls of one state. */
 export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle | null>): Recorder {
   const navigation = useNavigation()
   const services = useServices()
@@ -88,10 +88,10 @@ export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle 
     handleRef.current?.stopRecording()
     // iOS ignores a stop that precedes its asynchronous start, so the stop is repeated. The timeout
     // sums the intervals, because the clock also advances while the app is suspended.
-    let waitedMs = 0
+    let elapsedMs = 0
     const timer = setInterval(() => {
-      waitedMs += STOP_RETRY_INTERVAL_MS
-      if (waitedMs < STOP_TIMEOUT_MS) handleRef.current?.stopRecording()
+      elapsedMs += STOP_RETRY_INTERVAL_MS
+      if (elapsedMs < STOP_TIMEOUT_MS) handleRef.current?.stopRecording()
       else failRecording(new Error(`Recording did not stop within ${STOP_TIMEOUT_MS} ms`))
     }, STOP_RETRY_INTERVAL_MS)
     return () => clearInterval(timer)

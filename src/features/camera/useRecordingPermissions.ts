@@ -10,13 +10,13 @@ export const RECORDING_PERMISSIONS = ['camera', 'microphone', 'photoLibrary'] as
 export type RecordingPermission = (typeof RECORDING_PERMISSIONS)[number]
 
 export interface RecordingPermissions {
-  areSettled: boolean
-  /** The first missing permission, if the user has refused it. */
+  canRecord: boolean
+  /** The first missing permission, if the user has denied it. */
   deniedPermission: RecordingPermission | undefined
   /** True only after the user has chosen to record without the microphone. */
   isMuted: boolean
   isRequesting: boolean
-  /** Shows the system prompts in order, and stops at the first refusal. */
+  /** Shows the system prompts in order, and stops at the first denial. */
   requestPermissions: () => void
   acceptMutedRecording: () => void
 }
@@ -31,7 +31,7 @@ export function useRecordingPermissions(): RecordingPermissions {
     (name) => statuses[name] !== 'granted' && !(name === 'microphone' && isMuted),
   )
 
-  async function requestUntilRefused(): Promise<RecordingPermission | null> {
+  async function requestUntilDenied(): Promise<RecordingPermission | null> {
     for (const name of missingPermissions) {
       if ((await requestPermission(services, name)) !== 'granted') return name
     }
@@ -39,18 +39,18 @@ export function useRecordingPermissions(): RecordingPermissions {
   }
 
   const request = useMutation({
-    mutationFn: requestUntilRefused,
+    mutationFn: requestUntilDenied,
     onError: (error) => showError('Couldn’t ask for access. Try again.', error),
   })
 
   const [nextPermission] = missingPermissions
-  // After one refusal Android can still prompt, so the status alone does not show it.
+  // After one denial Android can still prompt, so the status alone does not show it.
   const isDenied =
     nextPermission !== undefined &&
     (statuses[nextPermission] === 'blocked' || request.data === nextPermission)
 
   return {
-    areSettled: nextPermission === undefined,
+    canRecord: nextPermission === undefined,
     deniedPermission: isDenied ? nextPermission : undefined,
     isMuted,
     isRequesting: request.isPending,

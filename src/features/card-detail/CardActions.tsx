@@ -16,12 +16,12 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
   const { id, favourite } = card
   const navigation = useNavigation()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
-  const [openSheet, setOpenSheet] = useState<'export' | 'menu' | null>(null)
+  const [visibleSheet, setVisibleSheet] = useState<'export' | 'menu' | null>(null)
   const runOnce = useOncePerFocus()
   const { requestDeletion, confirmation } = useDeleteCard(() => runOnce(navigation.goBack))
 
   function closeSheet(): void {
-    setOpenSheet(null)
+    setVisibleSheet(null)
   }
 
   function handleFavouritePress(): void {
@@ -44,13 +44,13 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
         color={favourite ? 'favourite' : 'text'}
         onPress={handleFavouritePress}
       />
-      <IconButton icon="share" label="Export" onPress={() => setOpenSheet('export')} />
-      <IconButton icon="more-horizontal" label="More" onPress={() => setOpenSheet('menu')} />
+      <IconButton icon="share" label="Export" onPress={() => setVisibleSheet('export')} />
+      <IconButton icon="more-horizontal" label="More" onPress={() => setVisibleSheet('menu')} />
       {isKeyboardVisible && (
         <IconButton icon="check" label="Done" variant="accent" onPress={() => Keyboard.dismiss()} />
       )}
-      {openSheet === 'export' && <ExportSheet visible card={card} onClose={closeSheet} />}
-      {openSheet === 'menu' && (
+      {visibleSheet === 'export' && <ExportSheet card={card} onClose={closeSheet} />}
+      {visibleSheet === 'menu' && (
         <ActionSheet
           visible
           title={getCardTitle(card)}

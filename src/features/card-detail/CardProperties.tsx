@@ -18,10 +18,10 @@ type SheetName = 'status' | 'date' | 'dateForStatus' | 'brand'
 export function CardProperties({ card }: { card: VideoCard }): ReactElement {
   const { id, brandId, status, scheduledAt, reminderOffsetMin } = card
   const brands = useBrands()
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null)
+  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null)
 
   function closeSheet(): void {
-    setOpenSheet(null)
+    setVisibleSheet(null)
   }
 
   function applyStatus(nextStatus: CardStatus): void {
@@ -29,7 +29,7 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
   }
 
   function selectStatus(nextStatus: CardStatus): void {
-    if (nextStatus === 'scheduled') setOpenSheet('dateForStatus')
+    if (nextStatus === 'scheduled') setVisibleSheet('dateForStatus')
     else applyStatus(nextStatus)
   }
 
@@ -41,28 +41,28 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
           title="Status"
           aria-label={`Status, ${CARD_STATUS_LABELS[status]}`}
           trailing={<StatusBadge status={status} />}
-          onPress={() => setOpenSheet('status')}
+          onPress={() => setVisibleSheet('status')}
         />
         <ScheduleItem
           status={status}
           scheduledAt={scheduledAt}
           reminderOffsetMin={reminderOffsetMin}
-          onPress={() => setOpenSheet('date')}
+          onPress={() => setVisibleSheet('date')}
         />
         {brands.length > 1 && (
           <ListItem
             chevron
             title="Brand"
             value={brands.find((brand) => brand.id === brandId)?.name}
-            onPress={() => setOpenSheet('brand')}
+            onPress={() => setVisibleSheet('brand')}
           />
         )}
       </ListGroup>
-      {openSheet === 'status' && (
+      {visibleSheet === 'status' && (
         <StatusSheet card={card} onSelect={selectStatus} onClose={closeSheet} />
       )}
-      {openSheet === 'date' && <ScheduleSheet visible card={card} onClose={closeSheet} />}
-      {openSheet === 'dateForStatus' && (
+      {visibleSheet === 'date' && <ScheduleSheet visible card={card} onClose={closeSheet} />}
+      {visibleSheet === 'dateForStatus' && (
         <ScheduleSheet
           visible
           // The sheet offers a reminder only for an unshot card.
@@ -71,7 +71,7 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'brand' && (
+      {visibleSheet === 'brand' && (
         <OptionSheet
           visible
           title="Move to another brand"

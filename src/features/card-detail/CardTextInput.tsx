@@ -9,7 +9,7 @@ interface CardTextInputProps extends GrowingTextInputProps {
 }
 
 /**
- * Refuses an edit past `maxLength` with a message, where the native prop would cut a paste
+ * Rejects an edit past `maxLength` with a message, where the native prop would cut a paste
  * silently. With `onSubmitEditing`, the return key submits instead of adding a line.
  */
 export function CardTextInput({

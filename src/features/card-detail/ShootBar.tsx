@@ -4,27 +4,22 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { FloatingBar } from '@/components/layout'
 import { Button, IconButton } from '@/components/ui'
-import { useAccess } from '@/hooks/useAccess'
+import { useCameraAccess } from '@/features/shoot'
 
 /** The window width at which both labels fit, at the default text size. */
 const MIN_WIDTHS = { large: 360, small: 320 } as const
 
 export function ShootBar({ cardId }: { cardId: string }): ReactElement {
   const navigation = useNavigation()
-  const { isAllowed, runWithAccess } = useAccess()
+  const { isCameraLocked, openCamera } = useCameraAccess()
   const { width, fontScale } = useWindowDimensions()
   const scaledWidth = width / fontScale
   const size = scaledWidth >= MIN_WIDTHS.large ? 'large' : 'small'
-  const canRecord = isAllowed({ feature: 'camera' })
-
-  function openCamera(): void {
-    runWithAccess({ feature: 'camera' }, () => navigation.navigate('Camera', { cardId }))
-  }
 
   const recordProps = {
     label: 'Record',
-    accessibilityHint: canRecord ? undefined : 'Needs Hookline Pro',
-    onPress: openCamera,
+    accessibilityHint: isCameraLocked ? 'Needs Hookline Pro' : undefined,
+    onPress: () => openCamera({ cardId }),
   }
 
   return (
@@ -38,7 +33,7 @@ export function ShootBar({ cardId }: { cardId: string }): ReactElement {
       />
       {scaledWidth >= MIN_WIDTHS.small ? (
         <Button
-          icon={canRecord ? 'video' : 'lock'}
+          icon={isCameraLocked ? 'lock' : 'video'}
           variant="secondary"
           size={size}
           {...recordProps}

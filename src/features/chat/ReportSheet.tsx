@@ -34,7 +34,7 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
       title="Report this reply?"
       message="If it is offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages are not."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}
-      pending={report.isPending}
+      loading={report.isPending}
       error={report.error ? describeRequestError(report.error, now) : undefined}
       onConfirm={isSignedIn ? report.mutate : () => openSignIn(report.mutate)}
       onClose={onClose}

@@ -19,7 +19,7 @@ export function useChatParams(brandId: string, inputRef: RefObject<TextInput | n
   }, [templateId, brandId, navigation])
 
   useEffect(() => {
-    if (!shouldFocusInput) return
+    if (!shouldFocusInput) return undefined
     // The input cannot take focus until the tab's native view is attached, one frame later.
     const frame = requestAnimationFrame(() => {
       inputRef.current?.focus()

@@ -27,7 +27,7 @@ export function CopyButton({ text, label, variant }: CopyButtonProps): ReactElem
   })
 
   useEffect(() => {
-    if (!isSuccess) return
+    if (!isSuccess) return undefined
     const timer = setTimeout(reset, CONFIRMATION_DURATION_MS)
     return () => clearTimeout(timer)
   }, [isSuccess, reset])

@@ -23,11 +23,10 @@ const PLATFORM_OPTIONS = SOCIAL_PLATFORM_IDS.map((id) => ({
 
 interface ExportSheetProps {
   card: VideoCard
-  visible: boolean
   onClose: () => void
 }
 
-export function ExportSheet({ card, visible, onClose }: ExportSheetProps): ReactElement {
+export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
   const navigation = useNavigation()
   const [platformId, setPlatformId] = useState<SocialPlatformId>('instagram')
 
@@ -48,7 +47,7 @@ export function ExportSheet({ card, visible, onClose }: ExportSheetProps): React
   )
 
   return (
-    <Sheet title="Export" visible={visible} onClose={onClose} footer={footer}>
+    <Sheet visible title="Export" onClose={onClose} footer={footer}>
       <View style={styles.caption}>
         <Text role="heading" variant="overline" color="textSecondary">
           Copy the caption for

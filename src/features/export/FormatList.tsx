@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { ListGroup, ListItem, Spinner, type ListItemProps } from '@/components/ui'
+import { ListGroup, ListItem, type ListItemProps } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 
 import { useShareCard, type ExportFormat } from './useShareCard'
@@ -24,9 +24,8 @@ export function FormatList({ card }: { card: VideoCard }): ReactElement {
         <ListItem
           key={format}
           {...itemProps}
-          aria-busy={format === pendingFormat}
-          chevron={format !== pendingFormat}
-          trailing={format === pendingFormat && <Spinner />}
+          chevron
+          loading={format === pendingFormat}
           // Android rejects a second share while the first is open.
           disabled={pendingFormat !== null}
           onPress={() => shareCard(format)}

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button, type ButtonAction } from '@/components/ui'
-import { spacing } from '@/theme'
-
-import { useIsNarrowWindow } from './useIsNarrowWindow'
+import { spacing, useIsNarrowWindow } from '@/theme'
 
 export interface CoverActionsProps {
   primaryAction: ButtonAction

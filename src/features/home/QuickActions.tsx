@@ -4,9 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Icon, Text, Touchable, useSurfaceStyle, type ButtonAction } from '@/components/ui'
 import { useCreateCard } from '@/hooks/useCreateCard'
-import { radii, spacing } from '@/theme'
-
-import { useIsNarrowWindow } from './useIsNarrowWindow'
+import { radii, spacing, useIsNarrowWindow } from '@/theme'
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.2
 

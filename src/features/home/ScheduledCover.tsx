@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import type { ButtonAction } from '@/components/ui'
 import type { DatedCard } from '@/domain/planning/agenda'
 import { getSpokenText } from '@/domain/script/spokenText'
-import { useAccess } from '@/hooks/useAccess'
+import { useCameraAccess } from '@/features/shoot'
 import { formatDateTime } from '@/services/locale'
 
 import { CardCover } from './CardCover'
@@ -19,7 +19,7 @@ interface ScheduledCoverProps {
 
 export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): ReactElement {
   const navigation = useNavigation()
-  const { isAllowed, runWithAccess } = useAccess()
+  const { isCameraLocked, openCamera } = useCameraAccess()
   const params = { cardId: card.id }
 
   const writeAction: ButtonAction = {
@@ -42,9 +42,8 @@ export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): Reac
       primaryAction={getSpokenText(card) === '' ? writeAction : teleprompterAction}
       secondaryAction={{
         label: 'Record',
-        icon: isAllowed({ feature: 'camera' }) ? 'video' : 'lock',
-        onPress: () =>
-          runWithAccess({ feature: 'camera' }, () => navigation.navigate('Camera', params)),
+        icon: isCameraLocked ? 'lock' : 'video',
+        onPress: () => openCamera(params),
       }}
     />
   )

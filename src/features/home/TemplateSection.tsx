@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { Badge, ListGroup, ListItem } from '@/components/ui'
+import { ListGroup, ListItem, ProBadge } from '@/components/ui'
 import type { Sector } from '@/domain/brands/brand'
 import { getSectorTemplates } from '@/domain/templates'
 import { useAccess } from '@/hooks/useAccess'
@@ -26,9 +26,7 @@ export function TemplateSection({ sector }: { sector: Sector }): ReactElement {
             subtitle={description}
             icon={icon}
             iconColor={ROW_COLORS[index]}
-            trailing={
-              !isAllowed({ feature: 'template', proOnly }) && <Badge label="Pro" icon="lock" />
-            }
+            trailing={!isAllowed({ feature: 'template', proOnly }) && <ProBadge />}
             chevron
             onPress={() =>
               runWithAccess({ feature: 'template', proOnly }, () =>

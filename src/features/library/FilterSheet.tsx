@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ChipGroup, Sheet, Text, type ChipOption } from '@/components/ui'
+import { Button, ChipField, Sheet } from '@/components/ui'
 import { DEFAULT_FILTERS, hasActiveFilters } from '@/domain/cards/filters'
 import { formatCount } from '@/domain/text'
 import { useBrands } from '@/hooks/useBrands'
@@ -9,6 +9,8 @@ import { spacing } from '@/theme'
 
 import { DATE_OPTIONS, STATUS_OPTIONS } from './filterOptions'
 import type { FilterProps } from './useLibraryFilters'
+
+const ANY_OPTION = { value: null, label: 'Any' }
 
 interface FilterSheetProps extends FilterProps {
   visible: boolean
@@ -46,27 +48,27 @@ export function FilterSheet({
         </View>
       }
     >
-      <FilterGroup
+      <ChipField
         label="Status"
-        options={STATUS_OPTIONS}
+        options={[ANY_OPTION, ...STATUS_OPTIONS]}
         value={filters.status}
         onChange={(status) => onChange({ status })}
       />
-      <FilterGroup
+      <ChipField
         label="Shoot date"
-        options={DATE_OPTIONS}
+        options={[ANY_OPTION, ...DATE_OPTIONS]}
         value={filters.hasDate}
         onChange={(hasDate) => onChange({ hasDate })}
       />
-      <FilterGroup
+      <ChipField
         label="Brand"
-        options={brandOptions}
+        options={[ANY_OPTION, ...brandOptions]}
         value={filters.brandId}
         onChange={(brandId) => onChange({ brandId })}
       />
-      <FilterGroup
+      <ChipField
         label="Favourites"
-        options={[{ value: true, label: 'Favourites only', icon: 'star' }]}
+        options={[ANY_OPTION, { value: true, label: 'Favourites only', icon: 'star' }]}
         value={filters.favouritesOnly ? true : null}
         onChange={(value) => onChange({ favouritesOnly: value === true })}
       />
@@ -74,27 +76,7 @@ export function FilterSheet({
   )
 }
 
-interface FilterGroupProps<Value> {
-  label: string
-  options: readonly ChipOption<Value>[]
-  /** `null` selects "Any". */
-  value: Value | null
-  onChange: (value: Value | null) => void
-}
-
-function FilterGroup<Value>({ options, ...props }: FilterGroupProps<Value>): ReactElement {
-  return (
-    <View style={styles.group}>
-      <Text variant="overline" color="textSecondary">
-        {props.label}
-      </Text>
-      <ChipGroup options={[{ value: null, label: 'Any' }, ...options]} {...props} />
-    </View>
-  )
-}
-
 const styles = StyleSheet.create({
-  group: { gap: spacing.xs },
   footer: { flexDirection: 'row', gap: spacing.sm },
   showButton: { flex: 1 },
 })

@@ -18,7 +18,7 @@ import { useLibraryFilters } from './useLibraryFilters'
 export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElement {
   const createCard = useCreateCard()
   const [filters, changeFilters] = useLibraryFilters(route.params?.status)
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false)
+  const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false)
   const { cards, matches } = useLibraryCards(filters)
 
   function openNewCard(): void {
@@ -49,7 +49,11 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
         subtitle={<LibrarySummary matches={matches} filters={filters} onChange={changeFilters} />}
         actions={
           <>
-            <IconButton icon="sliders" label="Filters" onPress={() => setIsFilterSheetOpen(true)} />
+            <IconButton
+              icon="sliders"
+              label="Filters"
+              onPress={() => setIsFilterSheetVisible(true)}
+            />
             {newCardButton}
           </>
         }
@@ -61,11 +65,11 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
         <NoMatches cards={cards} filters={filters} onChange={changeFilters} />
       )}
       <FilterSheet
-        visible={isFilterSheetOpen}
+        visible={isFilterSheetVisible}
         filters={filters}
         matchCount={matches.length}
         onChange={changeFilters}
-        onClose={() => setIsFilterSheetOpen(false)}
+        onClose={() => setIsFilterSheetVisible(false)}
       />
     </Screen>
   )

@@ -5,7 +5,7 @@ import { CoverFan } from '@/components/cards'
 import { Icon } from '@/components/ui'
 import { coverColors, radii, spacing } from '@/theme'
 
-import { IllustrationText } from './IllustrationFrame'
+import { IllustrationText } from './IllustrationText'
 
 /** Three covers, the middle one with a hook. */
 export function IdeasIllustration(): ReactElement {

@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 
-import { Text, type TextProps } from '@/components/ui'
-
 const CANVAS_WIDTH = 390
 const CANVAS_HEIGHT = 370
 const MAX_SCALE = 1.1
@@ -20,11 +18,6 @@ export function IllustrationFrame({ children }: { children: ReactNode }): ReactE
       <View style={[styles.canvas, { transform: [{ scale }] }]}>{children}</View>
     </View>
   )
-}
-
-/** Text that is part of an illustration, so it ignores the system text size. */
-export function IllustrationText(props: TextProps): ReactElement {
-  return <Text allowFontScaling={false} {...props} />
 }
 
 const styles = StyleSheet.create({

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui'
-import { spacing } from '@/theme'
+import { spacing, useIsNarrowWindow } from '@/theme'
 
 import { IllustrationFrame } from './IllustrationFrame'
-
-const NARROW_WIDTH = 360
 
 export interface PanelContent {
   title: string
@@ -27,7 +25,7 @@ export function OnboardingPanel({
   width,
   isCurrent,
 }: OnboardingPanelProps): ReactElement {
-  const isNarrow = width < NARROW_WIDTH
+  const isNarrow = useIsNarrowWindow()
 
   return (
     <View aria-hidden={!isCurrent} style={[styles.panel, { width }]}>

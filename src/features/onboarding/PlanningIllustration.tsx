@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Gradient, Icon, IconTile, Surface, type IconName } from '@/components/ui'
 import { coverGradients, radii, spacing, useTheme, type CoverName } from '@/theme'
 
-import { IllustrationText } from './IllustrationFrame'
+import { IllustrationText } from './IllustrationText'
 
 const DAYS: { initial: string; shoot?: { cover: CoverName; icon: IconName } }[] = [
   { initial: 'M', shoot: { cover: 'teal', icon: 'check' } },

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { CheckMark, Icon, Surface } from '@/components/ui'
 import { radii, shootingColors, spacing, useTheme } from '@/theme'
 
-import { IllustrationText } from './IllustrationFrame'
+import { IllustrationText } from './IllustrationText'
 
 /** A phone that shows the teleprompter, with two steps of the shooting checklist. */
 export function TeleprompterIllustration(): ReactElement {

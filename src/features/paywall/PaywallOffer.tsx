@@ -15,7 +15,7 @@ import { BENEFITS } from './benefits'
 import { PaywallFooter } from './PaywallFooter'
 import { PaywallHeader } from './PaywallHeader'
 import { PlanList } from './PlanList'
-import { useIsShortScreen } from './useIsShortScreen'
+import { useIsShortWindow } from './useIsShortWindow'
 import { usePurchase } from './usePurchase'
 
 /** What the Paywall shows to a user without Pro. */
@@ -23,7 +23,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   // On a short screen the list would push the prices out of view.
-  const areBenefitsBelowPlans = useIsShortScreen()
+  const areBenefitsBelowPlans = useIsShortWindow()
   const { billing } = useServices()
   const purchase = usePurchase()
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('monthly')

@@ -11,7 +11,7 @@ import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS } from './benefits'
-import { useIsShortScreen } from './useIsShortScreen'
+import { useIsShortWindow } from './useIsShortWindow'
 
 const TITLE = 'You’re on Pro'
 
@@ -23,7 +23,7 @@ interface PaywallSuccessProps {
 /** What the Paywall shows once Pro is active. */
 export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps): ReactElement {
   const insets = useSafeAreaInsets()
-  const isShortScreen = useIsShortScreen()
+  const isShortWindow = useIsShortWindow()
   const plan = useEntitlementStore((state) => state.entitlement.plan)
   const benefits = { ...BENEFITS, quota: { ...BENEFITS.quota, title: formatPlanQuota(plan) } }
   useAnnouncement(TITLE)
@@ -43,7 +43,7 @@ export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps):
           </Text>
         </View>
         <View style={styles.benefits}>
-          <BenefitList benefits={Object.values(benefits)} compact={isShortScreen} />
+          <BenefitList benefits={Object.values(benefits)} compact={isShortWindow} />
         </View>
       </ScreenScrollView>
       <StickyFooter>

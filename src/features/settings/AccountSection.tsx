@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
-import { ListItem, showToast, Spinner } from '@/components/ui'
+import { ListItem, showToast } from '@/components/ui'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
 import { signOut, useSessionStore } from '@/store/sessionStore'
@@ -40,9 +40,7 @@ export function AccountSection(): ReactElement {
         title="Sign out"
         icon="log-out"
         variant="accent"
-        trailing={signOutMutation.isPending && <Spinner label="Signing out" />}
-        aria-busy={signOutMutation.isPending}
-        disabled={signOutMutation.isPending}
+        loading={signOutMutation.isPending}
         onPress={() => signOutMutation.mutate()}
       />
       <DeleteAccountItem />

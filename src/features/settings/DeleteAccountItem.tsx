@@ -41,7 +41,7 @@ export function DeleteAccountItem(): ReactElement {
         message="This erases your email address and AI card count from our server. Your brands, cards and chats stay on this phone."
         confirmLabel={error ? 'Retry' : 'Delete account'}
         destructive
-        pending={isPending}
+        loading={isPending}
         error={error ? formatFailure(error) : undefined}
         onConfirm={mutate}
         onClose={closeSheet}

@@ -38,7 +38,7 @@ export function DeleteAllDataItem(): ReactElement {
         message={`This deletes ${formatCount(brandCount, 'brand')}, ${formatCount(cardCount, 'card')} and every chat and reminder from this phone, and signs you out. Only a backup can bring them back.`}
         confirmLabel="Delete everything"
         destructive
-        pending={isPending}
+        loading={isPending}
         onConfirm={mutate}
         onClose={() => setIsConfirming(false)}
       >

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
-import { Badge, ListItem, OptionSheet, type SheetOption } from '@/components/ui'
+import { ListItem, OptionSheet, ProBadge, type SheetOption } from '@/components/ui'
 import { formatReminderOffset, REMINDER_OFFSETS_MIN } from '@/domain/planning/reminders'
 import type { Preferences } from '@/domain/preferences'
 import { formatNumber } from '@/domain/text'
@@ -27,7 +27,7 @@ export function PreferencesSection(): ReactElement {
   const { isAllowed } = useAccess()
   const brandCount = useBrandStore((brands) => brands.size)
   const { appearance, defaultReminderOffsetMin } = usePreferencesStore()
-  const [openSheet, setOpenSheet] = useState<'reminder' | 'appearance' | null>(null)
+  const [visibleSheet, setVisibleSheet] = useState<'reminder' | 'appearance' | null>(null)
 
   return (
     <>
@@ -46,7 +46,7 @@ export function PreferencesSection(): ReactElement {
           icon="bell"
           iconColor="orange"
           chevron
-          onPress={() => setOpenSheet('reminder')}
+          onPress={() => setVisibleSheet('reminder')}
         />
         <ListItem
           title="Appearance"
@@ -54,33 +54,33 @@ export function PreferencesSection(): ReactElement {
           icon="moon"
           iconColor="violet"
           chevron
-          onPress={() => setOpenSheet('appearance')}
+          onPress={() => setVisibleSheet('appearance')}
         />
         <ListItem
           title="Widget"
           icon="smartphone"
           iconColor="blue"
-          trailing={!isAllowed({ feature: 'widget' }) && <Badge label="Pro" icon="lock" />}
+          trailing={!isAllowed({ feature: 'widget' }) && <ProBadge />}
           chevron
           onPress={() => navigation.navigate('WidgetHelp')}
         />
       </SettingsSection>
       <OptionSheet
-        visible={openSheet === 'reminder'}
+        visible={visibleSheet === 'reminder'}
         title="Default reminder"
         message="For shoots you schedule from now on. You can change it on each card."
         options={REMINDER_OPTIONS}
         value={defaultReminderOffsetMin}
         onChange={(value) => updatePreferences({ defaultReminderOffsetMin: value })}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setVisibleSheet(null)}
       />
       <OptionSheet
-        visible={openSheet === 'appearance'}
+        visible={visibleSheet === 'appearance'}
         title="Appearance"
         options={APPEARANCE_OPTIONS}
         value={appearance}
         onChange={(value) => updatePreferences({ appearance: value })}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setVisibleSheet(null)}
       />
     </>
   )

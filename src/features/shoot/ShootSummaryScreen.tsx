@@ -42,8 +42,8 @@ export function ShootSummaryScreen({
           </Text>
         </View>
         <SaveRetryBanner clips={clips} />
-        <CardSection title="Ready to edit" cards={shotCards} />
-        <CardSection title="Still to shoot" cards={cards.filter(isUnshot)} />
+        <SummarySection title="Ready to edit" cards={shotCards} />
+        <SummarySection title="Still to shoot" cards={cards.filter(isUnshot)} />
       </ScreenScrollView>
       <StickyFooter>
         <Button label="Done" onPress={() => navigation.goBack()} />
@@ -52,7 +52,13 @@ export function ShootSummaryScreen({
   )
 }
 
-function CardSection({ title, cards }: { title: string; cards: VideoCard[] }): ReactElement | null {
+function SummarySection({
+  title,
+  cards,
+}: {
+  title: string
+  cards: VideoCard[]
+}): ReactElement | null {
   const navigation = useNavigation()
   const clipCounts = useClipCounts()
   const now = useNow()

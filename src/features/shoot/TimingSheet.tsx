@@ -5,7 +5,7 @@ import { ChipGroup, SectionTitle, Sheet } from '@/components/ui'
 import { COUNTDOWN_OPTIONS_SEC } from '@/domain/preferences'
 import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
 
-import { FitToTime } from './FitToTime'
+import { FitToTimeSection } from './FitToTimeSection'
 import type { ScriptTiming } from './useScriptTiming'
 
 export function formatCountdown(countdownSec: number): string {
@@ -30,7 +30,7 @@ export function TimingSheet({ timing, visible, onClose }: TimingSheetProps): Rea
   return (
     <Sheet title="Timing" visible={visible} onClose={onClose}>
       <View>
-        {timing.durationSec > 0 && <FitToTime timing={timing} />}
+        {timing.durationSec > 0 && <FitToTimeSection timing={timing} />}
         <SectionTitle title="Countdown" />
         <ChipGroup
           label="Countdown"

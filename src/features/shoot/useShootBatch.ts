@@ -3,7 +3,7 @@ import { CommonActions, StackActions, useNavigation } from '@react-navigation/na
 import type { RootStackParamList } from '@/navigation/routes'
 import { useCardStore } from '@/store/cardStore'
 
-/** The current card's part in a Shoot all run. */
+/** The current card's position in a Shoot all run. */
 export interface ShootBatch {
   /** "2 of 5" */
   positionLabel: string

@@ -22,12 +22,12 @@ export function PlaybackControls({
   onOpenTiming,
 }: PlaybackControlsProps): ReactElement {
   const { fontSize, mirror } = usePreferencesStore((state) => state.teleprompter)
-  const [isFontSizeShown, setIsFontSizeShown] = useState(false)
+  const [isFontSizeVisible, setIsFontSizeVisible] = useState(false)
   const isPaused = playback.status === 'paused'
 
   return (
     <>
-      {isFontSizeShown ? (
+      {isFontSizeVisible ? (
         <FontSizeSlider
           fontSize={fontSize}
           onChange={(value) => updateTeleprompterPrefs({ fontSize: value })}
@@ -40,8 +40,8 @@ export function PlaybackControls({
           icon="type"
           label="Adjust text size"
           variant="translucent"
-          selected={isFontSizeShown}
-          onPress={() => setIsFontSizeShown(!isFontSizeShown)}
+          selected={isFontSizeVisible}
+          onPress={() => setIsFontSizeVisible(!isFontSizeVisible)}
         />
         <IconButton
           icon="rotate-ccw"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Badge, Gradient, Icon, SectionTitle, Surface, Text } from '@/components/ui'
-import { splitDirections } from '@/domain/script/directions'
+import { NumberedSteps, ScriptText } from '@/components/cards'
+import { Gradient, Icon, SectionTitle, Surface, Text } from '@/components/ui'
 import type { Template } from '@/domain/templates'
 import { radii, spacing } from '@/theme'
 
@@ -16,7 +16,7 @@ export function TemplateOutline({ template }: { template: Template }): ReactElem
       <Gradient colors={getTemplateGradient(template)} style={styles.cover}>
         <View style={styles.description}>
           <Icon name={template.icon} size={16} color="onFill" />
-          <Text variant="footnoteStrong" color="onFill" style={styles.rowText}>
+          <Text variant="footnoteStrong" color="onFill" style={styles.descriptionText}>
             {template.description}
           </Text>
         </View>
@@ -27,35 +27,16 @@ export function TemplateOutline({ template }: { template: Template }): ReactElem
 
       <SectionTitle title="Steps" />
       <Surface style={styles.lines}>
-        {steps.map((step, index) => (
-          <View key={step} style={styles.step}>
-            <Badge label={String(index + 1)} style={styles.stepNumber} />
-            <Text variant="subhead" style={styles.rowText}>
-              {step}
-            </Text>
-          </View>
-        ))}
+        <NumberedSteps steps={steps} variant="subhead" />
       </Surface>
 
       <SectionTitle title="Script" trailing="You fill in the brackets" />
       <Surface style={styles.lines}>
         {script.split('\n').map((line) => (
-          <OutlineLine key={line} line={line} />
+          <ScriptText key={line} script={line} variant="subhead" />
         ))}
       </Surface>
     </View>
-  )
-}
-
-function OutlineLine({ line }: { line: string }): ReactElement {
-  return (
-    <Text variant="subhead">
-      {splitDirections(line).map(({ text, isDirection }, index) => (
-        <Text key={index} variant="subhead" color={isDirection ? 'warning' : 'text'}>
-          {text}
-        </Text>
-      ))}
-    </Text>
   )
 }
 
@@ -63,7 +44,5 @@ const styles = StyleSheet.create({
   cover: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.card },
   description: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lines: { gap: spacing.sm },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stepNumber: { justifyContent: 'center', minWidth: 22, paddingHorizontal: spacing.xs },
-  rowText: { flex: 1 },
+  descriptionText: { flex: 1 },
 })

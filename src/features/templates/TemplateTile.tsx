@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Badge, Gradient, Icon, Text, Touchable } from '@/components/ui'
 import type { Template } from '@/domain/templates'
-import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/theme'
+import { radii, spacing, useIsLargeText } from '@/theme'
 
 import { getTemplateGradient } from './templateGradient'
 
@@ -16,7 +16,7 @@ interface TemplateTileProps {
 
 export function TemplateTile({ template, hasTierBadge, onPress }: TemplateTileProps): ReactElement {
   const { name, description, icon, proOnly } = template
-  const isLargeText = useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE
+  const isLargeText = useIsLargeText()
   const tierLabel = proOnly ? 'Pro' : 'Free'
 
   return (

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Button, Icon, Surface, Text, triggerHaptic, type ButtonAction } from '@/components/ui'
@@ -10,12 +9,9 @@ import type { CardPreview } from '@/domain/chat/message'
 import { removeDirections } from '@/domain/script/directions'
 import { useCardStore } from '@/store/cardStore'
 import { savePreview } from '@/store/messageStore'
-import { spacing } from '@/theme'
+import { spacing, useIsNarrowWindow } from '@/theme'
 
 import { PreviewSheet } from './PreviewSheet'
-
-/** On a narrower screen "Save to library" does not fit beside "Read all". */
-const MIN_FULL_LABEL_SCREEN_WIDTH = 360
 
 interface PreviewCardProps {
   messageId: string
@@ -26,7 +22,8 @@ interface PreviewCardProps {
 export function PreviewCard({ messageId, preview, width }: PreviewCardProps): ReactElement {
   const navigation = useNavigation()
   const isSaved = useCardStore((cards) => cards.has(preview.id))
-  const isNarrow = useSafeAreaFrame().width < MIN_FULL_LABEL_SCREEN_WIDTH
+  // In a narrow window "Save to library" does not fit beside "Read all".
+  const isNarrow = useIsNarrowWindow()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
   function saveCard(): void {

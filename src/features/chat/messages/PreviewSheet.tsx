@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CardHeader, formatCardSummary } from '@/components/cards'
-import { Badge, SectionTitle, Sheet, Surface, Text } from '@/components/ui'
+import { CardHeader, formatCardSummary, NumberedSteps, ScriptText } from '@/components/cards'
+import { SectionTitle, Sheet, Surface, Text } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview } from '@/domain/chat/message'
-import { splitDirections } from '@/domain/script/directions'
 import { spacing } from '@/theme'
 
 interface PreviewSheetProps {
@@ -22,22 +21,11 @@ export function PreviewSheet({ preview, footer, onClose }: PreviewSheetProps): R
     <Sheet visible title={getCardTitle(preview)} footer={footer} onClose={onClose}>
       <CardHeader cardId={id} hook={hook} summary={formatCardSummary({ ...preview, title: '' })} />
       <Section title="Steps">
-        {steps.map((step, index) => (
-          <View key={index} style={styles.step}>
-            <Badge label={String(index + 1)} style={styles.stepNumber} />
-            <Text style={styles.stepText}>{step}</Text>
-          </View>
-        ))}
+        <NumberedSteps steps={steps} />
       </Section>
       {script !== '' && (
         <Section title="Script">
-          <Text selectable>
-            {splitDirections(script).map(({ text, isDirection }, index) => (
-              <Text key={index} color={isDirection ? 'warning' : 'text'}>
-                {text}
-              </Text>
-            ))}
-          </Text>
+          <ScriptText selectable script={script} />
         </Section>
       )}
       {(caption !== '' || hashtags.length > 0) && (
@@ -66,7 +54,4 @@ function Section({ title, children }: { title: string; children: ReactNode }): R
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.sm },
   sectionBody: { gap: spacing.md },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stepNumber: { justifyContent: 'center', minWidth: 22, paddingHorizontal: spacing.xs },
-  stepText: { flex: 1 },
 })

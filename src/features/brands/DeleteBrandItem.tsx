@@ -13,13 +13,13 @@ interface RecordCounts {
   unsavedClipCount: number
 }
 
-interface DeleteBrandButtonProps {
+interface DeleteBrandItemProps {
   brand: BrandProfile
   onDelete: () => void
 }
 
 /** The "Delete brand" row and its confirmation, which counts what is deleted with the brand. */
-export function DeleteBrandButton({ brand, onDelete }: DeleteBrandButtonProps): ReactElement {
+export function DeleteBrandItem({ brand, onDelete }: DeleteBrandItemProps): ReactElement {
   const [counts, setCounts] = useState<RecordCounts | null>(null)
 
   return (

@@ -3,6 +3,6 @@ import { useWindowDimensions } from 'react-native'
 /** The height that the full header, both plans and the footer need together. */
 const FULL_LAYOUT_HEIGHT = 740
 
-export function useIsShortScreen(): boolean {
+export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < FULL_LAYOUT_HEIGHT
 }

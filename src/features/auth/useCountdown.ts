@@ -2,7 +2,7 @@ import { millisecondsInSecond } from 'date-fns/constants'
 import { useEffect, useState } from 'react'
 
 /** Counts down to 0 from mount. It reads the clock, because timers stop in the background. */
-export function useRemainingSeconds(durationSec: number): number {
+export function useCountdown(durationSec: number): number {
   const [remainingSec, setRemainingSec] = useState(durationSec)
 
   useEffect(() => {

@@ -18,7 +18,7 @@ const TARGET_DURATION_OPTIONS = [
   ...[15, 30, 60, 90].map((value) => ({ value, label: formatDuration(value) })),
 ]
 
-export function FitToTime({ timing }: { timing: ScriptTiming }): ReactElement {
+export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactElement {
   const { durationSec, wordsPerMinute, targetDurationSec, setTargetDurationSec } = timing
 
   return (
