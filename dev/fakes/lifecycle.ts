@@ -11,7 +11,6 @@ export interface FakeLifecycleService extends LifecycleService {
 export function createFakeLifecycleService(): FakeLifecycleService {
   const activeStore = createStore<boolean>(() => true)
   return {
-    isActive: activeStore.getState,
     subscribe: activeStore.subscribe,
     setActive: activeStore.setState,
     simulateForeground: () => {

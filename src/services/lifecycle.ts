@@ -1,8 +1,7 @@
 import type { Unsubscribe } from './subscription'
 
-/** Reports whether the app is in the foreground and receiving input. */
+/** Reports changes of `isActive`: whether the app is in the foreground and receiving input. */
 export interface LifecycleService {
-  isActive: () => boolean
   subscribe: (listener: (isActive: boolean) => void) => Unsubscribe
 }
 

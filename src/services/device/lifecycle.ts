@@ -4,7 +4,6 @@ import type { LifecycleService } from '@/services/lifecycle'
 
 export function createDeviceLifecycleService(): LifecycleService {
   return {
-    isActive: () => AppState.currentState === 'active',
     subscribe: (listener) => {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),
