@@ -10,7 +10,7 @@ import { buildBrand, buildCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
-const WRITE_ERROR_TITLE = 'Your latest changes are not saved yet'
+const WRITE_ERROR_TITLE = 'Your latest changes aren’t saved yet'
 
 async function renderWithFailedRead() {
   const services = createFakeServices()
@@ -36,15 +36,13 @@ describe('startup', () => {
   it('shows an error instead of Onboarding when storage cannot be read', async () => {
     await renderWithFailedRead()
 
-    expect(
-      screen.getByRole('heading', { name: 'Your cards could not be opened' }),
-    ).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Your cards couldn’t be opened' })).toBeOnTheScreen()
   })
 
   it('opens Home when the retried read succeeds', async () => {
     await renderWithFailedRead()
 
-    await pressButton('Try again')
+    await pressButton('Retry')
 
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen()
   })
@@ -64,7 +62,7 @@ describe('startup', () => {
 
     await renderApp({}, services)
 
-    expect(screen.getByText('1 saved item could not be opened')).toBeOnTheScreen()
+    expect(screen.getByText('1 saved item couldn’t be opened')).toBeOnTheScreen()
   })
 })
 
@@ -78,7 +76,7 @@ describe('a failed write', () => {
   it('is no longer shown after a successful retry', async () => {
     await renderWithFailedWrite()
 
-    await pressButton('Try again')
+    await pressButton('Retry')
 
     expect(screen.queryByText(WRITE_ERROR_TITLE)).not.toBeOnTheScreen()
   })

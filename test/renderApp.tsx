@@ -53,7 +53,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function pressRadio(name: string | RegExp) {
-  await user.press(screen.getByRole('radio', { name }))
+  await user.press(await screen.findByRole('radio', { name }))
 }
 
 export async function openTab(name: 'Home' | 'Chat' | 'Library' | 'Calendar') {

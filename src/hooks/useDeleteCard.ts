@@ -41,7 +41,7 @@ export function useDeleteCard(onBeforeDelete?: () => void): CardDeletion {
       visible: true,
       destructive: true,
       title: 'Delete this card?',
-      message: `You will also lose ${takes} not yet saved to your photo library.`,
+      message: `You’ll also lose ${takes} not yet saved to Photos.`,
       confirmLabel: `Delete card and ${takes}`,
       cancelLabel: 'Keep card',
       onConfirm: () => deleteCard(cardId),

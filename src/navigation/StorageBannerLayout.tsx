@@ -24,14 +24,14 @@ export function StorageBannerLayout({ children }: { children: ReactNode }): Reac
           {hasWriteError ? (
             <Banner
               tone="danger"
-              title="Your latest changes are not saved yet"
+              title="Your latest changes aren’t saved yet"
               message="Keep Hookline open and free some space on your phone."
-              action={{ label: 'Try again', onPress: () => void flushWrites() }}
+              action={{ label: 'Retry', onPress: () => void flushWrites() }}
             />
           ) : (
             <Banner
               tone="warning"
-              title={`${formatCount(unreadableCount, 'saved item')} could not be opened`}
+              title={`${formatCount(unreadableCount, 'saved item')} couldn’t be opened`}
               message="Nothing was deleted, and everything else is here."
               onDismiss={() => setIsReadErrorDismissed(true)}
             />

@@ -41,9 +41,9 @@ export function StartupLoader({ children }: { children: ReactNode }): ReactNode 
   return (
     <ErrorScreen
       icon="hard-drive"
-      title="Your cards could not be opened"
+      title="Your cards couldn’t be opened"
       message="Nothing has been changed or deleted. If this keeps happening, restart your phone."
-      primaryAction={{ label: 'Try again', onPress: retry }}
+      primaryAction={{ label: 'Retry', onPress: retry }}
     />
   )
 }

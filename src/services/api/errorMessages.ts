@@ -8,11 +8,11 @@ import { ApiError, type ApiErrorCode } from './apiError'
 const DEFAULT_ERROR_MESSAGE = 'Something went wrong. Try again in a moment.'
 
 const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
-  invalid_code: 'That code is not right. Check it and try again.',
+  invalid_code: 'That code isn’t right. Check it and try again.',
   code_expired: 'That code has expired. Send a new one.',
   too_many_attempts: 'Too many wrong codes. Send a new one.',
-  mail_unavailable: 'We could not send the email. Try again in a moment.',
-  network_error: 'Could not reach Hookline. Check your connection and try again.',
+  mail_unavailable: 'We couldn’t send the email. Try again in a moment.',
+  network_error: 'Couldn’t reach Hookline. Check your connection and try again.',
   request_timeout: 'Hookline took too long to answer. Try again.',
   unauthorized: 'You were signed out. Sign in and try again.',
 }
