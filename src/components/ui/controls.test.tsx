@@ -3,6 +3,7 @@ import { render, screen, userEvent } from '@testing-library/react-native'
 import { Button } from './Button'
 import { ChipGroup } from './ChipGroup'
 import { IconButton } from './IconButton'
+import { ListItem } from './ListItem'
 import { ProgressBar } from './ProgressBar'
 import { SearchField } from './SearchField'
 import { TextField } from './TextField'
@@ -23,6 +24,17 @@ describe('IconButton', () => {
     render(<IconButton icon="columns" label="Mirror" selected />)
 
     expect(screen.getByRole('switch', { name: 'Mirror' })).toBeChecked()
+  })
+})
+
+describe('ListItem', () => {
+  it('ignores presses while loading', async () => {
+    const onPress = jest.fn()
+    render(<ListItem title="Sign out" loading onPress={onPress} />)
+
+    await userEvent.press(screen.getByRole('button', { name: 'Sign out', busy: true }))
+
+    expect(onPress).not.toHaveBeenCalled()
   })
 })
 

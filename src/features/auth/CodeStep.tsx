@@ -78,7 +78,7 @@ export function CodeStep({
       {error && <FieldError message={describeRequestError(error, now)} />}
       {verification.isPending && <Spinner label="Checking the code" />}
       {verification.isError && code !== '' && (
-        <Button label="Try again" onPress={() => verifyCode(code)} />
+        <Button label="Retry" onPress={() => verifyCode(code)} />
       )}
       <View style={styles.links}>
         <ResendButton

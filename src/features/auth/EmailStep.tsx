@@ -46,8 +46,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       title={isSessionInvalid ? 'Sign in again' : 'Sign in to use AI'}
       message={
         isSessionInvalid
-          ? 'Your sign-in has expired, but nothing is lost. We will email you a new code.'
-          : 'New or returning, we will email you a 6-digit code. No password needed.'
+          ? 'Your sign-in has expired, but nothing is lost. We’ll email you a new code.'
+          : 'New or returning, we’ll email you a 6-digit code. No password needed.'
       }
     >
       <TextField

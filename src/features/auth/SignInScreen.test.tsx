@@ -177,7 +177,7 @@ describe('code step', () => {
     api.server.disconnectOnce('/auth/verify')
     await enterLoginCode()
 
-    await pressButton('Try again')
+    await pressButton('Retry')
 
     expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
   })

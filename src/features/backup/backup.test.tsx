@@ -70,7 +70,7 @@ describe('Export all data', () => {
 
     await pressButton(/^Export all data/)
 
-    expect(await screen.findByText(/^Your data couldn’t be exported/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^Couldn’t export your data/)).toBeOnTheScreen()
   })
 
   it('reports an unreadable record before the export', async () => {
@@ -226,7 +226,7 @@ describe('Restore a backup', () => {
 
     await pickFileInSettings(buildPickedFile(backupText, { readText }))
 
-    expect(await screen.findByText(/^That file couldn’t be opened/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^Couldn’t open that file/)).toBeOnTheScreen()
   })
 
   it('releases the temporary copy of the file', async () => {

@@ -34,7 +34,7 @@ export function useBackupExport(): BackupExport {
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => (remainingFiles.length > 0 ? shareFirstFile(remainingFiles) : startExport()),
-    onError: (error) => showError('Your data couldn’t be exported. Try again.', error),
+    onError: (error) => showError('Couldn’t export your data. Try again.', error),
   })
 
   return {

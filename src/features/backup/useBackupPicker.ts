@@ -19,7 +19,7 @@ export function useBackupPicker(): BackupPicker {
   const showError = useShowError()
   const { mutate, isPending, data, reset } = useMutation({
     mutationFn: () => pickBackup(documentPicker),
-    onError: (error) => showError('That file couldn’t be opened. Try again.', error),
+    onError: (error) => showError('Couldn’t open that file. Try again.', error),
     // A parsed backup can take tens of megabytes, so it is freed as soon as its sheet closes.
     gcTime: 0,
   })

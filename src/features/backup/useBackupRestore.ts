@@ -17,7 +17,7 @@ export function useBackupRestore(
     if (!isStored) {
       showToast({
         tone: 'danger',
-        message: 'The backup isn’t saved yet. Free some space on this phone.',
+        message: 'The backup isn’t saved yet. Free up some space on this phone.',
       })
       return
     }

@@ -47,7 +47,7 @@ export function BrandEditorScreen({
       <ConfirmSheet
         visible={isConfirming}
         title="Discard your changes?"
-        message="You have changes to this brand that are not saved."
+        message="You have changes to this brand that aren’t saved."
         confirmLabel="Discard changes"
         cancelLabel="Keep editing"
         destructive

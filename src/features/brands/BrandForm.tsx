@@ -83,7 +83,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
         <BrandTextField
           control={control}
           name="audience"
-          label="Who it is for"
+          label="Who it’s for"
           placeholder="For example, busy parents"
           limit={BRAND_LIMITS.audience}
           multiline

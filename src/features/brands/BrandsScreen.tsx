@@ -28,7 +28,7 @@ export function BrandsScreen({ navigation }: RootScreenProps<'Brands'>): ReactEl
           <Banner
             icon="lock"
             message="The free plan writes AI cards for your first brand only. You can still read and edit the others."
-            action={{ label: 'See Pro plans', onPress: () => openPaywall('brandGeneration') }}
+            action={{ label: 'Get Pro', onPress: () => openPaywall('brandGeneration') }}
           />
         )}
         <ListGroup>

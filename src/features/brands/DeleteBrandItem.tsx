@@ -45,7 +45,7 @@ export function DeleteBrandItem({ brand, onDelete }: DeleteBrandItemProps): Reac
           {counts.unsavedClipCount > 0 && (
             <Banner
               tone="warning"
-              message={`You will also lose ${formatCount(counts.unsavedClipCount, 'take')} not yet saved to your photo library.`}
+              message={`You’ll also lose ${formatCount(counts.unsavedClipCount, 'take')} not yet saved to Photos.`}
             />
           )}
         </ConfirmSheet>
@@ -66,9 +66,9 @@ function countBrandRecords(brandId: string): RecordCounts {
 
 function formatDeletionMessage({ cardCount, messageCount }: RecordCounts): string {
   if (cardCount + messageCount === 0) {
-    return 'It has no cards or chat messages. You cannot undo this.'
+    return 'It has no cards or chat messages. You can’t undo this.'
   }
   const cards = formatCount(cardCount, 'card')
   const messages = formatCount(messageCount, 'chat message')
-  return `This also deletes its ${cards} and ${messages}. You cannot undo this.`
+  return `This also deletes its ${cards} and ${messages}. You can’t undo this.`
 }

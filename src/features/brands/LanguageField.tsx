@@ -80,7 +80,7 @@ function LanguageList({ value, onChange }: LanguageFieldProps): ReactElement {
             subtitle={
               isTooLong
                 ? `Use ${BRAND_LIMITS.outputLanguage} characters or fewer.`
-                : 'It is not on the list, but the AI can try it.'
+                : 'It isn’t on the list, but the AI can try it.'
             }
             disabled={isTooLong}
             onPress={() => onChange(typedName)}

@@ -13,7 +13,7 @@ import {
   buildSecondBrand,
 } from '@test/factories'
 import { pressTwice } from '@test/pressTwice'
-import { navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+import { navigateTo, pressButton, pressRadio, renderApp, restartApp, user } from '@test/renderApp'
 
 const TWO_BRANDS = [buildBrand(), buildSecondBrand()]
 const SECOND_BRAND_ID = buildSecondBrand().id
@@ -26,10 +26,6 @@ async function renderEditor(data?: Parameters<typeof renderApp>[0]) {
 
 async function fillField(label: string, text: string) {
   await user.paste(await screen.findByLabelText(label), text)
-}
-
-async function pressRadio(name: string | RegExp) {
-  await user.press(await screen.findByRole('radio', { name }))
 }
 
 async function confirmDeletion() {
@@ -153,7 +149,7 @@ describe('BrandEditorScreen', () => {
     expect(screen.getByRole('button', { name: 'Write cards in, Sardinian' })).toBeOnTheScreen()
   })
 
-  it('explains why a typed language past 60 characters is refused', async () => {
+  it('explains why a typed language past 60 characters is rejected', async () => {
     await renderEditor()
     await pressButton(/Write cards in/)
 

@@ -6,7 +6,7 @@ import type { FakePermissionState } from '@dev/fakes/permissions'
 import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { buildScheduledCard } from '@test/planningFactories'
-import { advanceTime, openTab, pressButton, renderApp, user } from '@test/renderApp'
+import { advanceTime, openTab, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
 const TUESDAY_CARD = buildScheduledCard('2027-01-12T09:00', {
   title: 'Box dye',
@@ -19,12 +19,8 @@ async function renderCalendar(...options: Parameters<typeof renderApp>) {
   return services
 }
 
-async function selectDay(name: RegExp) {
-  await user.press(screen.getByRole('radio', { name }))
-}
-
 describe('month grid', () => {
-  it('selects today at first', async () => {
+  it('selects today initially', async () => {
     await renderCalendar()
 
     expect(screen.getByRole('radio', { name: 'Saturday 9 January, today' })).toBeChecked()
@@ -72,13 +68,13 @@ describe('agenda', () => {
   it('opens a card of the selected day', async () => {
     await renderCalendar({ cards: [TUESDAY_CARD] })
 
-    await selectDay(/Tuesday 12 January, 1 shoot/)
+    await pressRadio(/Tuesday 12 January, 1 shoot/)
     await pressButton('Box dye, Scheduled, 09:00, Reminder set')
 
     expect(await screen.findByDisplayValue('Box dye')).toBeOnTheScreen()
   })
 
-  it('shows what comes next on an empty day', async () => {
+  it('lists the upcoming shoots on an empty day', async () => {
     await renderCalendar({ cards: [TUESDAY_CARD] })
 
     expect(screen.getByText('Nothing planned')).toBeOnTheScreen()
@@ -98,7 +94,7 @@ describe('agenda', () => {
 describe('adding a shoot', () => {
   it('schedules an unscheduled card on the selected day', async () => {
     await renderCalendar({ cards: [buildCard({ title: 'Fringe mistakes' })] })
-    await selectDay(/Thursday 14 January/)
+    await pressRadio(/Thursday 14 January/)
 
     await pressButton('Add a shoot')
     await pressButton(/^Fringe mistakes/)
@@ -109,7 +105,7 @@ describe('adding a shoot', () => {
 
   it('opens a new card that is scheduled on the selected day', async () => {
     await renderCalendar()
-    await selectDay(/Thursday 14 January/)
+    await pressRadio(/Thursday 14 January/)
 
     await pressButton('Plan a shoot')
     await pressButton('New card')
@@ -119,7 +115,7 @@ describe('adding a shoot', () => {
 
   it('adds to today when a past day is selected', async () => {
     await renderCalendar()
-    await selectDay(/Monday 4 January/)
+    await pressRadio(/Monday 4 January/)
 
     await pressButton('Add a shoot')
 

@@ -47,7 +47,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
 
   function handleCameraError(error: Error): void {
     reportError(error)
-    // Closes the file of a running recording, which Try again would otherwise discard.
+    // Closes the file of a running recording, which Retry would otherwise discard.
     handleRef.current?.stopRecording()
     dispatch({ type: 'failed', failure: 'camera' })
   }

@@ -13,7 +13,7 @@ interface NextStepButtonProps {
   onStepDone: () => void
 }
 
-/** Ticks the current step. It renders nothing when no other step is open. */
+/** Ticks the current step. It renders nothing when no other step is unticked. */
 export function NextStepButton({ card, onStepDone }: NextStepButtonProps): ReactElement | null {
   const { currentStep, nextStep } = getChecklist(card)
 

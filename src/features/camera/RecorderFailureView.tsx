@@ -12,7 +12,7 @@ const FAILURE_TEXT = {
     message: 'Another app may be using it. Close that app and try again.',
   },
   recording: {
-    title: 'That take was not recorded',
+    title: 'That take wasn’t recorded',
     message: 'It may have been too short or interrupted, or your phone may be out of space.',
   },
 }
@@ -36,7 +36,7 @@ export function RecorderFailureView({
           icon="video-off"
           iconColor="orange"
           {...FAILURE_TEXT[failure]}
-          primaryAction={{ label: 'Try again', onPress: onRetry }}
+          primaryAction={{ label: 'Retry', onPress: onRetry }}
           secondaryAction={{ label: 'Use the teleprompter', onPress: onOpenTeleprompter }}
         />
       </ScreenScrollView>

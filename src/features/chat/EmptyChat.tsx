@@ -37,7 +37,7 @@ export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): 
     >
       <EmptyState
         illustration={illustration}
-        title={isLocked ? 'No messages yet' : 'What is your next video?'}
+        title={isLocked ? 'No messages yet' : 'What’s your next video?'}
         message={isLocked || isCompact ? undefined : hint}
         style={isCompact && styles.compactHeading}
       />

@@ -32,7 +32,7 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
     <ConfirmSheet
       visible
       title="Report this reply?"
-      message="If it is offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages are not."
+      message="If it’s offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages aren’t."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}
       loading={report.isPending}
       error={report.error ? describeRequestError(report.error, now) : undefined}

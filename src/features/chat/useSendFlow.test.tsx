@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { deleteBrand } from '@/store/brandStore'
 import { useMessageStore } from '@/store/messageStore'
@@ -6,19 +6,11 @@ import { renderChat, submitPrompt, typePrompt } from '@test/chatActions'
 import { buildQuota } from '@test/chatFactories'
 import { BRAND_ID, buildProEntitlement } from '@test/factories'
 import { buildErrorResponse, buildRateLimitResponse, REPLY_TEXT } from '@test/fakes/apiServer'
+import { pressTwice } from '@test/pressTwice'
 import { advanceTime, openTab, pressButton, restartApp } from '@test/renderApp'
 
 function findPaywall() {
   return screen.findByRole('heading', { name: 'Hookline Pro' })
-}
-
-/** Presses the button twice with no render between the presses. */
-async function pressButtonTwice(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => {
-    fireEvent.press(button)
-    fireEvent.press(button)
-  })
 }
 
 describe('acceptance check 3: quota exhausted', () => {
@@ -55,8 +47,8 @@ describe('acceptance check 3: quota exhausted', () => {
 })
 
 describe.each([
-  ['from the model', buildErrorResponse(502, 'invalid_model_output'), /could not be used/],
-  ['in the response', { status: 200, body: '{"reply": "Here is' }, /did not get through/],
+  ['from the model', buildErrorResponse(502, 'invalid_model_output'), /couldn’t be used/],
+  ['in the response', { status: 200, body: '{"reply": "Here is' }, /didn’t get through/],
 ])(
   'acceptance check 4: invalid AI output (malformed JSON %s)',
   (_source, response, expectedMessage) => {
@@ -159,7 +151,7 @@ describe('double tap', () => {
     const { api } = await renderChat()
     typePrompt('About red hair')
 
-    await pressButtonTwice('Send')
+    await pressTwice('Send')
 
     expect(api.generateCards).toHaveBeenCalledTimes(1)
   })
@@ -173,7 +165,7 @@ describe('double tap', () => {
     await submitPrompt()
     api.generateCards.mockClear()
 
-    await pressButtonTwice(buttonName)
+    await pressTwice(buttonName)
 
     expect(api.generateCards).toHaveBeenCalledTimes(1)
   })

@@ -11,7 +11,7 @@ const card = buildCard()
 const savedClip = buildClip(card.id)
 const unsavedClip = buildClip(card.id, { assetId: null, recordedAt: NOW.toISOString() })
 
-async function openCard(clips: Clip[]) {
+async function renderCard(clips: Clip[]) {
   const services = await renderApp({ cards: [card], clips })
   services.clipFiles.store.setState({ fileNames: clips.map(getClipFileName) })
   await navigateTo('CardDetail', { cardId: card.id })
@@ -20,20 +20,20 @@ async function openCard(clips: Clip[]) {
 
 describe('ClipList', () => {
   it('is absent for a card without clips', async () => {
-    await openCard([])
+    await renderCard([])
 
     expect(screen.queryByRole('heading', { name: /^Takes/ })).not.toBeOnTheScreen()
   })
 
   it('shows the time and duration of a clip', async () => {
-    await openCard([savedClip])
+    await renderCard([savedClip])
 
     expect(screen.getByText('Yesterday, 16:30')).toBeOnTheScreen()
     expect(screen.getByText('0:32')).toBeOnTheScreen()
   })
 
   it('unlinks the oldest clip as take 1', async () => {
-    await openCard([unsavedClip, savedClip])
+    await renderCard([unsavedClip, savedClip])
 
     await pressButton('Unlink take 1')
     await pressButton('Unlink')
@@ -41,8 +41,8 @@ describe('ClipList', () => {
     expect([...useClipStore.getState().values()]).toEqual([unsavedClip])
   })
 
-  it('warns before it destroys an unsaved clip', async () => {
-    await openCard([unsavedClip])
+  it('warns before it deletes an unsaved clip', async () => {
+    await renderCard([unsavedClip])
 
     await pressButton('Unlink take 1')
 
@@ -52,7 +52,7 @@ describe('ClipList', () => {
 
 describe('Retry', () => {
   it('says what to do when the save fails again', async () => {
-    const { mediaLibrary } = await openCard([unsavedClip])
+    const { mediaLibrary } = await renderCard([unsavedClip])
     mediaLibrary.store.setState({ shouldFail: true })
 
     await pressButton('Retry')
@@ -61,7 +61,7 @@ describe('Retry', () => {
   })
 
   it('offers Settings when access to the photo library is blocked', async () => {
-    const { permissions } = await openCard([unsavedClip])
+    const { permissions } = await renderCard([unsavedClip])
     permissions.store.setState({ photoLibrary: 'blocked' })
 
     await pressButton('Retry')
@@ -70,7 +70,7 @@ describe('Retry', () => {
   })
 
   it('offers to remove a clip whose file is not on this phone', async () => {
-    const { clipFiles } = await openCard([unsavedClip])
+    const { clipFiles } = await renderCard([unsavedClip])
     clipFiles.store.setState({ fileNames: [] })
 
     await pressButton('Retry')

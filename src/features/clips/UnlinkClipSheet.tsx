@@ -14,7 +14,7 @@ const SAVED_CLIP_TEXT = {
 
 const UNSAVED_CLIP_TEXT = {
   title: 'Delete this take?',
-  message: 'It is not saved to Photos, so the video will be lost for good.',
+  message: 'It isn’t saved to Photos, so the video will be lost for good.',
   confirmLabel: 'Delete take',
 }
 

@@ -28,7 +28,7 @@ export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
         action: { label: 'Open Settings', onPress: openSettings },
       })
     } else if (results.includes('failed')) {
-      showToast({ tone: 'danger', message: 'Still not saved. Free up some space and retry.' })
+      showToast({ tone: 'danger', message: 'Still not saved. Free up some space and try again.' })
     } else if (missingClips.length > 0) {
       showToast({
         tone: 'warning',

@@ -3,28 +3,24 @@ import { screen } from '@testing-library/react-native'
 import type { VideoCard } from '@/domain/cards/card'
 import { buildCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, navigateTo, pressButton, renderApp, user } from '@test/renderApp'
+import { advanceTime, navigateTo, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
-async function openCard(overrides: Partial<VideoCard> = {}, services = createFakeServices()) {
+async function renderCard(overrides: Partial<VideoCard> = {}, services = createFakeServices()) {
   const card = buildCard(overrides)
   await renderApp({ cards: [card] }, services)
   await navigateTo('CardDetail', { cardId: card.id })
   return services.sharing
 }
 
-async function openExportSheet(...parameters: Parameters<typeof openCard>) {
-  const sharing = await openCard(...parameters)
+async function renderExportSheet(...parameters: Parameters<typeof renderCard>) {
+  const sharing = await renderCard(...parameters)
   await pressButton('Export')
   return sharing
 }
 
-async function selectPlatform(name: string) {
-  await user.press(screen.getByRole('radio', { name }))
-}
-
 describe('acceptance check 11: PDF export', () => {
   it('shares a PDF with the hook, steps, script, caption and hashtags', async () => {
-    const sharing = await openExportSheet()
+    const sharing = await renderExportSheet()
 
     await pressButton('PDF')
 
@@ -47,7 +43,7 @@ describe('acceptance check 10: offline export', () => {
   ] as const)('"%s" calls %s without a connection', async (buttonName, methodName) => {
     const services = createFakeServices()
     services.network.store.setState({ isOnline: false })
-    const sharing = await openExportSheet({}, services)
+    const sharing = await renderExportSheet({}, services)
 
     await pressButton(buttonName)
 
@@ -57,7 +53,7 @@ describe('acceptance check 10: offline export', () => {
 
 describe('sharing', () => {
   it('shares plain text as a file named after the card', async () => {
-    const sharing = await openExportSheet({ title: 'Before/after' })
+    const sharing = await renderExportSheet({ title: 'Before/after' })
 
     await pressButton('Plain text')
 
@@ -69,7 +65,7 @@ describe('sharing', () => {
   })
 
   it('includes the shoot date in the text for notes or reminders', async () => {
-    const sharing = await openExportSheet({ scheduledAt: '2027-01-10T15:30:00.000Z' })
+    const sharing = await renderExportSheet({ scheduledAt: '2027-01-10T15:30:00.000Z' })
 
     await pressButton('Notes or Reminders')
 
@@ -79,7 +75,7 @@ describe('sharing', () => {
   })
 
   it('includes the last keystroke before the export', async () => {
-    const sharing = await openCard({ script: '' })
+    const sharing = await renderCard({ script: '' })
     await user.type(screen.getByLabelText('Script'), 'Rinse', { skipBlur: true })
 
     await pressButton('Export')
@@ -89,7 +85,7 @@ describe('sharing', () => {
   })
 
   it('disables the other formats while an export is pending', async () => {
-    const sharing = await openExportSheet()
+    const sharing = await renderExportSheet()
     sharing.sharePdf.mockReturnValue(new Promise(() => undefined))
 
     await pressButton('PDF')
@@ -100,7 +96,7 @@ describe('sharing', () => {
   })
 
   it('shows an error and allows a retry when the PDF fails', async () => {
-    const sharing = await openExportSheet()
+    const sharing = await renderExportSheet()
     sharing.sharePdf.mockRejectedValue(new Error('ENOSPC'))
 
     await pressButton('PDF')
@@ -112,7 +108,7 @@ describe('sharing', () => {
 
 describe('Copy caption', () => {
   it('counts exactly the text that it copies', async () => {
-    const sharing = await openExportSheet({ caption: 'New #look 😀', hashtags: ['#hair'] })
+    const sharing = await renderExportSheet({ caption: 'New #look 😀', hashtags: ['#hair'] })
 
     await pressButton('Copy caption')
 
@@ -121,7 +117,7 @@ describe('Copy caption', () => {
   })
 
   it('confirms the copy temporarily', async () => {
-    await openExportSheet()
+    await renderExportSheet()
 
     await pressButton('Copy caption')
     await screen.findByRole('button', { name: 'Copied' })
@@ -131,7 +127,7 @@ describe('Copy caption', () => {
   })
 
   it('shows an error when the clipboard fails', async () => {
-    const sharing = await openExportSheet()
+    const sharing = await renderExportSheet()
     sharing.copyText.mockRejectedValue(new Error('Clipboard unavailable'))
 
     await pressButton('Copy caption')
@@ -140,22 +136,22 @@ describe('Copy caption', () => {
   })
 
   it('warns about the limit of the selected platform', async () => {
-    await openExportSheet({ caption: 'x'.repeat(4010), hashtags: [] })
+    await renderExportSheet({ caption: 'x'.repeat(4010), hashtags: [] })
 
-    await selectPlatform('TikTok')
+    await pressRadio('TikTok')
 
     expect(screen.getByText('Remove 10 characters before you post to TikTok.')).toBeOnTheScreen()
   })
 
   it('warns about a placeholder left from a template', async () => {
-    await openExportSheet({ templateId: 'retail-just-arrived', caption: 'Just in: [product].' })
+    await renderExportSheet({ templateId: 'retail-just-arrived', caption: 'Just in: [product].' })
 
     expect(screen.getByText('Fill in [product] before you post.')).toBeOnTheScreen()
   })
 
   it('copies a caption past the limit in full', async () => {
     const caption = 'x'.repeat(2300)
-    const sharing = await openExportSheet({ caption, hashtags: [] })
+    const sharing = await renderExportSheet({ caption, hashtags: [] })
 
     await pressButton('Copy caption')
 
@@ -163,8 +159,8 @@ describe('Copy caption', () => {
   })
 
   it('copies the title separately for YouTube Shorts', async () => {
-    const sharing = await openExportSheet()
-    await selectPlatform('YouTube Shorts')
+    const sharing = await renderExportSheet()
+    await pressRadio('YouTube Shorts')
 
     await pressButton('Copy title')
 
@@ -172,17 +168,17 @@ describe('Copy caption', () => {
   })
 
   it('warns about a YouTube Shorts title past 100 characters', async () => {
-    await openExportSheet({ title: 'x'.repeat(101) })
+    await renderExportSheet({ title: 'x'.repeat(101) })
 
-    await selectPlatform('YouTube Shorts')
+    await pressRadio('YouTube Shorts')
 
     expect(
       screen.getByText('Remove 1 character before you post to YouTube Shorts.'),
     ).toBeOnTheScreen()
   })
 
-  it('leads back to the editor when there is nothing to copy', async () => {
-    await openExportSheet({ caption: '', hashtags: [] })
+  it('returns to the editor when there is nothing to copy', async () => {
+    await renderExportSheet({ caption: '', hashtags: [] })
 
     await pressButton('Edit card')
 
@@ -192,7 +188,7 @@ describe('Copy caption', () => {
 
 describe('Mark published', () => {
   it('publishes a shot card', async () => {
-    await openExportSheet({ status: 'shot' })
+    await renderExportSheet({ status: 'shot' })
 
     await pressButton('Mark published')
 
@@ -200,7 +196,7 @@ describe('Mark published', () => {
   })
 
   it.each(['scripted', 'published'] as const)('is not offered for a %s card', async (status) => {
-    await openExportSheet({ status })
+    await renderExportSheet({ status })
 
     expect(screen.queryByRole('button', { name: 'Mark published' })).not.toBeOnTheScreen()
   })

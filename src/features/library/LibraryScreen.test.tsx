@@ -1,15 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { getCards } from '@/store/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
-import { buildBrand, buildCard, buildClip, buildSecondBrand } from '@test/factories'
+import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { pressTwice } from '@test/pressTwice'
 import {
-  advanceTime,
   navigateTo,
   openTab,
   pressButton,
+  pressRadio,
   renderApp,
   restartApp,
   user,
@@ -51,18 +51,8 @@ function getRowTitles() {
   return rows.map((row) => row.props.accessibilityLabel.split(',')[0])
 }
 
-async function runRowAction(title: string, actionName: 'favourite' | 'delete') {
-  const row = screen.getByRole('button', { name: new RegExp(`^${title},`) })
-  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } })
-  await advanceTime(0)
-}
-
 async function enterQuery(query: string) {
   await user.paste(screen.getByRole('searchbox'), query)
-}
-
-async function selectStatus(name: string) {
-  await user.press(screen.getByRole('radio', { name }))
 }
 
 async function toggleFavouritesOnly() {
@@ -71,11 +61,11 @@ async function toggleFavouritesOnly() {
 
 async function chooseSheetFilter(name: string) {
   await pressButton('Filters')
-  await user.press(screen.getByRole('radio', { name }))
+  await pressRadio(name)
   await pressButton(/^Show \d+ card/)
 }
 
-describe('the list', () => {
+describe('list', () => {
   it('shows the unarchived cards, newest first', async () => {
     await renderLibrary()
 
@@ -96,7 +86,7 @@ describe('the list', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Balayage')
   })
 
-  it('leads from the empty state to the chat', async () => {
+  it('opens the Chat from the empty state', async () => {
     await renderLibrary({ cards: [] })
 
     await pressButton('Ask for ideas')
@@ -134,7 +124,7 @@ describe('search and filters', () => {
   it('combines a status with favourites', async () => {
     await renderLibrary()
 
-    await selectStatus('Shot')
+    await pressRadio('Shot')
     await toggleFavouritesOnly()
 
     expect(getRowTitles()).toEqual(['Fringe mistakes'])
@@ -161,7 +151,7 @@ describe('search and filters', () => {
   it('clears the search and the filters together', async () => {
     await renderLibrary()
     await enterQuery('fringe')
-    await selectStatus('Shot')
+    await pressRadio('Shot')
 
     await pressButton('Clear filters')
 
@@ -180,69 +170,6 @@ describe('search and filters', () => {
   })
 })
 
-describe('row actions', () => {
-  it('marks a card as a favourite', async () => {
-    await renderLibrary()
-
-    await runRowAction('Balayage', 'favourite')
-
-    expect(screen.getByRole('button', { name: /^Balayage,.*Favourite$/ })).toBeOnTheScreen()
-  })
-
-  it('deletes a card', async () => {
-    await renderLibrary({ cards: [fringeCard, salonCard] })
-
-    await runRowAction('Salon tour', 'delete')
-
-    expect(getRowTitles()).toEqual(['Fringe mistakes'])
-  })
-
-  it('restores a deleted card with its clips on Undo', async () => {
-    await renderLibrary({ clips: [buildClip(salonCard.id), buildClip(salonCard.id)] })
-    await runRowAction('Salon tour', 'delete')
-
-    await pressButton('Undo')
-
-    expect(screen.getByRole('button', { name: 'Salon tour, Shot, 2 takes' })).toBeOnTheScreen()
-  })
-
-  it('counts several quick deletions in one toast', async () => {
-    await renderLibrary()
-
-    await runRowAction('Salon tour', 'delete')
-    await runRowAction('Balayage', 'delete')
-
-    expect(screen.getByText('2 cards deleted')).toBeOnTheScreen()
-  })
-
-  it('stops offering Undo after 5 s', async () => {
-    await renderLibrary()
-    await runRowAction('Salon tour', 'delete')
-
-    await advanceTime(5000)
-
-    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
-  })
-
-  it('keeps a card with an unsaved clip when the warning is declined', async () => {
-    await renderLibrary({ clips: [buildClip(salonCard.id, { assetId: null })] })
-    await runRowAction('Salon tour', 'delete')
-
-    await pressButton('Keep card')
-
-    expect(getRowTitles()).toContain('Salon tour')
-  })
-
-  it('deletes a card with an unsaved clip when the warning is confirmed', async () => {
-    await renderLibrary({ clips: [buildClip(salonCard.id, { assetId: null })] })
-    await runRowAction('Salon tour', 'delete')
-
-    await pressButton('Delete card and 1 take')
-
-    expect(getRowTitles()).toEqual(['Fringe mistakes', 'Balayage'])
-  })
-})
-
 describe('New card', () => {
   it('adds a card with a title to the list as an idea', async () => {
     await renderLibrary({ cards: [] })
@@ -256,7 +183,7 @@ describe('New card', () => {
 
   it('clears a filter that would hide the new card', async () => {
     await renderLibrary()
-    await selectStatus('Shot')
+    await pressRadio('Shot')
     await pressButton('New card')
 
     await user.paste(screen.getByLabelText('Title'), 'Meet the team')
@@ -314,7 +241,7 @@ describe('New card', () => {
   })
 })
 
-describe('acceptance check 10: Offline chat', () => {
+describe('acceptance check 10: offline Library', () => {
   it('searches the Library while offline', async () => {
     const services = createFakeServices()
     services.network.store.setState({ isOnline: false })

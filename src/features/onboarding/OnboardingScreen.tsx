@@ -30,7 +30,7 @@ const PANELS: PanelContent[] = [
   {
     title: 'Give every idea\na day to shoot',
     message:
-      'Keep your ideas in one library, put the best in the calendar and get a reminder when it is time to film.',
+      'Keep your ideas in one library, put the best in the calendar and get a reminder when it’s time to film.',
     illustration: <PlanningIllustration />,
   },
   {

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '@/components/ui'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import { sizes, spacing } from '@/theme'
 
-const LABEL = 'Write a card yourself'
+const LABEL = 'Write one myself'
 
 /** Replaces the Paywall with a new manual card, which uses no quota. */
 export function ManualCardButton(): ReactElement {

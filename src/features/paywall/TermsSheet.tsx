@@ -26,7 +26,7 @@ const TERMS = [
   },
   {
     title: 'When Pro ends',
-    text: 'You can still edit and export every card, and your takes stay in your photo library. AI writes for your first brand only.',
+    text: 'You can still edit and export every card, and your takes stay in Photos. AI writes for your first brand only.',
   },
   {
     title: 'Your content',

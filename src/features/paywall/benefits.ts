@@ -12,7 +12,7 @@ export const BENEFITS = {
   camera: { icon: 'video', title: 'Record with your script in view' },
   brands: { icon: 'briefcase', title: 'All your brands, every template' },
   widget: { icon: 'smartphone', title: 'A widget for your next video' },
-  stats: { icon: 'bar-chart-2', title: 'Statistics on what you finish' },
+  stats: { icon: 'bar-chart-2', title: 'Stats on what you finish' },
 } as const satisfies Record<string, Benefit>
 
 /** The benefit that the Paywall shows first, worded for what the user tapped. */

@@ -22,7 +22,7 @@ const NOTICES = {
   purchaseFailed: { tone: 'danger', message: 'The purchase didn’t go through. Try again.' },
   restoreFailed: {
     tone: 'danger',
-    message: 'Your purchases couldn’t be restored. Check your connection and try again.',
+    message: 'Couldn’t restore your purchases. Check your connection and try again.',
   },
 } as const satisfies Record<string, PurchaseNotice>
 

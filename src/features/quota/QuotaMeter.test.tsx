@@ -12,50 +12,52 @@ function renderMeter() {
   return renderApp({ account: buildAccount(), quota: buildQuota({ used: 1 }) })
 }
 
-it('shows the free quota and its reset date before sign-in, without a request', async () => {
-  const { api } = await renderApp()
+describe('remaining cards', () => {
+  it('shows the free quota and its reset date before sign-in, without a request', async () => {
+    const { api } = await renderApp()
 
-  expect(screen.getByText('3 of 3 AI cards left this month')).toBeOnTheScreen()
-  expect(screen.getByText('Resets on 1 February')).toBeOnTheScreen()
-  expect(api.getQuota).not.toHaveBeenCalled()
-})
+    expect(screen.getByText('3 of 3 AI cards left this month')).toBeOnTheScreen()
+    expect(screen.getByText('Resets on 1 February')).toBeOnTheScreen()
+    expect(api.getQuota).not.toHaveBeenCalled()
+  })
 
-it('opens the Paywall from Get more', async () => {
-  await renderMeter()
+  it('opens the Paywall from Get more', async () => {
+    await renderMeter()
 
-  await pressButton('Get more')
+    await pressButton('Get more')
 
-  expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
-})
+    expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
+  })
 
-it('refreshes on foreground', async () => {
-  const { api, lifecycle } = await renderMeter()
-  api.server.setQuota(buildQuota({ used: 2 }))
+  it('refreshes on foreground', async () => {
+    const { api, lifecycle } = await renderMeter()
+    api.server.setQuota(buildQuota({ used: 2 }))
 
-  await act(async () => lifecycle.simulateForeground())
+    await act(async () => lifecycle.simulateForeground())
 
-  expect(screen.getByText('1 of 3 AI cards left this month')).toBeOnTheScreen()
-})
+    expect(screen.getByText('1 of 3 AI cards left this month')).toBeOnTheScreen()
+  })
 
-it('follows a plan change before the server responds', async () => {
-  const { api } = await renderMeter()
-  api.server.deferResponse('/quota')
+  it('follows a plan change before the server responds', async () => {
+    const { api } = await renderMeter()
+    api.server.deferResponse('/quota')
 
-  await act(async () => setEntitlement(buildProEntitlement({ plan: 'annual' })))
+    await act(async () => setEntitlement(buildProEntitlement({ plan: 'annual' })))
 
-  expect(screen.getByText('100 of 100 AI cards left this month')).toBeOnTheScreen()
-})
+    expect(screen.getByText('100 of 100 AI cards left this month')).toBeOnTheScreen()
+  })
 
-it('ignores a refresh that started before the latest generation', async () => {
-  const { api, lifecycle } = await renderChat()
-  const sendQuotaResponse = api.server.deferResponse('/quota')
-  await act(async () => lifecycle.simulateForeground())
-  await submitPrompt()
+  it('ignores a refresh that started before the latest generation', async () => {
+    const { api, lifecycle } = await renderChat()
+    const sendQuotaResponse = api.server.deferResponse('/quota')
+    await act(async () => lifecycle.simulateForeground())
+    await submitPrompt()
 
-  await act(async () => sendQuotaResponse())
-  await openTab('Home')
+    await act(async () => sendQuotaResponse())
+    await openTab('Home')
 
-  expect(screen.getByText('2 of 3 AI cards left this month')).toBeOnTheScreen()
+    expect(screen.getByText('2 of 3 AI cards left this month')).toBeOnTheScreen()
+  })
 })
 
 describe('session changes', () => {

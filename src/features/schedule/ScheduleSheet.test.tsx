@@ -7,25 +7,28 @@ import type { StoredData } from '@/store/storage/readStoredData'
 import { buildCard, buildPreferences } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { buildScheduledCard } from '@test/planningFactories'
-import { advanceTime, navigateTo, openTab, pressButton, renderApp, user } from '@test/renderApp'
+import {
+  advanceTime,
+  navigateTo,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+} from '@test/renderApp'
 
 const IDEA_CARD = buildCard({ status: 'idea', script: '' })
 const SCHEDULED_CARD = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 60 })
 
-async function openSheet(card: VideoCard, data: Partial<StoredData> = {}) {
+async function renderSheet(card: VideoCard, data: Partial<StoredData> = {}) {
   const services = await renderApp({ cards: [card], ...data })
   await navigateTo('CardDetail', { cardId: card.id })
   await pressButton(/^Shoot on/)
   return services
 }
 
-function getOption(name: string) {
-  return screen.getByRole('radio', { name })
-}
-
 async function selectReminder(label: string) {
   await pressButton(/^Reminder/)
-  await user.press(getOption(label))
+  await pressRadio(label)
 }
 
 async function saveSheet() {
@@ -36,8 +39,8 @@ async function saveSheet() {
 describe('acceptance check 6: scheduling', () => {
   async function scheduleIdeaForTomorrow() {
     const preferences = buildPreferences({ defaultReminderOffsetMin: null })
-    const services = await openSheet(IDEA_CARD, { preferences })
-    await user.press(getOption('Tomorrow'))
+    const services = await renderSheet(IDEA_CARD, { preferences })
+    await pressRadio('Tomorrow')
     await selectReminder('1 h before')
     await saveSheet()
     return services
@@ -54,7 +57,7 @@ describe('acceptance check 6: scheduling', () => {
 
     await pressButton('Back')
     await openTab('Calendar')
-    await user.press(getOption('Sunday 10 January, 1 shoot'))
+    await pressRadio('Sunday 10 January, 1 shoot')
 
     expect(
       screen.getByLabelText(`${IDEA_CARD.title}, Scheduled, 10:00, Reminder set`),
@@ -72,7 +75,7 @@ describe('acceptance check 6: scheduling', () => {
 
 describe('acceptance check 7: clearing the date', () => {
   it('moves the card to scripted', async () => {
-    await openSheet(SCHEDULED_CARD)
+    await renderSheet(SCHEDULED_CARD)
 
     await pressButton('Clear date')
 
@@ -80,7 +83,7 @@ describe('acceptance check 7: clearing the date', () => {
   })
 
   it('cancels the notification', async () => {
-    const { notifications } = await openSheet(IDEA_CARD)
+    const { notifications } = await renderSheet(IDEA_CARD)
     await saveSheet()
     expect(notifications.getReminders()).toHaveLength(1)
 
@@ -94,20 +97,20 @@ describe('acceptance check 7: clearing the date', () => {
 
 describe('date and time', () => {
   it('saves a day of another month', async () => {
-    await openSheet(IDEA_CARD)
+    await renderSheet(IDEA_CARD)
 
     await pressButton('Next month')
-    await user.press(getOption('Wednesday 3 February'))
+    await pressRadio('Wednesday 3 February')
     await saveSheet()
 
     expect(screen.getByLabelText(/^Shoot on, Wed 3 Feb, 10:00/)).toBeOnTheScreen()
   })
 
   it('saves the time from the time picker', async () => {
-    await openSheet(IDEA_CARD)
+    await renderSheet(IDEA_CARD)
 
     await pressButton('Time, 10:00')
-    await user.press(getOption('Hour 16'))
+    await pressRadio('Hour 16')
     await pressButton('Done')
     await saveSheet()
 
@@ -115,7 +118,7 @@ describe('date and time', () => {
   })
 
   it('names another shoot on the selected day', async () => {
-    await openSheet(IDEA_CARD, {
+    await renderSheet(IDEA_CARD, {
       cards: [IDEA_CARD, buildScheduledCard('2027-01-10T15:00', { title: 'Box dye' })],
     })
 
@@ -123,9 +126,9 @@ describe('date and time', () => {
   })
 
   it('keeps the saved date when the sheet is closed', async () => {
-    await openSheet(SCHEDULED_CARD)
+    await renderSheet(SCHEDULED_CARD)
 
-    await user.press(getOption('Next weekend'))
+    await pressRadio('Next weekend')
     await pressButton('Close')
 
     expect(screen.getByLabelText(/^Shoot on, Tomorrow, 10:00/)).toBeOnTheScreen()
@@ -134,13 +137,13 @@ describe('date and time', () => {
 
 describe('reminder options', () => {
   it('selects the default from Settings', async () => {
-    await openSheet(IDEA_CARD, { preferences: buildPreferences({ defaultReminderOffsetMin: 0 }) })
+    await renderSheet(IDEA_CARD, { preferences: buildPreferences({ defaultReminderOffsetMin: 0 }) })
 
     expect(screen.getByLabelText('Reminder, At time')).toBeOnTheScreen()
   })
 
   it('hides the reminder for a shot card', async () => {
-    await openSheet(buildCard({ status: 'shot' }))
+    await renderSheet(buildCard({ status: 'shot' }))
 
     expect(screen.queryByRole('button', { name: /^Reminder/ })).not.toBeOnTheScreen()
   })
@@ -151,23 +154,23 @@ describe('reminder options', () => {
     await navigateTo('CardDetail', { cardId: card.id })
 
     await pressButton('Status, Shot')
-    await user.press(screen.getByRole('radio', { name: /^Scheduled/ }))
+    await pressRadio(/^Scheduled/)
 
     expect(screen.getByLabelText('Reminder, 1 h before')).toBeOnTheScreen()
   })
 
   it('disables a reminder that would be in the past, with the reason', async () => {
-    await openSheet(buildScheduledCard('2027-01-09T16:30'))
+    await renderSheet(buildScheduledCard('2027-01-09T16:30'))
 
     await pressButton(/^Reminder/)
 
-    expect(getOption('1 day before, Already passed')).toBeDisabled()
+    expect(screen.getByRole('radio', { name: '1 day before, Already passed' })).toBeDisabled()
   })
 
   it('shows the reason when it shortens the preferred reminder', async () => {
-    await openSheet(buildScheduledCard('2027-01-12T16:30', { reminderOffsetMin: 1440 }))
+    await renderSheet(buildScheduledCard('2027-01-12T16:30', { reminderOffsetMin: 1440 }))
 
-    await user.press(getOption('Today'))
+    await pressRadio('Today')
 
     expect(
       screen.getByLabelText('Reminder, Too late for 1 day before, 1 h before'),
@@ -175,9 +178,9 @@ describe('reminder options', () => {
   })
 
   it('restores the preferred reminder when a later day makes it possible again', async () => {
-    await openSheet(buildScheduledCard('2027-01-09T10:30', { reminderOffsetMin: 1440 }))
+    await renderSheet(buildScheduledCard('2027-01-09T10:30', { reminderOffsetMin: 1440 }))
 
-    await user.press(getOption('Next weekend'))
+    await pressRadio('Next weekend')
 
     expect(screen.getByLabelText('Reminder, 1 day before')).toBeOnTheScreen()
   })
@@ -185,7 +188,7 @@ describe('reminder options', () => {
 
 describe('notification permission', () => {
   it('is not requested for a date without a reminder', async () => {
-    const { permissions } = await openSheet(IDEA_CARD)
+    const { permissions } = await renderSheet(IDEA_CARD)
 
     await selectReminder('None')
     await saveSheet()
@@ -194,7 +197,7 @@ describe('notification permission', () => {
   })
 
   it('warns when it is denied, and keeps the date', async () => {
-    const { permissions } = await openSheet(IDEA_CARD)
+    const { permissions } = await renderSheet(IDEA_CARD)
     permissions.store.setState({ notifications: 'willDeny' })
 
     await saveSheet()

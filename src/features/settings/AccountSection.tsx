@@ -18,7 +18,7 @@ export function AccountSection(): ReactElement {
   const signOutMutation = useMutation({
     mutationFn: () => signOut(services),
     onSuccess: () => showToast({ message: 'Signed out. Your cards are still here.' }),
-    onError: (error) => showError('You couldn’t be signed out. Try again.', error),
+    onError: (error) => showError('Couldn’t sign you out. Try again.', error),
   })
 
   if (account === null) {

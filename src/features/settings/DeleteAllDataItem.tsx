@@ -20,7 +20,7 @@ export function DeleteAllDataItem(): ReactElement {
   const { mutate, isPending } = useMutation({
     mutationFn: () => deleteAllData(services),
     // A toast stays visible if the failure comes after Onboarding has replaced this screen.
-    onError: (error) => showError('Some of your data couldn’t be deleted. Try again.', error),
+    onError: (error) => showError('Couldn’t delete some of your data. Try again.', error),
   })
 
   return (
@@ -43,12 +43,12 @@ export function DeleteAllDataItem(): ReactElement {
         onClose={() => setIsConfirming(false)}
       >
         <Text color="textSecondary">
-          Your account, any subscription and the videos in your photo library stay.
+          Your account, any subscription and the videos in Photos stay.
         </Text>
         {unsavedClipCount > 0 && (
           <Banner
             tone="warning"
-            message={`You will lose ${formatCount(unsavedClipCount, 'take')} not yet saved to your photo library.`}
+            message={`You’ll also lose ${formatCount(unsavedClipCount, 'take')} not yet saved to Photos.`}
           />
         )}
       </ConfirmSheet>

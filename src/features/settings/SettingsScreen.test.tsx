@@ -6,12 +6,12 @@ import { getCards } from '@/store/cardStore'
 import { useSessionStore } from '@/store/sessionStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildAccount, buildCard, buildClip, buildProEntitlement } from '@test/factories'
-import { navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+import { navigateTo, pressButton, pressRadio, renderApp, restartApp } from '@test/renderApp'
 
 const account = buildAccount()
 const card = buildCard()
 
-async function openSettings(data: Partial<StoredData> = {}) {
+async function renderSettings(data: Partial<StoredData> = {}) {
   const services = await renderApp({ cards: [card], ...data })
   await navigateTo('Settings')
   return services
@@ -19,13 +19,13 @@ async function openSettings(data: Partial<StoredData> = {}) {
 
 describe('subscription', () => {
   it('shows the plan and its renewal date', async () => {
-    await openSettings({ entitlement: buildProEntitlement() })
+    await renderSettings({ entitlement: buildProEntitlement() })
 
     expect(screen.getByText('Monthly · renews on 16 January')).toBeOnTheScreen()
   })
 
   it('opens the subscription page of the platform’s store', async () => {
-    const { links } = await openSettings({ entitlement: buildProEntitlement() })
+    const { links } = await renderSettings({ entitlement: buildProEntitlement() })
 
     await pressButton('Manage subscription')
 
@@ -34,7 +34,7 @@ describe('subscription', () => {
   })
 
   it('opens the Paywall on the free tier', async () => {
-    await openSettings()
+    await renderSettings()
 
     await pressButton('Get Pro')
 
@@ -47,9 +47,9 @@ describe('preferences', () => {
     ['Default reminder', '1 day before'],
     ['Appearance', 'Dark'],
   ])('keeps the choice of %s after a restart', async (title, option) => {
-    const services = await openSettings()
+    const services = await renderSettings()
     await pressButton(new RegExp(`^${title},`))
-    await user.press(await screen.findByRole('radio', { name: option }))
+    await pressRadio(option)
 
     await restartApp(services)
     await navigateTo('Settings')
@@ -63,7 +63,7 @@ describe('preferences', () => {
       status: 'scheduled',
       scheduledAt: '2027-01-10T09:00:00.000Z',
     })
-    await openSettings({ cards: [nextCard], entitlement: buildProEntitlement() })
+    await renderSettings({ cards: [nextCard], entitlement: buildProEntitlement() })
 
     await pressButton('Widget')
 
@@ -79,7 +79,7 @@ describe('account', () => {
   }
 
   it('offers Sign in after signing out', async () => {
-    await openSettings({ account })
+    await renderSettings({ account })
 
     await pressButton('Sign out')
 
@@ -87,7 +87,7 @@ describe('account', () => {
   })
 
   it('says that local data stays and billing continues before a deletion', async () => {
-    await openSettings({ account })
+    await renderSettings({ account })
 
     await pressButton('Delete account')
 
@@ -96,7 +96,7 @@ describe('account', () => {
   })
 
   it('signs out and keeps the cards when the account is deleted', async () => {
-    await openSettings({ account })
+    await renderSettings({ account })
 
     await confirmAccountDeletion()
 
@@ -105,7 +105,7 @@ describe('account', () => {
   })
 
   it('stays signed in when the deletion fails', async () => {
-    const { api } = await openSettings({ account })
+    const { api } = await renderSettings({ account })
     api.deleteAccount.mockRejectedValueOnce(new Error('Network Error'))
 
     await confirmAccountDeletion()
@@ -115,7 +115,7 @@ describe('account', () => {
   })
 
   it('says that the account still exists when the session has expired', async () => {
-    const { tokenStorage } = await openSettings({ account })
+    const { tokenStorage } = await renderSettings({ account })
     await tokenStorage.setToken('expired-token')
 
     await confirmAccountDeletion()
@@ -124,7 +124,7 @@ describe('account', () => {
   })
 
   it('deletes the account on Retry', async () => {
-    const { api } = await openSettings({ account })
+    const { api } = await renderSettings({ account })
     api.deleteAccount.mockRejectedValueOnce(new Error('Network Error'))
     await confirmAccountDeletion()
 
@@ -136,7 +136,7 @@ describe('account', () => {
 
 describe('Delete all data', () => {
   it('deletes nothing when the confirmation is cancelled', async () => {
-    await openSettings()
+    await renderSettings()
 
     await pressButton('Delete all data')
     await pressButton('Cancel')
@@ -145,15 +145,15 @@ describe('Delete all data', () => {
   })
 
   it('warns about a clip that is not in the photo library', async () => {
-    await openSettings({ clips: [buildClip(card.id, { assetId: null })] })
+    await renderSettings({ clips: [buildClip(card.id, { assetId: null })] })
 
     await pressButton('Delete all data')
 
-    expect(await screen.findByText(/^You will lose 1 take/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^You’ll also lose 1 take/)).toBeOnTheScreen()
   })
 
   it('returns to Onboarding', async () => {
-    await openSettings({ account })
+    await renderSettings({ account })
 
     await pressButton('Delete all data')
     await pressButton('Delete everything')
@@ -162,12 +162,12 @@ describe('Delete all data', () => {
   })
 
   it('shows an error when the records cannot be removed', async () => {
-    const { storage } = await openSettings()
+    const { storage } = await renderSettings()
     await pressButton('Delete all data')
     jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('EIO'))
 
     await pressButton('Delete everything')
 
-    expect(await screen.findByText(/^Some of your data couldn’t be deleted/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^Couldn’t delete some of your data/)).toBeOnTheScreen()
   })
 })

@@ -18,7 +18,7 @@ export function SubscriptionCard(): ReactElement {
   function openStoreSubscriptions(): void {
     links
       .openUrl(APP_STORE.subscriptionsUrl)
-      .catch((error: unknown) => showError(`Hookline couldn’t open ${APP_STORE.name}.`, error))
+      .catch((error: unknown) => showError(`Couldn’t open ${APP_STORE.name}.`, error))
   }
 
   return (

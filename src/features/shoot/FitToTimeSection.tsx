@@ -26,7 +26,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
       <SectionTitle title="Fit to time" trailing="This script only" />
       <View style={styles.section}>
         {wordsPerMinute > MAX_COMFORTABLE_WORDS_PER_MINUTE && (
-          <Banner tone="warning" message="That is very fast. Allow more time or cut some words." />
+          <Banner tone="warning" message="That’s very fast. Allow more time or cut some words." />
         )}
         <Surface padding={spacing.md} style={styles.stepper}>
           <IconButton

@@ -42,7 +42,7 @@ export function ShootSummaryScreen({
           </Text>
         </View>
         <SaveRetryBanner clips={clips} />
-        <SummarySection title="Ready to edit" cards={shotCards} />
+        <SummarySection title="Ready to post" cards={shotCards} />
         <SummarySection title="Still to shoot" cards={cards.filter(isUnshot)} />
       </ScreenScrollView>
       <StickyFooter>

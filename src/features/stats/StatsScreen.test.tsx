@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { getSectorTemplates } from '@/domain/templates'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
-import { navigateTo, pressButton, renderApp, user } from '@test/renderApp'
+import { navigateTo, pressButton, pressRadio, renderApp } from '@test/renderApp'
 
 const [template] = getSectorTemplates('hairdresser')
 const entitlement = buildProEntitlement()
@@ -13,7 +13,7 @@ const cards = [
   buildCard({ status: 'published', shotAt: '2027-01-06T09:00:00.000Z' }),
 ]
 
-async function openStats(data: Partial<StoredData>) {
+async function renderStats(data: Partial<StoredData>) {
   await renderApp(data)
   await navigateTo('Stats')
 }
@@ -26,7 +26,7 @@ describe('with Pro', () => {
     ['the shots of a week', 'Week of 4 January: 2 videos'],
     ['the uses of a template', `${template?.name}: 1 card`],
   ])('labels %s for a screen reader', async (_name, label) => {
-    await openStats({ cards, entitlement })
+    await renderStats({ cards, entitlement })
 
     expect(screen.getByRole('img', { name: label })).toBeOnTheScreen()
   })
@@ -36,19 +36,19 @@ describe('with Pro', () => {
     ['Corner Bakery', 'Cards: 1'],
   ])('counts the cards of %s', async (chipLabel, expectedTotal) => {
     const bakery = buildSecondBrand()
-    await openStats({
+    await renderStats({
       brands: [buildBrand(), bakery],
       cards: [...cards, buildCard({ brandId: bakery.id })],
       entitlement,
     })
 
-    await user.press(screen.getByRole('radio', { name: chipLabel }))
+    await pressRadio(chipLabel)
 
     expect(screen.getByLabelText(expectedTotal)).toBeOnTheScreen()
   })
 
   it('shows the empty state without cards', async () => {
-    await openStats({ entitlement })
+    await renderStats({ entitlement })
 
     expect(screen.getByRole('heading', { name: 'Nothing to count yet' })).toBeOnTheScreen()
   })
@@ -56,7 +56,7 @@ describe('with Pro', () => {
 
 describe('on the free tier', () => {
   it('shows the totals as the only figures', async () => {
-    await openStats({ cards })
+    await renderStats({ cards })
 
     const figures = screen.getAllByText(/\d/).map((element) => element.props.children)
 
@@ -64,7 +64,7 @@ describe('on the free tier', () => {
   })
 
   it('shows the charts after a purchase', async () => {
-    await openStats({ cards })
+    await renderStats({ cards })
 
     await pressButton('Unlock with Pro')
     await pressButton('Start 7-day free trial')

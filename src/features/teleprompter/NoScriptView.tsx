@@ -33,7 +33,7 @@ export function NoScriptView({ card, batch }: NoScriptViewProps): ReactElement {
           title="No script yet"
           message="Write what you want to say and it will scroll here at your pace."
           primaryAction={{
-            label: 'Write a script',
+            label: 'Write script',
             icon: 'edit-3',
             onPress: () => navigation.navigate('CardDetail', { cardId: card.id }, { pop: true }),
           }}

@@ -5,7 +5,15 @@ import type { TeleprompterPrefs } from '@/domain/preferences'
 import { getCards } from '@/store/cardStore'
 import { usePreferencesStore } from '@/store/preferencesStore'
 import { buildCard } from '@test/factories'
-import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
+import {
+  advanceTime,
+  navigateTo,
+  pressButton,
+  pressRadio,
+  renderApp,
+  restartApp,
+  user,
+} from '@test/renderApp'
 import { buildScript, buildTeleprompterPreferences } from '@test/shootFactories'
 
 import { AUTO_HIDE_DELAY_MS } from './useAutoHide'
@@ -22,7 +30,7 @@ const card = buildCard({ hook: '', script: buildScript(2) })
 // Reanimated unregisters an unmounted frame callback on a timer, and starts no other until then.
 afterEach(() => jest.advanceTimersByTimeAsync(0))
 
-async function openTeleprompter(
+async function renderTeleprompter(
   cardFields: Partial<VideoCard> = {},
   teleprompter: Partial<TeleprompterPrefs> = {},
 ) {
@@ -60,8 +68,8 @@ async function tickSteps(stepCount: number) {
 }
 
 describe('acceptance check 8: teleprompter checklist', () => {
-  it('makes no offer while a step is open', async () => {
-    await openTeleprompter()
+  it('does not offer Mark as shot while a step is unticked', async () => {
+    await renderTeleprompter()
     await pressButton('Steps, 0 of 3 done')
 
     await tickSteps(2)
@@ -73,7 +81,7 @@ describe('acceptance check 8: teleprompter checklist', () => {
     ['Mark as shot', 'shot'],
     ['Not yet', 'scripted'],
   ])('after the last step, "%s" leaves the card %s', async (buttonName, expectedStatus) => {
-    await openTeleprompter()
+    await renderTeleprompter()
     await pressButton('Steps, 0 of 3 done')
     await tickSteps(3)
 
@@ -85,7 +93,7 @@ describe('acceptance check 8: teleprompter checklist', () => {
 
 describe('acceptance check 10: offline teleprompter', () => {
   it('plays without a connection', async () => {
-    const { network } = await openTeleprompter()
+    const { network } = await renderTeleprompter()
     act(() => network.store.setState({ isOnline: false }))
 
     await playFor(3000)
@@ -96,13 +104,13 @@ describe('acceptance check 10: offline teleprompter', () => {
 
 describe('script', () => {
   it('shows the hook once when the script repeats it', async () => {
-    await openTeleprompter({ hook: 'Stop scrolling.', script: 'Stop scrolling. Rinse cool.' })
+    await renderTeleprompter({ hook: 'Stop scrolling.', script: 'Stop scrolling. Rinse cool.' })
 
     expect(within(getScript()).getAllByText('Stop scrolling.')).toHaveLength(1)
   })
 
   it('mirrors the script', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await user.press(screen.getByRole('switch', { name: 'Mirror' }))
 
@@ -110,7 +118,7 @@ describe('script', () => {
   })
 
   it('moves by a sentence for a screen reader', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await runScriptAction('nextSentence')
 
@@ -120,7 +128,7 @@ describe('script', () => {
 
 describe('playback', () => {
   it('is still playing just before the speaking time', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await playFor(7800)
 
@@ -128,7 +136,7 @@ describe('playback', () => {
   })
 
   it('ends after the speaking time', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await playFor(8100)
 
@@ -136,7 +144,7 @@ describe('playback', () => {
   })
 
   it('plays from the top after Restart', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
     await playFor(8100)
 
     await pressButton('Restart')
@@ -147,7 +155,7 @@ describe('playback', () => {
   })
 
   it('pauses when the script is activated', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
     await playFor(1000)
 
     await runScriptAction('activate')
@@ -157,7 +165,7 @@ describe('playback', () => {
   })
 
   it('pauses when the app goes to the background', async () => {
-    const { lifecycle } = await openTeleprompter()
+    const { lifecycle } = await renderTeleprompter()
     await playFor(1000)
 
     await act(async () => lifecycle.simulateForeground())
@@ -166,7 +174,7 @@ describe('playback', () => {
   })
 
   it('lets touches through the controls once they have faded', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await playFor(AUTO_HIDE_DELAY_MS)
 
@@ -174,7 +182,7 @@ describe('playback', () => {
   })
 
   it('lets the display sleep when another screen covers the Teleprompter', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
     mockReleaseWakeLock.mockClear()
 
     await navigateTo('Privacy')
@@ -185,7 +193,7 @@ describe('playback', () => {
 
 describe('countdown', () => {
   it('starts the scroll when it ends', async () => {
-    await openTeleprompter({}, { countdownSec: 3 })
+    await renderTeleprompter({}, { countdownSec: 3 })
 
     await playFor(3000)
     await advanceTime(1000)
@@ -194,7 +202,7 @@ describe('countdown', () => {
   })
 
   it('can be cancelled', async () => {
-    await openTeleprompter({}, { countdownSec: 3 })
+    await renderTeleprompter({}, { countdownSec: 3 })
     await playFor(1000)
 
     await pressButton('Cancel countdown')
@@ -204,7 +212,7 @@ describe('countdown', () => {
   })
 
   it('is skipped when playback resumes within the script', async () => {
-    await openTeleprompter({}, { countdownSec: 3 })
+    await renderTeleprompter({}, { countdownSec: 3 })
     await runScriptAction('nextSentence')
 
     await playFor(1000)
@@ -216,12 +224,12 @@ describe('countdown', () => {
 describe('speed', () => {
   async function fitToThirtySeconds() {
     await pressButton('Timing')
-    await user.press(screen.getByRole('radio', { name: '0:30' }))
+    await pressRadio('0:30')
     await pressButton('Close')
   }
 
   it('keeps the position and updates the time left', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
     await runScriptAction('nextSentence')
 
     await setSpeed(3)
@@ -230,7 +238,7 @@ describe('speed', () => {
   })
 
   it('is stored', async () => {
-    const services = await openTeleprompter()
+    const services = await renderTeleprompter()
     await setSpeed(10)
 
     await restartApp(services)
@@ -240,7 +248,7 @@ describe('speed', () => {
   })
 
   it('fits the script to a time without changing the stored level', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
 
     await fitToThirtySeconds()
 
@@ -249,7 +257,7 @@ describe('speed', () => {
   })
 
   it('ends Fit to time when the slider moves', async () => {
-    await openTeleprompter()
+    await renderTeleprompter()
     await fitToThirtySeconds()
 
     await setSpeed(3)
@@ -260,17 +268,17 @@ describe('speed', () => {
 
 describe('a card without a script', () => {
   it('offers Mark as shot after its last step', async () => {
-    await openTeleprompter({ script: '' })
+    await renderTeleprompter({ script: '' })
 
     await tickSteps(3)
 
     expect(screen.getByRole('button', { name: 'Mark as shot' })).toBeOnTheScreen()
   })
 
-  it('opens the editor from Write a script', async () => {
-    await openTeleprompter({ script: '[Wave]' })
+  it('opens the editor from Write script', async () => {
+    await renderTeleprompter({ script: '[Wave]' })
 
-    await pressButton('Write a script')
+    await pressButton('Write script')
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(card.title)
   })

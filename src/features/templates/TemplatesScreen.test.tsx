@@ -4,27 +4,27 @@ import { findTemplate } from '@/domain/templates'
 import { getCards } from '@/store/cardStore'
 import { buildBrand, buildProEntitlement } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, navigateTo, pressButton, renderApp, user } from '@test/renderApp'
+import { advanceTime, navigateTo, pressButton, pressRadio, renderApp } from '@test/renderApp'
 
 const FREE_TEMPLATE = findTemplate('hairdresser-before-after')
 
-async function openGallery(...parameters: Parameters<typeof renderApp>) {
+async function renderGallery(...parameters: Parameters<typeof renderApp>) {
   await renderApp(...parameters)
   await navigateTo('Templates')
 }
 
 describe('sectors', () => {
   it('opens on the sector of the active brand', async () => {
-    await openGallery({ brands: [buildBrand({ sector: 'food_service' })] })
+    await renderGallery({ brands: [buildBrand({ sector: 'food_service' })] })
 
     expect(screen.getByRole('radio', { name: 'Food service' })).toBeChecked()
     expect(screen.getByRole('button', { name: /^Signature dish/ })).toBeOnTheScreen()
   })
 
   it('shows the templates of the selected sector', async () => {
-    await openGallery()
+    await renderGallery()
 
-    await user.press(screen.getByRole('radio', { name: 'Fitness' }))
+    await pressRadio('Fitness')
 
     expect(screen.getByRole('button', { name: /^Fix your form/ })).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: /^Before and after/ })).not.toBeOnTheScreen()
@@ -33,14 +33,14 @@ describe('sectors', () => {
 
 describe('access', () => {
   it('marks one template as free and five as Pro for a free user', async () => {
-    await openGallery()
+    await renderGallery()
 
     expect(screen.getAllByRole('button', { name: /, Free,/ })).toHaveLength(1)
     expect(screen.getAllByRole('button', { name: /, Pro,/ })).toHaveLength(5)
   })
 
   it('opens the Paywall from a locked template', async () => {
-    await openGallery()
+    await renderGallery()
 
     await pressButton(/^Chair question/)
 
@@ -48,7 +48,7 @@ describe('access', () => {
   })
 
   it('opens the locked template after a purchase', async () => {
-    await openGallery()
+    await renderGallery()
     await pressButton(/^Chair question/)
 
     await pressButton('Start 7-day free trial')
@@ -58,7 +58,7 @@ describe('access', () => {
   })
 
   it('opens a Pro template for a subscriber', async () => {
-    await openGallery({ entitlement: buildProEntitlement() })
+    await renderGallery({ entitlement: buildProEntitlement() })
 
     await pressButton(/^Chair question/)
 
@@ -68,7 +68,7 @@ describe('access', () => {
   it('locks the Pro templates after the subscription expires', async () => {
     const entitlement = buildProEntitlement({ expiresAt: '2027-01-01T09:00:00.000Z' })
 
-    await openGallery({ entitlement })
+    await renderGallery({ entitlement })
 
     expect(screen.getAllByRole('button', { name: /, Pro,/ })).toHaveLength(5)
   })
@@ -76,7 +76,7 @@ describe('access', () => {
 
 describe('Write with AI', () => {
   it('pre-fills the chat with the prompt of the template', async () => {
-    await openGallery()
+    await renderGallery()
     await pressButton(/^Before and after/)
 
     await pressButton('Write with AI')
@@ -87,7 +87,7 @@ describe('Write with AI', () => {
   it('is replaced by a notice without a connection', async () => {
     const services = createFakeServices()
     services.network.store.setState({ isOnline: false })
-    await openGallery({}, services)
+    await renderGallery({}, services)
 
     await pressButton(/^Before and after/)
 
@@ -98,7 +98,7 @@ describe('Write with AI', () => {
 
 describe('Start without AI', () => {
   async function startWithoutAi() {
-    await openGallery()
+    await renderGallery()
     await pressButton(/^Before and after/)
     await pressButton('Start without AI')
     await advanceTime(1000)

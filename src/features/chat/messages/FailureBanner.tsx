@@ -33,9 +33,9 @@ function describeFailure({ reason, retryAt }: SendFailure, quota: QuotaSummary, 
     case 'interrupted':
       return 'The app closed before the reply arrived. Retrying never counts twice.'
     case 'invalidOutput':
-      return 'The AI’s reply could not be used, so it does not count.'
+      return 'The AI’s reply couldn’t be used, so it doesn’t count.'
     case 'network':
-      return 'The reply did not get through. Retrying never counts twice.'
+      return 'The reply didn’t get through. Retrying never counts twice.'
     case 'quotaExhausted':
       return quota.remainingCount === 0
         ? `No AI cards left. You get ${quota.limit} more on ${formatLongDate(quota.renewsAt, now)}.`
@@ -43,11 +43,11 @@ function describeFailure({ reason, retryAt }: SendFailure, quota: QuotaSummary, 
     case 'rateLimited':
       return describeRateLimit(retryAt === undefined ? undefined : new Date(retryAt), now)
     case 'requestIdConflict':
-      return 'This request cannot be repeated. A new one counts towards your AI cards.'
+      return 'This request can’t be repeated. A new one counts towards your AI cards.'
     case 'server':
-      return 'The AI is unavailable right now. This did not use an AI card.'
+      return 'The AI is unavailable right now. This didn’t use an AI card.'
     case 'storage':
-      return 'Not sent, because your phone could not save it. Free up some space first.'
+      return 'Not sent, because your phone couldn’t save it. Free up some space first.'
     case 'timeout':
       return 'The reply took too long. Retrying never counts twice.'
     case 'unauthorized':
