@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test'
 import { addMinutes } from 'date-fns/addMinutes'
 
-import { buildMessage, buildReply } from '@test/chatFactories'
+import { buildMessage, buildReply } from '@test/factories'
 
 import { expect, openApp, openTab, pressButton, test } from './support'
 import { openChat, submitPrompt } from './support/chat'

@@ -1,5 +1,4 @@
-import { buildCard } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { expect, openTab, pressButton, test } from './support'
 import { openAppAtFixedTime, selectDay } from './support/planning'

@@ -1,9 +1,15 @@
 import type { StoredData } from '@/store/storage/readStoredData'
 
-import { buildCard, buildProEntitlement, buildSteps } from './factories'
+import {
+  buildCard,
+  buildProEntitlement,
+  buildScript,
+  buildSteps,
+  buildTeleprompterPreferences,
+  GRANTED_PERMISSIONS,
+} from './factories'
 import { createFakeServices, type FakeServices } from './fakes/services'
 import { advanceTime, navigateTo, pressButton, renderApp } from './renderApp'
-import { buildScript, buildTeleprompterPreferences, GRANTED_PERMISSIONS } from './shootFactories'
 
 /** The card that `renderCamera` opens. Its script takes four seconds. */
 export const CAMERA_CARD = buildCard({

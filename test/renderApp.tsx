@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 
 import { App } from '@/App'
 import { navigationRef } from '@/navigation/navigationRef'
@@ -50,6 +50,15 @@ export async function navigateTo(...target: Parameters<typeof navigationRef.navi
 
 export async function pressButton(name: string | RegExp) {
   await user.press(await screen.findByRole('button', { name }))
+}
+
+/** Simulates a double tap whose second press arrives before the next render. */
+export async function pressTwice(buttonName: string) {
+  const button = screen.getByRole('button', { name: buttonName })
+  await act(async () => {
+    fireEvent.press(button)
+    fireEvent.press(button)
+  })
 }
 
 export async function pressRadio(name: string | RegExp) {

@@ -1,7 +1,6 @@
 import { useSessionStore } from '@/store/sessionStore'
 
-import { USER_ID } from './chatFactories'
-import { buildAccount } from './factories'
+import { buildAccount, USER_ID } from './factories'
 import { SESSION_TOKEN } from './fakes/apiServer'
 import { createFakeServices } from './fakes/services'
 

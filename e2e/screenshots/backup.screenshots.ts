@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { createSampleData } from '@dev/sampleData'
-import { buildBackupText } from '@test/backupFactories'
+import { buildBackupText } from '@test/factories'
 
 import { captureScreen, openApp, pressButton } from '../support'
 import { pickBackupFile } from '../support/backup'

@@ -1,5 +1,4 @@
-import { buildBrand, buildSecondBrand } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildBrand, buildScheduledCard, buildSecondBrand } from '@test/factories'
 
 import { captureScreen, expect, openTab, pressButton } from '../support'
 import { openAppAtFixedTime, selectDay } from '../support/planning'

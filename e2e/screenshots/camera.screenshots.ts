@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import { addDays } from 'date-fns/addDays'
 
-import { buildScript, GRANTED_PERMISSIONS } from '@test/shootFactories'
+import { buildScript, GRANTED_PERMISSIONS } from '@test/factories'
 
 import { captureScreen, expect, pressButton } from '../support'
 import { openCamera, recordClip, SHOOT_CARD } from '../support/shoot'

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { NOW } from '@test/clock'
-import { buildBrand, buildCard, buildSteps } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildBrand, buildCard, buildScheduledCard, buildSteps } from '@test/factories'
 
 import { captureScreen, expect, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
 

@@ -1,5 +1,4 @@
-import { buildPreview, buildReply } from '@test/chatFactories'
-import { buildBrand, buildPreferences } from '@test/factories'
+import { buildBrand, buildPreferences, buildPreview, buildReply } from '@test/factories'
 
 import { captureScreen, pressButton, PRO_ENTITLEMENT } from '../support'
 import { openChat, setFailureMode, submitPrompt } from '../support/chat'

@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { createSampleData } from '@dev/sampleData'
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { captureScreen, expect, pressButton, PRO_ENTITLEMENT } from '../support'
 import { openAppAtFixedTime } from '../support/planning'

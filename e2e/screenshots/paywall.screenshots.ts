@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
 import type { FakeBillingState } from '@dev/fakes/billing'
-import { buildQuota } from '@test/chatFactories'
 import { NOW } from '@test/clock'
+import { buildQuota } from '@test/factories'
 
 import { captureScreen, openApp, pressButton } from '../support'
 

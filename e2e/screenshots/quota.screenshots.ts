@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays'
 
 import type { QuotaState } from '@/domain/chat/quota'
 import { toDayKey } from '@/domain/dates'
-import { buildQuota } from '@test/chatFactories'
+import { buildQuota } from '@test/factories'
 
 import { captureScreen, openApp, PRO_ENTITLEMENT } from '../support'
 

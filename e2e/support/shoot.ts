@@ -2,8 +2,13 @@ import type { Page } from '@playwright/test'
 
 import type { VideoCard } from '@/domain/cards/card'
 import type { TeleprompterPrefs } from '@/domain/preferences'
-import { buildBrand, buildCard, buildSteps } from '@test/factories'
-import { buildTeleprompterPreferences, GRANTED_PERMISSIONS } from '@test/shootFactories'
+import {
+  buildBrand,
+  buildCard,
+  buildSteps,
+  buildTeleprompterPreferences,
+  GRANTED_PERMISSIONS,
+} from '@test/factories'
 
 import { openTab, pressButton } from './actions'
 import { PRO_ENTITLEMENT } from './entitlement'

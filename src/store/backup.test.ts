@@ -2,15 +2,18 @@ import fc from 'fast-check'
 
 import type { BackupData } from '@/domain/backup/backup'
 import { backupDataArbitrary } from '@test/backupArbitrary'
-import { buildBackupText, buildCollections, parseValidBackup } from '@test/backupFactories'
-import { buildQuota, buildReply } from '@test/chatFactories'
 import { NOW } from '@test/clock'
 import {
   buildAccount,
+  buildBackupText,
   buildCard,
   buildClip,
+  buildCollections,
   buildPreferences,
   buildProEntitlement,
+  buildQuota,
+  buildReply,
+  parseValidBackup,
 } from '@test/factories'
 import { createFakeServices, type FakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'

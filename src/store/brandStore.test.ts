@@ -1,6 +1,12 @@
-import { buildMessage } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { BRAND_ID, buildBrand, buildCard, buildClip, buildSecondBrand } from '@test/factories'
+import {
+  BRAND_ID,
+  buildBrand,
+  buildCard,
+  buildClip,
+  buildMessage,
+  buildSecondBrand,
+} from '@test/factories'
 
 import { getCollections, putCollections } from './backup'
 import { addBrand, deleteBrand, updateBrand, useBrandStore } from './brandStore'

@@ -1,10 +1,16 @@
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
-import { buildCollections } from '@test/backupFactories'
-import { buildQuota, buildReply } from '@test/chatFactories'
-import { buildAccount, buildClip, buildPreferences, buildProEntitlement } from '@test/factories'
+import {
+  buildAccount,
+  buildClip,
+  buildCollections,
+  buildPreferences,
+  buildProEntitlement,
+  buildQuota,
+  buildReply,
+  buildScheduledCard,
+} from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { buildScheduledCard } from '@test/planningFactories'
 import { startStores, stopStores } from '@test/startStores'
 
 import { useBrandStore } from './brandStore'

@@ -1,5 +1,4 @@
-import { buildMessage, buildPreview, buildReply } from '@test/chatFactories'
-import { BRAND_ID } from '@test/factories'
+import { BRAND_ID, buildMessage, buildPreview, buildReply } from '@test/factories'
 
 import { deleteCards, getCards, updateCard } from './cardStore'
 import {

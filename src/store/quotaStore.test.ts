@@ -1,5 +1,4 @@
-import { buildQuota, USER_ID } from '@test/chatFactories'
-import { buildAccount, buildProEntitlement } from '@test/factories'
+import { buildAccount, buildProEntitlement, buildQuota, USER_ID } from '@test/factories'
 import { createSignedInServices } from '@test/signedInServices'
 
 import { setEntitlement } from './entitlementStore'

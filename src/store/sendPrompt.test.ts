@@ -1,5 +1,4 @@
-import { buildMessage } from '@test/chatFactories'
-import { buildAccount, buildBrand } from '@test/factories'
+import { buildAccount, buildBrand, buildMessage } from '@test/factories'
 import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
 import { startStores, stopStores } from '@test/startStores'
 

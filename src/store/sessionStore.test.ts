@@ -1,4 +1,4 @@
-import { USER_ID } from '@test/chatFactories'
+import { USER_ID } from '@test/factories'
 import { LOGIN_CODE, SESSION_TOKEN } from '@test/fakes/apiServer'
 import { createFakeServices } from '@test/fakes/services'
 import { createSignedInServices } from '@test/signedInServices'

@@ -4,7 +4,7 @@ import { AppRegistry } from 'react-native'
 import type { WidgetTimeline } from '@/domain/planning/widgetContent'
 import { darkColors, lightColors } from '@/theme'
 import { NOW } from '@test/clock'
-import { buildWidgetCardContent, toTimestamp, WIDGET_CARD_ID } from '@test/planningFactories'
+import { buildWidgetCardContent, toTimestamp, WIDGET_CARD_ID } from '@test/factories'
 
 import { setAndroidTimeline } from './androidTimeline'
 import { registerAndroidWidget } from './registerAndroidWidget'

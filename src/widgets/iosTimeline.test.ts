@@ -6,7 +6,7 @@ import { createWidget, type WidgetEnvironment } from 'expo-widgets'
 import type { WidgetContent } from '@/domain/planning/widgetContent'
 import { darkColors, getCoverGradient, lightColors } from '@/theme'
 import { NOW } from '@test/clock'
-import { buildWidgetCardContent, toTimestamp, WIDGET_CARD_ID } from '@test/planningFactories'
+import { buildWidgetCardContent, toTimestamp, WIDGET_CARD_ID } from '@test/factories'
 
 import { setIosTimeline } from './iosTimeline'
 import { renderIosWidget } from './renderIosWidget'

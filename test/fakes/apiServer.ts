@@ -4,7 +4,7 @@ import type { Plan } from '@/domain/billing/entitlement'
 import type { QuotaState } from '@/domain/chat/quota'
 import type { ApiSchemas } from '@/services/api/apiTypes'
 import type { paths } from '@/services/api/schema.generated'
-import { buildGeneratedCard, buildQuota, USER_ID } from '@test/chatFactories'
+import { buildGeneratedCard, buildQuota, USER_ID } from '@test/factories'
 
 export const LOGIN_CODE = '123456'
 export const SESSION_TOKEN = 'session-token'

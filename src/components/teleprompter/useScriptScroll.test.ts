@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native'
 import { useFrameCallback } from 'react-native-reanimated'
 
-import { buildScript } from '@test/shootFactories'
+import { buildScript } from '@test/factories'
 
 import { SUSPENSION_GAP_MS, useScriptScroll } from './useScriptScroll'
 

@@ -1,7 +1,12 @@
-import { buildCollections, parseValidBackup } from '@test/backupFactories'
-import { buildMessage, buildReply } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { buildCard, buildPreferences } from '@test/factories'
+import {
+  buildCard,
+  buildCollections,
+  buildMessage,
+  buildPreferences,
+  buildReply,
+  parseValidBackup,
+} from '@test/factories'
 
 import { buildBackupFiles } from './backupFiles'
 

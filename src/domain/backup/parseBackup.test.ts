@@ -1,7 +1,6 @@
 import fc from 'fast-check'
 
-import { buildBackupText } from '@test/backupFactories'
-import { buildCard } from '@test/factories'
+import { buildBackupText, buildCard } from '@test/factories'
 import backupFixture from '@test/fixtures/backup-v1.json'
 
 import { parseBackup } from './parseBackup'

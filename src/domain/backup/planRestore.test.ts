@@ -1,6 +1,4 @@
-import { buildCollections } from '@test/backupFactories'
-import { buildMessage } from '@test/chatFactories'
-import { buildBrand, buildCard, buildClip } from '@test/factories'
+import { buildBrand, buildCard, buildClip, buildCollections, buildMessage } from '@test/factories'
 
 import type { Collections } from './backup'
 import { planRestore } from './planRestore'

@@ -1,8 +1,7 @@
 import fc from 'fast-check'
 
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { CARD_STATUSES, cardSchema, isUnshot, type VideoCard } from './card'
 import { clearSchedule, markShot, scheduleCard, setScript, setStatus } from './status'

@@ -1,6 +1,5 @@
-import { buildMessage, buildReply } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { BRAND_ID, buildSecondBrand } from '@test/factories'
+import { BRAND_ID, buildMessage, buildReply, buildSecondBrand } from '@test/factories'
 
 import { getConversation, getNextTimestamp, hasTimeGap } from './conversation'
 

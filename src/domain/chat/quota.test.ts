@@ -1,8 +1,7 @@
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
 import { toDayKey } from '@/domain/dates'
-import { buildQuota } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { buildProEntitlement } from '@test/factories'
+import { buildProEntitlement, buildQuota } from '@test/factories'
 
 import { isClockBehind, summarizeQuota } from './quota'
 

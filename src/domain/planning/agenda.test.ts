@@ -1,6 +1,5 @@
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
-import { buildScheduledCard, toTimestamp } from '@test/planningFactories'
+import { buildCard, buildScheduledCard, toTimestamp } from '@test/factories'
 
 import {
   getOverdueCards,

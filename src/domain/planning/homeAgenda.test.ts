@@ -1,7 +1,6 @@
 import type { VideoCard } from '@/domain/cards/card'
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { getHomeAgenda } from './homeAgenda'
 

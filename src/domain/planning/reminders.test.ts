@@ -1,8 +1,7 @@
 import type { VideoCard } from '@/domain/cards/card'
 import { NOW } from '@test/clock'
 import { britishFormatter } from '@test/dateFormatter'
-import { buildBrand } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildBrand, buildScheduledCard } from '@test/factories'
 
 import {
   formatReminderOffset,

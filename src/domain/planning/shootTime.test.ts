@@ -1,6 +1,5 @@
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
-import { buildScheduledCard } from '@test/planningFactories'
+import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { getQuickDays, moveToDay, suggestShootTime } from './shootTime'
 

@@ -5,13 +5,15 @@ import fc from 'fast-check'
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
 import { CARD_STATUSES, type VideoCard } from '@/domain/cards/card'
 import { NOW } from '@test/clock'
-import { buildBrand, buildCard, buildProEntitlement } from '@test/factories'
 import {
+  buildBrand,
+  buildCard,
+  buildProEntitlement,
   buildScheduledCard,
   buildWidgetCardContent,
   toTimestamp,
   WIDGET_CARD_ID,
-} from '@test/planningFactories'
+} from '@test/factories'
 
 import {
   buildWidgetTimeline,

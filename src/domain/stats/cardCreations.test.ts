@@ -1,6 +1,5 @@
 import { getSectorTemplates } from '@/domain/templates'
-import { buildPreview, buildReply } from '@test/chatFactories'
-import { buildCard } from '@test/factories'
+import { buildCard, buildPreview, buildReply } from '@test/factories'
 
 import { listCardCreations, rankTemplates } from './cardCreations'
 

@@ -1,4 +1,4 @@
-import { buildScript } from '@test/shootFactories'
+import { buildScript } from '@test/factories'
 
 import { getScrollTiming, getWordsPerMinute, stepTargetDuration } from './scrollTiming'
 

@@ -5,8 +5,13 @@ import type { PickedFile } from '@/services/documentPicker'
 import { getCards } from '@/store/cardStore'
 import { SYNC_DELAY_MS } from '@/store/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
-import { buildBackupText } from '@test/backupFactories'
-import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
+import {
+  buildBackupText,
+  buildBrand,
+  buildCard,
+  buildProEntitlement,
+  buildSecondBrand,
+} from '@test/factories'
 import { buildPickedFile } from '@test/fakes/documentPicker'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'

@@ -3,17 +3,24 @@ import { screen } from '@testing-library/react-native'
 import { useBrandStore } from '@/store/brandStore'
 import { useCardStore } from '@/store/cardStore'
 import { useMessageStore } from '@/store/messageStore'
-import { buildMessage } from '@test/chatFactories'
 import {
   BRAND_ID,
   buildBrand,
   buildCard,
   buildClip,
+  buildMessage,
   buildProEntitlement,
   buildSecondBrand,
 } from '@test/factories'
-import { pressTwice } from '@test/pressTwice'
-import { navigateTo, pressButton, pressRadio, renderApp, restartApp, user } from '@test/renderApp'
+import {
+  navigateTo,
+  pressButton,
+  pressRadio,
+  pressTwice,
+  renderApp,
+  restartApp,
+  user,
+} from '@test/renderApp'
 
 const TWO_BRANDS = [buildBrand(), buildSecondBrand()]
 const SECOND_BRAND_ID = buildSecondBrand().id

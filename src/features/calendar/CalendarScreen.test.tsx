@@ -3,9 +3,14 @@ import { act, screen } from '@testing-library/react-native'
 import { navigationRef } from '@/navigation/navigationRef'
 import { SYNC_DELAY_MS } from '@/store/debouncedSync'
 import type { FakePermissionState } from '@dev/fakes/permissions'
-import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
+import {
+  buildBrand,
+  buildCard,
+  buildProEntitlement,
+  buildScheduledCard,
+  buildSecondBrand,
+} from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { buildScheduledCard } from '@test/planningFactories'
 import { advanceTime, openTab, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
 const TUESDAY_CARD = buildScheduledCard('2027-01-12T09:00', {

@@ -7,9 +7,9 @@ import {
   renderCamera,
   startRecording,
 } from '@test/cameraActions'
+import { buildScript, buildTeleprompterPreferences } from '@test/factories'
 import type { FakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton } from '@test/renderApp'
-import { buildScript, buildTeleprompterPreferences } from '@test/shootFactories'
 
 const WITH_COUNTDOWN = { preferences: buildTeleprompterPreferences({ countdownSec: 3 }) }
 

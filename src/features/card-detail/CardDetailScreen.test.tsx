@@ -4,8 +4,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { getCards } from '@/store/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
-import { pressTwice } from '@test/pressTwice'
-import { navigateTo, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
+import { navigateTo, pressButton, pressRadio, pressTwice, renderApp, user } from '@test/renderApp'
 
 const CARD_ID = '00000000-0000-4000-8000-0000000000c1'
 const EXPIRED_ENTITLEMENT = buildProEntitlement({

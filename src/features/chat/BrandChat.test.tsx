@@ -2,9 +2,15 @@ import { screen, within } from '@testing-library/react-native'
 
 import { getSectorTemplates } from '@/domain/templates'
 import { renderChat, submitPrompt, typePrompt } from '@test/chatActions'
-import { buildGeneratedCard, buildMessage, buildQuota, buildReply } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { buildBrand, buildProEntitlement } from '@test/factories'
+import {
+  buildBrand,
+  buildGeneratedCard,
+  buildMessage,
+  buildProEntitlement,
+  buildQuota,
+  buildReply,
+} from '@test/factories'
 import { buildJsonResponse } from '@test/fakes/apiServer'
 import { navigateTo, pressButton, pressRadio } from '@test/renderApp'
 

@@ -3,11 +3,9 @@ import { act, screen } from '@testing-library/react-native'
 import { deleteBrand } from '@/store/brandStore'
 import { useMessageStore } from '@/store/messageStore'
 import { renderChat, submitPrompt, typePrompt } from '@test/chatActions'
-import { buildQuota } from '@test/chatFactories'
-import { BRAND_ID, buildProEntitlement } from '@test/factories'
+import { BRAND_ID, buildProEntitlement, buildQuota } from '@test/factories'
 import { buildErrorResponse, buildRateLimitResponse, REPLY_TEXT } from '@test/fakes/apiServer'
-import { pressTwice } from '@test/pressTwice'
-import { advanceTime, openTab, pressButton, restartApp } from '@test/renderApp'
+import { advanceTime, openTab, pressButton, pressTwice, restartApp } from '@test/renderApp'
 
 function findPaywall() {
   return screen.findByRole('heading', { name: 'Hookline Pro' })

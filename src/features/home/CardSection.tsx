@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 
 import { CardListItem } from '@/components/cards'
 import type { VideoCard } from '@/domain/cards/card'
-import { useClipCounts } from '@/hooks/useCards'
+import { useClipCounts } from '@/hooks/useClipCounts'
 
 import { HomeSection } from './HomeSection'
 

@@ -3,8 +3,14 @@ import { millisecondsInMinute } from 'date-fns/constants'
 
 import { navigationRef } from '@/navigation/navigationRef'
 import { getWidgetProps } from '@/widgets/widgetProps'
-import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
-import { buildScheduledCard, toTimestamp } from '@test/planningFactories'
+import {
+  buildBrand,
+  buildCard,
+  buildProEntitlement,
+  buildScheduledCard,
+  buildSecondBrand,
+  toTimestamp,
+} from '@test/factories'
 import { advanceTime, pressButton, renderApp } from '@test/renderApp'
 
 const NEXT_CARD = buildScheduledCard('2027-01-09T16:30', { title: 'Box dye' })

@@ -4,12 +4,12 @@ import { getCards } from '@/store/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { pressTwice } from '@test/pressTwice'
 import {
   navigateTo,
   openTab,
   pressButton,
   pressRadio,
+  pressTwice,
   renderApp,
   restartApp,
   user,

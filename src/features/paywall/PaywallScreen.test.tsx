@@ -8,7 +8,6 @@ import { getCards } from '@/store/cardStore'
 import { useClipStore } from '@/store/clipStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import type { FakeBillingState } from '@dev/fakes/billing'
-import { buildQuota } from '@test/chatFactories'
 import {
   buildAccount,
   buildBrand,
@@ -16,6 +15,7 @@ import {
   buildClip,
   buildPreferences,
   buildProEntitlement,
+  buildQuota,
   buildSecondBrand,
 } from '@test/factories'
 import {

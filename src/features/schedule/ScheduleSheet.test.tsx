@@ -4,9 +4,8 @@ import type { VideoCard } from '@/domain/cards/card'
 import { getCardUrl } from '@/domain/deepLinks'
 import { SYNC_DELAY_MS } from '@/store/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
-import { buildCard, buildPreferences } from '@test/factories'
+import { buildCard, buildPreferences, buildScheduledCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { buildScheduledCard } from '@test/planningFactories'
 import {
   advanceTime,
   navigateTo,

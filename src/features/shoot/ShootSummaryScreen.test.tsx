@@ -1,10 +1,14 @@
 import { act, screen, within } from '@testing-library/react-native'
 
 import { deleteCards, getCards } from '@/store/cardStore'
-import { buildCard, buildProEntitlement } from '@test/factories'
+import {
+  buildCard,
+  buildProEntitlement,
+  buildTeleprompterPreferences,
+  GRANTED_PERMISSIONS,
+} from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton, renderApp } from '@test/renderApp'
-import { buildTeleprompterPreferences, GRANTED_PERMISSIONS } from '@test/shootFactories'
 
 const firstCard = buildCard({ title: 'First', hook: '', script: 'Rinse cool.' })
 const secondCard = buildCard({ title: 'Second', hook: '', script: 'Wait two days before washing.' })

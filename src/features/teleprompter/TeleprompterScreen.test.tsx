@@ -4,7 +4,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import type { TeleprompterPrefs } from '@/domain/preferences'
 import { getCards } from '@/store/cardStore'
 import { usePreferencesStore } from '@/store/preferencesStore'
-import { buildCard } from '@test/factories'
+import { buildCard, buildScript, buildTeleprompterPreferences } from '@test/factories'
 import {
   advanceTime,
   navigateTo,
@@ -14,7 +14,6 @@ import {
   restartApp,
   user,
 } from '@test/renderApp'
-import { buildScript, buildTeleprompterPreferences } from '@test/shootFactories'
 
 import { AUTO_HIDE_DELAY_MS } from './useAutoHide'
 

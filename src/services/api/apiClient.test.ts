@@ -1,6 +1,5 @@
 import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
-import { buildGeneratedCard, buildMessage, buildQuota } from '@test/chatFactories'
-import { buildBrand } from '@test/factories'
+import { buildBrand, buildGeneratedCard, buildMessage, buildQuota } from '@test/factories'
 import { createFakeApiClient } from '@test/fakes/apiClient'
 import {
   buildErrorResponse,

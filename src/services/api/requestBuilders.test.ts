@@ -5,9 +5,15 @@ import fc from 'fast-check'
 import * as z from 'zod'
 
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
-import { buildGeneratedCard, buildMessage, buildPreview, buildReply } from '@test/chatFactories'
 import { NOW } from '@test/clock'
-import { buildBrand, buildProEntitlement } from '@test/factories'
+import {
+  buildBrand,
+  buildGeneratedCard,
+  buildMessage,
+  buildPreview,
+  buildProEntitlement,
+  buildReply,
+} from '@test/factories'
 
 import { buildGenerateRequest, buildQuotaParams } from './requestBuilders'
 

@@ -1,8 +1,7 @@
 import { deleteBrand } from '@/store/brandStore'
 import { updateCard } from '@/store/cardStore'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
-import { buildMessage } from '@test/chatFactories'
-import { BRAND_ID, buildBrand, buildCard, buildClip } from '@test/factories'
+import { BRAND_ID, buildBrand, buildCard, buildClip, buildMessage } from '@test/factories'
 import { createFakeStorage } from '@test/fakes/storage'
 import { buildStorageEntries } from '@test/storageEntries'
 

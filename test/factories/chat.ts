@@ -4,9 +4,9 @@ import { MONTHLY_CARD_LIMITS } from '@/domain/billing/entitlement'
 import type { CardContent } from '@/domain/cards/card'
 import type { CardPreview, ChatMessage } from '@/domain/chat/message'
 import type { QuotaState } from '@/domain/chat/quota'
+import { NOW } from '@test/clock'
 
-import { NOW } from './clock'
-import { BRAND_ID } from './factories'
+import { BRAND_ID } from './records'
 
 /** The user that the fake API server signs in. */
 export const USER_ID = '00000000-0000-4000-8000-0000000000aa'

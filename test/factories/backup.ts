@@ -6,7 +6,7 @@ import {
 } from '@/domain/backup/backup'
 import { parseBackup } from '@/domain/backup/parseBackup'
 
-import { buildBrand, buildPreferences } from './factories'
+import { buildBrand, buildPreferences } from './records'
 
 /** Saturday 2 January 2027, 10:00 in the tests' time zone. */
 const EXPORT_TIME = new Date('2027-01-02T09:00:00.000Z')

@@ -1,6 +1,6 @@
 import { DEFAULT_PREFERENCES, type Preferences, type TeleprompterPrefs } from '@/domain/preferences'
 
-import { buildPreferences } from './factories'
+import { buildPreferences } from './records'
 
 /** A state of the fake permission service that allows recording. */
 export const GRANTED_PERMISSIONS = {

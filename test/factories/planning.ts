@@ -1,7 +1,7 @@
 import type { VideoCard } from '@/domain/cards/card'
 import type { WidgetContent } from '@/domain/planning/widgetContent'
 
-import { buildCard } from './factories'
+import { buildCard } from './records'
 
 /** `localTime` has no offset, such as '2027-01-10T16:30', so it is read in the tests' time zone. */
 export function toTimestamp(localTime: string): string {
