@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
-import { darkColors, lightColors } from '../src/theme/colors'
 import { APPLICATION_ID } from './baseConfig'
+import { darkColors, lightColors } from '../src/theme/colors'
 
 const WIDGET_LABEL = 'Next video'
 const WIDGET_DESCRIPTION = 'See what you are filming next.'
