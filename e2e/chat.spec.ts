@@ -25,7 +25,9 @@ test('New chat focuses the input', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeFocused()
 })
 
-test('opens at the start of the latest reply when it is taller than the list', async ({ page }) => {
+test('the Chat opens at the start of the latest reply when it is taller than the list', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 })
 
   await openChat(page)

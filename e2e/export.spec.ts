@@ -9,7 +9,7 @@ import { buildCard, buildSteps } from '@test/factories'
 import { expect, pressButton, test } from './support'
 import { openExportSheet } from './support/export'
 
-async function renderPdfHtml(page: Page, overrides: Partial<VideoCard>): Promise<void> {
+async function renderPdfHtml(page: Page, overrides: Partial<VideoCard>) {
   const html = buildCardHtml({
     card: buildCard(overrides),
     brandName: 'Studio Luna',

@@ -37,7 +37,7 @@ test('the script scrolls under Reduce Motion', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'End of script' })).toBeHidden()
 })
 
-test('a tap pauses the script and brings back the faded controls', async ({ page }) => {
+test('a tap pauses the script and shows the faded controls', async ({ page }) => {
   await openTeleprompter(page)
   await pressButton(page, 'Play')
   await expect(page.getByTestId('playback-panel')).toHaveCSS('opacity', '0')
@@ -85,7 +85,7 @@ test('the script covers the top third of a 9:16 preview', async ({ page }) => {
     .toMatchObject({ height: expect.closeTo(231, 0) })
 })
 
-test('a recorded take is listed on its card after a reload', async ({ page }) => {
+test('a recorded clip is listed on its card after a reload', async ({ page }) => {
   await openCamera(page)
   await recordClip(page)
   await pressButton(page, 'Done')

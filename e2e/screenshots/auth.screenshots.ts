@@ -9,7 +9,7 @@ import {
   submitPrompt,
 } from '../support/chat'
 
-async function openSignIn(page: Page): Promise<void> {
+async function openSignIn(page: Page) {
   await openChat(page)
   await submitPrompt(page)
   await page.getByRole('textbox', { name: 'Email' }).waitFor()

@@ -35,7 +35,7 @@ captureScreen('backup-nothing-to-restore', async (page) => {
   await page.goto('/')
   await pickBackupFile(page, backupText)
   await pressButton(page, 'Have Pro? Restore purchases')
-  await page.getByText('Nothing to restore').waitFor()
+  await page.getByText('No active subscription found').waitFor()
 })
 
 captureScreen('backup-up-to-date', (page) => pickInSettings(page, backupText))

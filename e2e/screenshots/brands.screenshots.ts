@@ -8,7 +8,7 @@ const LONGEST_NAME =
   'The Old Market Square Sourdough Bakery, Pastry Kitchen and Coffee Roasting House'
 const brands = [buildBrand(), buildSecondBrand({ name: LONGEST_NAME })]
 
-async function openEditor(page: Page): Promise<void> {
+async function openEditor(page: Page) {
   await openApp(page)
   await pressButton(page, /switch brand/)
   await pressButton(page, 'Edit brand')
@@ -20,7 +20,7 @@ captureScreen('brands-editor', openEditor)
 captureScreen('brands-editor-errors', async (page) => {
   await openEditor(page)
   await page.getByRole('textbox', { name: 'Name' }).clear()
-  await page.getByRole('textbox', { name: 'Who it is for' }).fill('Busy parents. '.repeat(22))
+  await page.getByRole('textbox', { name: 'Who it’s for' }).fill('Busy parents. '.repeat(22))
   await page.getByRole('radio', { name: 'Custom…' }).click()
   await pressButton(page, 'Save brand')
   await expect(page.getByText('Enter your brand’s name.')).toBeVisible()

@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test'
+
 import { buildBrand, buildScheduledCard, buildSecondBrand } from '@test/factories'
 
-import { captureScreen, expect, openTab, pressButton } from '../support'
+import { captureScreen, expect, openTab, pressButton, type AppOptions } from '../support'
 import { openAppAtFixedTime, selectDay } from '../support/planning'
 
 const TWO_BRAND_DATA = {
@@ -21,7 +23,7 @@ const TWO_BRAND_DATA = {
   messages: [],
 }
 
-async function openCalendar(...[page, options]: Parameters<typeof openAppAtFixedTime>) {
+async function openCalendar(page: Page, options?: AppOptions) {
   await openAppAtFixedTime(page, {
     fakes: { permissions: { notifications: 'granted' } },
     ...options,

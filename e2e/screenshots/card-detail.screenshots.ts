@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test'
 import { NOW } from '@test/clock'
 import { buildBrand, buildCard, buildScheduledCard, buildSteps } from '@test/factories'
 
-import { captureScreen, expect, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
+import {
+  captureScreen,
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  PRO_ENTITLEMENT,
+  type AppOptions,
+} from '../support'
 
 const SAMPLE_TITLE = 'Why your colour fades'
 
@@ -20,7 +28,7 @@ const longCard = buildCard({
 })
 const LONG_CARD_OPTIONS = { brands: [buildBrand()], cards: [longCard] }
 
-async function openCard(page: Page, title: string, options?: Parameters<typeof openApp>[1]) {
+async function openCard(page: Page, title: string, options?: AppOptions) {
   await openApp(page, options)
   await openTab(page, 'Library')
   await page.getByRole('searchbox').fill(title)

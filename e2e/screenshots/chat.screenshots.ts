@@ -7,7 +7,7 @@ const NEW_CHAT = { isSignedIn: true, messages: [] }
 
 captureScreen('chat-empty', async (page) => {
   await openChat(page, { messages: [] })
-  await page.getByText('What is your next video?').waitFor()
+  await page.getByText('What’s your next video?').waitFor()
 })
 
 captureScreen('chat-pending', async (page) => {

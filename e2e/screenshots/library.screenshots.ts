@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test'
 
 import { buildBrand, buildCard, buildClip } from '@test/factories'
 
-import { captureScreen, expect, openApp, openTab, pressButton } from '../support'
+import { captureScreen, expect, openApp, openTab, pressButton, type AppOptions } from '../support'
 import { dragByTouch, startTouchDrag } from '../support/touch'
 
-async function openLibrary(page: Page, options?: Parameters<typeof openApp>[1]) {
+async function openLibrary(page: Page, options?: AppOptions) {
   await openApp(page, options)
   await openTab(page, 'Library')
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible()

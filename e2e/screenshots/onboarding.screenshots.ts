@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { captureScreen, expect, pressButton } from '../support'
 
-async function continueToPanel(page: Page, title: RegExp): Promise<void> {
+async function continueToPanel(page: Page, title: RegExp) {
   await pressButton(page, 'Continue')
   await expect(page.getByRole('heading', { name: title })).toBeInViewport({ ratio: 1 })
 }

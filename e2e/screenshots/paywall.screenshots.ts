@@ -65,7 +65,7 @@ captureScreen('paywall-failed', async (page) => {
 captureScreen('paywall-nothing-to-restore', async (page) => {
   await openPaywall(page)
   await pressButton(page, 'Restore purchases')
-  await page.getByText('Nothing to restore').waitFor()
+  await page.getByText('No active subscription found').waitFor()
 })
 
 captureScreen('paywall-success', async (page) => {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
-import { captureScreen, openApp, pressButton, PRO_ENTITLEMENT } from '../support'
+import { captureScreen, openApp, pressButton, PRO_ENTITLEMENT, type AppOptions } from '../support'
 
-async function openSettings(page: Page, options: Parameters<typeof openApp>[1] = {}) {
+async function openSettings(page: Page, options?: AppOptions) {
   await openApp(page, options)
   await pressButton(page, 'Settings')
   await page.getByRole('heading', { name: 'Settings' }).waitFor()

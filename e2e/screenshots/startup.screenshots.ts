@@ -10,7 +10,7 @@ async function reloadWithStoredValue(page: Page, key: string, value: string) {
 
 captureScreen('startup-unreadable-record', async (page) => {
   await reloadWithStoredValue(page, 'card:corrupt', '{"id":')
-  await expect(page.getByText('1 saved item could not be opened')).toBeVisible()
+  await expect(page.getByText('1 saved item couldn’t be opened')).toBeVisible()
 })
 
 captureScreen('startup-newer-format', async (page) => {
@@ -25,7 +25,7 @@ captureScreen('startup-read-error', async (page) => {
     }
   })
   await openApp(page)
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible()
 })
 
 captureScreen('startup-write-error', async (page) => {
@@ -37,5 +37,5 @@ captureScreen('startup-write-error', async (page) => {
     }
   })
   await pressButton(page, 'New card')
-  await expect(page.getByText('Your latest changes are not saved yet')).toBeVisible()
+  await expect(page.getByText('Your latest changes aren’t saved yet')).toBeVisible()
 })

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test'
 
-import { captureScreen, openApp, pressButton, PRO_ENTITLEMENT } from '../support'
+import { captureScreen, openApp, pressButton, PRO_ENTITLEMENT, type AppOptions } from '../support'
 
-async function openStats(page: Page, options: Parameters<typeof openApp>[1] = {}) {
+async function openStats(page: Page, options?: AppOptions) {
   await openApp(page, options)
   await pressButton(page, 'Stats')
   await page.getByRole('heading', { name: 'Stats' }).waitFor()

@@ -2,16 +2,24 @@ import type { Page } from '@playwright/test'
 
 import { buildBrand } from '@test/factories'
 
-import { captureScreen, expect, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
+import {
+  captureScreen,
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  PRO_ENTITLEMENT,
+  type AppOptions,
+} from '../support'
 
-async function openGallery(page: Page, options?: Parameters<typeof openApp>[1]): Promise<void> {
+async function openGallery(page: Page, options?: AppOptions) {
   await openApp(page, options)
   await openTab(page, 'Chat')
   await pressButton(page, 'Templates')
   await expect(page.getByRole('heading', { name: 'Templates' })).toBeVisible()
 }
 
-async function openFreeTemplate(page: Page): Promise<void> {
+async function openFreeTemplate(page: Page) {
   await pressButton(page, /^Before and after, Free/)
   await expect(page.getByRole('dialog', { name: 'Before and after' })).toBeVisible()
 }

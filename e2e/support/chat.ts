@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test'
 
 import { openTab, pressButton } from './actions'
-import { createUniqueEmail, openApp, TEST_LOGIN_CODE } from './openApp'
+import { createUniqueEmail, openApp, TEST_LOGIN_CODE, type AppOptions } from './openApp'
 
-export async function openChat(page: Page, options?: Parameters<typeof openApp>[1]): Promise<void> {
+export async function openChat(page: Page, options?: AppOptions): Promise<void> {
   await openApp(page, options)
   await openTab(page, 'Chat')
 }

@@ -10,7 +10,7 @@ import { buildStorageEntries } from '@test/storageEntries'
 const API_URL = 'http://localhost:3000'
 export const TEST_LOGIN_CODE = '123456'
 
-interface AppOptions extends Partial<StoredData> {
+export interface AppOptions extends Partial<StoredData> {
   /** Signs in to the server as a new user. */
   isSignedIn?: boolean
   /** The state of the dev entry's fakes, by the name given to `persistFakeState`. */

@@ -2,12 +2,10 @@ import type { Page } from '@playwright/test'
 
 import { NOW } from '@test/clock'
 
-import { openApp } from './openApp'
+import { openApp, type AppOptions } from './openApp'
 
 /** Opens the app with a clock that starts at `NOW`, so that dates do not depend on the day of the run. */
-export async function openAppAtFixedTime(
-  ...[page, options]: Parameters<typeof openApp>
-): Promise<void> {
+export async function openAppAtFixedTime(page: Page, options?: AppOptions): Promise<void> {
   await page.clock.install({ time: NOW })
   await openApp(page, options)
 }

@@ -13,7 +13,7 @@ import {
 import { openTab, pressButton } from './actions'
 import { PRO_ENTITLEMENT } from './entitlement'
 import { expect } from './fixtures'
-import { openApp } from './openApp'
+import { openApp, type AppOptions } from './openApp'
 
 export const SHOOT_CARD = buildCard({
   id: '00000000-0000-4000-8000-0000000000a1',
@@ -28,7 +28,7 @@ export const SHOOT_CARD = buildCard({
     '[Turn the tap] Do those three things and your colour lasts twice as long.',
 })
 
-type ShootOptions = Parameters<typeof openApp>[1] & {
+interface ShootOptions extends AppOptions {
   card?: VideoCard
   teleprompter?: Partial<TeleprompterPrefs>
 }

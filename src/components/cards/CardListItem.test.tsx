@@ -22,6 +22,14 @@ describe('CardListItem', () => {
     expect(screen.getByText('Today, 16:30')).toBeOnTheScreen()
   })
 
+  it('omits the weekday beside a brand name', () => {
+    const card = buildCard({ status: 'scheduled', scheduledAt: '2027-01-12T08:00:00.000Z' })
+
+    render(<CardListItem card={card} now={now} brandName="Studio Luna" />)
+
+    expect(screen.getByText('12 Jan, 09:00')).toBeOnTheScreen()
+  })
+
   it('omits the date when timeOnly is set', () => {
     render(
       <CardListItem card={buildCard({ status: 'scheduled', scheduledAt })} now={now} timeOnly />,

@@ -39,7 +39,7 @@ export function CardListItem({
   const detail =
     timeOnly && card.scheduledAt
       ? formatTime(new Date(card.scheduledAt))
-      : formatStatusDetail(card, clipCount, now)
+      : formatStatusDetail(card, { clipCount, now, isCompact: brandName !== undefined })
   const hasReminderIcon = timeOnly && isUnshot(card) && card.reminderOffsetMin !== null
   const labelParts = [
     title,

@@ -1,8 +1,10 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+
 import type { VideoCard } from '@/domain/cards/card'
 import { formatDuration } from '@/domain/dates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
 import { formatCount } from '@/domain/text'
-import { formatDateTime, formatShortDate } from '@/services/locale'
+import { formatDateTime, formatShortDate, formatTime } from '@/services/locale'
 
 const MAX_EXCERPT_LENGTH = 120
 
@@ -21,8 +23,18 @@ export function formatCardSummary(card: CardSummaryFields): string {
   return parts.filter(Boolean).join(' · ')
 }
 
+interface StatusDetailOptions {
+  clipCount: number
+  now: Date
+  /** Omits the weekday, which leaves room for a brand name. */
+  isCompact: boolean
+}
+
 /** Returns the one fact that a list row shows beside the card's status. */
-export function formatStatusDetail(card: VideoCard, clipCount: number, now: Date): string {
+export function formatStatusDetail(
+  card: VideoCard,
+  { clipCount, now, isCompact }: StatusDetailOptions,
+): string {
   if (card.status === 'published') {
     return formatShortDate(new Date(card.publishedAt ?? card.updatedAt), now)
   }
@@ -32,9 +44,17 @@ export function formatStatusDetail(card: VideoCard, clipCount: number, now: Date
       : formatShortDate(new Date(card.shotAt ?? card.updatedAt), now)
   }
   if (card.scheduledAt && card.status !== 'archived') {
-    return formatDateTime(new Date(card.scheduledAt), now)
+    const date = new Date(card.scheduledAt)
+    return isCompact ? formatCompactDateTime(date, now) : formatDateTime(date, now)
   }
   return card.steps.length > 0 ? formatCount(card.steps.length, 'step') : ''
+}
+
+function formatCompactDateTime(date: Date, now: Date): string {
+  const hasRelativeLabel = Math.abs(differenceInCalendarDays(date, now)) <= 1
+  return hasRelativeLabel
+    ? formatDateTime(date, now)
+    : `${formatShortDate(date, now)}, ${formatTime(date)}`
 }
 
 /** Returns a row's second line: the hook, or the script when the hook already serves as title. */

@@ -21,6 +21,8 @@ export interface ListItemProps extends Omit<TouchableProps, 'children'> {
   leading?: ReactNode
   /** Content after `value`. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode
+  /** Aligns the icon with the title, for a subtitle of several lines. */
+  alignTop?: boolean
   chevron?: boolean
   /** Replaces the chevron with a spinner and ignores presses. */
   loading?: boolean
@@ -36,6 +38,7 @@ export function ListItem({
   iconColor,
   leading,
   trailing,
+  alignTop = false,
   chevron = false,
   loading = false,
   variant = 'default',
@@ -45,6 +48,7 @@ export function ListItem({
 }: ListItemProps): ReactElement {
   const color = variant === 'default' ? 'text' : variant
   const isLargeText = useIsLargeText()
+  const rowStyle = [styles.row, alignTop && styles.alignTop, style]
   const valueText = value ? (
     <Text variant="subhead" color="textSecondary" style={!isLargeText && styles.trailingValue}>
       {value}
@@ -79,14 +83,14 @@ export function ListItem({
     </>
   )
 
-  if (!props.onPress) return <View style={[styles.row, style]}>{content}</View>
+  if (!props.onPress) return <View style={rowStyle}>{content}</View>
   return (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       aria-busy={loading}
       disabled={disabled || loading}
       pressedScale={0.98}
-      style={[styles.row, style]}
+      style={rowStyle}
       {...props}
     >
       {content}
@@ -103,6 +107,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  alignTop: { alignItems: 'flex-start', paddingVertical: spacing.md },
   icon: { alignItems: 'center', width: sizes.iconTile },
   titles: { flex: 1, gap: 1 },
   trailingValue: { maxWidth: '45%', textAlign: 'right' },

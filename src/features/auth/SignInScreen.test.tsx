@@ -148,7 +148,7 @@ describe('code step', () => {
 
     await enterLoginCode('000000')
 
-    expect(await screen.findByRole('alert', { name: /not right/ })).toBeOnTheScreen()
+    expect(await screen.findByRole('alert', { name: /isn’t right/ })).toBeOnTheScreen()
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('')
   })
 

@@ -9,13 +9,14 @@ import { useBackupPicker, type BackupPicker } from './useBackupPicker'
 const RESTORE_LABEL = 'Restore a backup'
 
 /** The restore flow behind a plain button, for the screens before the first brand. */
-export function RestoreBackupButton(): ReactElement {
+export function RestoreBackupButton({ label = RESTORE_LABEL }: { label?: string }): ReactElement {
   const picker = useBackupPicker()
 
   return (
     <>
       <Button
-        label={RESTORE_LABEL}
+        label={label}
+        aria-label={RESTORE_LABEL}
         variant="plain"
         size="small"
         loading={picker.isPending}

@@ -13,10 +13,12 @@ export function CreateBrandScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title="Your brand" subtitle="Every idea is written to fit this." />
-      <BrandForm form={form} onSave={addBrand}>
-        <RestoreBackupButton />
-      </BrandForm>
+      <TabHeader
+        title="Your brand"
+        subtitle="Every idea is written to fit this."
+        actions={<RestoreBackupButton label="Restore" />}
+      />
+      <BrandForm form={form} onSave={addBrand} />
     </Screen>
   )
 }

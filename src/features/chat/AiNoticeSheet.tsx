@@ -21,18 +21,21 @@ export function AiNoticeSheet({ onAgree, onClose }: AiNoticeSheetProps): ReactEl
     >
       <ListGroup>
         <ListItem
+          alignTop
           icon="send"
           iconColor="blue"
           title="Sent to an AI model"
           subtitle="Your brand profile, last 20 messages, latest cards, template and options. Our server passes them on, and another company may run the model."
         />
         <ListItem
+          alignTop
           icon="user"
           iconColor="violet"
           title="Sent only to our server"
           subtitle="Account and request IDs, your plan, purchase date and time zone, to count your cards."
         />
         <ListItem
+          alignTop
           icon="shield"
           iconColor="green"
           title="Not stored"

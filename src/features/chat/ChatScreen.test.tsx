@@ -7,11 +7,13 @@ import {
   submitPrompt,
   typePrompt,
 } from '@test/chatActions'
-import { buildGeneratedCard, buildQuota, buildReply } from '@test/chatFactories'
 import {
   buildBrand,
+  buildGeneratedCard,
   buildPreferences,
   buildProEntitlement,
+  buildQuota,
+  buildReply,
   buildSecondBrand,
 } from '@test/factories'
 import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
@@ -210,7 +212,7 @@ describe('report', () => {
 
     await pressButton('Send report')
 
-    expect(await screen.findByRole('alert', { name: /could not send the email/ })).toBeOnTheScreen()
+    expect(await screen.findByRole('alert', { name: /couldn’t send the email/ })).toBeOnTheScreen()
   })
 
   it('is sent after a signed-out user signs in', async () => {

@@ -8,8 +8,8 @@ import { STARTER_PROMPTS } from '@/domain/chat/starterPrompts'
 import { useDraftField } from '@/store/draftStore'
 import { spacing } from '@/theme'
 
-/** In less height, as on a small phone or above the keyboard, the starter prompts take priority. */
-const MIN_FULL_LAYOUT_HEIGHT = 460
+/** In less height, as on a small phone or above the keyboard, the illustration and hint are hidden. */
+const MIN_FULL_LAYOUT_HEIGHTS = { withPrompts: 460, withoutPrompts: 240 }
 
 interface EmptyChatProps {
   brand: BrandProfile
@@ -18,8 +18,10 @@ interface EmptyChatProps {
 }
 
 export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): ReactElement {
-  const [isCompact, setIsCompact] = useState(false)
+  const [height, setHeight] = useState(Infinity)
   const isPrefilled = useDraftField(brand.id, 'prefilledText') !== ''
+  const hasPrompts = !isLocked && !isPrefilled
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHTS[hasPrompts ? 'withPrompts' : 'withoutPrompts']
   const illustration = !isCompact && (
     <CoverFan icons={['zap', 'message-circle', 'film']} coverWidth={64} />
   )
@@ -31,7 +33,7 @@ export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): 
     <ScrollView
       showsVerticalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setIsCompact(event.nativeEvent.layout.height < MIN_FULL_LAYOUT_HEIGHT)}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
@@ -41,7 +43,7 @@ export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): 
         message={isLocked || isCompact ? undefined : hint}
         style={isCompact && styles.compactHeading}
       />
-      {!isLocked && !isPrefilled && (
+      {hasPrompts && (
         <ListGroup>
           {STARTER_PROMPTS[brand.sector].map((text) => (
             <ListItem

@@ -42,9 +42,22 @@ export function CardCover({
           {subtitle}
         </Text>
       )}
-      <Text variant="subhead" color="onFill">
-        {details}
-      </Text>
+      {details !== '' && (
+        <View>
+          <Text
+            aria-hidden
+            variant="subhead"
+            color="onFill"
+            align="center"
+            style={styles.separator}
+          >
+            ·
+          </Text>
+          <Text variant="subhead" color="onFill">
+            {details}
+          </Text>
+        </View>
+      )}
     </View>
   )
 
@@ -66,5 +79,7 @@ export function CardCover({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, overflow: 'hidden' },
+  // It lies in the gap before `details`, so `summary` clips it when `details` starts a line.
+  separator: { position: 'absolute', left: -spacing.md, width: spacing.md },
 })

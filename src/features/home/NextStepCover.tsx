@@ -25,7 +25,7 @@ export function NextStepCover({ step, now }: { step: NextStep; now: Date }): Rea
     case 'createMore':
       return (
         <IdeasCover
-          title="You’re all caught up"
+          title={'You’re all\ncaught up'}
           message="Nothing is left to shoot. What would you like to talk about next?"
         />
       )

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import type { Clip } from '@/domain/clips/clip'
 import { buildCard, buildClip } from '@test/factories'
 import { advanceTime, openTab, pressButton, renderApp } from '@test/renderApp'
-import type { Clip } from '@/domain/clips/clip'
 
 const salonCard = buildCard({ title: 'Salon tour', status: 'shot' })
 const balayageCard = buildCard({ title: 'Balayage' })

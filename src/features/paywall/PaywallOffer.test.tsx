@@ -124,7 +124,7 @@ describe('Restore purchases', () => {
 
     await pressButton('Restore purchases')
 
-    expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen()
+    expect(await screen.findByText(/^No active subscription found/)).toBeOnTheScreen()
   })
 
   it('shows an error when the store is unreachable', async () => {

@@ -17,7 +17,7 @@ const NOTICES = {
   cancelled: { tone: 'info', message: 'Purchase cancelled. You haven’t been charged.' },
   nothingToRestore: {
     tone: 'info',
-    message: `Nothing to restore. No active subscription in ${APP_STORE.name}.`,
+    message: `No active subscription found in ${APP_STORE.name}.`,
   },
   purchaseFailed: { tone: 'danger', message: 'The purchase didn’t go through. Try again.' },
   restoreFailed: {

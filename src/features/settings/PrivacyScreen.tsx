@@ -24,24 +24,28 @@ export function PrivacyScreen(): ReactElement {
         </View>
         <SettingsSection title="Sent to our server">
           <ListItem
+            alignTop
             title="When you sign in"
             subtitle="Your email address, so that we can send you a code."
             icon="mail"
             iconColor="blue"
           />
           <ListItem
+            alignTop
             title="While you’re signed in"
             subtitle="Your account ID, plan, purchase date and time zone, to count the AI cards you have left."
             icon="user"
             iconColor="teal"
           />
           <ListItem
+            alignTop
             title="When you ask for AI cards"
             subtitle="The brand’s profile, the last 20 messages of its chat with the latest cards, and your choice of template, length and number of cards. Our server stores none of this text. It passes it to an AI model, which another company may run."
             icon="zap"
             iconColor="violet"
           />
           <ListItem
+            alignTop
             title="When you report a reply"
             subtitle="That reply and its cards, which are emailed to our support team with your account ID."
             icon="flag"
@@ -53,6 +57,7 @@ export function PrivacyScreen(): ReactElement {
           footer={`Payments go through ${APP_STORE.name}, so we never see your payment details. Exports go only where you share them.`}
         >
           <ListItem
+            alignTop
             title="Your account"
             subtitle="Your email address, sign-ins, billing day and how many AI cards you have used. Delete account, in Settings, erases them all."
             icon="server"
