@@ -17,31 +17,32 @@ function readApiBaseUrl(): string | undefined {
   return apiBaseUrl
 }
 
-const config: ExpoConfig = {
-  ...baseConfig,
-  platforms: ['ios', 'android'],
-  icon: './assets/icon.png',
-  ios: {
-    bundleIdentifier: APPLICATION_ID,
-    config: { usesNonExemptEncryption: false },
-  },
-  android: {
-    package: APPLICATION_ID,
-    // User data stays on the phone, so it is not copied to the user's Google account.
-    allowBackup: false,
-    adaptiveIcon: {
-      foregroundImage: './assets/adaptive-icon.png',
-      monochromeImage: './assets/adaptive-icon.png',
-      backgroundImage: './assets/adaptive-icon-background.png',
+// A function, because `expo export` loads this module once before it sets NODE_ENV.
+export default function createConfig(): ExpoConfig {
+  return {
+    ...baseConfig,
+    platforms: ['ios', 'android'],
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
     },
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: [
-      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
-  },
-  plugins,
-  extra: { apiBaseUrl: readApiBaseUrl() },
+    android: {
+      package: APPLICATION_ID,
+      // User data stays on the phone, so it is not copied to the user's Google account.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundImage: './assets/adaptive-icon-background.png',
+      },
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+      blockedPermissions: [
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins,
+    extra: { apiBaseUrl: readApiBaseUrl() },
+  }
 }
-
-export default config
