@@ -35,4 +35,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also transforms the modules that it loads lazily.
   testTimeout: 120_000,
+  // A worker's heap grows with each rendered-app file, which slows its tests and its exit.
+  workerIdleMemoryLimit: '1GB',
 }

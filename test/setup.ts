@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup'
 
+import { cleanupAsync } from '@testing-library/react-native/pure'
 import { configureGlobal } from 'fast-check'
 import failOnConsole from 'jest-fail-on-console'
 import { Platform, ReactNativeVersion } from 'react-native'
@@ -54,3 +55,6 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW })
   resetStores()
 })
+
+// The automatic cleanup yields before it unmounts, which lets a pending render run outside `act`.
+afterEach(cleanupAsync)
