@@ -3,24 +3,16 @@ import { screen } from '@testing-library/react-native'
 import { useBrandStore } from '@/store/brandStore'
 import { useCardStore } from '@/store/cardStore'
 import { useMessageStore } from '@/store/messageStore'
+import { fillField, findBrandSwitcher } from '@test/brandActions'
 import {
   BRAND_ID,
   buildBrand,
   buildCard,
   buildClip,
   buildMessage,
-  buildProEntitlement,
   buildSecondBrand,
 } from '@test/factories'
-import {
-  navigateTo,
-  pressButton,
-  pressRadio,
-  pressTwice,
-  renderApp,
-  restartApp,
-  user,
-} from '@test/renderApp'
+import { navigateTo, pressButton, pressRadio, renderApp, restartApp, user } from '@test/renderApp'
 
 const TWO_BRANDS = [buildBrand(), buildSecondBrand()]
 const SECOND_BRAND_ID = buildSecondBrand().id
@@ -31,67 +23,15 @@ async function renderEditor(data?: Parameters<typeof renderApp>[0]) {
   return services
 }
 
-async function fillField(label: string, text: string) {
-  await user.paste(await screen.findByLabelText(label), text)
-}
-
 async function confirmDeletion() {
   await pressButton('Delete brand')
   await screen.findByRole('heading', { name: 'Delete Studio Luna?' })
   await pressButton('Delete brand')
 }
 
-function findSwitcher(brandName: string) {
-  return screen.findByRole('button', { name: `${brandName}, switch brand` })
-}
-
 function getStoredBrand() {
   return useBrandStore.getState().get(BRAND_ID)
 }
-
-describe('acceptance check 5: second brand on free', () => {
-  it('opens the Paywall when a free user presses Add brand', async () => {
-    await renderApp()
-
-    await pressButton(/switch brand/)
-    await pressButton('Add brand')
-
-    expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
-  })
-
-  it('lets a Pro user create a second brand, which becomes active', async () => {
-    await renderApp({ entitlement: buildProEntitlement() })
-    await pressButton(/switch brand/)
-    await pressButton('Add brand')
-
-    await fillField('Name', 'Corner Bakery')
-    await fillField('What you do', 'Sourdough and pastries.')
-    await pressButton('Save brand')
-
-    expect(await findSwitcher('Corner Bakery')).toBeOnTheScreen()
-  })
-
-  it('lets a Pro user switch between brands', async () => {
-    await renderApp({ brands: TWO_BRANDS, entitlement: buildProEntitlement() })
-
-    await pressButton(/switch brand/)
-    await pressRadio(/Corner Bakery/)
-
-    expect(await findSwitcher('Corner Bakery')).toBeOnTheScreen()
-  })
-})
-
-describe('CreateBrandScreen', () => {
-  it('creates one brand on a double tap', async () => {
-    await renderApp({ brands: [] })
-    await fillField('Name', 'Corner Bakery')
-    await fillField('What you do', 'Sourdough and pastries.')
-
-    await pressTwice('Save brand')
-
-    expect(useBrandStore.getState().size).toBe(1)
-  })
-})
 
 describe('BrandEditorScreen', () => {
   it('keeps a saved change after a restart', async () => {
@@ -101,7 +41,7 @@ describe('BrandEditorScreen', () => {
 
     await restartApp(services)
 
-    expect(await findSwitcher('Luna Colour')).toBeOnTheScreen()
+    expect(await findBrandSwitcher('Luna Colour')).toBeOnTheScreen()
   })
 
   it.each([
@@ -172,7 +112,7 @@ describe('leaving the editor', () => {
 
     await pressButton('Back')
 
-    expect(await findSwitcher('Studio Luna')).toBeOnTheScreen()
+    expect(await findBrandSwitcher('Studio Luna')).toBeOnTheScreen()
   })
 
   it('keeps the typed text after Keep editing', async () => {
@@ -192,7 +132,7 @@ describe('leaving the editor', () => {
     await pressButton('Back')
     await pressButton('Discard changes')
 
-    expect(await findSwitcher('Studio Luna')).toBeOnTheScreen()
+    expect(await findBrandSwitcher('Studio Luna')).toBeOnTheScreen()
   })
 })
 
@@ -236,7 +176,7 @@ describe('deleting a brand', () => {
 
     await confirmDeletion()
 
-    expect(await findSwitcher('Corner Bakery')).toBeOnTheScreen()
+    expect(await findBrandSwitcher('Corner Bakery')).toBeOnTheScreen()
   })
 
   it('opens Create Brand after the last brand, even with unsaved changes', async () => {
@@ -246,24 +186,5 @@ describe('deleting a brand', () => {
     await confirmDeletion()
 
     expect(await screen.findByRole('heading', { name: 'Your brand' })).toBeOnTheScreen()
-  })
-})
-
-describe('BrandsScreen', () => {
-  it('opens the editor for the pressed brand', async () => {
-    await renderApp({ brands: TWO_BRANDS })
-    await navigateTo('Brands')
-
-    await pressButton(/Corner Bakery/)
-
-    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Corner Bakery')
-  })
-
-  it('marks an extra brand as locked on the free tier', async () => {
-    await renderApp({ brands: TWO_BRANDS })
-
-    await navigateTo('Brands')
-
-    expect(screen.getByRole('button', { name: /AI needs Pro/ })).toHaveTextContent(/Corner Bakery/)
   })
 })
