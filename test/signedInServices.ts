@@ -1,4 +1,4 @@
-import { useSessionStore } from '@/store/sessionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
 
 import { buildAccount, USER_ID } from './factories'
 import { SESSION_TOKEN } from './fakes/apiServer'

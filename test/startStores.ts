@@ -1,12 +1,12 @@
-import type { Unsubscribe } from '@/services/subscription'
-import { startSubscriptions } from '@/store/startSubscriptions'
+import type { Unsubscribe } from '@/services/unsubscribe'
+import { startSyncJobs } from '@/store/sync/startSyncJobs'
 import { loadStores } from '@/store/storage/persistence'
 import type { StoredData } from '@/store/storage/readStoredData'
 
 import { createFakeServices, type FakeServices } from './fakes/services'
 import { seedServices } from './seedServices'
 
-let stopSubscriptions: Unsubscribe | undefined
+let stopSyncJobs: Unsubscribe | undefined
 
 /** Starts the app without its screens, on storage that holds `data`. */
 export async function startStores(
@@ -15,12 +15,12 @@ export async function startStores(
 ) {
   await seedServices(services, data)
   await loadStores(services)
-  stopSubscriptions = startSubscriptions(services)
+  stopSyncJobs = startSyncJobs(services)
   await jest.advanceTimersByTimeAsync(0)
   return services
 }
 
 export function stopStores() {
-  stopSubscriptions?.()
-  stopSubscriptions = undefined
+  stopSyncJobs?.()
+  stopSyncJobs = undefined
 }

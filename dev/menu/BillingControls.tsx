@@ -3,7 +3,7 @@ import { useStore } from 'zustand'
 
 import type { ChipOption } from '@/components/ui'
 import { FREE_ENTITLEMENT, isProActive, type Entitlement } from '@/domain/billing/entitlement'
-import { setEntitlement } from '@/store/entitlementStore'
+import { setEntitlement } from '@/store/state/entitlementStore'
 import {
   createSubscription,
   type FakeBillingService,

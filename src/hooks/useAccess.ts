@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 
 import { hasAccess, type AccessRequest, type PaywallReason } from '@/domain/billing/access'
-import { useEntitlementStore } from '@/store/entitlementStore'
-import { setPaywallAction } from '@/store/paywallStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
+import { setPaywallAction } from '@/store/state/paywallStore'
 
 import { useNow } from './useNow'
 

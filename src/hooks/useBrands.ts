@@ -1,6 +1,6 @@
 import { sortBrands, type BrandProfile } from '@/domain/brands/brand'
-import { useBrandStore } from '@/store/brandStore'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 
 /** Returns the brands from oldest to newest. */
 export function useBrands(): BrandProfile[] {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { getCards, useCardStore } from '@/store/cardStore'
+import { getCards, useCardStore } from '@/store/state/cardStore'
 
 export function useCard(cardId: string): VideoCard | undefined {
   return useCardStore((cards) => cards.get(cardId))

@@ -1,4 +1,4 @@
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 
 /** Returns the number of clips by card id. */
 export function useClipCounts(): ReadonlyMap<string, number> {

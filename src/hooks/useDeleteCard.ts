@@ -2,9 +2,9 @@ import { useState, type ComponentProps } from 'react'
 
 import { showToast, type ConfirmSheet } from '@/components/ui'
 import { formatCount } from '@/domain/text'
-import { getCards } from '@/store/cardStore'
-import { deleteCardWithUndo, UNDO_TIMEOUT_MS, undoCardDeletions } from '@/store/cardUndoStore'
-import { countUnsavedClips } from '@/store/clipStore'
+import { getCards } from '@/store/state/cardStore'
+import { deleteCardWithUndo, UNDO_TIMEOUT_MS, undoCardDeletions } from '@/store/state/cardUndoStore'
+import { countUnsavedClips } from '@/store/state/clipStore'
 
 interface CardDeletion {
   /** Deletes the card and offers Undo. It asks first when the card has an unsaved clip. */

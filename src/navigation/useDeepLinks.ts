@@ -2,8 +2,8 @@ import { useEffect } from 'react'
 
 import { CALENDAR_URL, parseCardUrl, WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
 import { useServices } from '@/services/ServicesContext'
-import { combineSubscriptions } from '@/services/subscription'
-import { useBrandStore } from '@/store/brandStore'
+import { combineUnsubscribes } from '@/services/unsubscribe'
+import { useBrandStore } from '@/store/state/brandStore'
 
 import { navigationRef } from './navigationRef'
 
@@ -16,7 +16,7 @@ export function useDeepLinks(isNavigationReady: boolean): void {
 
     links.getInitialUrl().then(openDeepLink, reportError)
     openDeepLink(notifications.consumeInitialUrl())
-    return combineSubscriptions([
+    return combineUnsubscribes([
       links.subscribe(openDeepLink),
       notifications.subscribeToOpenedUrl(openDeepLink),
     ])

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 /** Reports changes of `isActive`: whether the app is in the foreground and receiving input. */
 export interface LifecycleService {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 /** Outgoing URLs, and the deep links that open the app. */
 export interface LinkService {

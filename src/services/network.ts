@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 export interface NetworkService {
   isOnline: () => boolean

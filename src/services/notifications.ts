@@ -1,6 +1,6 @@
 import type { PendingNotification, Reminder } from '@/domain/planning/reminders'
 
-import type { Unsubscribe } from './subscription'
+import type { Unsubscribe } from './unsubscribe'
 
 /** Local notifications. Only `startReminderSync` calls `schedule` and `cancel`. */
 export interface NotificationService {

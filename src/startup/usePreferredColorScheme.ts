@@ -1,6 +1,6 @@
 import { useColorScheme } from 'react-native'
 
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import type { ColorScheme } from '@/theme'
 
 export function usePreferredColorScheme(): ColorScheme {

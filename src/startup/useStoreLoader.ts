@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 
 import { useServices } from '@/services/ServicesContext'
-import type { Unsubscribe } from '@/services/subscription'
-import { startSubscriptions } from '@/store/startSubscriptions'
+import type { Unsubscribe } from '@/services/unsubscribe'
+import { startSyncJobs } from '@/store/sync/startSyncJobs'
 import { loadStores } from '@/store/storage/persistence'
 import { NewerStorageFormatError } from '@/store/storage/readStoredData'
 
@@ -11,7 +11,7 @@ interface StoreLoader {
   retry: () => void
 }
 
-/** Loads the stores and starts their subscriptions. Nothing is written unless loading succeeds. */
+/** Loads the stores and starts the sync jobs. Nothing is written unless loading succeeds. */
 export function useStoreLoader(): StoreLoader {
   const services = useServices()
   const [status, setStatus] = useState<StoreLoader['status']>('loading')
@@ -19,12 +19,12 @@ export function useStoreLoader(): StoreLoader {
 
   useEffect(() => {
     let isMounted = true
-    let stopSubscriptions: Unsubscribe | undefined
+    let stopSyncJobs: Unsubscribe | undefined
 
     loadStores(services)
       .then(() => {
         if (!isMounted) return
-        stopSubscriptions = startSubscriptions(services)
+        stopSyncJobs = startSyncJobs(services)
         setStatus('loaded')
       })
       .catch((error: unknown) => {
@@ -34,7 +34,7 @@ export function useStoreLoader(): StoreLoader {
 
     return () => {
       isMounted = false
-      stopSubscriptions?.()
+      stopSyncJobs?.()
     }
   }, [services, attemptCount])
 

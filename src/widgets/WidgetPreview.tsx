@@ -6,7 +6,7 @@ import { getWidgetContent } from '@/domain/planning/widgetContent'
 import { useBrands } from '@/hooks/useBrands'
 import { useAllCards } from '@/hooks/useCards'
 import { useNow } from '@/hooks/useNow'
-import { useEntitlementStore } from '@/store/entitlementStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
 import { radii, spacing, useTheme } from '@/theme'
 
 import { getWidgetAccessibilityLabel, getWidgetProps } from './widgetProps'

@@ -7,10 +7,10 @@ export function useAndroidBackPress(onPress: () => void): void {
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    const registration = BackHandler.addEventListener('hardwareBackPress', () => {
       handlePress()
       return true
     })
-    return () => subscription.remove()
+    return () => registration.remove()
   }, [])
 }

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow'
 import { hasErrorCode } from '@/services/api/apiError'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { signIn } from '@/store/sessionStore'
+import { signIn } from '@/store/state/sessionStore'
 import { spacing } from '@/theme'
 
 import { CodeInput } from './CodeInput'

@@ -9,7 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { useSessionStore } from '@/store/sessionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
 
 import { SignInCard } from './SignInCard'
 

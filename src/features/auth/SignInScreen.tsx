@@ -5,7 +5,7 @@ import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
 import { Banner, Button, Text, triggerHaptic } from '@/components/ui'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import type { RootScreenProps } from '@/navigation/routes'
-import { setSignInAction, useSignInStore } from '@/store/signInStore'
+import { setSignInAction, useSignInStore } from '@/store/state/signInStore'
 import { spacing } from '@/theme'
 
 import { CodeStep } from './CodeStep'

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { setSignInAction } from '@/store/signInStore'
+import { setSignInAction } from '@/store/state/signInStore'
 
 /** Returns a function that opens the sign-in screen and runs `action` if the user signs in. */
 export function useOpenSignIn(): (action: () => void) => void {

@@ -4,7 +4,7 @@ import { ConfirmSheet, ListItem } from '@/components/ui'
 import { MAX_BACKUP_SIZE_MB } from '@/domain/backup/backup'
 import { useNow } from '@/hooks/useNow'
 import { formatShortDate } from '@/services/locale'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 import { listUnreadableData } from './backupLabels'

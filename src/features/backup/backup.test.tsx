@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 
 import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/backup'
 import type { PickedFile } from '@/services/documentPicker'
-import { getCards } from '@/store/cardStore'
-import { SYNC_DELAY_MS } from '@/store/debouncedSync'
+import { getCards } from '@/store/state/cardStore'
+import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
 import {
   buildBackupText,

@@ -5,7 +5,7 @@ import type { BackupPart } from '@/domain/backup/backup'
 import type { BackupFile } from '@/domain/backup/backupFiles'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { createBackupFiles, shareBackupFile } from '@/store/backup'
+import { createBackupFiles, shareBackupFile } from '@/store/use-cases/backup'
 
 interface BackupExport {
   /** Shares `nextPart` if there is one, and otherwise starts a new export. */

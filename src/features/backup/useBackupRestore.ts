@@ -4,7 +4,7 @@ import { showToast } from '@/components/ui'
 import type { Backup } from '@/domain/backup/backup'
 import { hasFutureReminder } from '@/domain/planning/reminders'
 import { useReminderPermission } from '@/features/schedule'
-import { restoreBackup } from '@/store/backup'
+import { restoreBackup } from '@/store/use-cases/backup'
 
 export function useBackupRestore(
   backup: Backup,

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { ListItem, ProBadge } from '@/components/ui'
 import type { AccessRequest } from '@/domain/billing/access'
 import { useAccess } from '@/hooks/useAccess'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 
 /** The "Add brand" row. It opens the Brand editor, after the Paywall on the free tier. */
 export function AddBrandItem({ onNavigate }: { onNavigate?: () => void }): ReactElement {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { useBrandStore } from '@/store/brandStore'
-import { useCardStore } from '@/store/cardStore'
-import { useMessageStore } from '@/store/messageStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { useMessageStore } from '@/store/state/messageStore'
 import { fillField, findBrandSwitcher } from '@test/brandActions'
 import {
   BRAND_ID,

@@ -5,7 +5,7 @@ import { Screen, StackHeader } from '@/components/layout'
 import { ConfirmSheet, showToast } from '@/components/ui'
 import type { BrandFields } from '@/domain/brands/brand'
 import type { RootScreenProps } from '@/navigation/routes'
-import { addBrand, deleteBrand, updateBrand, useBrandStore } from '@/store/brandStore'
+import { addBrand, deleteBrand, updateBrand, useBrandStore } from '@/store/state/brandStore'
 
 import { BrandForm } from './BrandForm'
 import { DeleteBrandItem } from './DeleteBrandItem'

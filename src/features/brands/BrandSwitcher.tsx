@@ -13,7 +13,7 @@ import {
   triggerHaptic,
 } from '@/components/ui'
 import { useActiveBrand, useBrands } from '@/hooks/useBrands'
-import { updatePreferences } from '@/store/preferencesStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 import { sizes, spacing } from '@/theme'
 
 import { AddBrandItem } from './AddBrandItem'

@@ -1,4 +1,4 @@
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 import { fillField } from '@test/brandActions'
 import { pressTwice, renderApp } from '@test/renderApp'
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
 import { RestoreBackupButton } from '@/features/backup'
-import { addBrand } from '@/store/brandStore'
+import { addBrand } from '@/store/state/brandStore'
 
 import { BrandForm } from './BrandForm'
 import { useBrandForm } from './useBrandForm'

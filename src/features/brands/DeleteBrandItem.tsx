@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react'
 import { Banner, ConfirmSheet, ListGroup, ListItem } from '@/components/ui'
 import type { BrandProfile } from '@/domain/brands/brand'
 import { formatCount } from '@/domain/text'
-import { useCardStore } from '@/store/cardStore'
-import { countUnsavedClips } from '@/store/clipStore'
-import { useMessageStore } from '@/store/messageStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { countUnsavedClips } from '@/store/state/clipStore'
+import { useMessageStore } from '@/store/state/messageStore'
 
 interface RecordCounts {
   cardCount: number

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { navigationRef } from '@/navigation/navigationRef'
-import { SYNC_DELAY_MS } from '@/store/debouncedSync'
+import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { FakePermissionState } from '@dev/fakes/permissions'
 import {
   buildBrand,

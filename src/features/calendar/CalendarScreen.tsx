@@ -18,7 +18,7 @@ import { MonthGrid } from '@/features/schedule'
 import { useAllCards } from '@/hooks/useCards'
 import { useNow } from '@/hooks/useNow'
 import { formatWeekdayDate } from '@/services/locale'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 import { spacing } from '@/theme'
 
 import { AddShootSheet } from './AddShootSheet'

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { Button, IconButton, Sheet, Text } from '@/components/ui'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { usePermissionStore } from '@/store/permissionStore'
+import { usePermissionStore } from '@/store/state/permissionStore'
 
 /** Offers Android's exact alarm setting. The app cannot read its value, so the button stays. */
 export function ExactAlarmButton(): ReactElement | null {

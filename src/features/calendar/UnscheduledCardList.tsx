@@ -7,7 +7,7 @@ import { DEFAULT_FILTERS, filterCards } from '@/domain/cards/filters'
 import { getUnscheduledCards } from '@/domain/planning/agenda'
 import { formatNumber } from '@/domain/text'
 import { useAllCards } from '@/hooks/useCards'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 
 /** A sheet's content is not virtualised, so a longer list is searched instead of scrolled. */
 const MAX_ROW_COUNT = 12

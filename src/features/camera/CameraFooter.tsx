@@ -6,7 +6,7 @@ import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { getCardClips, isUnfinished } from '@/domain/clips/clip'
 import { getChecklist } from '@/domain/teleprompter/checklist'
 import type { ShootBatch } from '@/features/shoot'
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
 
 import { TEXT_BACKDROP_COLOR } from './textBackdrop'

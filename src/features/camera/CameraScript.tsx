@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { ScrollingScript, useScriptScroll } from '@/components/teleprompter'
 import { Badge } from '@/components/ui'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 import { OverlayButton } from './OverlayButton'

@@ -7,7 +7,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { isIdle } from '@/domain/recording/recorder'
 import { ChecklistSheet, type ScriptTiming, type ShootBatch } from '@/features/shoot'
 import { useAccess } from '@/hooks/useAccess'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 import { CameraFooter } from './CameraFooter'

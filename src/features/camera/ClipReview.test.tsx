@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { navigationRef } from '@/navigation/navigationRef'
-import { getCards } from '@/store/cardStore'
+import { getCards } from '@/store/state/cardStore'
 import { CAMERA_CARD, createCameraServices, recordClip, renderCamera } from '@test/cameraActions'
 import { buildSteps } from '@test/factories'
 import type { FakeServices } from '@test/fakes/services'

@@ -11,8 +11,8 @@ import { MAX_CLIP_DURATION_SEC, type StopReason } from '@/domain/recording/recor
 import { SaveRetryBanner } from '@/features/clips'
 import type { ShootBatch } from '@/features/shoot'
 import { useServices } from '@/services/ServicesContext'
-import { findClipUri, useIsSavingClips } from '@/store/clipSaveStore'
-import { useClipStore } from '@/store/clipStore'
+import { findClipUri, useIsSavingClips } from '@/store/state/clipSaveStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { spacing } from '@/theme'
 
 import { NextStepButton } from './NextStepButton'

@@ -5,7 +5,7 @@ import { Icon, Text, Touchable, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { toggleStep } from '@/domain/cards/steps'
 import { getChecklist } from '@/domain/teleprompter/checklist'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { radii, shootingColors, sizes, spacing } from '@/theme'
 
 interface NextStepButtonProps {

@@ -4,7 +4,7 @@ import { CoverFan } from '@/components/cards'
 import { ScreenScrollView, StackHeader, StickyFooter } from '@/components/layout'
 import { Badge, Button, EmptyState, ListGroup, ListItem } from '@/components/ui'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
-import { usePermissionStore } from '@/store/permissionStore'
+import { usePermissionStore } from '@/store/state/permissionStore'
 
 import {
   RECORDING_PERMISSIONS,

@@ -9,7 +9,7 @@ import {
   TimingSheet,
   type ScriptTiming,
 } from '@/features/shoot'
-import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
+import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 import { radii, shootingColors, spacing } from '@/theme'
 
 interface ScriptToolbarProps {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { addSeconds } from 'date-fns/addSeconds'
 
 import { navigationRef } from '@/navigation/navigationRef'
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 import {
   CAMERA_CARD,
   createCameraServices,

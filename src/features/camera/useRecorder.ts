@@ -17,8 +17,8 @@ import {
 import { useInterruption } from '@/features/shoot'
 import type { RecorderHandle } from '@/services/camera'
 import { useServices } from '@/services/ServicesContext'
-import { finishClip, saveClip, startClip } from '@/store/clipSaveStore'
-import { removeClip } from '@/store/clipStore'
+import { finishClip, saveClip, startClip } from '@/store/state/clipSaveStore'
+import { removeClip } from '@/store/state/clipStore'
 
 export const STOP_TIMEOUT_MS = 10_000
 const STOP_RETRY_INTERVAL_MS = 250

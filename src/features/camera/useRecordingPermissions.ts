@@ -3,7 +3,7 @@ import { useState } from 'react'
 
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { requestPermission, usePermissionStore } from '@/store/permissionStore'
+import { requestPermission, usePermissionStore } from '@/store/state/permissionStore'
 
 export const RECORDING_PERMISSIONS = ['camera', 'microphone', 'photoLibrary'] as const
 

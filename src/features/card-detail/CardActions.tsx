@@ -9,7 +9,7 @@ import { toggleFavourite } from '@/domain/cards/editing'
 import { ExportSheet } from '@/features/export'
 import { useDeleteCard } from '@/hooks/useDeleteCard'
 import { useOncePerFocus } from '@/hooks/useOncePerFocus'
-import { duplicateCard, updateCard } from '@/store/cardStore'
+import { duplicateCard, updateCard } from '@/store/state/cardStore'
 
 /** The header's buttons, with the sheets that they open. */
 export function CardActions({ card }: { card: VideoCard }): ReactElement {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { getCards } from '@/store/cardStore'
+import { getCards } from '@/store/state/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
 import { navigateTo, pressButton, pressRadio, pressTwice, renderApp, user } from '@test/renderApp'

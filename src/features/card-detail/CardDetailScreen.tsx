@@ -6,7 +6,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { removeBlankSteps } from '@/domain/cards/steps'
 import { useCard } from '@/hooks/useCards'
 import type { RootScreenProps } from '@/navigation/routes'
-import { discardCardIfEmpty, getCards, updateCard } from '@/store/cardStore'
+import { discardCardIfEmpty, getCards, updateCard } from '@/store/state/cardStore'
 
 import { CardEditor } from './CardEditor'
 

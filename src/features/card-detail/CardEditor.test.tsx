@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { getCards } from '@/store/cardStore'
+import { getCards } from '@/store/state/cardStore'
 import { WRITE_DELAY_MS } from '@/store/storage/writeQueue'
 import { buildCard, buildSteps } from '@test/factories'
 import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'

@@ -6,7 +6,7 @@ import { useAnimatedRef } from 'react-native-reanimated'
 import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
 import { CARD_LIMITS, type VideoCard } from '@/domain/cards/card'
 import { ClipList } from '@/features/clips'
-import { setCardFields } from '@/store/cardStore'
+import { setCardFields } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
 import { CardActions } from './CardActions'

@@ -6,7 +6,7 @@ import { CARD_STATUS_LABELS, type CardStatus, type VideoCard } from '@/domain/ca
 import { setStatus } from '@/domain/cards/status'
 import { ScheduleSheet } from '@/features/schedule'
 import { useBrands } from '@/hooks/useBrands'
-import { setCardFields, updateCard } from '@/store/cardStore'
+import { setCardFields, updateCard } from '@/store/state/cardStore'
 
 import { ScheduleItem } from './ScheduleItem'
 import { StatusSheet } from './StatusSheet'

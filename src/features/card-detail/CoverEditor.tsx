@@ -5,7 +5,7 @@ import { CardHeader } from '@/components/cards'
 import { Badge, Icon, Text } from '@/components/ui'
 import { CARD_LIMITS, type VideoCard } from '@/domain/cards/card'
 import { countCharacters, formatNumber } from '@/domain/text'
-import { setCardFields } from '@/store/cardStore'
+import { setCardFields } from '@/store/state/cardStore'
 import { coverColors, spacing } from '@/theme'
 
 import { CardTextInput } from './CardTextInput'

@@ -6,7 +6,7 @@ import { CARD_LIMITS } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { addHashtags } from '@/domain/cards/hashtags'
 import { formatCount } from '@/domain/text'
-import { setCardFields } from '@/store/cardStore'
+import { setCardFields } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
 import { CardTextInput } from './CardTextInput'

@@ -6,7 +6,7 @@ import { setScript } from '@/domain/cards/status'
 import { formatDuration } from '@/domain/dates'
 import { splitDirections } from '@/domain/script/directions'
 import { estimateSpeechDurationSec } from '@/domain/script/speechDuration'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { useTheme } from '@/theme'
 
 import { TextSection } from './TextSection'

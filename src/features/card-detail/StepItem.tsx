@@ -21,7 +21,7 @@ import {
   setStepText,
   toggleStep,
 } from '@/domain/cards/steps'
-import { updateCard, useCardStore } from '@/store/cardStore'
+import { updateCard, useCardStore } from '@/store/state/cardStore'
 import { radii, sizes, spacing, useTheme } from '@/theme'
 
 import { CardTextInput } from './CardTextInput'

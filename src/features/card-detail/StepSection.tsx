@@ -16,7 +16,7 @@ import {
 import { CARD_LIMITS, type Step } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { insertStep, moveStep } from '@/domain/cards/steps'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 
 import { StepItem } from './StepItem'
 

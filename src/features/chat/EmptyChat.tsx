@@ -5,7 +5,7 @@ import { CoverFan } from '@/components/cards'
 import { EmptyState, Icon, ListGroup, ListItem } from '@/components/ui'
 import type { BrandProfile } from '@/domain/brands/brand'
 import { STARTER_PROMPTS } from '@/domain/chat/starterPrompts'
-import { useDraftField } from '@/store/draftStore'
+import { useDraftField } from '@/store/state/draftStore'
 import { spacing } from '@/theme'
 
 /** In less height, as on a small phone or above the keyboard, the illustration and hint are hidden. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button, IconTile, Surface, Text } from '@/components/ui'
 import { useAccess } from '@/hooks/useAccess'
 import { useBrands } from '@/hooks/useBrands'
-import { updatePreferences } from '@/store/preferencesStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 /** Replaces the input of an extra brand on the free plan. */

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { buildReportRequest } from '@/services/api/requestBuilders'
 import { useServices } from '@/services/ServicesContext'
-import { useSessionStore } from '@/store/sessionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
 
 interface ReportSheetProps {
   reply: ChatMessage

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native'
 
 import { findTemplate } from '@/domain/templates'
 import type { TabParamList, TabScreenProps } from '@/navigation/routes'
-import { prefillDraft } from '@/store/draftStore'
+import { prefillDraft } from '@/store/state/draftStore'
 
 /** Applies the route's params and then clears them, so that the same ones can be passed again. */
 export function useChatParams(brandId: string, inputRef: RefObject<TextInput | null>): void {

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { deleteBrand } from '@/store/brandStore'
-import { useMessageStore } from '@/store/messageStore'
+import { deleteBrand } from '@/store/state/brandStore'
+import { useMessageStore } from '@/store/state/messageStore'
 import { renderChat, submitPrompt, typePrompt } from '@test/chatActions'
 import { BRAND_ID, buildProEntitlement, buildQuota } from '@test/factories'
 import { buildErrorResponse, buildRateLimitResponse, REPLY_TEXT } from '@test/fakes/apiServer'

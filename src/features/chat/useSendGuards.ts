@@ -2,9 +2,9 @@ import { useState } from 'react'
 
 import { useOpenSignIn } from '@/features/auth'
 import { useAccess } from '@/hooks/useAccess'
-import { updatePreferences, usePreferencesStore } from '@/store/preferencesStore'
-import { getQuotaSummary } from '@/store/quotaStore'
-import { getAccount } from '@/store/sessionStore'
+import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
+import { getQuotaSummary } from '@/store/state/quotaStore'
+import { getAccount } from '@/store/state/sessionStore'
 
 export type GuardSheet = { name: 'aiNotice'; onAgree: () => void } | { name: 'renewal' }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import type { Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { NOW } from '@test/clock'
 import { buildCard, buildClip } from '@test/factories'
 import { navigateTo, pressButton, renderApp } from '@test/renderApp'

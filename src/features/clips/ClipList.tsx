@@ -6,7 +6,7 @@ import { getCardClips, isUnsaved, type Clip } from '@/domain/clips/clip'
 import { formatDuration } from '@/domain/dates'
 import { useNow } from '@/hooks/useNow'
 import { formatDateTime } from '@/services/locale'
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { spacing } from '@/theme'
 
 import { SaveRetryBanner } from './SaveRetryBanner'

@@ -4,7 +4,7 @@ import { ConfirmSheet } from '@/components/ui'
 import { isUnsaved, type Clip } from '@/domain/clips/clip'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { unlinkClip } from '@/store/clipStore'
+import { unlinkClip } from '@/store/state/clipStore'
 
 const SAVED_CLIP_TEXT = {
   title: 'Unlink this take?',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { useClipStore } from '@/store/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
 
 import { SaveRetryBanner } from './SaveRetryBanner'
 

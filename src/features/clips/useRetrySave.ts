@@ -3,8 +3,8 @@ import type { Clip } from '@/domain/clips/clip'
 import { formatCount } from '@/domain/text'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
-import { saveClip, useIsSavingClips } from '@/store/clipSaveStore'
-import { unlinkClip } from '@/store/clipStore'
+import { saveClip, useIsSavingClips } from '@/store/state/clipSaveStore'
+import { unlinkClip } from '@/store/state/clipStore'
 
 interface RetrySave {
   isSaving: boolean

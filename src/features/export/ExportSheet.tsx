@@ -10,7 +10,7 @@ import {
   SOCIAL_PLATFORMS,
   type SocialPlatformId,
 } from '@/domain/export/caption'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
 import { CaptionPreview } from './CaptionPreview'

@@ -6,7 +6,7 @@ import { buildPlainText } from '@/domain/export/plainText'
 import { useShowError } from '@/hooks/useShowError'
 import { formatAbsoluteDateTime } from '@/services/locale'
 import { useServices } from '@/services/ServicesContext'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 
 import { buildCardHtml } from './pdf/buildCardHtml'
 

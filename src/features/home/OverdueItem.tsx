@@ -11,7 +11,7 @@ import { resolveReminderOffset } from '@/domain/planning/reminders'
 import { moveToTomorrow } from '@/domain/planning/shootTime'
 import { ScheduleSheet, useScheduleCard } from '@/features/schedule'
 import { formatDateTime, formatTime } from '@/services/locale'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { spacing, useIsLargeText, useTheme } from '@/theme'
 
 export function OverdueItem({ card, now }: { card: DatedCard; now: Date }): ReactElement {

@@ -8,7 +8,7 @@ import type { CardFilters } from '@/domain/cards/filters'
 import { useClipCounts } from '@/hooks/useClipCounts'
 import { useDeleteCard } from '@/hooks/useDeleteCard'
 import { useNow } from '@/hooks/useNow'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 
 import { SwipeableCard } from './SwipeableCard'
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import { getCards } from '@/store/cardStore'
+import { getCards } from '@/store/state/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'

@@ -10,7 +10,7 @@ import { CardListItem } from '@/components/cards'
 import { Icon, Text, triggerHaptic, type IconName } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { toggleFavourite } from '@/domain/cards/editing'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { radii, spacing, springs, useTheme, type ColorName } from '@/theme'
 
 const ACTION_WIDTH = 104

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react'
 import type { CardStatus } from '@/domain/cards/card'
 import { DEFAULT_FILTERS, type CardFilters } from '@/domain/cards/filters'
 import type { TabParamList } from '@/navigation/routes'
-import { useBrandStore } from '@/store/brandStore'
+import { useBrandStore } from '@/store/state/brandStore'
 
 type ChangeFilters = (changes: Partial<CardFilters>) => void
 

@@ -11,7 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { Screen, StickyFooter } from '@/components/layout'
 import { Button } from '@/components/ui'
 import { RestoreBackupButton } from '@/features/backup'
-import { updatePreferences } from '@/store/preferencesStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 import { IdeasIllustration } from './IdeasIllustration'

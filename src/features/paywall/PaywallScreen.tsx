@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react'
 
 import { Screen } from '@/components/layout'
 import type { RootScreenProps } from '@/navigation/routes'
-import { setPaywallAction, usePaywallStore } from '@/store/paywallStore'
+import { setPaywallAction, usePaywallStore } from '@/store/state/paywallStore'
 
 import { PaywallOffer } from './PaywallOffer'
 import { PaywallSuccess } from './PaywallSuccess'

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenScrollView, StickyFooter } from '@/components/layout'
 import { Button, Gradient, Icon, Text, useAnnouncement } from '@/components/ui'
 import { formatPlanQuota } from '@/domain/billing/subscriptionStatus'
-import { useEntitlementStore } from '@/store/entitlementStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
 import { coverColors, coverGradients, radii, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'

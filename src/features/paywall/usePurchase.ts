@@ -4,7 +4,7 @@ import { triggerHaptic } from '@/components/ui'
 import { isProActive, type PaidPlan } from '@/domain/billing/entitlement'
 import type { BillingService } from '@/services/billing'
 import { useServices } from '@/services/ServicesContext'
-import { setEntitlement } from '@/store/entitlementStore'
+import { setEntitlement } from '@/store/state/entitlementStore'
 
 import { APP_STORE } from './appStore'
 

@@ -2,7 +2,7 @@ import { isProActive } from '@/domain/billing/entitlement'
 import { formatSubscriptionStatus } from '@/domain/billing/subscriptionStatus'
 import { useNow } from '@/hooks/useNow'
 import { formatLongDate } from '@/services/locale'
-import { useEntitlementStore } from '@/store/entitlementStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
 
 interface Subscription {
   isActive: boolean

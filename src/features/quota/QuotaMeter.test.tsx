@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 
-import { setEntitlement } from '@/store/entitlementStore'
-import { deleteAccount, signIn, signOut } from '@/store/sessionStore'
+import { setEntitlement } from '@/store/state/entitlementStore'
+import { deleteAccount, signIn, signOut } from '@/store/state/sessionStore'
 import { renderChat, submitPrompt } from '@test/chatActions'
 import { buildAccount, buildProEntitlement, buildQuota, USER_ID } from '@test/factories'
 import { buildJsonResponse, LOGIN_CODE, SESSION_TOKEN } from '@test/fakes/apiServer'

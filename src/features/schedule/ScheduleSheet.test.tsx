@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getCardUrl } from '@/domain/deepLinks'
-import { SYNC_DELAY_MS } from '@/store/debouncedSync'
+import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildCard, buildPreferences, buildScheduledCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'

@@ -3,7 +3,7 @@ import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useShowError } from '@/hooks/useShowError'
 import type { PermissionStatus } from '@/services/permissions'
 import { useServices } from '@/services/ServicesContext'
-import { requestPermission, usePermissionStore } from '@/store/permissionStore'
+import { requestPermission, usePermissionStore } from '@/store/state/permissionStore'
 
 interface ReminderPermission {
   status: PermissionStatus | undefined

@@ -2,7 +2,7 @@ import { triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { scheduleCard } from '@/domain/cards/status'
 import type { ReminderOffset } from '@/domain/planning/reminders'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 
 import { useReminderPermission } from './useReminderPermission'
 

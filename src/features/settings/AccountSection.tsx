@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { ListItem, showToast } from '@/components/ui'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { signOut, useSessionStore } from '@/store/sessionStore'
+import { signOut, useSessionStore } from '@/store/state/sessionStore'
 
 import { DeleteAccountItem } from './DeleteAccountItem'
 import { SettingsSection } from './SettingsSection'

@@ -5,7 +5,7 @@ import { Banner, ConfirmSheet, ListItem, showToast } from '@/components/ui'
 import { APP_STORE } from '@/features/paywall'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { deleteAccount, useSessionStore } from '@/store/sessionStore'
+import { deleteAccount, useSessionStore } from '@/store/state/sessionStore'
 
 export function DeleteAccountItem(): ReactElement {
   const services = useServices()

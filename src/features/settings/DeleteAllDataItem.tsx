@@ -5,10 +5,10 @@ import { Banner, ConfirmSheet, ListItem, Text } from '@/components/ui'
 import { formatCount } from '@/domain/text'
 import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { useBrandStore } from '@/store/brandStore'
-import { useCardStore } from '@/store/cardStore'
-import { countUnsavedClips, useClipStore } from '@/store/clipStore'
-import { deleteAllData } from '@/store/deleteAllData'
+import { useBrandStore } from '@/store/state/brandStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { countUnsavedClips, useClipStore } from '@/store/state/clipStore'
+import { deleteAllData } from '@/store/use-cases/deleteAllData'
 
 export function DeleteAllDataItem(): ReactElement {
   const services = useServices()

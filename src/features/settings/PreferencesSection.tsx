@@ -6,8 +6,8 @@ import { formatReminderOffset, REMINDER_OFFSETS_MIN } from '@/domain/planning/re
 import type { Preferences } from '@/domain/preferences'
 import { formatNumber } from '@/domain/text'
 import { useAccess } from '@/hooks/useAccess'
-import { useBrandStore } from '@/store/brandStore'
-import { updatePreferences, usePreferencesStore } from '@/store/preferencesStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 
 import { SettingsSection } from './SettingsSection'
 

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native'
 
 import { Button, showToast, triggerHaptic } from '@/components/ui'
 import { markShot } from '@/domain/cards/status'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 
 interface MarkShotButtonProps {
   cardId: string

@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native'
 
-import { deleteCards, getCards } from '@/store/cardStore'
+import { deleteCards, getCards } from '@/store/state/cardStore'
 import {
   buildCard,
   buildProEntitlement,

@@ -11,8 +11,8 @@ import { SaveRetryBanner } from '@/features/clips'
 import { useClipCounts } from '@/hooks/useClipCounts'
 import { useNow } from '@/hooks/useNow'
 import type { RootScreenProps } from '@/navigation/routes'
-import { useCardStore } from '@/store/cardStore'
-import { useClipStore } from '@/store/clipStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { spacing } from '@/theme'
 
 export function ShootSummaryScreen({

@@ -4,7 +4,7 @@ import { CheckMark, ListGroup, ListItem, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { toggleStep } from '@/domain/cards/steps'
 import { getChecklist } from '@/domain/teleprompter/checklist'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 
 export function StepChecklist({ card }: { card: VideoCard }): ReactElement {
   function handleStepPress(stepId: string): void {

@@ -3,7 +3,7 @@ import { View } from 'react-native'
 
 import { ChipGroup, SectionTitle, Sheet } from '@/components/ui'
 import { COUNTDOWN_OPTIONS_SEC } from '@/domain/preferences'
-import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
+import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 
 import { FitToTimeSection } from './FitToTimeSection'
 import type { ScriptTiming } from './useScriptTiming'

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent } from 'react'
 
 import { useServices } from '@/services/ServicesContext'
-import { combineSubscriptions } from '@/services/subscription'
+import { combineUnsubscribes } from '@/services/unsubscribe'
 
 /** Calls `onInterruption` when the app leaves the foreground or another screen covers this one. */
 export function useInterruption(onInterruption: () => void): void {
@@ -12,7 +12,7 @@ export function useInterruption(onInterruption: () => void): void {
 
   useEffect(
     () =>
-      combineSubscriptions([
+      combineUnsubscribes([
         navigation.addListener('blur', () => handleInterruption()),
         lifecycle.subscribe((isActive) => {
           if (!isActive) handleInterruption()

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { getScrollTiming, type ScrollTiming } from '@/domain/teleprompter/scrollTiming'
-import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
+import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 
 export interface ScriptTiming extends ScrollTiming {
   speed: number

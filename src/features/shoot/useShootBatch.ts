@@ -1,7 +1,7 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native'
 
 import type { RootStackParamList } from '@/navigation/routes'
-import { useCardStore } from '@/store/cardStore'
+import { useCardStore } from '@/store/state/cardStore'
 
 /** The current card's position in a Shoot all run. */
 export interface ShootBatch {

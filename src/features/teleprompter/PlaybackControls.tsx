@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/ui'
 import { FontSizeSlider, SpeedSlider, type ScriptTiming } from '@/features/shoot'
-import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/preferencesStore'
+import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 import { shootingColors } from '@/theme'
 
 import type { Playback } from './usePlayback'

@@ -6,7 +6,7 @@ import { Button, Text } from '@/components/ui'
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { markShot } from '@/domain/cards/status'
 import { MarkShotButton, type ShootBatch } from '@/features/shoot'
-import { updateCard } from '@/store/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
 interface FinishButtonProps {

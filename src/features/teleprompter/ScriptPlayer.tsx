@@ -8,7 +8,7 @@ import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { getChecklist } from '@/domain/teleprompter/checklist'
 import { ChecklistSheet, TimingSheet, useScriptTiming, type ShootBatch } from '@/features/shoot'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { radii, setOpacity, shootingColors, spacing } from '@/theme'
 
 import { BatchBar } from './BatchBar'

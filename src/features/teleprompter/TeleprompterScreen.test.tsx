@@ -2,8 +2,8 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import type { TeleprompterPrefs } from '@/domain/preferences'
-import { getCards } from '@/store/cardStore'
-import { usePreferencesStore } from '@/store/preferencesStore'
+import { getCards } from '@/store/state/cardStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { buildCard, buildScript, buildTeleprompterPreferences } from '@test/factories'
 import {
   advanceTime,

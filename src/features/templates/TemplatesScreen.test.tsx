@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
 import { findTemplate } from '@/domain/templates'
-import { getCards } from '@/store/cardStore'
+import { getCards } from '@/store/state/cardStore'
 import { buildBrand, buildProEntitlement } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton, pressRadio, renderApp } from '@test/renderApp'

@@ -1,7 +1,7 @@
 import type { AxiosInstance } from 'axios'
 import type { ZodType } from 'zod'
 
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
 import { hasErrorCode } from './apiError'
 import type { ApiSchemas, QuotaParams } from './apiTypes'

@@ -5,10 +5,10 @@ import type { LifecycleService } from '@/services/lifecycle'
 export function createDeviceLifecycleService(): LifecycleService {
   return {
     subscribe: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) =>
+      const registration = AppState.addEventListener('change', (state) =>
         listener(state === 'active'),
       )
-      return () => subscription.remove()
+      return () => registration.remove()
     },
   }
 }

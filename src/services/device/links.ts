@@ -7,8 +7,8 @@ export function createDeviceLinkService(): LinkService {
     openUrl: (url) => Linking.openURL(url),
     getInitialUrl: () => Linking.getInitialURL(),
     subscribe: (listener) => {
-      const subscription = Linking.addEventListener('url', ({ url }) => listener(url))
-      return () => subscription.remove()
+      const registration = Linking.addEventListener('url', ({ url }) => listener(url))
+      return () => registration.remove()
     },
   }
 }

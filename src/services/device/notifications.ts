@@ -33,11 +33,11 @@ export function createDeviceNotificationService(): NotificationService {
     },
     consumeInitialUrl: () => consumeResponseUrl(Notifications.getLastNotificationResponse()),
     subscribeToOpenedUrl: (listener) => {
-      const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const registration = Notifications.addNotificationResponseReceivedListener((response) => {
         const url = consumeResponseUrl(response)
         if (url !== null) listener(url)
       })
-      return () => subscription.remove()
+      return () => registration.remove()
     },
     hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
     openExactAlarmSetting: () =>

@@ -1,5 +1,5 @@
-import { deleteBrand } from '@/store/brandStore'
-import { updateCard } from '@/store/cardStore'
+import { deleteBrand } from '@/store/state/brandStore'
+import { updateCard } from '@/store/state/cardStore'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { BRAND_ID, buildBrand, buildCard, buildClip, buildMessage } from '@test/factories'
 import { createFakeStorage } from '@test/fakes/storage'

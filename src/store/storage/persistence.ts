@@ -1,16 +1,16 @@
 import type { StoreApi } from 'zustand'
 
 import type { Services } from '@/services/services'
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
-import { useBrandStore } from '@/store/brandStore'
-import { useCardStore } from '@/store/cardStore'
-import { useClipStore } from '@/store/clipStore'
-import { useEntitlementStore } from '@/store/entitlementStore'
-import { useMessageStore } from '@/store/messageStore'
-import { usePreferencesStore } from '@/store/preferencesStore'
-import { useQuotaStore } from '@/store/quotaStore'
-import { indexById, type RecordMap } from '@/store/records'
-import { useSessionStore } from '@/store/sessionStore'
+import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
+import { useBrandStore } from '@/store/state/brandStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { useClipStore } from '@/store/state/clipStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
+import { useMessageStore } from '@/store/state/messageStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
+import { useQuotaStore } from '@/store/state/quotaStore'
+import { indexById, type RecordMap } from '@/store/state/records'
+import { useSessionStore } from '@/store/state/sessionStore'
 
 import { readStoredData, type StoredData } from './readStoredData'
 import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
@@ -55,7 +55,7 @@ export function startPersistence({
   activeQueue = queue
   queue.enqueue(STORAGE_KEYS.formatVersion, STORAGE_FORMAT_VERSION)
 
-  const unsubscribe = combineSubscriptions([
+  const unsubscribe = combineUnsubscribes([
     persistRecords(queue, KEY_PREFIXES.brands, useBrandStore),
     persistRecords(queue, KEY_PREFIXES.cards, useCardStore),
     persistRecords(queue, KEY_PREFIXES.clips, useClipStore),

@@ -5,7 +5,7 @@ import { CharacterCounter, GrowingTextInput, IconButton, Surface } from '@/compo
 import { isValidPromptText } from '@/domain/chat/draft'
 import { MAX_MESSAGE_LENGTH } from '@/domain/chat/message'
 import { countCharacters } from '@/domain/text'
-import { setDraftText, useDraftField } from '@/store/draftStore'
+import { setDraftText, useDraftField } from '@/store/state/draftStore'
 import { radii, spacing, useTheme } from '@/theme'
 
 import { TemplateLabel } from './TemplateLabel'

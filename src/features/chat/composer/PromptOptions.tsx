@@ -8,7 +8,7 @@ import { CARD_COUNT_OPTIONS, DURATION_OPTIONS_SEC } from '@/domain/chat/message'
 import { formatCount } from '@/domain/text'
 import { useQuota } from '@/features/quota'
 import { useCreateCard } from '@/hooks/useCreateCard'
-import { updateDraft, useDraftField } from '@/store/draftStore'
+import { updateDraft, useDraftField } from '@/store/state/draftStore'
 import { spacing } from '@/theme'
 
 const DURATION_DESCRIPTIONS = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Icon, IconButton, Text } from '@/components/ui'
 import { findTemplate } from '@/domain/templates'
-import { prefillDraft, useDraftField } from '@/store/draftStore'
+import { prefillDraft, useDraftField } from '@/store/state/draftStore'
 import { radii, spacing, useTheme } from '@/theme'
 
 /** Names the draft's template, if it has one, with a button that removes it. */

@@ -7,8 +7,8 @@ import { Button, Icon, Surface, Text, triggerHaptic, type ButtonAction } from '@
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview } from '@/domain/chat/message'
 import { removeDirections } from '@/domain/script/directions'
-import { useCardStore } from '@/store/cardStore'
-import { savePreview } from '@/store/messageStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { savePreview } from '@/store/state/messageStore'
 import { spacing, useIsNarrowWindow } from '@/theme'
 
 import { PreviewSheet } from './PreviewSheet'

@@ -1,7 +1,7 @@
 import type { VideoCard } from '@/domain/cards/card'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
-import { useCardStore } from './cardStore'
+import { useCardStore } from '@/store/state/cardStore'
 
 /** The fields of a card that its reminder and the widget depend on. */
 const PLANNING_FIELDS = [

@@ -13,13 +13,13 @@ import type { ApiSchemas } from '@/services/api/apiTypes'
 import { buildGenerateRequest, buildQuotaParams } from '@/services/api/requestBuilders'
 import type { Services } from '@/services/services'
 
-import { useBrandStore } from './brandStore'
-import { getEntitlement } from './entitlementStore'
-import { useMessageStore } from './messageStore'
-import { cacheQuota, refreshQuota } from './quotaStore'
-import { putRecords } from './records'
-import { getAccount } from './sessionStore'
-import { flushWrites } from './storage/persistence'
+import { useBrandStore } from '@/store/state/brandStore'
+import { getEntitlement } from '@/store/state/entitlementStore'
+import { useMessageStore } from '@/store/state/messageStore'
+import { cacheQuota, refreshQuota } from '@/store/state/quotaStore'
+import { putRecords } from '@/store/state/records'
+import { getAccount } from '@/store/state/sessionStore'
+import { flushWrites } from '@/store/storage/persistence'
 
 type PromptServices = Pick<Services, 'api' | 'network' | 'lifecycle' | 'reportError'>
 

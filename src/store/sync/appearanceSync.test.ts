@@ -3,7 +3,7 @@ import { Appearance } from 'react-native'
 import { createDeviceAppearanceService } from '@/services/device/appearance'
 
 import { startAppearanceSync } from './appearanceSync'
-import { updatePreferences } from './preferencesStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 
 describe('startAppearanceSync', () => {
   let stopSync: () => void

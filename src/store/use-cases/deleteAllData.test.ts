@@ -13,10 +13,10 @@ import {
 import { createFakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { useBrandStore } from './brandStore'
-import { deleteCardWithUndo, useCardUndoStore } from './cardUndoStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { deleteCardWithUndo, useCardUndoStore } from '@/store/state/cardUndoStore'
 import { deleteAllData } from './deleteAllData'
-import { getDraft, setDraftText } from './draftStore'
+import { getDraft, setDraftText } from '@/store/state/draftStore'
 
 const entitlement = buildProEntitlement()
 const card = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 60 })

@@ -1,21 +1,21 @@
 import type { Services } from '@/services/services'
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
+import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 
 import { startAppearanceSync } from './appearanceSync'
-import { discardEmptyCards } from './cardStore'
+import { discardEmptyCards } from '@/store/state/cardStore'
 import { startClipFileSync } from './clipFileSync'
-import { startEntitlementSync } from './entitlementStore'
-import { failInterruptedMessages } from './messageStore'
-import { startPermissionSync } from './permissionStore'
-import { startQuotaSync } from './quotaStore'
+import { startEntitlementSync } from '@/store/state/entitlementStore'
+import { failInterruptedMessages } from '@/store/state/messageStore'
+import { startPermissionSync } from '@/store/state/permissionStore'
+import { startQuotaSync } from '@/store/state/quotaStore'
 import { startReminderSync } from './reminderSync'
-import { startSessionSync } from './sessionStore'
-import { startPersistence } from './storage/persistence'
+import { startSessionSync } from '@/store/state/sessionStore'
+import { startPersistence } from '@/store/storage/persistence'
 import { startWidgetSync } from './widgetSync'
 
 /** Connects the loaded stores to the services. Persistence starts first, so it misses no change. */
-export function startSubscriptions(services: Services): Unsubscribe {
-  const subscriptions = [
+export function startSyncJobs(services: Services): Unsubscribe {
+  const unsubscribes = [
     startPersistence(services),
     startAppearanceSync(services),
     startPermissionSync(services),
@@ -29,5 +29,5 @@ export function startSubscriptions(services: Services): Unsubscribe {
   failInterruptedMessages()
   discardEmptyCards()
 
-  return combineSubscriptions(subscriptions)
+  return combineUnsubscribes(unsubscribes)
 }

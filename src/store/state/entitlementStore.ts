@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow'
 import { FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
 import { subscribeToForeground } from '@/services/lifecycle'
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
 interface EntitlementState {
   entitlement: Entitlement

@@ -3,7 +3,7 @@ import { create } from 'zustand'
 import type { Account } from '@/domain/account'
 import type { ApiSchemas } from '@/services/api/apiTypes'
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
 type SessionServices = Pick<Services, 'api' | 'tokenStorage' | 'reportError'>
 

@@ -5,7 +5,7 @@ import { summarizeQuota, type QuotaState, type QuotaSummary } from '@/domain/cha
 import { buildQuotaParams } from '@/services/api/requestBuilders'
 import { subscribeToForeground } from '@/services/lifecycle'
 import type { Services } from '@/services/services'
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
+import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 
 import { getEntitlement, useEntitlementStore } from './entitlementStore'
 import { getAccount, useSessionStore } from './sessionStore'
@@ -56,7 +56,7 @@ export function startQuotaSync(services: QuotaServices): Unsubscribe {
   }
 
   requestRefresh()
-  return combineSubscriptions([
+  return combineUnsubscribes([
     subscribeToForeground(services.lifecycle, requestRefresh),
     services.network.subscribe(requestRefresh),
     useSessionStore.subscribe(({ account, signOutReason }) => {

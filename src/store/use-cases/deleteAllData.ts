@@ -2,13 +2,13 @@ import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
 
-import { clearCardDeletions } from './cardUndoStore'
-import { clearDrafts } from './draftStore'
-import { getEntitlement } from './entitlementStore'
-import { signOut } from './sessionStore'
-import { flushWrites, replaceStoreData } from './storage/persistence'
-import { KEY_PREFIXES, STORAGE_KEYS } from './storage/storageKeys'
-import { useStorageStatusStore } from './storage/storageStatusStore'
+import { clearCardDeletions } from '@/store/state/cardUndoStore'
+import { clearDrafts } from '@/store/state/draftStore'
+import { getEntitlement } from '@/store/state/entitlementStore'
+import { signOut } from '@/store/state/sessionStore'
+import { flushWrites, replaceStoreData } from '@/store/storage/persistence'
+import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
+import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 const USER_DATA_KEY_PREFIXES = [
   ...Object.values(KEY_PREFIXES),

@@ -8,7 +8,7 @@ import {
   buildSecondBrand,
 } from '@test/factories'
 
-import { getCollections, putCollections } from './backup'
+import { getCollections, putCollections } from '@/store/use-cases/backup'
 import { addBrand, deleteBrand, updateBrand, useBrandStore } from './brandStore'
 import { usePreferencesStore } from './preferencesStore'
 import { listRecords, putRecords } from './records'

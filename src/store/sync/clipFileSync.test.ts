@@ -4,13 +4,13 @@ import type { TemporaryFile } from '@/domain/clips/temporaryFile'
 import { createFakeClipFileService } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard, buildClip } from '@test/factories'
 
-import { useBrandStore } from './brandStore'
-import { useCardStore } from './cardStore'
-import { deleteCardWithUndo, undoCardDeletions, UNDO_TIMEOUT_MS } from './cardUndoStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { useCardStore } from '@/store/state/cardStore'
+import { deleteCardWithUndo, undoCardDeletions, UNDO_TIMEOUT_MS } from '@/store/state/cardUndoStore'
 import { FILE_CLEANUP_DELAY_MS, startClipFileSync } from './clipFileSync'
-import { putClip, unlinkClip, useClipStore } from './clipStore'
-import { putRecords } from './records'
-import { useStorageStatusStore } from './storage/storageStatusStore'
+import { putClip, unlinkClip, useClipStore } from '@/store/state/clipStore'
+import { putRecords } from '@/store/state/records'
+import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 const card = buildCard()
 const unsavedClip = buildClip(card.id, { assetId: null })

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
-import { usePreferencesStore } from './preferencesStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 
 /** Applies the Appearance setting to the system's views, now and after each change. */
 export function startAppearanceSync({ appearance }: Pick<Services, 'appearance'>): Unsubscribe {

@@ -6,14 +6,14 @@ import {
 import { formatDateTime } from '@/services/locale'
 import type { NotificationService } from '@/services/notifications'
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
-import { useBrandStore } from './brandStore'
-import { useCardStore } from './cardStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { useCardStore } from '@/store/state/cardStore'
 import { startDebouncedSync } from './debouncedSync'
-import { usePermissionStore } from './permissionStore'
+import { usePermissionStore } from '@/store/state/permissionStore'
 import { subscribeToPlanningChanges } from './planningChanges'
-import { listRecords } from './records'
+import { listRecords } from '@/store/state/records'
 
 /**
  * Keeps the scheduled notifications equal to the reminders of the cards. Each foreground schedules

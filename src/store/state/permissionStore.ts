@@ -7,7 +7,7 @@ import {
   type PermissionStatus,
 } from '@/services/permissions'
 import type { Services } from '@/services/services'
-import type { Unsubscribe } from '@/services/subscription'
+import type { Unsubscribe } from '@/services/unsubscribe'
 
 /** A status is undefined until it has been read. */
 export const usePermissionStore = create<Partial<Record<PermissionName, PermissionStatus>>>(

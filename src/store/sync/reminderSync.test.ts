@@ -4,11 +4,11 @@ import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
 import { buildBrand, buildScheduledCard } from '@test/factories'
 
-import { updateBrand, useBrandStore } from './brandStore'
-import { setCardFields, updateCard, useCardStore } from './cardStore'
+import { updateBrand, useBrandStore } from '@/store/state/brandStore'
+import { setCardFields, updateCard, useCardStore } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
-import { usePermissionStore } from './permissionStore'
-import { indexById } from './records'
+import { usePermissionStore } from '@/store/state/permissionStore'
+import { indexById } from '@/store/state/records'
 import { startReminderSync } from './reminderSync'
 
 const CARD = buildScheduledCard('2027-01-10T16:00', { reminderOffsetMin: 60 })

@@ -4,11 +4,11 @@ import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeWidgetService } from '@dev/fakes/widget'
 import { buildBrand, buildProEntitlement, buildScheduledCard } from '@test/factories'
 
-import { useBrandStore } from './brandStore'
-import { updateCard, useCardStore } from './cardStore'
+import { useBrandStore } from '@/store/state/brandStore'
+import { updateCard, useCardStore } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
-import { useEntitlementStore } from './entitlementStore'
-import { putRecords } from './records'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
+import { putRecords } from '@/store/state/records'
 import { startWidgetSync } from './widgetSync'
 
 const FIRST_CARD = buildScheduledCard('2027-01-10T16:00')

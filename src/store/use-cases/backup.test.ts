@@ -20,9 +20,9 @@ import { startStores, stopStores } from '@test/startStores'
 
 import { createBackupFiles, restoreBackup, shareBackupFile } from './backup'
 import { deleteAllData } from './deleteAllData'
-import { usePreferencesStore } from './preferencesStore'
-import { readStoredData } from './storage/readStoredData'
-import { useStorageStatusStore } from './storage/storageStatusStore'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
+import { readStoredData } from '@/store/storage/readStoredData'
+import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 afterEach(stopStores)
 

@@ -4,14 +4,14 @@ import { findTemporaryFile } from '@/domain/clips/temporaryFile'
 import { getElapsedSec } from '@/domain/recording/recorder'
 import type { ClipFileService } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
+import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 
-import { getCards } from './cardStore'
-import { useCardUndoStore } from './cardUndoStore'
-import { putClip, removeClip, useClipStore } from './clipStore'
-import { listRecords } from './records'
-import { KEY_PREFIXES } from './storage/storageKeys'
-import { useStorageStatusStore } from './storage/storageStatusStore'
+import { getCards } from '@/store/state/cardStore'
+import { useCardUndoStore } from '@/store/state/cardUndoStore'
+import { putClip, removeClip, useClipStore } from '@/store/state/clipStore'
+import { listRecords } from '@/store/state/records'
+import { KEY_PREFIXES } from '@/store/storage/storageKeys'
+import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 /** Longer than the Undo toast, so that a restored clip still has its file. */
 export const FILE_CLEANUP_DELAY_MS = 10_000
@@ -46,7 +46,7 @@ export function startClipFileSync({
     reportError(error)
   }
 
-  return combineSubscriptions([
+  return combineUnsubscribes([
     useClipStore.subscribe(scheduleCleanup),
     // Each further card deletion extends Undo for the earlier ones.
     useCardUndoStore.subscribe(scheduleCleanup),

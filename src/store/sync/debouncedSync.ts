@@ -1,5 +1,5 @@
 import type { Services } from '@/services/services'
-import { combineSubscriptions, type Unsubscribe } from '@/services/subscription'
+import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 
 export const SYNC_DELAY_MS = 500
 
@@ -38,7 +38,7 @@ export function startDebouncedSync(
   }
 
   enqueueRun()
-  return combineSubscriptions([
+  return combineUnsubscribes([
     ...subscribeFunctions.map((subscribe) => subscribe(scheduleRun)),
     lifecycle.subscribe((isActive) => {
       // The time zone or a system setting may have changed while the app was in the background.

@@ -11,8 +11,8 @@ import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { deleteBrand } from './brandStore'
-import { deleteCards, getCards, restoreCards, setCardFields, updateCard } from './cardStore'
+import { deleteBrand } from '@/store/state/brandStore'
+import { deleteCards, getCards, restoreCards, setCardFields, updateCard } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
 
 type Operation =
