@@ -22,32 +22,33 @@ export function FakeTimePicker({ value, onChange, renderButton }: TimePickerProp
   return (
     <>
       {renderButton(() => setIsOpen(true))}
-      <Sheet
-        title="Time"
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
-      >
-        <Text variant="largeTitle" color="accent" align="center">
-          {formatTime(value)}
-        </Text>
-        <TimeGrid
-          label="Hour"
-          times={HOURS.map((hour) => setHours(value, hour))}
-          pattern={is24Hour ? 'HH' : 'h aaa'}
-          columnCount={is24Hour ? columnCount : 4}
-          value={value}
-          onChange={onChange}
-        />
-        <TimeGrid
-          label="Minute"
-          times={MINUTES.map((minute) => setMinutes(value, minute))}
-          pattern="mm"
-          columnCount={columnCount}
-          value={value}
-          onChange={onChange}
-        />
-      </Sheet>
+      {isOpen && (
+        <Sheet
+          title="Time"
+          onClose={() => setIsOpen(false)}
+          footer={<Button label="Done" onPress={() => setIsOpen(false)} />}
+        >
+          <Text variant="largeTitle" color="accent" align="center">
+            {formatTime(value)}
+          </Text>
+          <TimeGrid
+            label="Hour"
+            times={HOURS.map((hour) => setHours(value, hour))}
+            pattern={is24Hour ? 'HH' : 'h aaa'}
+            columnCount={is24Hour ? columnCount : 4}
+            value={value}
+            onChange={onChange}
+          />
+          <TimeGrid
+            label="Minute"
+            times={MINUTES.map((minute) => setMinutes(value, minute))}
+            pattern="mm"
+            columnCount={columnCount}
+            value={value}
+            onChange={onChange}
+          />
+        </Sheet>
+      )}
     </>
   )
 }

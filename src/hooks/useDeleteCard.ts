@@ -38,7 +38,6 @@ export function useDeleteCard(onBeforeDelete?: () => void): CardDeletion {
     }
     const takes = formatCount(unsavedClipCount, 'take')
     setConfirmation({
-      visible: true,
       destructive: true,
       title: 'Delete this card?',
       message: `You’ll also lose ${takes} not yet saved to Photos.`,

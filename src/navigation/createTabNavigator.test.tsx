@@ -26,9 +26,11 @@ function FirstScreen() {
     <>
       <TextField label="Draft" value={draft} onChangeText={setDraft} />
       <Button label="Open sheet" onPress={() => setIsSheetVisible(true)} />
-      <Sheet visible={isSheetVisible} title="Options" onClose={() => setIsSheetVisible(false)}>
-        <RouteName />
-      </Sheet>
+      {isSheetVisible && (
+        <Sheet title="Options" onClose={() => setIsSheetVisible(false)}>
+          <RouteName />
+        </Sheet>
+      )}
     </>
   )
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react'
 import type { ButtonAction } from './Button'
 import { ListGroup } from './ListGroup'
 import { ListItem } from './ListItem'
-import { Sheet, type SheetProps } from './Sheet'
+import { Sheet } from './Sheet'
+import type { SheetProps } from './SheetPanel'
 
 interface SheetAction extends ButtonAction {
   destructive?: boolean

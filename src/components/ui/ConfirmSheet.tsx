@@ -6,7 +6,6 @@ import { Sheet } from './Sheet'
 import { Text } from './Text'
 
 interface ConfirmSheetProps {
-  visible: boolean
   title: string
   message: string
   confirmLabel: string
@@ -26,7 +25,6 @@ interface ConfirmSheetProps {
 
 /** A sheet that asks the user to confirm or cancel one action. */
 export function ConfirmSheet({
-  visible,
   title,
   message,
   confirmLabel,
@@ -44,7 +42,6 @@ export function ConfirmSheet({
 
   return (
     <Sheet
-      visible={visible}
       title={title}
       onClose={closeUnlessLoading}
       footer={

@@ -5,7 +5,8 @@ import type { ChipOption } from './ChipGroup'
 import { triggerHaptic } from './haptics'
 import { ListGroup } from './ListGroup'
 import { ListItem } from './ListItem'
-import { Sheet, type SheetProps } from './Sheet'
+import { Sheet } from './Sheet'
+import type { SheetProps } from './SheetPanel'
 import { Text } from './Text'
 
 export interface SheetOption<Value> extends ChipOption<Value> {

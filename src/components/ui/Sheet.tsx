@@ -5,18 +5,14 @@ import { Keyboard } from 'react-native'
 import { ThemeProvider, useTheme } from '@/theme'
 
 import { Portal } from './OverlayProvider'
-import { SheetPanel, type SheetPanelProps } from './SheetPanel'
-
-export interface SheetProps extends SheetPanelProps {
-  visible: boolean
-}
+import { SheetPanel, type SheetProps } from './SheetPanel'
 
 /**
- * A bottom sheet. Its content mounts on each opening and renders in `OverlayProvider`, with the
+ * A bottom sheet, open for as long as it is mounted. It renders in `OverlayProvider`, with the
  * caller's theme, navigation and route but no other context of the screen. Props reach it one
  * render late, so keep a text input's state in a component inside the sheet.
  */
-export function Sheet({ visible, ...panelProps }: SheetProps): ReactElement | null {
+export function Sheet(props: SheetProps): ReactElement | null {
   const { colorScheme } = useTheme()
   const navigation = use(NavigationContext)
   const route = use(NavigationRouteContext)
@@ -24,16 +20,16 @@ export function Sheet({ visible, ...panelProps }: SheetProps): ReactElement | nu
 
   // Runs before the content mounts, so an input with `autoFocus` in the sheet keeps its focus.
   useLayoutEffect(() => {
-    if (visible) Keyboard.dismiss()
-  }, [visible])
+    Keyboard.dismiss()
+  }, [])
 
-  if (!visible || !isScreenFocused) return null
+  if (!isScreenFocused) return null
   return (
     <Portal>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <ThemeProvider colorScheme={colorScheme}>
-            <SheetPanel {...panelProps} />
+            <SheetPanel {...props} />
           </ThemeProvider>
         </NavigationRouteContext>
       </NavigationContext>

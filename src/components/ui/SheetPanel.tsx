@@ -17,7 +17,7 @@ import { useSheetAnimation } from './useSheetAnimation'
 
 const TRANSITION_DURATION_MS = 220
 
-export interface SheetPanelProps {
+export interface SheetProps {
   /** The heading, and the accessibility label of the `dialog`. */
   title: string
   /** Called by the Close button, a tap outside, a drag down and Android's back button. */
@@ -29,7 +29,7 @@ export interface SheetPanelProps {
 }
 
 /** The scrim and the panel of an open `Sheet`. */
-export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { colors } = useTheme()
   const isTopSheet = use(IsTopPortalContext)
   const bottomOffset = useBottomOffset()

@@ -15,7 +15,7 @@ import { Sheet } from './Sheet'
 import { showToast } from './Toast'
 
 const onClose = jest.fn()
-const sheetProps = { visible: true, title: 'Export', onClose }
+const sheetProps = { title: 'Export', onClose }
 
 function renderWithOverlays(element: ReactElement) {
   render(element, { wrapper: OverlayProvider })

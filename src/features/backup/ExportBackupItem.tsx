@@ -39,17 +39,17 @@ export function ExportBackupItem(): ReactElement {
         loading={isPending}
         onPress={unreadableData.length > 0 ? () => setIsWarningVisible(true) : startExport}
       />
-      <ConfirmSheet
-        visible={isWarningVisible}
-        title="Some data can’t be read"
-        message={`The backup will be missing ${unreadableData.join(' and ')}. Everything else will be in it.`}
-        confirmLabel="Export the rest"
-        onConfirm={startExport}
-        onClose={() => setIsWarningVisible(false)}
-      />
+      {isWarningVisible && (
+        <ConfirmSheet
+          title="Some data can’t be read"
+          message={`The backup will be missing ${unreadableData.join(' and ')}. Everything else will be in it.`}
+          confirmLabel="Export the rest"
+          onConfirm={startExport}
+          onClose={() => setIsWarningVisible(false)}
+        />
+      )}
       {nextPart && (
         <ConfirmSheet
-          visible
           title={`Your backup needs ${nextPart.count} files`}
           message={`One file holds up to ${MAX_BACKUP_SIZE_MB} MB. Save them all, and restore each one to get everything back.`}
           confirmLabel={`Export file ${nextPart.number} of ${nextPart.count}`}

@@ -53,7 +53,6 @@ function PickerResultSheet({ picker }: { picker: BackupPicker }): ReactElement |
 
   return (
     <ConfirmSheet
-      visible
       title="This file can’t be restored"
       message="Nothing on this phone has changed."
       confirmLabel="Choose another file"

@@ -34,7 +34,6 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
   if (countRecords(changes) === 0) {
     return (
       <Sheet
-        visible
         title="Already up to date"
         onClose={onClose}
         footer={<Button label="Done" onPress={onClose} />}
@@ -48,7 +47,6 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
   }
   return (
     <ConfirmSheet
-      visible
       title="Restore this backup?"
       message={`Exported on ${exportDate}.`}
       confirmLabel="Restore"

@@ -44,16 +44,17 @@ export function BrandEditorScreen({
       <BrandForm form={form} onSave={saveAndClose}>
         {brand && <DeleteBrandItem brand={brand} onDelete={() => deleteAndClose(brand.id)} />}
       </BrandForm>
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Discard your changes?"
-        message="You have changes to this brand that aren’t saved."
-        confirmLabel="Discard changes"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={confirmLeave}
-        onClose={cancelLeave}
-      />
+      {isConfirming && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="You have changes to this brand that aren’t saved."
+          confirmLabel="Discard changes"
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={confirmLeave}
+          onClose={cancelLeave}
+        />
+      )}
     </Screen>
   )
 }

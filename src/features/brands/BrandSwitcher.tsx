@@ -54,29 +54,31 @@ export function BrandSwitcher(): ReactElement | null {
         </Text>
         <Icon name="chevron-down" size={16} color="textSecondary" />
       </Touchable>
-      <Sheet visible={isSheetVisible} title="Your brands" onClose={closeSheet}>
-        <ListGroup role="radiogroup">
-          {brands.map((brand) => (
-            <BrandListItem
-              key={brand.id}
-              role="radio"
-              aria-checked={brand.id === activeBrand.id}
-              brand={brand}
-              trailing={<CheckMark checked={brand.id === activeBrand.id} />}
-              onPress={() => switchBrand(brand.id)}
+      {isSheetVisible && (
+        <Sheet title="Your brands" onClose={closeSheet}>
+          <ListGroup role="radiogroup">
+            {brands.map((brand) => (
+              <BrandListItem
+                key={brand.id}
+                role="radio"
+                aria-checked={brand.id === activeBrand.id}
+                brand={brand}
+                trailing={<CheckMark checked={brand.id === activeBrand.id} />}
+                onPress={() => switchBrand(brand.id)}
+              />
+            ))}
+          </ListGroup>
+          <ListGroup>
+            <ListItem
+              icon="edit-3"
+              variant="accent"
+              title="Edit brand"
+              onPress={() => editBrand(activeBrand.id)}
             />
-          ))}
-        </ListGroup>
-        <ListGroup>
-          <ListItem
-            icon="edit-3"
-            variant="accent"
-            title="Edit brand"
-            onPress={() => editBrand(activeBrand.id)}
-          />
-          <AddBrandItem onNavigate={closeSheet} />
-        </ListGroup>
-      </Sheet>
+            <AddBrandItem onNavigate={closeSheet} />
+          </ListGroup>
+        </Sheet>
+      )}
     </>
   )
 }

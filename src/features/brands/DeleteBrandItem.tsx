@@ -34,7 +34,6 @@ export function DeleteBrandItem({ brand, onDelete }: DeleteBrandItemProps): Reac
       </ListGroup>
       {counts && (
         <ConfirmSheet
-          visible
           title={`Delete ${brand.name}?`}
           message={formatDeletionMessage(counts)}
           confirmLabel="Delete brand"

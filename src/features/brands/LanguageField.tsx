@@ -34,13 +34,11 @@ export function LanguageField({ value, onChange }: LanguageFieldProps): ReactEle
           onPress={() => setIsSheetVisible(true)}
         />
       </ListGroup>
-      <Sheet
-        visible={isSheetVisible}
-        title="Write cards in"
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <LanguageList value={value} onChange={selectLanguage} />
-      </Sheet>
+      {isSheetVisible && (
+        <Sheet title="Write cards in" onClose={() => setIsSheetVisible(false)}>
+          <LanguageList value={value} onChange={selectLanguage} />
+        </Sheet>
+      )}
     </>
   )
 }

@@ -12,7 +12,6 @@ import { UnscheduledCardList } from './UnscheduledCardList'
 interface AddShootSheetProps {
   day: Date
   now: Date
-  visible: boolean
   onClose: () => void
   onScheduled: (scheduledAt: Date) => void
 }
@@ -21,7 +20,6 @@ interface AddShootSheetProps {
 export function AddShootSheet({
   day,
   now,
-  visible,
   onClose,
   onScheduled,
 }: AddShootSheetProps): ReactElement {
@@ -35,30 +33,23 @@ export function AddShootSheet({
     onScheduled(scheduledAt)
   }
 
-  function selectCard(card: VideoCard): void {
-    onClose()
-    setSelectedCard(card)
-  }
-
-  return (
-    <>
-      <Sheet
-        title={`Add to ${formatLongDate(day, now)}`}
-        visible={visible}
+  if (selectedCard) {
+    return (
+      <ScheduleSheet
+        card={selectedCard}
+        initialDay={day}
         onClose={onClose}
-        footer={<Button label="New card" icon="edit-3" onPress={addNewCard} />}
-      >
-        <UnscheduledCardList now={now} onSelect={selectCard} />
-      </Sheet>
-      {selectedCard && (
-        <ScheduleSheet
-          visible
-          card={selectedCard}
-          initialDay={day}
-          onClose={() => setSelectedCard(null)}
-          onScheduled={onScheduled}
-        />
-      )}
-    </>
+        onScheduled={onScheduled}
+      />
+    )
+  }
+  return (
+    <Sheet
+      title={`Add to ${formatLongDate(day, now)}`}
+      onClose={onClose}
+      footer={<Button label="New card" icon="edit-3" onPress={addNewCard} />}
+    >
+      <UnscheduledCardList now={now} onSelect={setSelectedCard} />
+    </Sheet>
   )
 }

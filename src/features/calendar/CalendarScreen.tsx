@@ -117,13 +117,14 @@ export function CalendarScreen(): ReactElement {
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
       />
-      <AddShootSheet
-        day={max([day, now])}
-        now={now}
-        visible={isAddSheetVisible}
-        onClose={() => setIsAddSheetVisible(false)}
-        onScheduled={selectDay}
-      />
+      {isAddSheetVisible && (
+        <AddShootSheet
+          day={max([day, now])}
+          now={now}
+          onClose={() => setIsAddSheetVisible(false)}
+          onScheduled={selectDay}
+        />
+      )}
     </Screen>
   )
 }

@@ -23,17 +23,18 @@ export function ExactAlarmButton(): ReactElement | null {
   return (
     <>
       <IconButton icon="bell" label="On-time reminders" onPress={() => setIsSheetVisible(true)} />
-      <Sheet
-        title="On-time reminders"
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        footer={<Button label="Open Settings" onPress={openSetting} />}
-      >
-        <Text color="textSecondary">
-          Android can hold a reminder back by an hour or more to save battery. To get yours on time,
-          allow Hookline under “Alarms & reminders”.
-        </Text>
-      </Sheet>
+      {isSheetVisible && (
+        <Sheet
+          title="On-time reminders"
+          onClose={() => setIsSheetVisible(false)}
+          footer={<Button label="Open Settings" onPress={openSetting} />}
+        >
+          <Text color="textSecondary">
+            Android can hold a reminder back by an hour or more to save battery. To get yours on
+            time, allow Hookline under “Alarms & reminders”.
+          </Text>
+        </Sheet>
+      )}
     </>
   )
 }

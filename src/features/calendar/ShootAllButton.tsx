@@ -39,31 +39,32 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
         size="small"
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
-        title={`Shoot ${formatCount(cards.length, 'video')}`}
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      >
-        <ListGroup>
-          <ListItem
-            title="Teleprompter"
-            subtitle="Read here and film on another camera"
-            icon="align-left"
-            iconColor="blue"
-            chevron
-            onPress={selectTeleprompter}
-          />
-          <ListItem
-            title="Camera"
-            subtitle="Record while you read"
-            icon="video"
-            iconColor="rose"
-            trailing={isCameraLocked && <ProBadge />}
-            chevron
-            onPress={selectCamera}
-          />
-        </ListGroup>
-      </Sheet>
+      {isSheetVisible && (
+        <Sheet
+          title={`Shoot ${formatCount(cards.length, 'video')}`}
+          onClose={() => setIsSheetVisible(false)}
+        >
+          <ListGroup>
+            <ListItem
+              title="Teleprompter"
+              subtitle="Read here and film on another camera"
+              icon="align-left"
+              iconColor="blue"
+              chevron
+              onPress={selectTeleprompter}
+            />
+            <ListItem
+              title="Camera"
+              subtitle="Record while you read"
+              icon="video"
+              iconColor="rose"
+              trailing={isCameraLocked && <ProBadge />}
+              chevron
+              onPress={selectCamera}
+            />
+          </ListGroup>
+        </Sheet>
+      )}
     </>
   )
 }

@@ -108,11 +108,9 @@ export function CaptureControls({
         </View>
       </View>
       <CameraFooter card={card} batch={batch} isMuted={isMuted} />
-      <ChecklistSheet
-        card={card}
-        visible={isChecklistVisible}
-        onClose={() => setIsChecklistVisible(false)}
-      />
+      {isChecklistVisible && (
+        <ChecklistSheet card={card} onClose={() => setIsChecklistVisible(false)} />
+      )}
     </>
   )
 }

@@ -84,7 +84,7 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
           onPress={() => setVisibleControl('timing')}
         />
       )}
-      <TimingSheet timing={timing} visible={visibleControl === 'timing'} onClose={closeControl} />
+      {visibleControl === 'timing' && <TimingSheet timing={timing} onClose={closeControl} />}
     </ScrollView>
   )
 }

@@ -52,7 +52,6 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
       {visibleSheet === 'export' && <ExportSheet card={card} onClose={closeSheet} />}
       {visibleSheet === 'menu' && (
         <ActionSheet
-          visible
           title={getCardTitle(card)}
           actions={[
             { label: 'Duplicate', icon: 'copy', onPress: () => runOnce(openDuplicate) },

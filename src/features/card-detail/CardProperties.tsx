@@ -61,10 +61,9 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
       {visibleSheet === 'status' && (
         <StatusSheet card={card} onSelect={selectStatus} onClose={closeSheet} />
       )}
-      {visibleSheet === 'date' && <ScheduleSheet visible card={card} onClose={closeSheet} />}
+      {visibleSheet === 'date' && <ScheduleSheet card={card} onClose={closeSheet} />}
       {visibleSheet === 'dateForStatus' && (
         <ScheduleSheet
-          visible
           // The sheet offers a reminder only for an unshot card.
           card={{ ...card, status: 'scheduled' }}
           onScheduled={() => applyStatus('scheduled')}
@@ -73,7 +72,6 @@ export function CardProperties({ card }: { card: VideoCard }): ReactElement {
       )}
       {visibleSheet === 'brand' && (
         <OptionSheet
-          visible
           title="Move to another brand"
           options={brands.map((brand) => ({ value: brand.id, label: brand.name }))}
           value={brandId}

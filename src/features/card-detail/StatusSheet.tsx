@@ -44,7 +44,6 @@ export function StatusSheet({ card, onSelect, onClose }: StatusSheetProps): Reac
 
   return (
     <OptionSheet
-      visible
       title="Status"
       options={options}
       value={card.status}

@@ -11,7 +11,6 @@ interface AiNoticeSheetProps {
 export function AiNoticeSheet({ onAgree, onClose }: AiNoticeSheetProps): ReactElement {
   return (
     <ConfirmSheet
-      visible
       title="Before your first AI card"
       message="AI can get things wrong, so check each card before you film it."
       confirmLabel="Agree and continue"

@@ -23,7 +23,6 @@ export function RenewalSheet({ onClose }: RenewalSheetProps): ReactElement {
 
   return (
     <ConfirmSheet
-      visible
       title={`All ${limit} AI cards used`}
       message={`They renew on ${formatLongDate(renewsAt, now)}. Until then you can write as many cards yourself as you like.`}
       confirmLabel="Write one myself"

@@ -30,7 +30,6 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
 
   return (
     <ConfirmSheet
-      visible
       title="Report this reply?"
       message="If it’s offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages aren’t."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}

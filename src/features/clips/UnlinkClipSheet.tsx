@@ -38,7 +38,6 @@ export function UnlinkClipSheet({ clip, onClose }: UnlinkClipSheetProps): ReactE
 
   return (
     <ConfirmSheet
-      visible
       {...(isUnsaved(clip) ? UNSAVED_CLIP_TEXT : SAVED_CLIP_TEXT)}
       destructive={isUnsaved(clip)}
       onConfirm={confirmUnlink}

@@ -47,7 +47,7 @@ export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
   )
 
   return (
-    <Sheet visible title="Export" onClose={onClose} footer={footer}>
+    <Sheet title="Export" onClose={onClose} footer={footer}>
       <View style={styles.caption}>
         <Text role="heading" variant="overline" color="textSecondary">
           Copy the caption for

@@ -76,11 +76,7 @@ export function OverdueItem({ card, now }: { card: DatedCard; now: Date }): Reac
           />
         </View>
       </View>
-      <ScheduleSheet
-        card={card}
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && <ScheduleSheet card={card} onClose={() => setIsSheetVisible(false)} />}
     </Surface>
   )
 }

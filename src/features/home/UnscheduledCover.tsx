@@ -45,11 +45,7 @@ export function UnscheduledCover({ card, hasScript }: UnscheduledCoverProps): Re
           secondaryAction={scheduleAction}
         />
       )}
-      <ScheduleSheet
-        card={card}
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && <ScheduleSheet card={card} onClose={() => setIsSheetVisible(false)} />}
     </>
   )
 }

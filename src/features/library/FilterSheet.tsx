@@ -13,13 +13,11 @@ import type { FilterProps } from './useLibraryFilters'
 const ANY_OPTION = { value: null, label: 'Any' }
 
 interface FilterSheetProps extends FilterProps {
-  visible: boolean
   matchCount: number
   onClose: () => void
 }
 
 export function FilterSheet({
-  visible,
   filters,
   matchCount,
   onChange,
@@ -29,7 +27,6 @@ export function FilterSheet({
 
   return (
     <Sheet
-      visible={visible}
       title="Filters"
       onClose={onClose}
       footer={

@@ -64,13 +64,14 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
       ) : (
         <NoMatches cards={cards} filters={filters} onChange={changeFilters} />
       )}
-      <FilterSheet
-        visible={isFilterSheetVisible}
-        filters={filters}
-        matchCount={matches.length}
-        onChange={changeFilters}
-        onClose={() => setIsFilterSheetVisible(false)}
-      />
+      {isFilterSheetVisible && (
+        <FilterSheet
+          filters={filters}
+          matchCount={matches.length}
+          onChange={changeFilters}
+          onClose={() => setIsFilterSheetVisible(false)}
+        />
+      )}
     </Screen>
   )
 }

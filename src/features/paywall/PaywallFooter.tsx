@@ -63,7 +63,7 @@ export function PaywallFooter({ product, purchase }: PaywallFooterProps): ReactE
           onPress={() => navigation.navigate('Privacy')}
         />
       </View>
-      <TermsSheet visible={areTermsVisible} onClose={() => setAreTermsVisible(false)} />
+      {areTermsVisible && <TermsSheet onClose={() => setAreTermsVisible(false)} />}
     </View>
   )
 }

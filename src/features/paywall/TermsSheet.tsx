@@ -35,13 +35,12 @@ const TERMS = [
 ]
 
 interface TermsSheetProps {
-  visible: boolean
   onClose: () => void
 }
 
-export function TermsSheet({ visible, onClose }: TermsSheetProps): ReactElement {
+export function TermsSheet({ onClose }: TermsSheetProps): ReactElement {
   return (
-    <Sheet visible={visible} title="Terms of use" onClose={onClose}>
+    <Sheet title="Terms of use" onClose={onClose}>
       <ListGroup>
         {TERMS.map(({ title, text }) => (
           <ListItem key={title} title={title} subtitle={text} />

@@ -45,19 +45,20 @@ export function ReminderField({
         chevron
         onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet
-        title="Reminder"
-        message={
-          options.some((option) => option.disabled)
-            ? 'A reminder can only be set in the future.'
-            : undefined
-        }
-        options={options}
-        value={resolvedValue}
-        visible={isSheetVisible}
-        onChange={onChange}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      {isSheetVisible && (
+        <OptionSheet
+          title="Reminder"
+          message={
+            options.some((option) => option.disabled)
+              ? 'A reminder can only be set in the future.'
+              : undefined
+          }
+          options={options}
+          value={resolvedValue}
+          onChange={onChange}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      )}
     </>
   )
 }

@@ -19,7 +19,7 @@ import { ReminderField } from './ReminderField'
 import { TimeField } from './TimeField'
 import { useScheduleCard } from './useScheduleCard'
 
-interface ScheduleFormProps {
+interface ScheduleSheetProps {
   card: VideoCard
   /** The day that is selected when the sheet opens, instead of the card's own or tomorrow. */
   initialDay?: Date
@@ -28,16 +28,13 @@ interface ScheduleFormProps {
   onScheduled?: (scheduledAt: Date) => void
 }
 
-interface ScheduleSheetProps extends ScheduleFormProps {
-  visible: boolean
-}
-
-/** Sets or clears a card's date and reminder. Each opening starts from the card's saved values. */
-export function ScheduleSheet({ visible, ...formProps }: ScheduleSheetProps): ReactElement | null {
-  return visible ? <ScheduleForm {...formProps} /> : null
-}
-
-function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormProps): ReactElement {
+/** Sets or clears a card's date and reminder. */
+export function ScheduleSheet({
+  card,
+  initialDay,
+  onClose,
+  onScheduled,
+}: ScheduleSheetProps): ReactElement {
   const now = useNow()
   const saveSchedule = useScheduleCard()
   const otherCards = useOtherCards(card.id)
@@ -74,7 +71,6 @@ function ScheduleForm({ card, initialDay, onClose, onScheduled }: ScheduleFormPr
 
   return (
     <Sheet
-      visible
       title="Schedule shoot"
       onClose={onClose}
       footer={

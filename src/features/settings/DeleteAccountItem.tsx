@@ -35,22 +35,23 @@ export function DeleteAccountItem(): ReactElement {
         variant="danger"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Delete your account?"
-        message="This erases your email address and AI card count from our server. Your brands, cards and chats stay on this phone."
-        confirmLabel={error ? 'Retry' : 'Delete account'}
-        destructive
-        loading={isPending}
-        error={error ? formatFailure(error) : undefined}
-        onConfirm={mutate}
-        onClose={closeSheet}
-      >
-        <Banner
-          icon="credit-card"
-          message={`If you pay for Pro, billing continues until you cancel in ${APP_STORE.name}.`}
-        />
-      </ConfirmSheet>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Delete your account?"
+          message="This erases your email address and AI card count from our server. Your brands, cards and chats stay on this phone."
+          confirmLabel={error ? 'Retry' : 'Delete account'}
+          destructive
+          loading={isPending}
+          error={error ? formatFailure(error) : undefined}
+          onConfirm={mutate}
+          onClose={closeSheet}
+        >
+          <Banner
+            icon="credit-card"
+            message={`If you pay for Pro, billing continues until you cancel in ${APP_STORE.name}.`}
+          />
+        </ConfirmSheet>
+      )}
     </>
   )
 }

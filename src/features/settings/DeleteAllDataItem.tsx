@@ -32,26 +32,27 @@ export function DeleteAllDataItem(): ReactElement {
         variant="danger"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Delete all data?"
-        message={`This deletes ${formatCount(brandCount, 'brand')}, ${formatCount(cardCount, 'card')} and every chat and reminder from this phone, and signs you out. Only a backup can bring them back.`}
-        confirmLabel="Delete everything"
-        destructive
-        loading={isPending}
-        onConfirm={mutate}
-        onClose={() => setIsConfirming(false)}
-      >
-        <Text color="textSecondary">
-          Your account, any subscription and the videos in Photos stay.
-        </Text>
-        {unsavedClipCount > 0 && (
-          <Banner
-            tone="warning"
-            message={`You’ll also lose ${formatCount(unsavedClipCount, 'take')} not yet saved to Photos.`}
-          />
-        )}
-      </ConfirmSheet>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Delete all data?"
+          message={`This deletes ${formatCount(brandCount, 'brand')}, ${formatCount(cardCount, 'card')} and every chat and reminder from this phone, and signs you out. Only a backup can bring them back.`}
+          confirmLabel="Delete everything"
+          destructive
+          loading={isPending}
+          onConfirm={mutate}
+          onClose={() => setIsConfirming(false)}
+        >
+          <Text color="textSecondary">
+            Your account, any subscription and the videos in Photos stay.
+          </Text>
+          {unsavedClipCount > 0 && (
+            <Banner
+              tone="warning"
+              message={`You’ll also lose ${formatCount(unsavedClipCount, 'take')} not yet saved to Photos.`}
+            />
+          )}
+        </ConfirmSheet>
+      )}
     </>
   )
 }

@@ -65,23 +65,25 @@ export function PreferencesSection(): ReactElement {
           onPress={() => navigation.navigate('WidgetHelp')}
         />
       </SettingsSection>
-      <OptionSheet
-        visible={visibleSheet === 'reminder'}
-        title="Default reminder"
-        message="For shoots you schedule from now on. You can change it on each card."
-        options={REMINDER_OPTIONS}
-        value={defaultReminderOffsetMin}
-        onChange={(value) => updatePreferences({ defaultReminderOffsetMin: value })}
-        onClose={() => setVisibleSheet(null)}
-      />
-      <OptionSheet
-        visible={visibleSheet === 'appearance'}
-        title="Appearance"
-        options={APPEARANCE_OPTIONS}
-        value={appearance}
-        onChange={(value) => updatePreferences({ appearance: value })}
-        onClose={() => setVisibleSheet(null)}
-      />
+      {visibleSheet === 'reminder' && (
+        <OptionSheet
+          title="Default reminder"
+          message="For shoots you schedule from now on. You can change it on each card."
+          options={REMINDER_OPTIONS}
+          value={defaultReminderOffsetMin}
+          onChange={(value) => updatePreferences({ defaultReminderOffsetMin: value })}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
+      {visibleSheet === 'appearance' && (
+        <OptionSheet
+          title="Appearance"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={(value) => updatePreferences({ appearance: value })}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
     </>
   )
 }

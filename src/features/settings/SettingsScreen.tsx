@@ -43,7 +43,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <ListItem title="Version" value={getAppVersion()} />
         </SettingsSection>
       </ScreenScrollView>
-      <TermsSheet visible={areTermsVisible} onClose={() => setAreTermsVisible(false)} />
+      {areTermsVisible && <TermsSheet onClose={() => setAreTermsVisible(false)} />}
     </Screen>
   )
 }

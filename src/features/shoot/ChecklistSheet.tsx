@@ -10,11 +10,10 @@ import { StepChecklist } from './StepChecklist'
 
 interface ChecklistSheetProps {
   card: VideoCard
-  visible: boolean
   onClose: () => void
 }
 
-export function ChecklistSheet({ card, visible, onClose }: ChecklistSheetProps): ReactElement {
+export function ChecklistSheet({ card, onClose }: ChecklistSheetProps): ReactElement {
   const navigation = useNavigation()
   const { steps, doneCount, isComplete } = getChecklist(card)
 
@@ -34,7 +33,7 @@ export function ChecklistSheet({ card, visible, onClose }: ChecklistSheetProps):
   )
 
   return (
-    <Sheet title="Shooting steps" visible={visible} onClose={onClose} footer={markShotOffer}>
+    <Sheet title="Shooting steps" onClose={onClose} footer={markShotOffer}>
       {steps.length === 0 ? (
         <EmptyState
           icon="check-square"

@@ -19,16 +19,15 @@ const COUNTDOWN_OPTIONS = COUNTDOWN_OPTIONS_SEC.map((value) => ({
 
 interface TimingSheetProps {
   timing: ScriptTiming
-  visible: boolean
   onClose: () => void
 }
 
 /** Fit to time and the countdown. */
-export function TimingSheet({ timing, visible, onClose }: TimingSheetProps): ReactElement {
+export function TimingSheet({ timing, onClose }: TimingSheetProps): ReactElement {
   const countdownSec = usePreferencesStore((state) => state.teleprompter.countdownSec)
 
   return (
-    <Sheet title="Timing" visible={visible} onClose={onClose}>
+    <Sheet title="Timing" onClose={onClose}>
       <View>
         {timing.durationSec > 0 && <FitToTimeSection timing={timing} />}
         <SectionTitle title="Countdown" />

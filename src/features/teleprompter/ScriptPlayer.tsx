@@ -101,8 +101,8 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
           </View>
         </FadingView>
       </View>
-      <ChecklistSheet card={card} visible={visibleSheet === 'checklist'} onClose={closeSheet} />
-      <TimingSheet timing={timing} visible={visibleSheet === 'timing'} onClose={closeSheet} />
+      {visibleSheet === 'checklist' && <ChecklistSheet card={card} onClose={closeSheet} />}
+      {visibleSheet === 'timing' && <TimingSheet timing={timing} onClose={closeSheet} />}
     </>
   )
 }

@@ -48,7 +48,7 @@ export function TemplateSheet({ template, onClose }: TemplateSheetProps): ReactE
   )
 
   return (
-    <Sheet visible title={template.name} onClose={onClose} footer={footer}>
+    <Sheet title={template.name} onClose={onClose} footer={footer}>
       <TemplateOutline template={template} />
     </Sheet>
   )

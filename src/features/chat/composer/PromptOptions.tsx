@@ -54,33 +54,35 @@ export function PromptOptions({ brandId }: { brandId: string }): ReactElement {
           onPress={() => setVisibleSheet('duration')}
         />
       </ScrollView>
-      <OptionSheet
-        visible={visibleSheet === 'cardCount'}
-        title="How many cards?"
-        message={`Each is a different angle on your idea. You have ${formatCount(remainingCount, 'AI card')} left this month.`}
-        options={CARD_COUNT_OPTIONS.map((count) => ({
-          value: count,
-          label: formatCount(count, 'card'),
-          description:
-            count > remainingCount ? 'Not enough left' : `Leaves you ${remainingCount - count}`,
-          disabled: count > remainingCount,
-        }))}
-        value={cardCount}
-        onChange={(count) => updateDraft(brandId, { cardCount: count })}
-        onClose={() => setVisibleSheet(null)}
-      />
-      <OptionSheet
-        visible={visibleSheet === 'duration'}
-        title="How long is the video?"
-        options={DURATION_OPTIONS_SEC.map((durationSec) => ({
-          value: durationSec,
-          label: formatCount(durationSec, 'second'),
-          description: DURATION_DESCRIPTIONS[durationSec],
-        }))}
-        value={targetDurationSec}
-        onChange={(durationSec) => updateDraft(brandId, { targetDurationSec: durationSec })}
-        onClose={() => setVisibleSheet(null)}
-      />
+      {visibleSheet === 'cardCount' && (
+        <OptionSheet
+          title="How many cards?"
+          message={`Each is a different angle on your idea. You have ${formatCount(remainingCount, 'AI card')} left this month.`}
+          options={CARD_COUNT_OPTIONS.map((count) => ({
+            value: count,
+            label: formatCount(count, 'card'),
+            description:
+              count > remainingCount ? 'Not enough left' : `Leaves you ${remainingCount - count}`,
+            disabled: count > remainingCount,
+          }))}
+          value={cardCount}
+          onChange={(count) => updateDraft(brandId, { cardCount: count })}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
+      {visibleSheet === 'duration' && (
+        <OptionSheet
+          title="How long is the video?"
+          options={DURATION_OPTIONS_SEC.map((durationSec) => ({
+            value: durationSec,
+            label: formatCount(durationSec, 'second'),
+            description: DURATION_DESCRIPTIONS[durationSec],
+          }))}
+          value={targetDurationSec}
+          onChange={(durationSec) => updateDraft(brandId, { targetDurationSec: durationSec })}
+          onClose={() => setVisibleSheet(null)}
+        />
+      )}
     </>
   )
 }

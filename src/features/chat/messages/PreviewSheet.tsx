@@ -18,7 +18,7 @@ export function PreviewSheet({ preview, footer, onClose }: PreviewSheetProps): R
   const { id, hook, steps, script, caption, hashtags } = preview
 
   return (
-    <Sheet visible title={getCardTitle(preview)} footer={footer} onClose={onClose}>
+    <Sheet title={getCardTitle(preview)} footer={footer} onClose={onClose}>
       <CardHeader cardId={id} hook={hook} summary={formatCardSummary({ ...preview, title: '' })} />
       <Section title="Steps">
         <NumberedSteps steps={steps} />
