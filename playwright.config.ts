@@ -1,12 +1,14 @@
 import { defineConfig } from '@playwright/test'
 import which from 'which'
 
+import { SERVER_PORT } from './dev/serverPort'
 import { TIME_ZONE } from './test/clock'
 
 // Test data is built in Node, so Node must be in the page's time zone.
 process.env.TZ = TIME_ZONE
 
-const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8082'
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082'
+const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`
 const LARGE_VIEWPORT = { width: 390, height: 844 }
 const SMALL_VIEWPORT = { width: 320, height: 568 }
 
@@ -41,12 +43,11 @@ export default defineConfig({
   webServer: [
     {
       command: 'npm run dev --prefix server',
-      url: 'http://localhost:3000/health',
+      url: `http://localhost:${SERVER_PORT}/health`,
       reuseExistingServer: !process.env.CI,
     },
     {
-      command:
-        'npm run export:preview && serve dev/dist --listen 8082 --no-clipboard --no-compression',
+      command: `npm run export:preview && serve dev/dist --listen ${PREVIEW_PORT} --no-clipboard --no-compression`,
       env: { NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,
       timeout: 600_000,

@@ -5,6 +5,12 @@ import type { ExpoConfig } from 'expo/config'
 
 import { baseConfig } from '../config/baseConfig'
 
-const config: ExpoConfig = { ...baseConfig, platforms: ['ios', 'android', 'web'] }
+import { SERVER_PORT } from './serverPort'
+
+const config: ExpoConfig = {
+  ...baseConfig,
+  platforms: ['ios', 'android', 'web'],
+  extra: { serverPort: SERVER_PORT },
+}
 
 export default config

@@ -5,8 +5,6 @@ import { createApiClient, type ApiClient } from '@/services/api/apiClient'
 import { createHttpClient } from '@/services/api/httpClient'
 import type { TokenStorage } from '@/services/tokenStorage'
 
-const SERVER_PORT = 3000
-
 /** The values of the `X-Failure-Mode` header, which only the server's dev entries read. */
 export type FailureMode =
   | 'malformed_json'
@@ -23,7 +21,7 @@ export const failureModeStore = createStore<{ failureMode: FailureMode | null }>
 /** The server runs on the machine that serves the bundle, so a phone on its network reaches it. */
 export function getDevApiBaseUrl(): string {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? location.host}`)
-  return `http://${hostname}:${SERVER_PORT}`
+  return `http://${hostname}:${Constants.expoConfig?.extra?.serverPort}`
 }
 
 /** The real API client, which also sends the developer menu's failure mode. */

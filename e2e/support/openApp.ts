@@ -4,10 +4,11 @@ import type { Page } from '@playwright/test'
 
 import type { StoredData } from '@/store/storage/readStoredData'
 import { createSampleData } from '@dev/sampleData'
+import { SERVER_PORT } from '@dev/serverPort'
 import { buildPreferences } from '@test/factories'
 import { buildStorageEntries } from '@test/storageEntries'
 
-const API_URL = 'http://localhost:3000'
+const API_URL = `http://localhost:${SERVER_PORT}`
 export const TEST_LOGIN_CODE = '123456'
 
 export interface AppOptions extends Partial<StoredData> {
