@@ -44,6 +44,8 @@ export function useScriptScroll({
   durationSec,
   isPlaying,
 }: ScriptScrollOptions): ScriptScroll {
+  // The React Compiler would remove the `useCallback` below, so each render would restart the loop.
+  'use no memo'
   const [measuredHeights, setMeasuredHeights] = useState<Record<number, number>>({})
   const [isAtEnd, setIsAtEnd] = useState(false)
   const position = useSharedValue(0)
