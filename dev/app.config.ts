@@ -3,9 +3,8 @@ import 'tsx/cjs'
 
 import type { ExpoConfig } from 'expo/config'
 
-import { baseConfig } from '../config/baseConfig'
-
 import { SERVER_PORT } from './serverPort'
+import { baseConfig } from '../config/baseConfig'
 
 const config: ExpoConfig = {
   ...baseConfig,

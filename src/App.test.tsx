@@ -49,7 +49,7 @@ describe('startup', () => {
 
   it('asks for an update when storage has a newer format', async () => {
     const services = createFakeServices()
-    services.storage.values.set('format-version', '2')
+    services.storage.values.set('format-version', '3')
 
     await launchApp(services)
 

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/services/unsubscribe'
-import { startSyncJobs } from '@/store/sync/startSyncJobs'
 import { loadStores } from '@/store/storage/persistence'
 import type { StoredData } from '@/store/storage/readStoredData'
+import { startSyncJobs } from '@/store/sync/startSyncJobs'
 
 import { createFakeServices, type FakeServices } from './fakes/services'
 import { seedServices } from './seedServices'

@@ -14,7 +14,7 @@ captureScreen('startup-unreadable-record', async (page) => {
 })
 
 captureScreen('startup-newer-format', async (page) => {
-  await reloadWithStoredValue(page, 'format-version', '2')
+  await reloadWithStoredValue(page, 'format-version', '3')
   await expect(page.getByRole('heading', { name: 'Update Hookline' })).toBeVisible()
 })
 

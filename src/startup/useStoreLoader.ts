@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react'
 
 import { useServices } from '@/services/ServicesContext'
 import type { Unsubscribe } from '@/services/unsubscribe'
-import { startSyncJobs } from '@/store/sync/startSyncJobs'
 import { loadStores } from '@/store/storage/persistence'
 import { NewerStorageFormatError } from '@/store/storage/readStoredData'
+import { startSyncJobs } from '@/store/sync/startSyncJobs'
 
 interface StoreLoader {
   status: 'loading' | 'loaded' | 'failed' | 'newerFormat'

@@ -9,7 +9,7 @@ import { timestampSchema } from '@/domain/fields'
 import { preferencesSchema } from '@/domain/preferences'
 
 export const BACKUP_FORMAT = 'hookline-backup'
-export const BACKUP_FORMAT_VERSION = 1
+export const BACKUP_FORMAT_VERSION = 2
 
 export const MAX_BACKUP_SIZE_MB = 50
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000
@@ -55,6 +55,7 @@ const backupBrandSchema = brandSchema.extend({
 const backupCardSchema = cardSchema.extend({
   scheduledAt: isoTimestampSchema.nullable(),
   shotAt: isoTimestampSchema.nullable(),
+  postAt: isoTimestampSchema.nullable().default(null),
   publishedAt: isoTimestampSchema.nullable(),
   createdAt: isoTimestampSchema,
   updatedAt: isoTimestampSchema,

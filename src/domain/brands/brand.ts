@@ -32,6 +32,15 @@ export const BRAND_LIMITS = {
   outputLanguage: 60,
 } as const
 
+/** The local weekdays and time at which a brand posts. */
+const postingScheduleSchema = z.object({
+  /** As `Date.prototype.getDay` returns them: 0 is Sunday. */
+  weekdays: z.array(z.int().min(0).max(6)),
+  hours: z.int().min(0).max(23),
+  minutes: z.int().min(0).max(59),
+})
+
+/** A field with a default is absent from records of format version 1. */
 export const brandSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -41,13 +50,19 @@ export const brandSchema = z.object({
   sector: z.enum(SECTORS),
   /** The language's English name, such as "Italian". */
   outputLanguage: z.string(),
+  /** Prices, hours and links, which the model may quote. */
+  businessDetails: z.string().default(''),
+  postingSchedule: postingScheduleSchema.nullable().default(null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 })
 
 export type BrandProfile = z.infer<typeof brandSchema>
 
-export type BrandFields = Omit<BrandProfile, 'id' | 'createdAt' | 'updatedAt'>
+export type BrandFields = Omit<
+  BrandProfile,
+  'id' | 'businessDetails' | 'postingSchedule' | 'createdAt' | 'updatedAt'
+>
 
 /** Returns the brands from oldest to newest. */
 export function sortBrands(brands: Iterable<BrandProfile>): BrandProfile[] {

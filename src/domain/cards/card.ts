@@ -42,20 +42,31 @@ const stepSchema = z.object({
   order: z.int(),
 })
 
+/** A field with a default is absent from records of format version 1. */
 export const cardSchema = z.object({
   id: idSchema,
   brandId: idSchema,
   title: z.string(),
   hook: z.string(),
+  /** Alternatives that the user can swap with `hook`. */
+  spareHooks: z.array(z.string()).default([]),
   steps: z.array(stepSchema),
   script: z.string(),
   caption: z.string(),
   hashtags: z.array(z.string()),
+  /** Never spoken and never sent to the server. */
+  notes: z.string().default(''),
+  /** The Teleprompter's Fit to time. `null` means the speed in the preferences. */
+  fitDurationSec: z.int().positive().nullable().default(null),
   status: z.enum(CARD_STATUSES),
   favourite: z.boolean(),
   scheduledAt: timestampSchema.nullable(),
   reminderOffsetMin: reminderOffsetSchema,
+  /** Sorts the cards that have the same brand and `scheduledAt`. */
+  shootOrder: z.int().nonnegative().default(0),
   shotAt: timestampSchema.nullable(),
+  /** The planned posting time. It does not affect `status`. */
+  postAt: timestampSchema.nullable().default(null),
   publishedAt: timestampSchema.nullable(),
   templateId: z.string().nullable(),
   source: z.enum(['ai', 'manual', 'duplicate']),

@@ -5,8 +5,8 @@ import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup
 import { countRecords, planRestore } from '@/domain/backup/planRestore'
 import { formatNumber } from '@/domain/text'
 import { formatAbsoluteDateTime } from '@/services/locale'
-import { getCollections } from '@/store/use-cases/backup'
 import { indexById } from '@/store/state/records'
+import { getCollections } from '@/store/use-cases/backup'
 
 import { LockedBrandsNotice } from './LockedBrandsNotice'
 import { useBackupRestore } from './useBackupRestore'

@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native'
 import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/backup'
 import type { PickedFile } from '@/services/documentPicker'
 import { getCards } from '@/store/state/cardStore'
-import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
+import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import {
   buildBackupText,
   buildBrand,
@@ -206,7 +206,7 @@ describe('Restore a backup', () => {
     ['the JSON of another app', '{"notes":[]}', /isn’t a Hookline backup/],
     [
       'a newer format',
-      backupText.replace('"formatVersion": 1', '"formatVersion": 2'),
+      backupText.replace('"formatVersion": 2', '"formatVersion": 3'),
       /newer version/,
     ],
     ['an invalid card', backupText.replace('"idea"', '"draft"'), /“status” in card 3/],

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getCardUrl } from '@/domain/deepLinks'
-import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { StoredData } from '@/store/storage/readStoredData'
+import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import { buildCard, buildPreferences, buildScheduledCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import {

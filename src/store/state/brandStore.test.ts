@@ -1,3 +1,4 @@
+import { getCollections, putCollections } from '@/store/use-cases/backup'
 import { NOW } from '@test/clock'
 import {
   BRAND_ID,
@@ -8,7 +9,6 @@ import {
   buildSecondBrand,
 } from '@test/factories'
 
-import { getCollections, putCollections } from '@/store/use-cases/backup'
 import { addBrand, deleteBrand, updateBrand, useBrandStore } from './brandStore'
 import { usePreferencesStore } from './preferencesStore'
 import { listRecords, putRecords } from './records'

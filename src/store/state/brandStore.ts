@@ -13,7 +13,14 @@ export const useBrandStore = create<RecordMap<BrandProfile>>(() => new Map())
 /** Adds a brand and makes it the active one. */
 export function addBrand(fields: BrandFields): void {
   const timestamp = new Date().toISOString()
-  const brand = { ...fields, id: randomUUID(), createdAt: timestamp, updatedAt: timestamp }
+  const brand = {
+    ...fields,
+    id: randomUUID(),
+    businessDetails: '',
+    postingSchedule: null,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  }
   putRecords(useBrandStore, [brand])
   updatePreferences({ activeBrandId: brand.id })
 }

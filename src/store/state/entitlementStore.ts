@@ -21,4 +21,3 @@ export function setEntitlement(entitlement: Entitlement): void {
   if (shallow(entitlement, getEntitlement())) return
   useEntitlementStore.setState({ entitlement })
 }
-

@@ -15,4 +15,3 @@ describe('requestPermission', () => {
     expect(usePermissionStore.getState().camera).toBe(expectedStatus)
   })
 })
-

@@ -17,4 +17,3 @@ export async function requestPermission(
   usePermissionStore.setState({ [name]: status })
   return status
 }
-

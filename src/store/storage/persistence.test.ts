@@ -29,7 +29,7 @@ describe('startPersistence', () => {
   it('stores the format version', async () => {
     const { storage } = await startWithEntries([])
 
-    expect(storage.values.get('format-version')).toBe('1')
+    expect(storage.values.get('format-version')).toBe('2')
   })
 
   it('writes one key for an edit', async () => {

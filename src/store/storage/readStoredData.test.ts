@@ -61,7 +61,7 @@ describe('readStoredData', () => {
   })
 
   it('rejects a newer format version', async () => {
-    const storage = createFakeStorage([['format-version', '2']])
+    const storage = createFakeStorage([['format-version', '3']])
 
     await expect(readStoredData(storage)).rejects.toThrow(NewerStorageFormatError)
   })

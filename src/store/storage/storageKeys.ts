@@ -1,4 +1,4 @@
-export const STORAGE_FORMAT_VERSION = 1
+export const STORAGE_FORMAT_VERSION = 2
 
 /** Keys that hold one value. */
 export const STORAGE_KEYS = {

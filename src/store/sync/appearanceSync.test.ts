@@ -1,9 +1,9 @@
 import { Appearance } from 'react-native'
 
 import { createDeviceAppearanceService } from '@/services/device/appearance'
+import { updatePreferences } from '@/store/state/preferencesStore'
 
 import { startAppearanceSync } from './appearanceSync'
-import { updatePreferences } from '@/store/state/preferencesStore'
 
 describe('startAppearanceSync', () => {
   let stopSync: () => void

@@ -1,6 +1,5 @@
 import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/unsubscribe'
-
 import { usePreferencesStore } from '@/store/state/preferencesStore'
 
 /** Applies the Appearance setting to the system's views, now and after each change. */

@@ -1,16 +1,16 @@
 import type { Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import type { TemporaryFile } from '@/domain/clips/temporaryFile'
-import { createFakeClipFileService } from '@dev/fakes/clipFiles'
-import { buildBrand, buildCard, buildClip } from '@test/factories'
-
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
 import { deleteCardWithUndo, undoCardDeletions, UNDO_TIMEOUT_MS } from '@/store/state/cardUndoStore'
-import { FILE_CLEANUP_DELAY_MS, startClipFileSync } from './clipFileSync'
 import { putClip, unlinkClip, useClipStore } from '@/store/state/clipStore'
 import { putRecords } from '@/store/state/records'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
+import { createFakeClipFileService } from '@dev/fakes/clipFiles'
+import { buildBrand, buildCard, buildClip } from '@test/factories'
+
+import { FILE_CLEANUP_DELAY_MS, startClipFileSync } from './clipFileSync'
 
 const card = buildCard()
 const unsavedClip = buildClip(card.id, { assetId: null })

@@ -5,7 +5,6 @@ import { getElapsedSec } from '@/domain/recording/recorder'
 import type { ClipFileService } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
-
 import { getCards } from '@/store/state/cardStore'
 import { useCardUndoStore } from '@/store/state/cardUndoStore'
 import { putClip, removeClip, useClipStore } from '@/store/state/clipStore'

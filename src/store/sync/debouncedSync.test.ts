@@ -1,7 +1,7 @@
+import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 
 import { startDebouncedSync, SYNC_DELAY_MS } from './debouncedSync'
-import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 
 function startSync(applyChanges: () => Promise<void>) {
   return startDebouncedSync(

@@ -1,8 +1,8 @@
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
+import { setEntitlement, useEntitlementStore } from '@/store/state/entitlementStore'
 import { buildProEntitlement } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 
-import { setEntitlement, useEntitlementStore } from '@/store/state/entitlementStore'
 import { startEntitlementSync } from './entitlementSync'
 
 const entitlement = buildProEntitlement()
@@ -52,4 +52,3 @@ describe('startEntitlementSync', () => {
     expect(await readSettledEntitlement()).toEqual(entitlement)
   })
 })
-

@@ -1,7 +1,7 @@
 import { subscribeToForeground } from '@/services/lifecycle'
+import { PERMISSION_NAMES } from '@/services/permissions'
 import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/unsubscribe'
-import { PERMISSION_NAMES } from '@/services/permissions'
 import { usePermissionStore } from '@/store/state/permissionStore'
 
 /** Reads every permission now and on each foreground, since the user can change them in Settings. */

@@ -1,6 +1,5 @@
 import type { VideoCard } from '@/domain/cards/card'
 import type { Unsubscribe } from '@/services/unsubscribe'
-
 import { useCardStore } from '@/store/state/cardStore'
 
 /** The fields of a card that its reminder and the widget depend on. */

@@ -6,13 +6,19 @@ import fc from 'fast-check'
 import { CARD_STATUSES, type CardStatus } from '@/domain/cards/card'
 import { clearSchedule, scheduleCard, setStatus } from '@/domain/cards/status'
 import { getNotificationId, REMINDER_OFFSETS_MIN } from '@/domain/planning/reminders'
+import { deleteBrand } from '@/store/state/brandStore'
+import {
+  deleteCards,
+  getCards,
+  restoreCards,
+  setCardFields,
+  updateCard,
+} from '@/store/state/cardStore'
 import { NOW } from '@test/clock'
 import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { deleteBrand } from '@/store/state/brandStore'
-import { deleteCards, getCards, restoreCards, setCardFields, updateCard } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
 
 type Operation =

@@ -1,14 +1,14 @@
 import type { VideoCard } from '@/domain/cards/card'
 import { clearSchedule, setStatus } from '@/domain/cards/status'
+import { updateBrand, useBrandStore } from '@/store/state/brandStore'
+import { setCardFields, updateCard, useCardStore } from '@/store/state/cardStore'
+import { usePermissionStore } from '@/store/state/permissionStore'
+import { indexById } from '@/store/state/records'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
 import { buildBrand, buildScheduledCard } from '@test/factories'
 
-import { updateBrand, useBrandStore } from '@/store/state/brandStore'
-import { setCardFields, updateCard, useCardStore } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
-import { usePermissionStore } from '@/store/state/permissionStore'
-import { indexById } from '@/store/state/records'
 import { startReminderSync } from './reminderSync'
 
 const CARD = buildScheduledCard('2027-01-10T16:00', { reminderOffsetMin: 60 })

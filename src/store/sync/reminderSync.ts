@@ -7,13 +7,13 @@ import { formatDateTime } from '@/services/locale'
 import type { NotificationService } from '@/services/notifications'
 import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/unsubscribe'
-
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
-import { startDebouncedSync } from './debouncedSync'
 import { usePermissionStore } from '@/store/state/permissionStore'
-import { subscribeToPlanningChanges } from './planningChanges'
 import { listRecords } from '@/store/state/records'
+
+import { startDebouncedSync } from './debouncedSync'
+import { subscribeToPlanningChanges } from './planningChanges'
 
 /**
  * Keeps the scheduled notifications equal to the reminders of the cards. Each foreground schedules

@@ -1,16 +1,16 @@
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
-
-import { startAppearanceSync } from './appearanceSync'
 import { discardEmptyCards } from '@/store/state/cardStore'
-import { startClipFileSync } from './clipFileSync'
-import { startEntitlementSync } from '@/store/state/entitlementStore'
 import { failInterruptedMessages } from '@/store/state/messageStore'
-import { startPermissionSync } from '@/store/state/permissionStore'
 import { startQuotaSync } from '@/store/state/quotaStore'
-import { startReminderSync } from './reminderSync'
 import { startSessionSync } from '@/store/state/sessionStore'
 import { startPersistence } from '@/store/storage/persistence'
+
+import { startAppearanceSync } from './appearanceSync'
+import { startClipFileSync } from './clipFileSync'
+import { startEntitlementSync } from './entitlementSync'
+import { startPermissionSync } from './permissionSync'
+import { startReminderSync } from './reminderSync'
 import { startWidgetSync } from './widgetSync'
 
 /** Connects the loaded stores to the services. Persistence starts first, so it misses no change. */

@@ -1,14 +1,14 @@
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
 import { markShot } from '@/domain/cards/status'
+import { useBrandStore } from '@/store/state/brandStore'
+import { updateCard, useCardStore } from '@/store/state/cardStore'
+import { useEntitlementStore } from '@/store/state/entitlementStore'
+import { putRecords } from '@/store/state/records'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeWidgetService } from '@dev/fakes/widget'
 import { buildBrand, buildProEntitlement, buildScheduledCard } from '@test/factories'
 
-import { useBrandStore } from '@/store/state/brandStore'
-import { updateCard, useCardStore } from '@/store/state/cardStore'
 import { SYNC_DELAY_MS } from './debouncedSync'
-import { useEntitlementStore } from '@/store/state/entitlementStore'
-import { putRecords } from '@/store/state/records'
 import { startWidgetSync } from './widgetSync'
 
 const FIRST_CARD = buildScheduledCard('2027-01-10T16:00')

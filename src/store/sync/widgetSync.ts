@@ -1,13 +1,13 @@
 import { buildWidgetTimeline, type WidgetTimeline } from '@/domain/planning/widgetContent'
 import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/unsubscribe'
-
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
-import { startDebouncedSync } from './debouncedSync'
 import { getEntitlement, useEntitlementStore } from '@/store/state/entitlementStore'
-import { subscribeToPlanningChanges } from './planningChanges'
 import { listRecords } from '@/store/state/records'
+
+import { startDebouncedSync } from './debouncedSync'
+import { subscribeToPlanningChanges } from './planningChanges'
 
 /** Keeps the home-screen widgets' timeline equal to what the cards and the entitlement imply. */
 export function startWidgetSync(

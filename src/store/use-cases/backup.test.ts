@@ -1,6 +1,9 @@
 import fc from 'fast-check'
 
 import type { BackupData } from '@/domain/backup/backup'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
+import { readStoredData } from '@/store/storage/readStoredData'
+import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 import { backupDataArbitrary } from '@test/backupArbitrary'
 import { NOW } from '@test/clock'
 import {
@@ -20,9 +23,6 @@ import { startStores, stopStores } from '@test/startStores'
 
 import { createBackupFiles, restoreBackup, shareBackupFile } from './backup'
 import { deleteAllData } from './deleteAllData'
-import { usePreferencesStore } from '@/store/state/preferencesStore'
-import { readStoredData } from '@/store/storage/readStoredData'
-import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 afterEach(stopStores)
 

@@ -2,7 +2,6 @@ import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup
 import { buildBackupFiles, type BackupFile } from '@/domain/backup/backupFiles'
 import { planRestore } from '@/domain/backup/planRestore'
 import type { Services } from '@/services/services'
-
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
 import { useClipStore } from '@/store/state/clipStore'

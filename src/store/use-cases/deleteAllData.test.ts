@@ -1,5 +1,8 @@
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
+import { useBrandStore } from '@/store/state/brandStore'
+import { deleteCardWithUndo, useCardUndoStore } from '@/store/state/cardUndoStore'
+import { getDraft, setDraftText } from '@/store/state/draftStore'
 import {
   buildAccount,
   buildClip,
@@ -13,10 +16,7 @@ import {
 import { createFakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { useBrandStore } from '@/store/state/brandStore'
-import { deleteCardWithUndo, useCardUndoStore } from '@/store/state/cardUndoStore'
 import { deleteAllData } from './deleteAllData'
-import { getDraft, setDraftText } from '@/store/state/draftStore'
 
 const entitlement = buildProEntitlement()
 const card = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 60 })
@@ -43,7 +43,7 @@ describe('deleteAllData', () => {
     await deleteAllData(services)
 
     expect(Object.fromEntries(services.storage.values)).toEqual({
-      'format-version': '1',
+      'format-version': '2',
       entitlement: JSON.stringify(entitlement),
       preferences: JSON.stringify(DEFAULT_PREFERENCES),
     })

@@ -1,7 +1,6 @@
 import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
-
 import { clearCardDeletions } from '@/store/state/cardUndoStore'
 import { clearDrafts } from '@/store/state/draftStore'
 import { getEntitlement } from '@/store/state/entitlementStore'

@@ -1,12 +1,12 @@
+import { deleteMessage, useMessageStore } from '@/store/state/messageStore'
+import { getQuotaSummary } from '@/store/state/quotaStore'
+import { listRecords } from '@/store/state/records'
+import { readStoredData } from '@/store/storage/readStoredData'
 import { buildAccount, buildBrand, buildMessage } from '@test/factories'
 import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
 import { startStores, stopStores } from '@test/startStores'
 
-import { deleteMessage, useMessageStore } from '@/store/state/messageStore'
-import { getQuotaSummary } from '@/store/state/quotaStore'
-import { listRecords } from '@/store/state/records'
 import { sendPrompt } from './sendPrompt'
-import { readStoredData } from '@/store/storage/readStoredData'
 
 const prompt = buildMessage()
 

@@ -12,7 +12,6 @@ import { ApiError, type ApiErrorCode } from '@/services/api/apiError'
 import type { ApiSchemas } from '@/services/api/apiTypes'
 import { buildGenerateRequest, buildQuotaParams } from '@/services/api/requestBuilders'
 import type { Services } from '@/services/services'
-
 import { useBrandStore } from '@/store/state/brandStore'
 import { getEntitlement } from '@/store/state/entitlementStore'
 import { useMessageStore } from '@/store/state/messageStore'
