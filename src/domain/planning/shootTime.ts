@@ -10,7 +10,7 @@ import { set } from 'date-fns/set'
 import { startOfDay } from 'date-fns/startOfDay'
 import { startOfMinute } from 'date-fns/startOfMinute'
 
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import type { VideoCard } from '@/domain/cards/card'
 
 const DEFAULT_SHOOT_HOUR = 10
 const MIN_LEAD_TIME_MIN = 15
@@ -63,5 +63,5 @@ export function suggestShootTime(card: VideoCard, now: Date): Date {
   if (card.scheduledAt === null) return getDefaultShootTime(addDays(now, 1), now)
 
   const scheduledAt = new Date(card.scheduledAt)
-  return isUnshot(card) && scheduledAt <= now ? moveToTomorrow(scheduledAt, now) : scheduledAt
+  return scheduledAt <= now ? moveToTomorrow(scheduledAt, now) : scheduledAt
 }

@@ -124,6 +124,12 @@ describe('date and time', () => {
     expect(screen.getByText('Also at 15:00: Box dye')).toBeOnTheScreen()
   })
 
+  it('opens on the past date of a shot card', async () => {
+    await renderSheet(buildScheduledCard('2027-01-05T16:30', { status: 'shot' }))
+
+    expect(screen.getByRole('radio', { name: 'Tuesday 5 January' })).toBeChecked()
+  })
+
   it('keeps the saved date when the sheet is closed', async () => {
     await renderSheet(SCHEDULED_CARD)
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button, ChipGroup, ListGroup, Sheet } from '@/components/ui'
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
-import { clearSchedule } from '@/domain/cards/status'
+import { clearSchedule, setStatus } from '@/domain/cards/status'
 import { parseDayKey, toDayKey } from '@/domain/dates'
 import { groupCardsByDay } from '@/domain/planning/agenda'
 import { resolveReminderOffset } from '@/domain/planning/reminders'
@@ -21,6 +21,8 @@ import { useScheduleCard } from './useScheduleCard'
 
 interface ScheduleSheetProps {
   card: VideoCard
+  /** Saving sets the status back to scheduled, whatever it is now. */
+  isReshoot?: boolean
   /** The day that is selected when the sheet opens, instead of the card's own or tomorrow. */
   initialDay?: Date
   onClose: () => void
@@ -31,6 +33,7 @@ interface ScheduleSheetProps {
 /** Sets or clears a card's date and reminder. */
 export function ScheduleSheet({
   card,
+  isReshoot = false,
   initialDay,
   onClose,
   onScheduled,
@@ -40,10 +43,13 @@ export function ScheduleSheet({
   const otherCards = useOtherCards(card.id)
   const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
   const hasDate = card.scheduledAt !== null
-  const canHaveReminder = isUnshot(card)
+  const canHaveReminder = isReshoot || isUnshot(card)
 
   const [scheduledAt, setScheduledAt] = useState(() => {
-    const suggestedTime = suggestShootTime(card, now)
+    const suggestedTime =
+      canHaveReminder || card.scheduledAt === null
+        ? suggestShootTime(card, now)
+        : new Date(card.scheduledAt)
     return initialDay ? moveToDay(suggestedTime, initialDay, now) : suggestedTime
   })
   const [month, setMonth] = useState(scheduledAt)
@@ -60,6 +66,7 @@ export function ScheduleSheet({
   function saveDate(): void {
     const offsetMin = resolveReminderOffset(preferredOffsetMin, scheduledAt, now)
     saveSchedule(card, scheduledAt, canHaveReminder ? offsetMin : null)
+    if (isReshoot) updateCard(card.id, (savedCard) => setStatus(savedCard, 'scheduled', now))
     onScheduled?.(scheduledAt)
     onClose()
   }
