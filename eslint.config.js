@@ -8,6 +8,15 @@ const { layerZones } = require('./config/eslint/layerZones')
 
 const JEST_FILES = ['**/*.test.{ts,tsx}', 'test/**']
 
+/** The reasons for which the React Compiler skips a component that Expo's preset does not report. */
+const compilerBailoutRules = {
+  'react-hooks/hooks': 'error',
+  'react-hooks/invariant': 'error',
+  'react-hooks/rule-suppression': 'error',
+  'react-hooks/syntax': 'error',
+  'react-hooks/todo': 'error',
+}
+
 module.exports = defineConfig([
   globalIgnores(['server/', 'ios/', 'android/', '**/dist/', '**/.expo/', '**/*.generated.ts']),
   expoConfig,
@@ -45,6 +54,7 @@ module.exports = defineConfig([
       parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname },
     },
     rules: {
+      ...compilerBailoutRules,
       ...hermesRules,
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

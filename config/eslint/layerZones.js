@@ -7,7 +7,7 @@ const LAYERS = [
   ['features'],
   ['hooks', 'components'],
   ['store'],
-  ['services'],
+  ['services', 'widgets', 'theme'],
   ['domain'],
 ]
 

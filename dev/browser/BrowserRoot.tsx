@@ -10,12 +10,15 @@ import { MenuModal } from '@dev/menu/MenuModal'
 import { setMenuOpen } from '@dev/menu/menuStore'
 
 import { createBrowserServices } from './createBrowserServices'
+import { pinDocumentTitle } from './pinDocumentTitle'
+import './preview.css'
 
 const PHONE_SIZE = { width: 390, height: 844 }
 const MAX_PHONE_WIDTH = 430
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 860
 
 const servicesPromise = createBrowserServices()
+pinDocumentTitle()
 
 /** The app in a phone-width column, with the developer menu beside it or behind a bar above it. */
 export default function BrowserRoot(): ReactElement {

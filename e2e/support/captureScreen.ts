@@ -4,10 +4,12 @@ import type { Page } from '@playwright/test'
 import { expect, test } from './fixtures'
 
 const MAX_SCREENSHOT_ATTEMPTS = 8
+/** These concern a browser's Tab order, which VoiceOver and TalkBack do not use. */
+const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable']
 
 /**
- * Declares one picture. `arrange` brings the app to the state and waits for it to be visible. The
- * picture is written to screenshots/<project>/<name>.png, and the page is scanned for accessibility.
+ * Declares one screenshot. `arrange` brings the app to the state and waits for it to be visible.
+ * The file is written to screenshots/<project>/<name>.png, and the page is scanned for accessibility.
  */
 export function captureScreen(name: string, arrange: (page: Page) => Promise<void>): void {
   test(name, async ({ page }, testInfo) => {
@@ -45,7 +47,10 @@ async function saveStableScreenshot(page: Page, path: string): Promise<void> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
+  const { violations } = await new AxeBuilder({ page })
+    .disableRules(BROWSER_ONLY_RULES)
+    .setLegacyMode()
+    .analyze()
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`))

@@ -29,7 +29,6 @@ export function Navigation(): ReactElement {
       <NavigationContainer
         ref={navigationRef}
         theme={navigationTheme}
-        documentTitle={{ enabled: false }}
         onReady={() => setIsReady(true)}
       >
         <OverlayProvider>

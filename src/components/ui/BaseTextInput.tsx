@@ -52,7 +52,7 @@ export function BaseTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+  input: { minWidth: 0, padding: 0 },
   // With a `lineHeight`, iOS draws the text of a single-line input below its centre.
   singleLine: { lineHeight: undefined },
 })

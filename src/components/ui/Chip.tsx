@@ -22,11 +22,12 @@ export function Chip({
   icon,
   trailingIcon,
   selected,
-  role = selected === undefined ? 'button' : 'checkbox',
+  role: customRole,
   style,
   ...props
 }: ChipProps): ReactElement {
   const { colors } = useTheme()
+  const role = customRole ?? (selected === undefined ? 'button' : 'checkbox')
   const color = selected ? 'onFill' : 'text'
   const fillStyle = selected
     ? { backgroundColor: colors.accentFill, borderColor: colors.accentFill }

@@ -63,7 +63,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.dialog, { paddingTop: insets.top + spacing.md }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.panel, { backgroundColor: colors.background }, panelStyle]}>
           <Backdrop />
           <GestureDetector gesture={createDragGesture().withTestId('sheet-header')}>
@@ -78,7 +78,6 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
             </View>
           </GestureDetector>
           <ScrollView
-            tabIndex={isScrollable ? 0 : undefined}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}

@@ -71,7 +71,7 @@ export function PermissionExplainer({
   return (
     <>
       <StackHeader leading="close" />
-      <ScreenScrollView bottomInset="none" tabIndex={0}>
+      <ScreenScrollView bottomInset="none">
         {deniedPermission ? (
           <EmptyState
             {...DENIED_STATES[deniedPermission]}

@@ -82,7 +82,6 @@ export function OnboardingScreen(): ReactElement {
         ref={pagerRef}
         role="region"
         aria-label="Introduction"
-        tabIndex={0}
         horizontal
         pagingEnabled
         bounces={false}

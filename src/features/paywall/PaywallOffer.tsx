@@ -56,12 +56,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
           style={styles.restoreButton}
         />
       </View>
-      <ScrollView
-        tabIndex={0}
-        bounces={false}
-        overScrollMode="never"
-        contentContainerStyle={styles.content}
-      >
+      <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.content}>
         <PaywallHeader reason={reason} hasBenefitList={!areBenefitsBelowPlans} />
         <View style={styles.plans}>
           <PlanList

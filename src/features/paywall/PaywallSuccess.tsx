@@ -30,7 +30,7 @@ export function PaywallSuccess({ statusText, onContinue }: PaywallSuccessProps):
 
   return (
     <Gradient colors={coverGradients.blue} style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScreenScrollView tabIndex={0} bottomInset="none" contentContainerStyle={styles.content}>
+      <ScreenScrollView bottomInset="none" contentContainerStyle={styles.content}>
         <Animated.View entering={ZoomIn.duration(280)} style={styles.checkMark}>
           <Icon name="check" size={40} color={coverGradients.blue[0]} />
         </Animated.View>

@@ -12,7 +12,7 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Privacy" />
-      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Text role="heading" variant="title">
             What leaves your phone

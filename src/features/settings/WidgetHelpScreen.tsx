@@ -5,7 +5,8 @@ import { Screen, ScreenScrollView, StackHeader, StickyFooter } from '@/component
 import { Badge, Button, ListItem, Text } from '@/components/ui'
 import { useAccess } from '@/hooks/useAccess'
 import { spacing } from '@/theme'
-import { WidgetPreview } from '@/widgets/WidgetPreview'
+
+import { WidgetPreview } from './WidgetPreview'
 
 import { SettingsSection } from './SettingsSection'
 
@@ -28,7 +29,7 @@ export function WidgetHelpScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Widget" />
-      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         <WidgetPreview />
         <Text variant="footnote" color="textSecondary" align="center">
           This is what your widget shows right now.

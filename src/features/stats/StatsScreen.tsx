@@ -41,7 +41,7 @@ export function StatsScreen({ navigation }: RootScreenProps<'Stats'>): ReactElem
   return (
     <Screen>
       <StackHeader title="Stats" />
-      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
         {brands.length > 1 && (
           <ChipGroup
             label="Brand"

@@ -8,8 +8,7 @@ import { useAllCards } from '@/hooks/useCards'
 import { useNow } from '@/hooks/useNow'
 import { useEntitlementStore } from '@/store/state/entitlementStore'
 import { radii, spacing, useTheme } from '@/theme'
-
-import { getWidgetAccessibilityLabel, getWidgetProps } from './widgetProps'
+import { getWidgetAccessibilityLabel, getWidgetProps } from '@/widgets/widgetProps'
 
 /** The medium home-screen widget with its current content, drawn inside the app. */
 export function WidgetPreview(): ReactElement {
