@@ -1,5 +1,6 @@
 import type { CardWriter } from '../src/generation/card-writer.js'
-import type { GeneratedCard, Message, Sector } from '../src/generation/schemas.js'
+import type { GeneratedCard } from '../src/generation/card-schemas.js'
+import type { Message, Sector } from '../src/generation/schemas.js'
 import { buildCoachCards } from './cards/coach.js'
 import { buildFitnessCards } from './cards/fitness.js'
 import { buildFoodServiceCards } from './cards/food-service.js'

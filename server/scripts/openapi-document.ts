@@ -89,7 +89,7 @@ const paths: ZodOpenApiPathsObject = {
   '/generate': {
     post: {
       operationId: 'generateCards',
-      summary: 'Generate a reply with up to three video cards',
+      summary: 'Generate a reply with up to three video cards, or with ideas',
       requestBody: describeBody(generateRequestSchema),
       responses: {
         200: describeResponse('The reply, and the quota after the charge.', generateResponseSchema),
@@ -99,6 +99,7 @@ const paths: ZodOpenApiPathsObject = {
           'quota_exhausted',
           'request_id_conflict',
           'rate_limited',
+          'reply_limit_reached',
           'invalid_model_output',
           'model_unavailable',
           'model_timeout',

@@ -1,4 +1,4 @@
-import type { GeneratedCard } from '../../src/generation/schemas.js'
+import type { GeneratedCard } from '../../src/generation/card-schemas.js'
 
 export function buildGeneralCards(brandName: string): GeneratedCard[] {
   return [

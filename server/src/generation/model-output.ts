@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { ApiError } from '../http/api-error.js'
 import { formatIssues } from '../http/validation.js'
-import { generatedCardSchema, MAX_CARDS_PER_REQUEST, messageTextSchema } from './schemas.js'
+import { generatedCardSchema } from './card-schemas.js'
+import { MAX_CARDS_PER_REQUEST, messageTextSchema } from './schemas.js'
 
 /** Example: `['hair care', '#curls, #salon']` becomes `['#haircare', '#curls', '#salon']`. */
 function normalizeHashtags(hashtags: string[]): string[] {

@@ -1,5 +1,6 @@
 import type { CardWriterInput } from './card-writer.js'
-import { CARD_LIMITS, type Message } from './schemas.js'
+import { CARD_LIMITS } from './card-schemas.js'
+import type { Message } from './schemas.js'
 
 const DEFAULT_DURATION_SEC = 30
 const SPOKEN_WORDS_PER_MINUTE = 140

@@ -1,4 +1,4 @@
-import { CARD_LIMITS } from './schemas.js'
+import { CARD_LIMITS } from './card-schemas.js'
 
 const STRING_SCHEMA = { type: 'string' }
 

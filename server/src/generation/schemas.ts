@@ -1,40 +1,15 @@
 import { z } from 'zod'
 import { createTextSchema } from '../http/validation.js'
 import { quotaParamsSchema, quotaSchema } from '../quota/schemas.js'
+import { attachedCardSchema, generatedCardSchema, ideaSchema } from './card-schemas.js'
 
 export const MAX_CARDS_PER_REQUEST = 3
+export const MAX_IDEA_COUNT = 12
 export const MAX_MESSAGE_LENGTH = 4000
 export const MAX_MESSAGE_COUNT = 20
 
-export const CARD_LIMITS = {
-  titleLength: 120,
-  hookLength: 150,
-  stepCount: 12,
-  stepLength: 500,
-  scriptLength: 2000,
-  captionLength: 2200,
-  hashtagCount: 30,
-  hashtagLength: 100,
-}
-
-const hashtagSchema = createTextSchema(2, CARD_LIMITS.hashtagLength).regex(
-  /^#\S+$/,
-  'Must begin with # and contain no spaces',
-)
-
-export const generatedCardSchema = z
-  .object({
-    title: createTextSchema(1, CARD_LIMITS.titleLength),
-    hook: createTextSchema(1, CARD_LIMITS.hookLength),
-    steps: z.array(createTextSchema(1, CARD_LIMITS.stepLength)).min(1).max(CARD_LIMITS.stepCount),
-    script: createTextSchema(0, CARD_LIMITS.scriptLength),
-    caption: createTextSchema(0, CARD_LIMITS.captionLength),
-    hashtags: z.array(hashtagSchema).max(CARD_LIMITS.hashtagCount),
-  })
-  // With additionalProperties stated, requests and responses share one OpenAPI component.
-  .meta({ id: 'GeneratedCard', additionalProperties: false })
-
 export const cardListSchema = z.array(generatedCardSchema).max(MAX_CARDS_PER_REQUEST)
+export const ideaListSchema = z.array(ideaSchema).max(MAX_IDEA_COUNT)
 
 /** Also validates the model's reply, which the app sends back as history. */
 export const messageTextSchema = createTextSchema(1, MAX_MESSAGE_LENGTH)
@@ -53,6 +28,9 @@ const brandSchema = z
     outputLanguage: createTextSchema(1, 60).meta({
       description: 'The English name of a language, such as `Italian`.',
     }),
+    businessDetails: createTextSchema(0, 1500).optional().meta({
+      description: 'Prices, hours and links, which the model may quote.',
+    }),
   })
   .meta({ id: 'Brand' })
 
@@ -62,6 +40,9 @@ const messageSchema = z
     text: messageTextSchema,
     cards: cardListSchema.optional().meta({
       description: 'The cards of the latest assistant message, so that the model can revise them.',
+    }),
+    titles: z.array(ideaSchema.shape.title).max(MAX_IDEA_COUNT).optional().meta({
+      description: 'The titles of the cards or ideas of a message, so that they are not repeated.',
     }),
   })
   .meta({ id: 'Message' })
@@ -79,21 +60,38 @@ export const generateRequestSchema = z
       description: 'A descriptive id, such as `hairdresser-before-after`.',
     }),
     requestId: z.uuid().toLowerCase().optional().meta({
-      description: 'Idempotency key. A retry with the same id and prompt is not charged again.',
+      description: 'Idempotency key. A retry of the same request is not charged again.',
     }),
     cardCount: z.int().min(1).max(MAX_CARDS_PER_REQUEST).optional().meta({
-      description: 'Defaults to 1. Reduced to the remaining quota.',
+      description:
+        'Defaults to 1. Reduced to the remaining quota. Ignored with `attachedCard`, `topics` or `ideaCount`.',
     }),
     targetDurationSec: z.int().min(15).max(90).optional().meta({ description: 'Defaults to 30.' }),
+    attachedCard: attachedCardSchema.optional(),
+    topics: z.array(ideaSchema).min(1).max(MAX_CARDS_PER_REQUEST).optional().meta({
+      description: 'Requests one card per topic. Reduced to the remaining quota.',
+    }),
+    ideaCount: z.int().min(1).max(MAX_IDEA_COUNT).optional().meta({
+      description: 'Requests up to this many ideas instead of cards. The prompt is their theme.',
+    }),
     ...quotaParamsSchema.shape,
   })
+  .refine(
+    ({ attachedCard, topics, ideaCount }) =>
+      [attachedCard, topics, ideaCount].filter(Boolean).length <= 1,
+    'Must have at most one of attachedCard, topics and ideaCount',
+  )
   .meta({ id: 'GenerateRequest' })
 
 export const generateResponseSchema = z
-  .object({ reply: messageTextSchema, cards: cardListSchema, quota: quotaSchema })
+  .object({
+    reply: messageTextSchema,
+    cards: cardListSchema,
+    ideas: ideaListSchema.optional().meta({ description: 'Only for a request with `ideaCount`.' }),
+    quota: quotaSchema,
+  })
   .meta({ id: 'GenerateResponse' })
 
-export type GeneratedCard = z.infer<typeof generatedCardSchema>
 export type Sector = z.infer<typeof sectorSchema>
 export type Message = z.infer<typeof messageSchema>
 export type GenerateRequest = z.infer<typeof generateRequestSchema>
