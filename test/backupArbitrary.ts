@@ -48,6 +48,7 @@ const card = fc.record<VideoCard>({
   favourite: fc.boolean(),
   scheduledAt: fc.option(timestamp),
   reminderOffsetMin: reminderOffset,
+  reminderSetAt: fc.option(timestamp),
   shootOrder: fc.nat(50),
   shotAt: fc.option(timestamp),
   postAt: fc.option(timestamp),

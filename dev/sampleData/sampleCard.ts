@@ -51,6 +51,7 @@ export function createSampleCard(sample: SampleCard, brandId: string, now: Date)
     favourite: sample.favourite ?? false,
     scheduledAt,
     reminderOffsetMin: sample.reminderOffsetMin ?? null,
+    reminderSetAt: null,
     shootOrder: 0,
     shotAt,
     postAt: null,

@@ -62,6 +62,7 @@ export function buildCard(overrides: Partial<VideoCard> = {}): VideoCard {
     favourite: false,
     scheduledAt: null,
     reminderOffsetMin: null,
+    reminderSetAt: null,
     shootOrder: 0,
     shotAt: null,
     postAt: null,

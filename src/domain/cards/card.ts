@@ -61,7 +61,10 @@ export const cardSchema = z.object({
   status: z.enum(CARD_STATUSES),
   favourite: z.boolean(),
   scheduledAt: timestampSchema.nullable(),
+  /** The user's choice. The effective offset is shorter when this one was already in the past. */
   reminderOffsetMin: reminderOffsetSchema,
+  /** When the shoot date was saved, which fixes the effective offset. */
+  reminderSetAt: timestampSchema.nullable().default(null),
   /** Sorts the cards that have the same brand and `scheduledAt`. */
   shootOrder: z.int().nonnegative().default(0),
   shotAt: timestampSchema.nullable(),

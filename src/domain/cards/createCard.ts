@@ -36,6 +36,7 @@ export function createCard(newCard: NewCard, now: Date, createId: () => string):
     favourite: false,
     scheduledAt: null,
     reminderOffsetMin: null,
+    reminderSetAt: null,
     shootOrder: 0,
     shotAt: null,
     postAt: null,
