@@ -1,10 +1,12 @@
 import { useState, type ComponentProps } from 'react'
 
-import { showToast, type ConfirmSheet } from '@/components/ui'
+import type { ConfirmSheet } from '@/components/ui'
 import { formatCount } from '@/domain/text'
-import { getCards } from '@/store/state/cardStore'
-import { deleteCardWithUndo, UNDO_TIMEOUT_MS, undoCardDeletions } from '@/store/state/cardUndoStore'
+import { deleteCards } from '@/store/state/cardStore'
 import { countUnsavedClips } from '@/store/state/clipStore'
+import { runUndoable } from '@/store/state/undoStore'
+
+const UNDO_LABEL = { singular: 'Card deleted', plural: 'cards deleted' }
 
 interface CardDeletion {
   /** Deletes the card and offers Undo. It asks first when the card has an unsaved clip. */
@@ -19,15 +21,7 @@ export function useDeleteCard(onBeforeDelete?: () => void): CardDeletion {
   function deleteCard(cardId: string): void {
     setConfirmation(null)
     onBeforeDelete?.()
-    // Closing Card detail discards an empty card, which leaves nothing to undo.
-    if (!getCards().has(cardId)) return
-
-    const deletedCount = deleteCardWithUndo(cardId)
-    showToast({
-      message: deletedCount === 1 ? 'Card deleted' : `${deletedCount} cards deleted`,
-      action: { label: 'Undo', onPress: undoCardDeletions },
-      durationMs: UNDO_TIMEOUT_MS,
-    })
+    runUndoable(UNDO_LABEL, () => deleteCards((card) => card.id === cardId))
   }
 
   function requestDeletion(cardId: string): void {

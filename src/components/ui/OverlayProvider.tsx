@@ -11,7 +11,7 @@ import {
 } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { ToastHost } from './Toast'
+import { ToastHost } from './ToastHost'
 
 type Overlays = ReadonlyMap<string, ReactNode>
 

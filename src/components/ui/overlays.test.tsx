@@ -12,7 +12,7 @@ import { ConfirmSheet } from './ConfirmSheet'
 import { OptionSheet } from './OptionSheet'
 import { OverlayProvider } from './OverlayProvider'
 import { Sheet } from './Sheet'
-import { showToast } from './Toast'
+import { showToast } from './toastStore'
 
 const onClose = jest.fn()
 const sheetProps = { title: 'Export', onClose }

@@ -4,15 +4,11 @@ import { create } from 'zustand'
 import type { VideoCard } from '@/domain/cards/card'
 import { createCard, createDuplicate, type NewCard } from '@/domain/cards/createCard'
 import { isCardEmpty } from '@/domain/cards/editing'
-import type { Clip } from '@/domain/clips/clip'
 
 import { useClipStore } from './clipStore'
 import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
-export interface DeletedCards {
-  cards: VideoCard[]
-  clips: Clip[]
-}
+type CardChange = (card: VideoCard, now: Date) => VideoCard
 
 type StatusIndependentFields = Pick<
   VideoCard,
@@ -37,35 +33,34 @@ export function duplicateCard(card: VideoCard): VideoCard {
   return duplicate
 }
 
-/** Applies a domain function to a card and sets its `updatedAt`. A deleted card is ignored. */
-export function updateCard(
-  cardId: string,
-  applyChange: (card: VideoCard, now: Date) => VideoCard,
-): void {
-  const card = getCards().get(cardId)
-  if (card === undefined) return
-
+/**
+ * Applies a domain function to each card and sets its `updatedAt`, in one store update. Deleted
+ * cards are ignored.
+ */
+export function updateCards(cardIds: Iterable<string>, applyChange: CardChange): void {
   const now = new Date()
-  const changedCard = applyChange(card, now)
-  if (changedCard === card) return
-  putRecords(useCardStore, [{ ...changedCard, updatedAt: now.toISOString() }])
+  const updatedAt = now.toISOString()
+  const changedCards = [...cardIds].flatMap((cardId) => {
+    const card = getCards().get(cardId)
+    if (card === undefined) return []
+    const changedCard = applyChange(card, now)
+    return changedCard === card ? [] : [{ ...changedCard, updatedAt }]
+  })
+  putRecords(useCardStore, changedCards)
+}
+
+export function updateCard(cardId: string, applyChange: CardChange): void {
+  updateCards([cardId], applyChange)
 }
 
 export function setCardFields(cardId: string, fields: Partial<StatusIndependentFields>): void {
   updateCard(cardId, (card) => ({ ...card, ...fields }))
 }
 
-/** Deletes the matching cards with their clips, and returns what `restoreCards` needs to undo it. */
-export function deleteCards(predicate: (card: VideoCard) => boolean): DeletedCards {
-  const cards = removeRecords(useCardStore, predicate)
-  const cardIds = new Set(cards.map((card) => card.id))
-  const clips = removeRecords(useClipStore, (clip) => cardIds.has(clip.cardId))
-  return { cards, clips }
-}
-
-export function restoreCards({ cards, clips }: DeletedCards): void {
-  putRecords(useCardStore, cards)
-  putRecords(useClipStore, clips)
+/** Deletes the matching cards with their clips. */
+export function deleteCards(predicate: (card: VideoCard) => boolean): void {
+  const cardIds = new Set(removeRecords(useCardStore, predicate).map((card) => card.id))
+  removeRecords(useClipStore, (clip) => cardIds.has(clip.cardId))
 }
 
 export function discardCardIfEmpty(cardId: string): void {

@@ -2,10 +2,10 @@ import type { Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import type { TemporaryFile } from '@/domain/clips/temporaryFile'
 import { useBrandStore } from '@/store/state/brandStore'
-import { useCardStore } from '@/store/state/cardStore'
-import { deleteCardWithUndo, undoCardDeletions, UNDO_TIMEOUT_MS } from '@/store/state/cardUndoStore'
+import { deleteCards, useCardStore } from '@/store/state/cardStore'
 import { putClip, unlinkClip, useClipStore } from '@/store/state/clipStore'
 import { putRecords } from '@/store/state/records'
+import { runUndoable, UNDO_TIMEOUT_MS, undoLatest } from '@/store/state/undoStore'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 import { createFakeClipFileService } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard, buildClip } from '@test/factories'
@@ -84,6 +84,11 @@ describe('startClipFileSync at launch', () => {
 })
 
 describe('startClipFileSync after a change', () => {
+  function deleteCardWithUndo(cardId: string) {
+    const label = { singular: 'Card deleted', plural: 'cards deleted' }
+    runUndoable(label, () => deleteCards(({ id }) => id === cardId))
+  }
+
   it('keeps only the newest saved clip’s file, for playback', () => {
     const newestClip = buildClip(card.id, { assetId: null, recordedAt: new Date().toISOString() })
     const clipFiles = startSync([newestClip, unsavedClip])
@@ -95,11 +100,11 @@ describe('startClipFileSync after a change', () => {
     expect(clipFiles.listFileNames()).toEqual([getClipFileName(newestClip)])
   })
 
-  it('deletes the file of a deleted card', () => {
+  it('deletes the file of a deleted card after Undo has expired', () => {
     const clipFiles = startSync([unsavedClip])
 
     deleteCardWithUndo(card.id)
-    jest.advanceTimersByTime(FILE_CLEANUP_DELAY_MS)
+    jest.advanceTimersByTime(UNDO_TIMEOUT_MS + FILE_CLEANUP_DELAY_MS)
 
     expect(clipFiles.listFileNames()).toEqual([])
   })
@@ -113,7 +118,7 @@ describe('startClipFileSync after a change', () => {
       deleteCardWithUndo(id)
       jest.advanceTimersByTime(UNDO_TIMEOUT_MS - 1)
     }
-    undoCardDeletions()
+    undoLatest()
     jest.advanceTimersByTime(FILE_CLEANUP_DELAY_MS)
 
     expect(clipFiles.listFileNames()).toHaveLength(1)

@@ -6,13 +6,12 @@ import type { ClipFileService } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { getCards } from '@/store/state/cardStore'
-import { useCardUndoStore } from '@/store/state/cardUndoStore'
 import { putClip, removeClip, useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
+import { listRestorableClips, useUndoStore } from '@/store/state/undoStore'
 import { KEY_PREFIXES } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
-/** Longer than the Undo toast, so that a restored clip still has its file. */
 export const FILE_CLEANUP_DELAY_MS = 10_000
 
 /** Keeps a video file for each unsaved clip, and deletes the files that are no longer needed. */
@@ -47,8 +46,7 @@ export function startClipFileSync({
 
   return combineUnsubscribes([
     useClipStore.subscribe(scheduleCleanup),
-    // Each further card deletion extends Undo for the earlier ones.
-    useCardUndoStore.subscribe(scheduleCleanup),
+    useUndoStore.subscribe(scheduleCleanup),
     () => clearTimeout(cleanupTimer),
   ])
 }
@@ -83,10 +81,12 @@ function recoverTemporaryFiles(clipFiles: ClipFileService): void {
 }
 
 function deleteUnusedFiles(clipFiles: ClipFileService, retainedClipId?: string): void {
+  const restorableClipIds = new Set(listRestorableClips().map((clip) => clip.id))
   for (const fileClip of listFileClips(clipFiles)) {
     const clip = useClipStore.getState().get(fileClip.id)
     const isNeeded = clip !== undefined && (isUnsaved(clip) || clip.id === retainedClipId)
-    if (!isNeeded) clipFiles.deleteFile(getClipFileName(fileClip))
+    if (!isNeeded && !restorableClipIds.has(fileClip.id))
+      clipFiles.deleteFile(getClipFileName(fileClip))
   }
 }
 

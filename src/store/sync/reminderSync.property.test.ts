@@ -7,13 +7,8 @@ import { CARD_STATUSES, type CardStatus } from '@/domain/cards/card'
 import { clearSchedule, scheduleCard, setStatus } from '@/domain/cards/status'
 import { getNotificationId, REMINDER_OFFSETS_MIN } from '@/domain/planning/reminders'
 import { deleteBrand } from '@/store/state/brandStore'
-import {
-  deleteCards,
-  getCards,
-  restoreCards,
-  setCardFields,
-  updateCard,
-} from '@/store/state/cardStore'
+import { deleteCards, getCards, setCardFields, updateCard } from '@/store/state/cardStore'
+import { runUndoable, undoLatest } from '@/store/state/undoStore'
 import { NOW } from '@test/clock'
 import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
@@ -69,9 +64,9 @@ async function applyOperation(operation: Operation) {
     case 'clearDate':
       return updateCard(operation.cardId, clearSchedule)
     case 'delete': {
-      const deletedCards = deleteCards((card) => card.id === operation.cardId)
+      runUndoable('Card deleted', () => deleteCards((card) => card.id === operation.cardId))
       await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
-      return operation.isUndone ? restoreCards(deletedCards) : undefined
+      return operation.isUndone ? undoLatest() : undefined
     }
     case 'deleteBrand':
       return deleteBrand(buildSecondBrand().id)

@@ -1,8 +1,9 @@
 import { getClipFileName } from '@/domain/clips/clipFileName'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import { useBrandStore } from '@/store/state/brandStore'
-import { deleteCardWithUndo, useCardUndoStore } from '@/store/state/cardUndoStore'
+import { deleteCards } from '@/store/state/cardStore'
 import { getDraft, setDraftText } from '@/store/state/draftStore'
+import { runUndoable, useUndoStore } from '@/store/state/undoStore'
 import {
   buildAccount,
   buildClip,
@@ -125,11 +126,11 @@ describe('deleteAllData', () => {
 
   it('clears the undo entries', async () => {
     const services = await startWithData()
-    deleteCardWithUndo(card.id)
+    runUndoable('Card deleted', () => deleteCards(() => true))
 
     await deleteAllData(services)
 
-    expect(useCardUndoStore.getState().deletions).toEqual([])
+    expect(useUndoStore.getState().entries).toEqual([])
   })
 
   it('rejects and keeps the stores when the records cannot be removed', async () => {

@@ -1,10 +1,10 @@
 import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
-import { clearCardDeletions } from '@/store/state/cardUndoStore'
 import { clearDrafts } from '@/store/state/draftStore'
 import { getEntitlement } from '@/store/state/entitlementStore'
 import { signOut } from '@/store/state/sessionStore'
+import { clearUndoEntries } from '@/store/state/undoStore'
 import { flushWrites, replaceStoreData } from '@/store/storage/persistence'
 import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
@@ -52,7 +52,7 @@ function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
 
 async function clearStores(): Promise<void> {
   clearDrafts()
-  clearCardDeletions()
+  clearUndoEntries()
   replaceStoreData({
     account: null,
     brands: [],
