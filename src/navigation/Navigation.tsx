@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { OverlayProvider } from '@/components/ui'
+import { UndoToast } from '@/features/undo'
 import { useServices } from '@/services/ServicesContext'
 import { ErrorBoundary } from '@/startup/ErrorBoundary'
 import { useTheme } from '@/theme'
@@ -35,6 +36,7 @@ export function Navigation(): ReactElement {
           <StorageBannerLayout>
             <RootStack />
           </StorageBannerLayout>
+          <UndoToast />
         </OverlayProvider>
       </NavigationContainer>
     </ErrorBoundary>
