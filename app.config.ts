@@ -11,7 +11,7 @@ function readApiBaseUrl(): string | undefined {
   const isHttps = URL.parse(apiBaseUrl ?? '')?.protocol === 'https:'
   if (process.env.NODE_ENV === 'production' && !isHttps) {
     throw new Error(
-      `A release build requires API_BASE_URL to be an https:// URL, received ${apiBaseUrl}`,
+      `A release build requires API_BASE_URL to be an https:// URL, received ${apiBaseUrl}. Set it in .env.`,
     )
   }
   return apiBaseUrl

@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test'
+import { defineConfig, type Project, type ViewportSize } from '@playwright/test'
 import which from 'which'
 
 import { SERVER_PORT } from './dev/serverPort'
@@ -11,15 +11,20 @@ const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082'
 const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`
 const LARGE_VIEWPORT = { width: 390, height: 844 }
 const SMALL_VIEWPORT = { width: 320, height: 568 }
+const TABLET_VIEWPORT = { width: 1280, height: 800 }
 
-const screenshotProjects = [LARGE_VIEWPORT, SMALL_VIEWPORT].flatMap((viewport) =>
-  (['light', 'dark'] as const).map((colorScheme) => ({
-    name: `${colorScheme}-${viewport.width}`,
+function createScreenshotProject(
+  name: string,
+  colorScheme: 'light' | 'dark',
+  viewport: ViewportSize,
+): Project {
+  return {
+    name,
     testDir: 'e2e/screenshots',
     testMatch: '*.screenshots.ts',
-    use: { viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce' as const },
-  })),
-)
+    use: { viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce' },
+  }
+}
 
 export default defineConfig({
   fullyParallel: true,
@@ -38,7 +43,11 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'benchmark', testDir: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 900_000 },
-    ...screenshotProjects,
+    createScreenshotProject('light-390', 'light', LARGE_VIEWPORT),
+    createScreenshotProject('dark-390', 'dark', LARGE_VIEWPORT),
+    createScreenshotProject('light-320', 'light', SMALL_VIEWPORT),
+    createScreenshotProject('dark-320', 'dark', SMALL_VIEWPORT),
+    createScreenshotProject('tablet', 'light', TABLET_VIEWPORT),
   ],
   webServer: [
     {

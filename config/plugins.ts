@@ -20,6 +20,10 @@ export const plugins: ExpoConfig['plugins'] = [
   // Mods run in reverse order, so this one must be first to see the other plugins' entitlements.
   './config/withoutPushEntitlement.ts',
   './config/withStorageLimit.ts',
+  // An app that is built with the iOS 27 SDK crashes at launch without the scene life cycle.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  // Without Android's scrim, each screen shows through the navigation bar. See `SystemBars`.
+  ['expo-navigation-bar', { enforceContrast: false }],
   [
     'expo-splash-screen',
     {

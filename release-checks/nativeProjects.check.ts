@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { execFileSync } from 'node:child_process'
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
@@ -66,12 +67,35 @@ describe('expo prebuild', () => {
     assert.match(readProjectFile('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=512$/m)
   })
 
+  it('draws no scrim behind the Android navigation bar', () => {
+    assert.match(
+      readProjectFile('android/app/src/main/res/values/styles.xml'),
+      /name="android:enforceNavigationBarContrast"[^>]*>false</,
+    )
+  })
+
   it('registers the Android widget in both sizes', async () => {
     const application = await readApplication()
 
     const receiverNames = application.receiver.map(({ $ }) => $['android:name'])
 
     assert.deepEqual(receiverNames, ['.widget.NextVideoSmall', '.widget.NextVideoMedium'])
+  })
+
+  it('declares the iOS scene delegate', () => {
+    const infoPlist = plist.parse(readProjectFile('ios/Hookline/Info.plist'))
+
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest
+    const [configuration] = UISceneConfigurations.UIWindowSceneSessionRoleApplication
+
+    assert.equal(configuration.UISceneDelegateClassName, 'EXExpoAppSceneDelegate')
+  })
+
+  it('leaves starting React Native to the iOS scene delegate', () => {
+    const appDelegate = readProjectFile('ios/Hookline/AppDelegate.swift')
+
+    assert.match(appDelegate, /ExpoReactNativeFactoryProvider/)
+    assert.doesNotMatch(appDelegate, /startReactNative/)
   })
 
   it('generates the iOS widget in both sizes', () => {
@@ -101,5 +125,19 @@ describe('expo prebuild', () => {
     const entitlements = plist.parse(readProjectFile('ios/Hookline/Hookline.entitlements'))
 
     assert.deepEqual(Object.keys(entitlements), ['com.apple.security.application-groups'])
+  })
+
+  it('embeds API_BASE_URL from .env in a build that inherits no shell variable', () => {
+    cpSync('.env.example', path.join(projectDirectory, '.env'))
+    // Xcode and Gradle run this script to write the configuration that the app reads.
+    const scriptPath = require.resolve('expo-constants/scripts/getAppConfig.js')
+
+    execFileSync(process.execPath, [scriptPath], {
+      cwd: projectDirectory,
+      env: { NODE_ENV: 'production' },
+    })
+
+    const { extra } = JSON.parse(readProjectFile('app.config'))
+    assert.equal(extra.apiBaseUrl, 'https://api.example.com')
   })
 })

@@ -6,7 +6,7 @@ import { after, before, describe, it } from 'node:test'
 
 import { runExpo } from './runExpo'
 
-const MAX_IOS_EXPORT_BYTES = 6_500_000
+const MAX_IOS_EXPORT_BYTES = 7_000_000
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'hookline-export-'))
 

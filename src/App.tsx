@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { StatusBar } from 'expo-status-bar'
 import { useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { SystemBars } from '@/components/layout'
 import { Navigation } from '@/navigation/Navigation'
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/ServicesContext'
@@ -24,7 +24,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider colorScheme={colorScheme}>
-                <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+                <SystemBars />
                 <StartupLoader>
                   <Navigation />
                 </StartupLoader>

@@ -16,14 +16,19 @@ import './preview.css'
 const PHONE_SIZE = { width: 390, height: 844 }
 const MAX_PHONE_WIDTH = 430
 const MIN_SIDE_PANEL_WINDOW_WIDTH = 860
+const IS_DESKTOP = !matchMedia('(pointer: coarse)').matches
 
 const servicesPromise = createBrowserServices()
 pinDocumentTitle()
 
-/** The app in a phone-width column, with the developer menu beside it or behind a bar above it. */
+/**
+ * The app, with the developer menu beside it or behind a bar above it. It has the width of a phone
+ * on a desktop, and fills the window of a touch screen.
+ */
 export default function BrowserRoot(): ReactElement {
   const services = use(servicesPromise)
-  const hasSidePanel = useWindowDimensions().width >= MIN_SIDE_PANEL_WINDOW_WIDTH
+  const { width } = useWindowDimensions()
+  const hasSidePanel = IS_DESKTOP && width >= MIN_SIDE_PANEL_WINDOW_WIDTH
 
   const menu = (
     <DeveloperMenu billing={services.billing}>
@@ -66,6 +71,6 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'center', paddingVertical: spacing.xs },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   paddedColumns: { gap: spacing.xxl, margin: spacing.lg, maxHeight: PHONE_SIZE.height },
-  column: { flex: 1, maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+  column: { flex: 1, maxWidth: IS_DESKTOP ? MAX_PHONE_WIDTH : undefined, overflow: 'hidden' },
   framedColumn: { maxWidth: PHONE_SIZE.width, borderRadius: radii.card },
 })

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui'
 import { formatCount } from '@/domain/text'
 import { flushWrites } from '@/store/storage/persistence'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
-import { spacing, useTheme } from '@/theme'
+import { contentColumn, spacing, useTheme } from '@/theme'
 
 /** Reports a failed write or unreadable records in a banner that moves every screen down. */
 export function StorageBannerLayout({ children }: { children: ReactNode }): ReactElement {
@@ -47,5 +47,5 @@ export function StorageBannerLayout({ children }: { children: ReactNode }): Reac
 
 const styles = StyleSheet.create({
   layout: { flex: 1 },
-  bannerArea: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  bannerArea: { ...contentColumn, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 })

@@ -30,6 +30,9 @@ export const sizes = {
   iconTile: 30,
 } as const
 
+/** Centres a view and caps its width, because Android ignores the portrait lock from 600 dp. */
+export const contentColumn = { alignSelf: 'center', width: '100%', maxWidth: 600 } as const
+
 /** Configurations for Reanimated's `withSpring`, which respects Reduce Motion by default. */
 export const springs = {
   press: { mass: 0.6, stiffness: 420, damping: 26 },

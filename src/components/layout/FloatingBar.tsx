@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native'
 
 import { useBottomOffset } from '@/components/ui'
-import { radii, setOpacity, sizes, spacing, useTheme } from '@/theme'
+import { radii, setOpacity, sizes, spacing, useContentWidth, useTheme } from '@/theme'
 
 // Android blurs by redrawing the screen behind the bar on every frame, so its bar is opaque.
 const HAS_BLUR = Platform.OS !== 'android'
@@ -13,6 +13,7 @@ const HAS_BLUR = Platform.OS !== 'android'
 export function FloatingBar({ style, children, ...props }: ViewProps): ReactElement {
   const { colors, colorScheme, shadows } = useTheme()
   const bottom = useBottomOffset()
+  const width = useContentWidth() - 2 * spacing.gutter
   const backgroundColor = HAS_BLUR ? colors.floatingBar : setOpacity(colors.floatingBar, 1)
   const [, , fadeColor] = colors.backgroundGradient
 
@@ -23,7 +24,7 @@ export function FloatingBar({ style, children, ...props }: ViewProps): ReactElem
         locations={[0, 0.8]}
         style={[styles.fade, { height: bottom + sizes.floatingBar }]}
       />
-      <View style={[styles.bar, { bottom, boxShadow: shadows.floating }, style]} {...props}>
+      <View style={[styles.bar, { bottom, width, boxShadow: shadows.floating }, style]} {...props}>
         {HAS_BLUR && (
           <BlurView
             tint={colorScheme}
@@ -50,8 +51,7 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Backdrop } from '@/components/ui'
-import { useTheme } from '@/theme'
+import { contentColumn, useTheme } from '@/theme'
 
 interface ScreenProps {
   /** Pass false when the content extends under the status bar and applies the inset itself. */
@@ -24,11 +24,12 @@ export function Screen({ topInset = true, children }: ScreenProps): ReactElement
       ]}
     >
       <Backdrop />
-      {children}
+      <View style={styles.content}>{children}</View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  content: { ...contentColumn, flex: 1 },
 })

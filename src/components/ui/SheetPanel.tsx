@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { radii, sizes, spacing, useTheme } from '@/theme'
+import { contentColumn, radii, sizes, spacing, useTheme } from '@/theme'
 
 import { Backdrop } from './Backdrop'
 import { IconButton } from './IconButton'
@@ -109,6 +109,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
 const styles = StyleSheet.create({
   dialog: { justifyContent: 'flex-end' },
   panel: {
+    ...contentColumn,
     flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,

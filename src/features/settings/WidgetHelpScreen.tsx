@@ -6,9 +6,8 @@ import { Badge, Button, ListItem, Text } from '@/components/ui'
 import { useAccess } from '@/hooks/useAccess'
 import { spacing } from '@/theme'
 
-import { WidgetPreview } from './WidgetPreview'
-
 import { SettingsSection } from './SettingsSection'
+import { WidgetPreview } from './WidgetPreview'
 
 const IOS_STEPS = [
   'Touch and hold an empty part of your home screen.',

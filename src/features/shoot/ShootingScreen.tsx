@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useKeepAwake } from 'expo-keep-awake'
-import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { SystemBars } from '@/components/layout'
 import { EmptyState } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { useCard } from '@/hooks/useCards'
@@ -34,7 +34,7 @@ export function ShootingScreen({ cardId, children }: ShootingScreenProps): React
   return (
     <ThemeProvider colorScheme="dark">
       <View style={[styles.screen, { paddingTop: insets.top }]}>
-        {isFocused && <StatusBar style="light" />}
+        {isFocused && <SystemBars />}
         {isFocused && <KeepAwake />}
         {card ? (
           children(card)

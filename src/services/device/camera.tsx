@@ -48,6 +48,8 @@ function DeviceRecorderView({
       mute={isMuted}
       ratio="16:9"
       videoQuality="1080p"
+      // On Android the default fails every recording on a camera that cannot stabilise.
+      videoStabilizationMode="off"
       onCameraReady={onReady}
       onMountError={({ message }) => onError(new Error(message))}
       style={StyleSheet.absoluteFill}

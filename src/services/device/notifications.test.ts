@@ -1,8 +1,10 @@
+import * as IntentLauncher from 'expo-intent-launcher'
 import * as Notifications from 'expo-notifications'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
 
 import { createDeviceNotificationService, requestNotificationPermission } from './notifications'
 
+jest.mock('expo-application', () => ({ applicationId: 'app.hookline' }))
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
@@ -162,11 +164,13 @@ describe('on Android', () => {
     expect(createDeviceNotificationService().hasExactAlarmSetting).toBe(expected)
   })
 
-  it('opens the exact alarm setting', async () => {
-    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue()
+  it('opens the exact alarm setting of this app, not the list of all apps', async () => {
+    const startActivity = jest.spyOn(IntentLauncher, 'startActivityAsync').mockImplementation()
 
     await createDeviceNotificationService().openExactAlarmSetting()
 
-    expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    expect(startActivity).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
+      data: 'package:app.hookline',
+    })
   })
 })

@@ -1,5 +1,7 @@
+import { applicationId } from 'expo-application'
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import * as Notifications from 'expo-notifications'
-import { Linking, Platform } from 'react-native'
+import { Platform } from 'react-native'
 
 import type { PendingNotification, Reminder } from '@/domain/planning/reminders'
 import type { NotificationService } from '@/services/notifications'
@@ -40,8 +42,12 @@ export function createDeviceNotificationService(): NotificationService {
       return () => registration.remove()
     },
     hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
-    openExactAlarmSetting: () =>
-      Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+    openExactAlarmSetting: async () => {
+      // Without the `package:` URI, Android opens a list of all apps.
+      await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+        data: `package:${applicationId}`,
+      })
+    },
   }
 }
 

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import type { ChatMessage } from '@/domain/chat/message'
-import { spacing } from '@/theme'
+import { spacing, useContentWidth } from '@/theme'
 
 import { PreviewCard } from './PreviewCard'
 
 /** The cards of one reply side by side, so that the whole reply fits on the screen. */
 export function PreviewCarousel({ message }: { message: ChatMessage }): ReactElement {
   // Narrower than the gutter allows, so that the edge of the next card is visible.
-  const cardWidth = useSafeAreaFrame().width - 2 * spacing.gutter - spacing.xxl
+  const cardWidth = useContentWidth() - 2 * spacing.gutter - spacing.xxl
 
   return (
     <ScrollView
