@@ -32,7 +32,7 @@ captureScreen('export-placeholder', (page) =>
   openExportSheet(page, {
     ...card,
     templateId: 'hairdresser-before-after',
-    caption: 'From box dye to balayage in [number] hours.',
+    caption: 'From box dye to balayage in {number} hours.',
   }),
 )
 

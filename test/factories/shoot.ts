@@ -18,7 +18,7 @@ export function buildTeleprompterPreferences(
   })
 }
 
-/** A script of ten-word sentences. At the default speed, each takes four seconds. */
+/** A script of sentences with 10 words and 40 letters. At the default speed, each takes four seconds. */
 export function buildScript(sentenceCount: number): string {
-  return 'Rinse with cool water and your colour lasts much longer. '.repeat(sentenceCount).trim()
+  return 'Rinse with cool water and the new shade will last. '.repeat(sentenceCount).trim()
 }

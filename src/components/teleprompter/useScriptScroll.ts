@@ -10,7 +10,9 @@ import {
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { splitScriptBlocks, type ScriptBlock } from '@/domain/teleprompter/scriptBlocks'
-import { advancePosition, convertToPosition } from '@/domain/teleprompter/scrollPosition'
+import { advancePosition } from '@/domain/teleprompter/scrollMotion'
+import { convertToPosition } from '@/domain/teleprompter/scrollPosition'
+import { getBlockDurationsSec } from '@/domain/teleprompter/scrollTiming'
 
 /** A gap this long is a suspension of the process. Any shorter gap counts in full as reading time. */
 export const SUSPENSION_GAP_MS = 5000
@@ -26,6 +28,7 @@ interface ScriptScrollOptions {
 export interface ScriptScroll {
   blocks: ScriptBlock[]
   blockHeights: number[]
+  blockDurationsSec: number[]
   durationSec: number
   isScrolling: boolean
   isAtEnd: boolean
@@ -38,7 +41,7 @@ export interface ScriptScroll {
   scrollToBlock: (index: number) => void
 }
 
-/** Moves a `ScrollingScript` through its text in `durationSec`, on the UI thread. */
+/** Moves a `ScrollingScript` on the UI thread, each block in its share of `durationSec`. */
 export function useScriptScroll({
   spokenText,
   durationSec,
@@ -61,15 +64,19 @@ export function useScriptScroll({
     () => blocks.map((_block, index) => measuredHeights[index] ?? ESTIMATED_BLOCK_HEIGHT),
     [blocks, measuredHeights],
   )
+  const blockDurationsSec = useMemo(
+    () => getBlockDurationsSec(blocks, durationSec),
+    [blocks, durationSec],
+  )
   const advanceFrame = useCallback(
     ({ timestamp }: FrameInfo) => {
       'worklet'
       const elapsedMs = timestamp - (previousTimestamp.get() ?? timestamp)
       previousTimestamp.set(timestamp)
       if (isDragging.get() || elapsedMs >= SUSPENSION_GAP_MS) return
-      position.set(advancePosition(position.get(), blockHeights, elapsedMs, durationSec))
+      position.set(advancePosition(position.get(), { blockHeights, blockDurationsSec }, elapsedMs))
     },
-    [blockHeights, durationSec, isDragging, position, previousTimestamp],
+    [blockDurationsSec, blockHeights, isDragging, position, previousTimestamp],
   )
 
   // Unlike `withTiming`, a frame callback also runs under Reduce Motion.
@@ -111,6 +118,7 @@ export function useScriptScroll({
   return {
     blocks,
     blockHeights,
+    blockDurationsSec,
     durationSec,
     isScrolling,
     isAtEnd,

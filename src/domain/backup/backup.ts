@@ -7,6 +7,7 @@ import { messageSchema } from '@/domain/chat/message'
 import { clipSchema } from '@/domain/clips/clip'
 import { timestampSchema } from '@/domain/fields'
 import { preferencesSchema } from '@/domain/preferences'
+import { migrateBlanks } from '@/domain/templates/migrateBlanks'
 
 export const BACKUP_FORMAT = 'hookline-backup'
 export const BACKUP_FORMAT_VERSION = 2
@@ -79,7 +80,7 @@ export const backupSchema = z.object({
   part: backupPartSchema.optional(),
   preferences: backupPreferencesSchema,
   brands: z.array(backupBrandSchema),
-  cards: z.array(backupCardSchema),
+  cards: z.array(z.preprocess(migrateBlanks, backupCardSchema)),
   messages: z.array(backupMessageSchema),
   clips: z.array(backupClipSchema),
 })

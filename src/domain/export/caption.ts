@@ -41,19 +41,11 @@ interface CaptionSegment {
 const HASHTAG_PATTERN =
   /([#＃](?!\p{M})(?:[\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]|\u200C|\u200D)+)/gu
 
-const PLACEHOLDER_PATTERN = /\[[^[\]\n]{1,60}\]/
-
 /** Returns the text to post: the caption, then each hashtag that it does not already contain. */
 export function buildCaptionText(card: Pick<VideoCard, 'caption' | 'hashtags'>): string {
   const inlineKeys = new Set(findHashtags(card.caption).map(getHashtagKey))
   const hashtags = card.hashtags.filter((hashtag) => !inlineKeys.has(getHashtagKey(hashtag)))
   return `${card.caption.trim()}\n\n${hashtags.join(' ')}`.trim()
-}
-
-/** Returns the first [placeholder] that a template left in the caption, or null. */
-export function findPlaceholder(card: Pick<VideoCard, 'caption' | 'templateId'>): string | null {
-  if (card.templateId === null) return null
-  return card.caption.match(PLACEHOLDER_PATTERN)?.[0] ?? null
 }
 
 export function splitHashtags(text: string): CaptionSegment[] {

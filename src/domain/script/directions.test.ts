@@ -18,12 +18,15 @@ describe('splitDirections', () => {
     ])
   })
 
-  it.each(['【微笑】', '［笑顔］', '[Smile,\nthen wave]'])(
-    'recognises %j as a direction',
-    (text) => {
-      expect(splitDirections(text)).toEqual([{ text, isDirection: true }])
-    },
-  )
+  it.each(['［笑顔］', '[Smile,\nthen wave]'])('recognises %j as a direction', (text) => {
+    expect(splitDirections(text)).toEqual([{ text, isDirection: true }])
+  })
+
+  it('treats 【emphasis】 as speech', () => {
+    expect(splitDirections('只要【九十九元】')).toEqual([
+      { text: '只要【九十九元】', isDirection: false },
+    ])
+  })
 
   it('returns segments that concatenate to the input', () => {
     const textArbitrary = fc.string({ unit: fc.constantFrom('[', ']', 'a', ' ', '\n', '😀') })

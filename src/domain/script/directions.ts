@@ -3,8 +3,9 @@ export interface ScriptSegment {
   isDirection: boolean
 }
 
-// The bracket keys of Chinese and Japanese keyboards type the full-width forms.
-const DIRECTION_PATTERN = /(\[[^[\]]*\]|［[^［］]*］|【[^【】]*】)/g
+// The bracket keys of Chinese and Japanese keyboards type the full-width forms. 【】 marks
+// emphasis in those languages, so it is speech.
+const DIRECTION_PATTERN = /(\[[^[\]]*\]|［[^［］]*］)/g
 
 /**
  * Splits `text` into speech and [directions]. A direction keeps its brackets, so the segments

@@ -1,6 +1,6 @@
 import { getScriptLines } from './scriptLines'
 
-const FIVE_WORDS = 'One two three four five.'
+const FIVE_WORDS = 'Wash your hair with care.'
 
 describe('getScriptLines', () => {
   it('starts the first line after the hook', () => {
@@ -14,6 +14,10 @@ describe('getScriptLines', () => {
       { text: FIVE_WORDS, startSec: 0 },
       { text: 'Six.', startSec: 2 },
     ])
+  })
+
+  it('starts a line after the pause before it', () => {
+    expect(getScriptLines({ hook: '', script: '[Pause 3 s]\nSix.' })[1]?.startSec).toBe(3)
   })
 
   it('gives no start time to a direction, also across lines', () => {

@@ -1,6 +1,6 @@
 import { splitDirections } from './directions'
-import { estimateCardDurationSec, estimateSpeechDurationSec } from './speechDuration'
-import type { SpokenFields } from './spokenText'
+import { countSpokenWords, estimateSpeechDurationSec } from './speechDuration'
+import { getSpokenText, type SpokenFields } from './spokenText'
 
 interface ScriptLine {
   text: string
@@ -10,14 +10,14 @@ interface ScriptLine {
 
 /** Returns the script's non-empty lines, each with the time at which it is spoken. */
 export function getScriptLines(fields: SpokenFields): ScriptLine[] {
-  // The hook's duration, or zero when the script opens with the hook.
-  let elapsedSec = estimateCardDurationSec(fields) - estimateSpeechDurationSec(fields.script)
+  // Empty when the script opens with the hook.
+  const hook = getSpokenText(fields).slice(0, -fields.script.trim().length)
+  let elapsedSec = estimateSpeechDurationSec(hook)
 
   const lines: ScriptLine[] = []
   for (const text of splitLines(fields.script)) {
-    const durationSec = estimateSpeechDurationSec(text)
-    lines.push({ text, startSec: durationSec > 0 ? Math.max(0, elapsedSec) : null })
-    elapsedSec += durationSec
+    lines.push({ text, startSec: countSpokenWords(text) > 0 ? elapsedSec : null })
+    elapsedSec += estimateSpeechDurationSec(text)
   }
   return lines
 }

@@ -13,6 +13,14 @@ describe('getSpokenText', () => {
     expect(getSpokenText({ hook: 'Don’t wash it yet.', script })).toBe(script)
   })
 
+  it.each([
+    ['Chinese', '别急着洗头！', '别急着洗头因为颜色会掉。'],
+    ['Chinese with other punctuation', '染完头发别急着洗', '染完头发，别急着洗。等两天。'],
+    ['Thai', 'อย่าเพิ่งสระผม', 'อย่าเพิ่งสระผมนะคะ'],
+  ])('omits a hook that opens a script in %s', (_description, hook, script) => {
+    expect(getSpokenText({ hook, script })).toBe(script)
+  })
+
   it('keeps a hook that matches only part of the first word', () => {
     expect(getSpokenText({ hook: 'No', script: 'Nobody knows.' })).toBe('No\n\nNobody knows.')
   })

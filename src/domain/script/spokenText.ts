@@ -1,4 +1,5 @@
 import { removeDirections } from './directions'
+import { spaceOutCharacters } from './writingSystems'
 
 export interface SpokenFields {
   hook: string
@@ -26,5 +27,5 @@ function startsWithHook(script: string, hook: string): boolean {
 }
 
 function extractWords(text: string): string[] {
-  return text.normalize().toLowerCase().match(WORD_PATTERN) ?? []
+  return spaceOutCharacters(text.normalize()).toLowerCase().match(WORD_PATTERN) ?? []
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 
-import { MAX_BLOCK_LENGTH, splitScriptBlocks } from './scriptBlocks'
+import { findSentenceStart, MAX_BLOCK_LENGTH, splitScriptBlocks } from './scriptBlocks'
 
 function splitTexts(spokenText: string) {
   return splitScriptBlocks(spokenText).map((block) => block.text)
@@ -42,10 +42,25 @@ describe('splitScriptBlocks', () => {
     expect(splitTexts('Like this [show it]. Easy.')).toEqual(['Like this.', '[show it]', 'Easy.'])
   })
 
-  it('takes the writing direction of each block from its first letter', () => {
-    const blocks = splitScriptBlocks('3 טיפים for you\nHello مرحبا')
+  it.each([
+    ['an Arabic sentence that opens with a Latin name', 'Olaplex يحمي شعرك.', [true]],
+    ['an English sentence that opens with an Arabic name', 'أحمد cuts hair.', [false]],
+    ['a long Latin name in a Hebrew script', 'יש לנו מוצר חדש.\nBond Oil Pro הגיע.', [true, true]],
+    ['an English sentence in a Hebrew script', 'יש לנו מוצר חדש.\nBook now.', [true, false]],
+  ])('sets the writing direction of %s', (_description, text, expectedFlags) => {
+    expect(splitScriptBlocks(text).map((block) => block.isRightToLeft)).toEqual(expectedFlags)
+  })
 
-    expect(blocks.map((block) => block.isRightToLeft)).toEqual([true, false])
+  it('joins spaced punctuation to its word with a no-break space', () => {
+    expect(splitTexts('Pourquoi ?')).toEqual(['Pourquoi\u00A0?'])
+  })
+
+  it('keeps a full stop with a sentence of exactly MAX_BLOCK_LENGTH', () => {
+    expect(splitTexts(`${'水'.repeat(MAX_BLOCK_LENGTH)}。`)).toHaveLength(1)
+  })
+
+  it('keeps a blank inside its sentence', () => {
+    expect(splitTexts('Look. {Number} hours ago.')).toEqual(['Look.', '{Number} hours ago.'])
   })
 
   it('splits a long sentence between words', () => {
@@ -69,5 +84,20 @@ describe('splitScriptBlocks', () => {
         expect(sortCharacters(splitTexts(text).join(''))).toEqual(sortCharacters(text))
       }),
     )
+  })
+})
+
+describe('findSentenceStart', () => {
+  // The second sentence fills blocks 1 and 2.
+  const blocks = splitScriptBlocks(`Hello. Use ${'shampoo '.repeat(30)}today. [Smile] Bye.`)
+
+  it.each([
+    [0.7, 0],
+    [2.5, 1],
+    [3.5, 3],
+    [4.1, 4],
+    [5, 5],
+  ])('returns the start for position %d', (position, expectedIndex) => {
+    expect(findSentenceStart(blocks, position)).toBe(expectedIndex)
   })
 })

@@ -35,15 +35,3 @@ export function getProgress(position: number, blockHeights: readonly number[]): 
   const textHeight = getTextHeight(blockHeights)
   return textHeight === 0 ? 0 : convertToOffset(position, blockHeights) / textHeight
 }
-
-/** Returns the position after `elapsedMs` at the velocity that covers the text in `durationSec`. */
-export function advancePosition(
-  position: number,
-  blockHeights: readonly number[],
-  elapsedMs: number,
-  durationSec: number,
-): number {
-  'worklet'
-  const distance = (getTextHeight(blockHeights) * elapsedMs) / (durationSec * 1000)
-  return convertToPosition(convertToOffset(position, blockHeights) + distance, blockHeights)
-}

@@ -1,6 +1,12 @@
-import { buildScript } from '@test/factories'
+import { buildCard, buildScript } from '@test/factories'
 
-import { getScrollTiming, getWordsPerMinute, stepTargetDuration } from './scrollTiming'
+import { splitScriptBlocks } from './scriptBlocks'
+import {
+  getBlockDurationsSec,
+  getScrollTiming,
+  getWordsPerMinute,
+  setFitDuration,
+} from './scrollTiming'
 
 describe('getWordsPerMinute', () => {
   it.each([
@@ -28,16 +34,41 @@ describe('getScrollTiming', () => {
   })
 })
 
-describe('stepTargetDuration', () => {
+describe('getBlockDurationsSec', () => {
+  const blocks = splitScriptBlocks(`${buildScript(1)} [Pause 3 s] Rinse it all.`)
+
+  it('gives each block its speaking time', () => {
+    expect(getBlockDurationsSec(blocks, 8)).toEqual([4, 3, 1])
+  })
+
+  it('keeps the time of a pause when the duration changes', () => {
+    expect(getBlockDurationsSec(blocks, 13)).toEqual([8, 3, 2])
+  })
+
+  it('shortens a pause that is longer than the duration', () => {
+    expect(getBlockDurationsSec(blocks, 2)).toEqual([1, 0.75, 0.25])
+  })
+
+  it('gives time to a block without words', () => {
+    expect(getBlockDurationsSec(splitScriptBlocks('Hello.\n✨'), 1)[1]).toBeGreaterThan(0)
+  })
+})
+
+describe('setFitDuration', () => {
   it.each([
-    [32.4, 1, 35],
-    [32.4, -1, 30],
-    [30, 1, 35],
-    [30, -1, 25],
-    [29.6, 1, 35],
-    [5, -1, 5],
-    [600, 1, 600],
-  ] as const)('steps %d s in direction %d to %d s', (durationSec, direction, expectedSec) => {
-    expect(stepTargetDuration(durationSec, direction)).toBe(expectedSec)
+    [32.4, 32],
+    [0.2, 1],
+    [5000, 3600],
+    [null, null],
+  ])('stores %s as %s', (durationSec, expectedSec) => {
+    const card = buildCard({ fitDurationSec: 10 })
+
+    expect(setFitDuration(card, durationSec).fitDurationSec).toBe(expectedSec)
+  })
+
+  it('returns the same card when the value is unchanged', () => {
+    const card = buildCard()
+
+    expect(setFitDuration(card, null)).toBe(card)
   })
 })

@@ -1,9 +1,15 @@
-import { estimateSpeechDurationSec } from '@/domain/script/speechDuration'
+import type { VideoCard } from '@/domain/cards/card'
+import { estimateSpeechDurationSec, sumDirectionDurationsSec } from '@/domain/script/speechDuration'
 
-export const TARGET_DURATION_RANGE_SEC = { min: 5, max: 600, step: 5 } as const
+import type { ScriptBlock } from './scriptBlocks'
+
+export const TARGET_DURATION_RANGE_SEC = { min: 1, max: 3600 } as const
 
 /** Above this rate, speech is hard to follow. */
 export const MAX_COMFORTABLE_WORDS_PER_MINUTE = 240
+
+/** The time of a block without words, such as a row of emoji. */
+const WORDLESS_BLOCK_SEC = 0.3
 
 export interface ScrollTiming {
   durationSec: number
@@ -24,16 +30,48 @@ export function getScrollTiming(
   const wordsPerMinute = getWordsPerMinute(speed)
   const durationSec = estimateSpeechDurationSec(spokenText, wordsPerMinute)
   if (targetDurationSec === null) return { durationSec, wordsPerMinute }
+
+  const directionsSec = sumDirectionDurationsSec(spokenText)
+  const scales = getTimeScales(durationSec - directionsSec, directionsSec, targetDurationSec)
   return {
     durationSec: targetDurationSec,
-    wordsPerMinute: Math.round((wordsPerMinute * durationSec) / targetDurationSec),
+    wordsPerMinute: Math.round(wordsPerMinute / scales.speech),
   }
 }
 
-/** Returns the next multiple of the step above (1) or below (-1) `durationSec`, within the range. */
-export function stepTargetDuration(durationSec: number, direction: 1 | -1): number {
-  const { min, max, step } = TARGET_DURATION_RANGE_SEC
-  const stepCount = Math.round(durationSec) / step
-  const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1
-  return Math.min(max, Math.max(min, nextStepCount * step))
+/** Divides `durationSec` among `blocks` by their speaking times. */
+export function getBlockDurationsSec(
+  blocks: readonly ScriptBlock[],
+  durationSec: number,
+): number[] {
+  const totalsSec = { speech: 0, direction: 0 }
+  const estimates = blocks.map(({ text, isDirection }) => ({
+    kind: isDirection ? ('direction' as const) : ('speech' as const),
+    estimatedSec: estimateSpeechDurationSec(text) || WORDLESS_BLOCK_SEC,
+  }))
+  for (const { kind, estimatedSec } of estimates) totalsSec[kind] += estimatedSec
+
+  const scales = getTimeScales(totalsSec.speech, totalsSec.direction, durationSec)
+  return estimates.map(({ kind, estimatedSec }) => estimatedSec * scales[kind])
+}
+
+/** Stores `durationSec` as the card's Fit to time, in whole seconds within the range. */
+export function setFitDuration(card: VideoCard, durationSec: number | null): VideoCard {
+  const { min, max } = TARGET_DURATION_RANGE_SEC
+  const fitDurationSec =
+    durationSec === null ? null : Math.min(max, Math.max(min, Math.round(durationSec)))
+  return fitDurationSec === card.fitDurationSec ? card : { ...card, fitDurationSec }
+}
+
+/** Directions keep their time, unless that leaves none for speech or there is no speech. */
+function getTimeScales(
+  speechSec: number,
+  directionsSec: number,
+  targetSec: number,
+): Record<'speech' | 'direction', number> {
+  if (speechSec > 0 && targetSec > directionsSec) {
+    return { speech: (targetSec - directionsSec) / speechSec, direction: 1 }
+  }
+  const scale = targetSec / (speechSec + directionsSec)
+  return { speech: scale, direction: scale }
 }

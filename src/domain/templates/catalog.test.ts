@@ -1,7 +1,7 @@
 import { SECTORS } from '@/domain/brands/brand'
 import { CARD_LIMITS } from '@/domain/cards/card'
 import { parseHashtags } from '@/domain/cards/hashtags'
-import { removeDirections } from '@/domain/script/directions'
+import { splitMarks } from '@/domain/script/blanks'
 
 import { findTemplate, getSectorTemplates } from './catalog'
 
@@ -49,10 +49,20 @@ describe('every template', () => {
       outline.caption,
     ])
 
-    for (const text of texts) expect(removeDirections(text)).not.toMatch(/[[\]]/)
+    const speech = texts.flatMap(splitMarks).filter(({ kind }) => kind === 'speech')
+
+    for (const { text } of speech) expect(text).not.toMatch(/[[\]{}]/)
   })
 
-  it('has a prompt without placeholders', () => {
-    for (const { promptSeed } of TEMPLATES) expect(promptSeed).not.toContain('[')
+  it('uses square brackets only for a direction on its own line of the script', () => {
+    for (const { outline } of TEMPLATES) {
+      const speech = outline.script.replace(/^\[.*\]$/gm, '')
+
+      expect(outline.hook + speech + outline.caption).not.toContain('[')
+    }
+  })
+
+  it('has a prompt without blanks', () => {
+    for (const { promptSeed } of TEMPLATES) expect(promptSeed).not.toMatch(/[[{]/)
   })
 })

@@ -13,9 +13,6 @@ export interface Template {
   proOnly: boolean
   /** Pre-fills the chat. It is complete, so the user can send it unchanged. */
   promptSeed: string
-  /**
-   * The content of a card that starts without AI. Its placeholders are [directions], so the
-   * teleprompter shows an unfilled one as a cue to improvise.
-   */
+  /** The content of a card that starts without AI, with {blanks} for the user to fill in. */
   outline: Omit<CardContent, 'title'>
 }

@@ -34,7 +34,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
   const recorder = useRecorder(card.id, handleRef)
   const { state, dispatch } = recorder
   const spokenText = getSpokenText(card)
-  const timing = useScriptTiming(spokenText)
+  const timing = useScriptTiming(card)
   const [frameHeight, setFrameHeight] = useState(0)
   const scriptHeight = spokenText === '' ? 0 : frameHeight / 3
   // On iOS a view whose recording never finished cannot start another, so a reset replaces it.

@@ -5,12 +5,12 @@ import { Banner, Button, ListGroup, Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import {
   buildCaptionText,
-  findPlaceholder,
   measureCaption,
   measureLength,
   splitHashtags,
   type SocialPlatform,
 } from '@/domain/export/caption'
+import { findBlank } from '@/domain/script/blanks'
 import { spacing } from '@/theme'
 
 import { CopyButton } from './CopyButton'
@@ -26,7 +26,7 @@ interface CaptionPreviewProps {
 export function CaptionPreview({ card, platform, onEditCard }: CaptionPreviewProps): ReactElement {
   const title = getCardTitle(card)
   const captionText = buildCaptionText(card)
-  const placeholder = findPlaceholder(card)
+  const blank = findBlank(card.caption)
 
   return (
     <ListGroup>
@@ -65,8 +65,8 @@ export function CaptionPreview({ card, platform, onEditCard }: CaptionPreviewPro
             usages={measureCaption(captionText, platform)}
             platformName={platform.name}
           />
-          {placeholder !== null && (
-            <Banner tone="warning" message={`Fill in ${placeholder} before you post.`} />
+          {blank !== null && (
+            <Banner tone="warning" message={`Fill in ${blank} before you post.`} />
           )}
           <CopyButton label="Copy caption" text={captionText} />
         </View>

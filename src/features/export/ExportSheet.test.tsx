@@ -143,10 +143,10 @@ describe('Copy caption', () => {
     expect(screen.getByText('Remove 10 characters before you post to TikTok.')).toBeOnTheScreen()
   })
 
-  it('warns about a placeholder left from a template', async () => {
-    await renderExportSheet({ templateId: 'retail-just-arrived', caption: 'Just in: [product].' })
+  it('warns about a blank in the caption of any card', async () => {
+    await renderExportSheet({ templateId: null, caption: 'Just in: {product}.' })
 
-    expect(screen.getByText('Fill in [product] before you post.')).toBeOnTheScreen()
+    expect(screen.getByText('Fill in {product} before you post.')).toBeOnTheScreen()
   })
 
   it('copies a caption past the limit in full', async () => {

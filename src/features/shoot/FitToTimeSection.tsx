@@ -5,7 +5,6 @@ import { Banner, ChipGroup, IconButton, SectionTitle, Surface, Text } from '@/co
 import { formatDuration } from '@/domain/dates'
 import {
   MAX_COMFORTABLE_WORDS_PER_MINUTE,
-  stepTargetDuration,
   TARGET_DURATION_RANGE_SEC,
 } from '@/domain/teleprompter/scrollTiming'
 import { formatCount } from '@/domain/text'
@@ -23,7 +22,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
 
   return (
     <>
-      <SectionTitle title="Fit to time" trailing="This script only" />
+      <SectionTitle title="Fit to time" trailing="Saved with this card" />
       <View style={styles.section}>
         {wordsPerMinute > MAX_COMFORTABLE_WORDS_PER_MINUTE && (
           <Banner tone="warning" message="That’s very fast. Allow more time or cut some words." />
@@ -34,7 +33,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
             label="Shorter"
             variant="translucent"
             disabled={durationSec <= TARGET_DURATION_RANGE_SEC.min}
-            onPress={() => setTargetDurationSec(stepTargetDuration(durationSec, -1))}
+            onPress={() => setTargetDurationSec(durationSec - 1)}
           />
           <View style={styles.readout}>
             <Text variant="title" align="center" style={styles.duration}>
@@ -49,7 +48,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
             label="Longer"
             variant="translucent"
             disabled={durationSec >= TARGET_DURATION_RANGE_SEC.max}
-            onPress={() => setTargetDurationSec(stepTargetDuration(durationSec, 1))}
+            onPress={() => setTargetDurationSec(durationSec + 1)}
           />
         </Surface>
         <ChipGroup

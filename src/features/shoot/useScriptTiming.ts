@@ -1,20 +1,28 @@
-import { useState } from 'react'
-
-import { getScrollTiming, type ScrollTiming } from '@/domain/teleprompter/scrollTiming'
+import type { VideoCard } from '@/domain/cards/card'
+import { getSpokenText } from '@/domain/script/spokenText'
+import {
+  getScrollTiming,
+  setFitDuration,
+  type ScrollTiming,
+} from '@/domain/teleprompter/scrollTiming'
+import { updateCard } from '@/store/state/cardStore'
 import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 
 export interface ScriptTiming extends ScrollTiming {
   speed: number
-  /** The choice in Fit to time. It applies to this script only and is not stored. */
+  /** The choice in Fit to time, which is stored on the card. */
   targetDurationSec: number | null
   /** Stores the level and turns Fit to time off. */
   setSpeed: (speed: number) => void
   setTargetDurationSec: (durationSec: number | null) => void
 }
 
-export function useScriptTiming(spokenText: string): ScriptTiming {
+export function useScriptTiming(card: VideoCard): ScriptTiming {
   const speed = usePreferencesStore((state) => state.teleprompter.speed)
-  const [targetDurationSec, setTargetDurationSec] = useState<number | null>(null)
+
+  function setTargetDurationSec(durationSec: number | null): void {
+    updateCard(card.id, (storedCard) => setFitDuration(storedCard, durationSec))
+  }
 
   function setSpeed(nextSpeed: number): void {
     setTargetDurationSec(null)
@@ -22,9 +30,9 @@ export function useScriptTiming(spokenText: string): ScriptTiming {
   }
 
   return {
-    ...getScrollTiming(spokenText, speed, targetDurationSec),
+    ...getScrollTiming(getSpokenText(card), speed, card.fitDurationSec),
     speed,
-    targetDurationSec,
+    targetDurationSec: card.fitDurationSec,
     setSpeed,
     setTargetDurationSec,
   }

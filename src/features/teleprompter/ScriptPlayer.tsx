@@ -36,7 +36,7 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
   const preferences = usePreferencesStore((state) => state.teleprompter)
   const { fontSize, mirror, countdownSec } = preferences
   const spokenText = getSpokenText(card)
-  const timing = useScriptTiming(spokenText)
+  const timing = useScriptTiming(card)
   const playback = usePlayback({ spokenText, durationSec: timing.durationSec, countdownSec })
   const isCountingDown = playback.status === 'countdown'
   const isAutoHidden = useAutoHide(isCountingDown || playback.status === 'playing', preferences)

@@ -30,7 +30,7 @@ export function TemplateOutline({ template }: { template: Template }): ReactElem
         <NumberedSteps steps={steps} variant="subhead" />
       </Surface>
 
-      <SectionTitle title="Script" trailing="You fill in the brackets" />
+      <SectionTitle title="Script" trailing="You fill in the blanks" />
       <Surface style={styles.lines}>
         {script.split('\n').map((line) => (
           <ScriptText key={line} script={line} variant="subhead" />

@@ -1,4 +1,4 @@
-import type { ZodType } from 'zod'
+import { preprocess, type ZodType } from 'zod'
 
 import { accountSchema, type Account } from '@/domain/account'
 import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
@@ -8,6 +8,7 @@ import { messageSchema, type ChatMessage } from '@/domain/chat/message'
 import { quotaSchema, type QuotaState } from '@/domain/chat/quota'
 import { clipSchema, type Clip } from '@/domain/clips/clip'
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from '@/domain/preferences'
+import { migrateBlanks } from '@/domain/templates/migrateBlanks'
 import type { KeyValueStorage } from '@/services/storage'
 
 import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
@@ -62,7 +63,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
   const data: StoredData = {
     account: parseRecords(STORAGE_KEYS.account, accountSchema)[0] ?? null,
     brands: parseRecords(KEY_PREFIXES.brands, brandSchema),
-    cards: parseRecords(KEY_PREFIXES.cards, cardSchema),
+    cards: parseRecords(KEY_PREFIXES.cards, preprocess(migrateBlanks, cardSchema)),
     clips: parseRecords(KEY_PREFIXES.clips, clipSchema),
     entitlement: parseRecords(STORAGE_KEYS.entitlement, entitlementSchema)[0] ?? FREE_ENTITLEMENT,
     messages: parseRecords(KEY_PREFIXES.messages, messageSchema),
