@@ -11,12 +11,16 @@ import { useDeleteCard } from '@/hooks/useDeleteCard'
 import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 import { duplicateCard, updateCard } from '@/store/state/cardStore'
 
+import { useCardField, useSheetCard } from './CardContext'
+
 /** The header's buttons, with the sheets that they open. */
-export function CardActions({ card }: { card: VideoCard }): ReactElement {
-  const { id, favourite } = card
+export function CardActions(): ReactElement {
+  const id = useCardField('id')
+  const favourite = useCardField('favourite')
   const navigation = useNavigation()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   const [visibleSheet, setVisibleSheet] = useState<'export' | 'menu' | null>(null)
+  const card = useSheetCard(visibleSheet !== null)
   const runOnce = useOncePerFocus()
   const { requestDeletion, confirmation } = useDeleteCard(() => runOnce(navigation.goBack))
 
@@ -29,8 +33,8 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
     updateCard(id, toggleFavourite)
   }
 
-  function openDuplicate(): void {
-    navigation.navigate('CardDetail', { cardId: duplicateCard(card).id })
+  function openDuplicate(original: VideoCard): void {
+    navigation.navigate('CardDetail', { cardId: duplicateCard(original).id })
     showToast({ tone: 'success', message: 'Card duplicated' })
   }
 
@@ -49,12 +53,12 @@ export function CardActions({ card }: { card: VideoCard }): ReactElement {
       {isKeyboardVisible && (
         <IconButton icon="check" label="Done" variant="accent" onPress={() => Keyboard.dismiss()} />
       )}
-      {visibleSheet === 'export' && <ExportSheet card={card} onClose={closeSheet} />}
-      {visibleSheet === 'menu' && (
+      {card && visibleSheet === 'export' && <ExportSheet card={card} onClose={closeSheet} />}
+      {card && visibleSheet === 'menu' && (
         <ActionSheet
           title={getCardTitle(card)}
           actions={[
-            { label: 'Duplicate', icon: 'copy', onPress: () => runOnce(openDuplicate) },
+            { label: 'Duplicate', icon: 'copy', onPress: () => runOnce(() => openDuplicate(card)) },
             {
               label: 'Delete',
               icon: 'trash-2',

@@ -106,13 +106,21 @@ describe('actions', () => {
     expect(getCards().size).toBe(2)
   })
 
-  it('deletes the card and returns to the tabs', async () => {
+  it('deletes the card', async () => {
     await renderCard()
 
     await pressButton('More')
     await pressButton('Delete')
 
     expect(getCards().size).toBe(0)
+  })
+
+  it('returns to the tabs after a deletion', async () => {
+    await renderCard()
+
+    await pressButton('More')
+    await pressButton('Delete')
+
     expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen()
   })
 
@@ -124,6 +132,44 @@ describe('actions', () => {
     await pressRadio(bakery.name)
 
     expect(getCards().get(CARD_ID)?.brandId).toBe(bakery.id)
+  })
+})
+
+describe('the action bar', () => {
+  it('has no Copy caption before the shoot', async () => {
+    await renderCard({ status: 'scripted' })
+
+    expect(screen.queryByRole('button', { name: 'Copy caption' })).not.toBeOnTheScreen()
+  })
+
+  it('copies the caption and hashtags of a shot card', async () => {
+    const services = await renderCard({ status: 'shot', caption: 'Book now', hashtags: ['#bob'] })
+
+    await pressButton('Copy caption')
+
+    expect(services.sharing.copyText).toHaveBeenCalledWith('Book now\n\n#bob')
+  })
+
+  it('opens the Export sheet on Copy caption when there is no caption', async () => {
+    await renderCard({ status: 'shot', caption: '', hashtags: [] })
+
+    await pressButton('Copy caption')
+
+    expect(screen.getByText('No caption yet')).toBeOnTheScreen()
+  })
+
+  it('opens the Export sheet on Copy caption when the caption exceeds a limit', async () => {
+    await renderCard({ status: 'shot', hashtags: ['#a', '#b', '#c', '#d', '#e', '#f'] })
+
+    await pressButton('Copy caption')
+
+    expect(screen.getByText(/^Remove 1 hashtag/)).toBeOnTheScreen()
+  })
+
+  it.each(['Teleprompter', 'Record'])('keeps %s after the shoot', async (name) => {
+    await renderCard({ status: 'shot' })
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
   })
 })
 

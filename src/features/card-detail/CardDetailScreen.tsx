@@ -4,10 +4,10 @@ import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
 import { EmptyState } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { removeBlankSteps } from '@/domain/cards/steps'
-import { useCard } from '@/hooks/useCards'
 import type { RootScreenProps } from '@/navigation/routes'
-import { discardCardIfEmpty, getCards, updateCard } from '@/store/state/cardStore'
+import { discardCardIfEmpty, getCards, updateCard, useCardStore } from '@/store/state/cardStore'
 
+import { CardContext } from './CardContext'
 import { CardEditor } from './CardEditor'
 
 export function CardDetailScreen({
@@ -15,9 +15,12 @@ export function CardDetailScreen({
   route,
 }: RootScreenProps<'CardDetail'>): ReactElement {
   const { cardId, isNew = false } = route.params
+  const [initialCard] = useState(() => getCards().get(cardId))
   // A card that is deleted or discarded on leaving stays visible during the closing transition.
   const [closingCard, setClosingCard] = useState<VideoCard>()
-  const card = useCard(cardId) ?? closingCard
+  const snapshot = useCardStore((cards) =>
+    cards.has(cardId) ? (initialCard ?? cards.get(cardId)) : closingCard,
+  )
 
   useEffect(() => {
     return navigation.addListener('beforeRemove', () => {
@@ -31,7 +34,13 @@ export function CardDetailScreen({
     navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })
   }
 
-  if (card) return <CardEditor card={card} isNew={isNew} />
+  if (snapshot) {
+    return (
+      <CardContext value={snapshot}>
+        <CardEditor isNew={isNew} />
+      </CardContext>
+    )
+  }
   return (
     <Screen>
       <StackHeader />

@@ -28,7 +28,7 @@ function getStepTexts() {
 }
 
 describe('text fields', () => {
-  it.each(['Title', 'Hook', 'Step 1', 'Script', 'Caption'])(
+  it.each(['Title', 'Hook', 'Step 1', 'Script', 'Caption', 'Notes'])(
     'keeps an edit of %s after a restart',
     async (label) => {
       const services = await renderCard()
@@ -66,7 +66,13 @@ describe('text fields', () => {
 
     await changeText('Script', 'Six seven [hold up the bottle] eight nine ten')
 
-    expect(screen.getByText('0:04 · 10 words · hook takes 2 s')).toBeOnTheScreen()
+    expect(screen.getByText('0:04')).toBeOnTheScreen()
+  })
+
+  it('shows the word count and the duration of the hook', async () => {
+    await renderCard({ hook: 'One two three four five', script: 'Six seven' })
+
+    expect(screen.getByText('7 words · hook takes 2 s')).toBeOnTheScreen()
   })
 
   it('keeps a script past 2,000 characters and warns', async () => {
@@ -160,6 +166,14 @@ describe('steps', () => {
     expect(getStepTexts()).toEqual(['Before', 'After', 'Smile'])
   })
 
+  it('does not focus a new step before the list has positioned it', async () => {
+    await renderCard({ steps })
+
+    await pressButton('Add step')
+
+    expect(screen.getByLabelText('Step 3')).not.toHaveProp('autoFocus', true)
+  })
+
   it('adds a step below the current one on return', async () => {
     await renderCard({ steps })
 
@@ -183,7 +197,7 @@ describe('steps', () => {
 
     await user.press(screen.getByRole('checkbox', { name: 'Step 2 done' }))
 
-    expect(screen.getByRole('heading', { name: 'Steps · 1 of 2' })).toBeOnTheScreen()
+    expect(screen.getByText('1 of 2 steps')).toBeOnTheScreen()
   })
 
   it('removes the focused step', async () => {

@@ -1,63 +1,57 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import { useAnimatedRef } from 'react-native-reanimated'
 
 import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
-import { CARD_LIMITS, type VideoCard } from '@/domain/cards/card'
-import { ClipList } from '@/features/clips'
-import { setCardFields } from '@/store/state/cardStore'
+import { getCardTitle } from '@/domain/cards/card'
 import { spacing } from '@/theme'
 
+import { ActionBar } from './ActionBar'
+import { BrandPicker } from './BrandPicker'
 import { CardActions } from './CardActions'
-import { CardProperties } from './CardProperties'
+import { useCardSelector } from './CardContext'
 import { CoverEditor } from './CoverEditor'
-import { HashtagSection } from './HashtagSection'
+import { FilmSection } from './FilmSection'
+import { NotesSection } from './NotesSection'
+import { PostSection } from './PostSection'
 import { ScriptSection } from './ScriptSection'
-import { ShootBar } from './ShootBar'
-import { StepSection } from './StepSection'
-import { TextSection } from './TextSection'
 
-interface CardEditorProps {
-  card: VideoCard
-  isNew: boolean
-}
+/** The scroll offset at which the cover's title is out of view. */
+const TITLE_SCROLL_OFFSET = 44
 
 /**
- * Each input writes straight to the card store, so there is no draft to lose. A section receives
- * only its own fields, so a keystroke does not render the other sections.
+ * Each input writes straight to the card store, so there is no draft to lose. Each part reads its
+ * own fields through `CardContext`.
  */
-export function CardEditor({ card, isNew }: CardEditorProps): ReactElement {
+export function CardEditor({ isNew }: { isNew: boolean }): ReactElement {
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>()
-  const { id, title, hook, steps, script, caption, hashtags } = card
+  const [isScrolled, setIsScrolled] = useState(false)
+  const headerTitle = useCardSelector((card) => (isScrolled ? getCardTitle(card) : undefined))
 
   return (
     <Screen>
-      <StackHeader actions={<CardActions card={card} />} />
+      <StackHeader title={headerTitle} actions={<CardActions />} />
       <ScreenScrollView
         ref={scrollViewRef}
         bottomInset="floatingBar"
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
         contentContainerStyle={styles.content}
       >
-        <CoverEditor cardId={id} title={title} hook={hook} script={script} isNew={isNew} />
-        <CardProperties card={card} />
-        <StepSection cardId={id} steps={steps} scrollViewRef={scrollViewRef} />
-        <ScriptSection cardId={id} script={script} />
-        <TextSection
-          title="Caption"
-          placeholder="The text that goes under your video"
-          value={caption}
-          limit={CARD_LIMITS.caption}
-          onChangeText={(text) => setCardFields(id, { caption: text })}
-        />
-        <HashtagSection cardId={id} hashtags={hashtags} />
-        <ClipList cardId={id} />
+        <CoverEditor isNew={isNew} />
+        <ScriptSection />
+        <FilmSection scrollViewRef={scrollViewRef} />
+        <PostSection />
+        <NotesSection />
+        <BrandPicker />
       </ScreenScrollView>
-      <ShootBar cardId={id} />
+      <ActionBar />
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs },
+  content: { gap: spacing.md },
 })

@@ -1,47 +1,67 @@
 import type { ReactElement } from 'react'
-import { Text as NativeText } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { CARD_LIMITS } from '@/domain/cards/card'
-import { setScript } from '@/domain/cards/status'
+import { Surface, Text } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
 import { formatDuration } from '@/domain/dates'
-import { splitDirections } from '@/domain/script/directions'
-import { estimateSpeechDurationSec } from '@/domain/script/speechDuration'
-import { updateCard } from '@/store/state/cardStore'
-import { useTheme } from '@/theme'
+import {
+  countSpokenWords,
+  estimateCardDurationSec,
+  estimateSpeechDurationSec,
+} from '@/domain/script/speechDuration'
+import { getSpokenText } from '@/domain/script/spokenText'
+import { formatCount } from '@/domain/text'
+import { spacing } from '@/theme'
 
-import { TextSection } from './TextSection'
+import { useCardSelector } from './CardContext'
+import { EditorSection } from './EditorSection'
+import { LengthWarning } from './LengthWarning'
+import { ScriptField } from './ScriptField'
 
-export function ScriptSection({
-  cardId,
-  script,
-}: {
-  cardId: string
-  script: string
-}): ReactElement {
-  const durationSec = estimateSpeechDurationSec(script)
-  // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
-  const canHighlight = script.length <= CARD_LIMITS.script
-
+export function ScriptSection(): ReactElement {
   return (
-    <TextSection
-      title="Script"
-      titleDetail={durationSec > 0 ? formatDuration(durationSec) : undefined}
-      placeholder="What you say after the hook. Put directions in [square brackets]; they take no time."
-      value={script}
-      limit={CARD_LIMITS.script}
-      highlightedValue={canHighlight ? <HighlightedScript script={script} /> : undefined}
-      onChangeText={(text) => updateCard(cardId, (card) => setScript(card, text))}
-    />
+    <EditorSection title="Script" detail={<SpeakingTime />}>
+      <Surface padding={0}>
+        <ScriptField />
+        <WordCount />
+        <LengthWarning field="script" />
+      </Surface>
+    </EditorSection>
   )
 }
 
-/** Native `Text` spans inherit the type of their parent, so the lines wrap as in the input. */
-function HighlightedScript({ script }: { script: string }): ReactElement[] {
-  const { colors } = useTheme()
+function SpeakingTime(): ReactElement | null {
+  const durationSec = useCardSelector((card) => Math.round(estimateCardDurationSec(card)))
 
-  return splitDirections(script).map(({ text, isDirection }, index) => (
-    <NativeText key={index} style={isDirection && { color: colors.warning }}>
-      {text}
-    </NativeText>
-  ))
+  if (durationSec === 0) return null
+  return (
+    <Text variant="subhead" color="textSecondary">
+      {formatDuration(durationSec)}
+    </Text>
+  )
 }
+
+function WordCount(): ReactElement | null {
+  const summary = useCardSelector(formatWordCount)
+
+  if (summary === null) return null
+  return (
+    <Text variant="footnote" color="textSecondary" style={styles.wordCount}>
+      {summary}
+    </Text>
+  )
+}
+
+/** Returns "80 words · hook takes 2 s", or `null` when nothing is spoken. */
+function formatWordCount(card: VideoCard): string | null {
+  const wordCount = countSpokenWords(getSpokenText(card))
+  if (wordCount === 0) return null
+  const hookDurationSec = estimateSpeechDurationSec(card.hook)
+  const parts = [formatCount(wordCount, 'word')]
+  if (hookDurationSec > 0) parts.push(`hook takes ${Math.max(1, Math.round(hookDurationSec))} s`)
+  return parts.join(' · ')
+}
+
+const styles = StyleSheet.create({
+  wordCount: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+})

@@ -21,10 +21,12 @@ import {
   setStepText,
   toggleStep,
 } from '@/domain/cards/steps'
-import { updateCard, useCardStore } from '@/store/state/cardStore'
+import { updateCard } from '@/store/state/cardStore'
 import { radii, sizes, spacing, useTheme } from '@/theme'
 
+import { useCardField, useCardSelector } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { useFocusWhenPositioned } from './useFocusWhenPositioned'
 
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
@@ -32,7 +34,6 @@ const MOVE_ACTIONS = [
 ]
 
 interface StepItemProps {
-  cardId: string
   step: Step
   /** Whether this step was added or focused last. It then has a Remove button. */
   isSelected: boolean
@@ -41,19 +42,20 @@ interface StepItemProps {
 }
 
 export function StepItem({
-  cardId,
   step: listedStep,
   isSelected,
   onSelect,
   onAddStep,
 }: StepItemProps): ReactElement {
   const { colors } = useTheme()
+  const cardId = useCardField('id')
   const { id } = listedStep
   // Sortable passes props one render late, and a late `value` moves the cursor to the end.
-  const step = useCardStore(
-    (cards) => cards.get(cardId)?.steps.find((storedStep) => storedStep.id === id) ?? listedStep,
+  const step = useCardSelector(
+    (card) => card.steps.find((storedStep) => storedStep.id === id) ?? listedStep,
   )
   const stepNumber = step.order + 1
+  const inputRef = useFocusWhenPositioned(id, isSelected && isBlankStep(step))
 
   function toggleDone(): void {
     triggerHaptic('selection')
@@ -88,7 +90,7 @@ export function StepItem({
 
   return (
     <View style={[styles.item, { backgroundColor: colors.surface }]}>
-      {step.order > 0 && <Divider />}
+      <Divider />
       <View style={styles.row}>
         <Touchable
           role="checkbox"
@@ -100,11 +102,11 @@ export function StepItem({
           <CheckMark checked={step.done} />
         </Touchable>
         <CardTextInput
+          ref={inputRef}
           aria-label={`Step ${stepNumber}`}
           placeholder="Describe the shot"
           value={step.text}
           maxLength={EDITOR_LIMITS.stepLength}
-          autoFocus={isSelected && isBlankStep(step)}
           enterKeyHint="next"
           variant="subhead"
           color={step.done ? 'textSecondary' : 'text'}

@@ -9,12 +9,17 @@ import { useServices } from '@/services/ServicesContext'
 const CONFIRMATION_LABEL = 'Copied'
 const CONFIRMATION_DURATION_MS = 2500
 
-interface CopyButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+interface CopyButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'size' | 'style'> {
   text: string
 }
 
 /** Confirms in its own label, because a toast would cover the rows beneath it. */
-export function CopyButton({ text, label, variant }: CopyButtonProps): ReactElement {
+export function CopyButton({
+  text,
+  label,
+  size = 'small',
+  ...props
+}: CopyButtonProps): ReactElement {
   const { sharing } = useServices()
   const showError = useShowError()
   const { mutate, isSuccess, reset } = useMutation({
@@ -34,11 +39,11 @@ export function CopyButton({ text, label, variant }: CopyButtonProps): ReactElem
 
   return (
     <Button
-      size="small"
-      variant={variant}
+      size={size}
       label={isSuccess ? CONFIRMATION_LABEL : label}
       icon={isSuccess ? 'check' : 'copy'}
       onPress={() => mutate()}
+      {...props}
     />
   )
 }

@@ -1,1 +1,2 @@
+export { CopyCaptionButton } from './CopyCaptionButton'
 export { ExportSheet } from './ExportSheet'

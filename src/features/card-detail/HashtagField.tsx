@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
-import { Chip, Divider, FieldError, SectionTitle, Surface } from '@/components/ui'
+import { FieldError, Text, Touchable } from '@/components/ui'
 import { CARD_LIMITS } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { addHashtags } from '@/domain/cards/hashtags'
 import { formatCount } from '@/domain/text'
 import { setCardFields } from '@/store/state/cardStore'
-import { spacing } from '@/theme'
+import { sizes, spacing } from '@/theme'
 
+import { useCardField } from './CardContext'
 import { CardTextInput } from './CardTextInput'
 
 const REJECTION_MESSAGES = {
@@ -16,16 +17,13 @@ const REJECTION_MESSAGES = {
   tooLong: `Keep each within ${EDITOR_LIMITS.hashtagLength} characters.`,
 }
 
-interface HashtagSectionProps {
-  cardId: string
-  hashtags: string[]
-}
-
 /**
  * The hashtags in the input are saved on each keystroke, after those shown as chips. They become
  * chips only on return or blur, because changing the text while typing breaks IME composition.
  */
-export function HashtagSection({ cardId, hashtags }: HashtagSectionProps): ReactElement {
+export function HashtagField(): ReactElement {
+  const cardId = useCardField('id')
+  const hashtags = useCardField('hashtags')
   const [draft, setDraft] = useState<{ chips: string[]; text: string } | null>(null)
   const { chips, text } = draft ?? { chips: hashtags, text: '' }
   const { rejected } = addHashtags(chips, text)
@@ -50,49 +48,45 @@ export function HashtagSection({ cardId, hashtags }: HashtagSectionProps): React
   }
 
   return (
-    <View>
-      <SectionTitle
-        title="Hashtags"
-        trailing={`${hashtags.length} / ${CARD_LIMITS.hashtagCount}`}
+    <>
+      {chips.length > 0 && (
+        <View style={styles.chips}>
+          {chips.map((hashtag, index) => (
+            <Touchable
+              key={index}
+              aria-label={`Remove ${hashtag}`}
+              onPress={() => removeChip(hashtag)}
+              style={styles.chip}
+            >
+              <Text variant="subheadStrong" color="accent" numberOfLines={1} style={styles.label}>
+                {hashtag}
+              </Text>
+              <Text color="textSecondary">×</Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+      <CardTextInput
+        aria-label="Add hashtags"
+        placeholder="Type or paste hashtags"
+        value={text}
+        variant="subhead"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={(nextText) => saveDraft(chips, nextText)}
+        onSubmitEditing={handleSubmit}
+        onBlur={convertTextToChips}
+        style={[styles.input, chips.length > 0 && styles.inputBelowChips]}
       />
-      <Surface padding={0}>
-        {chips.length > 0 && (
-          <>
-            <View style={styles.chips}>
-              {chips.map((hashtag, index) => (
-                <Chip
-                  key={index}
-                  label={hashtag}
-                  aria-label={`Remove ${hashtag}`}
-                  trailingIcon="x"
-                  onPress={() => removeChip(hashtag)}
-                />
-              ))}
-            </View>
-            <Divider />
-          </>
-        )}
-        <CardTextInput
-          aria-label="Add hashtags"
-          placeholder="Type or paste hashtags"
-          value={text}
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="done"
-          onChangeText={(nextText) => saveDraft(chips, nextText)}
-          onSubmitEditing={handleSubmit}
-          onBlur={convertTextToChips}
-          style={styles.input}
-        />
-        {rejected[0] && (
-          <View style={styles.error}>
-            <FieldError
-              message={`${formatCount(rejected.length, 'hashtag')} not added. ${REJECTION_MESSAGES[rejected[0].reason]}`}
-            />
-          </View>
-        )}
-      </Surface>
-    </View>
+      {rejected[0] && (
+        <View style={styles.error}>
+          <FieldError
+            message={`${formatCount(rejected.length, 'hashtag')} not added. ${REJECTION_MESSAGES[rejected[0].reason]}`}
+          />
+        </View>
+      )}
+    </>
   )
 }
 
@@ -100,10 +94,20 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.xs,
   },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+  },
+  label: { flexShrink: 1 },
   input: { padding: spacing.lg },
+  inputBelowChips: { paddingTop: spacing.sm },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 })

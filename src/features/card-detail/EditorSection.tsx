@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui'
+import { sizes, spacing } from '@/theme'
+
+interface EditorSectionProps {
+  title: string
+  /** Secondary text that follows the title. */
+  detail?: ReactNode
+  /** A button at the end of the title's row. It moves below the title when both do not fit. */
+  action?: ReactNode
+  children: ReactNode
+}
+
+export function EditorSection({
+  title,
+  detail,
+  action,
+  children,
+}: EditorSectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {detail}
+        </View>
+        {action}
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+  },
+  titles: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+})

@@ -1,0 +1,93 @@
+import { randomUUID } from 'expo-crypto'
+import { useState, type ReactElement } from 'react'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
+import type { AnimatedRef } from 'react-native-reanimated'
+import Sortable from 'react-native-sortables'
+
+import { Button, showToast, Surface, Text, triggerHaptic } from '@/components/ui'
+import { EDITOR_LIMITS } from '@/domain/cards/editing'
+import { insertStep, isBlankStep, moveStep } from '@/domain/cards/steps'
+import { formatCount } from '@/domain/text'
+import { ClipList } from '@/features/clips'
+import { updateCard } from '@/store/state/cardStore'
+
+import { useCardField } from './CardContext'
+import { EditorSection } from './EditorSection'
+import { ShootDateItem } from './ShootDateItem'
+import { StepItem } from './StepItem'
+
+interface FilmSectionProps {
+  /** Scrolls when a step is dragged to its edge. */
+  scrollViewRef: AnimatedRef<KeyboardAwareScrollViewRef>
+}
+
+/** The shoot date, the steps and the takes. */
+export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
+  const cardId = useCardField('id')
+  const steps = useCardField('steps')
+  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
+  const writtenSteps = steps.filter((step) => !isBlankStep(step))
+  const doneCount = writtenSteps.filter((step) => step.done).length
+
+  function addStep(index: number): void {
+    if (steps.length >= EDITOR_LIMITS.stepCount) {
+      showToast({
+        tone: 'warning',
+        message: `A card holds up to ${EDITOR_LIMITS.stepCount} steps.`,
+      })
+      return
+    }
+    const step = { id: randomUUID(), text: '', done: false, order: index }
+    updateCard(cardId, (card) => insertStep(card, step))
+    setSelectedStepId(step.id)
+  }
+
+  return (
+    <EditorSection
+      title="Film"
+      detail={
+        writtenSteps.length > 0 && (
+          <Text variant="subhead" color="textSecondary">
+            {`${doneCount} of ${formatCount(writtenSteps.length, 'step')}`}
+          </Text>
+        )
+      }
+      action={
+        <Button
+          label="Add step"
+          variant="plain"
+          size="small"
+          onPress={() => addStep(steps.length)}
+        />
+      }
+    >
+      <Surface padding={0}>
+        <ShootDateItem />
+        {steps.length > 0 && (
+          <Sortable.Grid
+            data={steps}
+            renderItem={({ item: step }) => (
+              <StepItem
+                step={step}
+                isSelected={step.id === selectedStepId}
+                onSelect={setSelectedStepId}
+                onAddStep={addStep}
+              />
+            )}
+            customHandle
+            scrollableRef={scrollViewRef}
+            overDrag="vertical"
+            dragActivationDelay={0}
+            enableActiveItemSnap={false}
+            activeItemScale={1.02}
+            onDragStart={() => triggerHaptic('impact')}
+            onDragEnd={({ key, toIndex }) =>
+              updateCard(cardId, (card) => moveStep(card, key, toIndex))
+            }
+          />
+        )}
+      </Surface>
+      <ClipList cardId={cardId} />
+    </EditorSection>
+  )
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Surface } from '@/components/ui'
+import { updateCard } from '@/store/state/cardStore'
+import { spacing } from '@/theme'
+
+import { useCardField } from './CardContext'
+import { CardTextInput } from './CardTextInput'
+import { EditorSection } from './EditorSection'
+
+export function NotesSection(): ReactElement {
+  return (
+    <EditorSection title="Notes">
+      <Surface padding={0}>
+        <NotesField />
+      </Surface>
+    </EditorSection>
+  )
+}
+
+function NotesField(): ReactElement {
+  const cardId = useCardField('id')
+  const notes = useCardField('notes')
+
+  return (
+    <CardTextInput
+      aria-label="Notes"
+      placeholder="Music, on-screen text, props. Notes aren’t spoken or posted."
+      value={notes}
+      variant="subhead"
+      onChangeText={(text) => updateCard(cardId, (card) => ({ ...card, notes: text }))}
+      style={styles.notes}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  notes: { minHeight: 72, padding: spacing.lg },
+})

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { ListGroup } from '@/components/ui'
+import { setCardFields } from '@/store/state/cardStore'
+import { spacing } from '@/theme'
+
+import { useCardField } from './CardContext'
+import { CardTextInput } from './CardTextInput'
+import { EditorSection } from './EditorSection'
+import { HashtagField } from './HashtagField'
+import { LengthWarning } from './LengthWarning'
+
+export function PostSection(): ReactElement {
+  return (
+    <EditorSection title="Post">
+      <ListGroup>
+        <CaptionField />
+        <HashtagField />
+      </ListGroup>
+    </EditorSection>
+  )
+}
+
+function CaptionField(): ReactElement {
+  const cardId = useCardField('id')
+  const caption = useCardField('caption')
+
+  return (
+    <>
+      <CardTextInput
+        aria-label="Caption"
+        placeholder="Caption: the text that goes under your video"
+        value={caption}
+        onChangeText={(text) => setCardFields(cardId, { caption: text })}
+        style={styles.caption}
+      />
+      <LengthWarning field="caption" />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  caption: { minHeight: 80, padding: spacing.lg, lineHeight: 24 },
+})

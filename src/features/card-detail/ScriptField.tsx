@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from 'react'
+import { Text as NativeText, StyleSheet, View } from 'react-native'
+
+import { Text } from '@/components/ui'
+import { CARD_LIMITS } from '@/domain/cards/card'
+import { setScript } from '@/domain/cards/status'
+import { splitDirections } from '@/domain/script/directions'
+import { updateCard } from '@/store/state/cardStore'
+import { setOpacity, spacing, useTheme } from '@/theme'
+
+import { useCardField } from './CardContext'
+import { CardTextInput } from './CardTextInput'
+
+/** The script's input. While it is not focused, a highlighted copy is drawn over it. */
+export function ScriptField(): ReactElement {
+  const { colors } = useTheme()
+  const cardId = useCardField('id')
+  const script = useCardField('script')
+  const [isFocused, setIsFocused] = useState(false)
+  // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
+  const isHighlighted = !isFocused && script.length <= CARD_LIMITS.script
+
+  return (
+    <>
+      <CardTextInput
+        aria-label="Script"
+        placeholder="What you say after the hook. Put directions in [square brackets]; they take no time."
+        value={script}
+        color={isHighlighted ? setOpacity(colors.text, 0) : 'text'}
+        onChangeText={(text) => updateCard(cardId, (card) => setScript(card, text))}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.text}
+      />
+      {isHighlighted && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.highlight]}>
+          <Text textBreakStrategy="simple" style={styles.text}>
+            <HighlightedScript script={script} />
+          </Text>
+        </View>
+      )}
+    </>
+  )
+}
+
+/** Native `Text` spans inherit the type of their parent, so the lines wrap as in the input. */
+function HighlightedScript({ script }: { script: string }): ReactElement[] {
+  const { colors } = useTheme()
+
+  return splitDirections(script).map(({ text, isDirection }, index) => (
+    <NativeText key={index} style={isDirection && { color: colors.warning }}>
+      {text}
+    </NativeText>
+  ))
+}
+
+const styles = StyleSheet.create({
+  text: { minHeight: 100, padding: spacing.lg, paddingBottom: spacing.md, lineHeight: 24 },
+  highlight: { pointerEvents: 'none' },
+})
