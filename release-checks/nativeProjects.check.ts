@@ -130,7 +130,7 @@ describe('expo prebuild', () => {
   it('embeds API_BASE_URL from .env in a build that inherits no shell variable', () => {
     cpSync('.env.example', path.join(projectDirectory, '.env'))
     // Xcode and Gradle run this script to write the configuration that the app reads.
-    const scriptPath = require.resolve('expo-constants/scripts/getAppConfig.js')
+    const scriptPath = 'node_modules/expo-constants/scripts/getAppConfig.js'
 
     execFileSync(process.execPath, [scriptPath], {
       cwd: projectDirectory,

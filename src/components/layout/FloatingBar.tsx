@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native'
 
 import { useBottomOffset } from '@/components/ui'
-import { radii, setOpacity, sizes, spacing, useContentWidth, useTheme } from '@/theme'
+import { contentColumn, radii, setOpacity, sizes, spacing, useTheme } from '@/theme'
 
 // Android blurs by redrawing the screen behind the bar on every frame, so its bar is opaque.
 const HAS_BLUR = Platform.OS !== 'android'
@@ -13,7 +13,6 @@ const HAS_BLUR = Platform.OS !== 'android'
 export function FloatingBar({ style, children, ...props }: ViewProps): ReactElement {
   const { colors, colorScheme, shadows } = useTheme()
   const bottom = useBottomOffset()
-  const width = useContentWidth() - 2 * spacing.gutter
   const backgroundColor = HAS_BLUR ? colors.floatingBar : setOpacity(colors.floatingBar, 1)
   const [, , fadeColor] = colors.backgroundGradient
 
@@ -24,23 +23,25 @@ export function FloatingBar({ style, children, ...props }: ViewProps): ReactElem
         locations={[0, 0.8]}
         style={[styles.fade, { height: bottom + sizes.floatingBar }]}
       />
-      <View style={[styles.bar, { bottom, width, boxShadow: shadows.floating }, style]} {...props}>
-        {HAS_BLUR && (
-          <BlurView
-            tint={colorScheme}
-            intensity={60}
-            style={[StyleSheet.absoluteFill, styles.layer]}
+      <View style={[styles.container, { bottom }]}>
+        <View style={[styles.bar, { boxShadow: shadows.floating }, style]} {...props}>
+          {HAS_BLUR && (
+            <BlurView
+              tint={colorScheme}
+              intensity={60}
+              style={[StyleSheet.absoluteFill, styles.layer]}
+            />
+          )}
+          <View
+            style={[
+              StyleSheet.absoluteFill,
+              styles.layer,
+              styles.fill,
+              { backgroundColor, borderColor: colors.surfaceBorder },
+            ]}
           />
-        )}
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.layer,
-            styles.fill,
-            { backgroundColor, borderColor: colors.surfaceBorder },
-          ]}
-        />
-        {children}
+          {children}
+        </View>
       </View>
     </>
   )
@@ -49,9 +50,13 @@ export function FloatingBar({ style, children, ...props }: ViewProps): ReactElem
 const styles = StyleSheet.create({
   // Fades out the content that scrolls past the bar.
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-  bar: {
+  container: {
+    ...contentColumn,
     position: 'absolute',
-    alignSelf: 'center',
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  bar: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

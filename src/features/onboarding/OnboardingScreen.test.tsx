@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { getLocales } from 'expo-localization'
-import { initialWindowMetrics } from 'react-native-safe-area-context'
+import { Dimensions } from 'react-native'
 
 import { launchApp, openTab, pressButton, restartApp, user } from '@test/renderApp'
 
 function swipeToPage(pageIndex: number) {
-  const contentOffset = { x: pageIndex * initialWindowMetrics.frame.width, y: 0 }
+  const contentOffset = { x: pageIndex * Dimensions.get('window').width, y: 0 }
   fireEvent.scroll(screen.getByLabelText('Introduction'), { nativeEvent: { contentOffset } })
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react'
 import {
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native'
@@ -11,7 +12,7 @@ import { Screen, StickyFooter } from '@/components/layout'
 import { Button } from '@/components/ui'
 import { RestoreBackupButton } from '@/features/backup'
 import { updatePreferences } from '@/store/state/preferencesStore'
-import { spacing, useContentWidth } from '@/theme'
+import { spacing } from '@/theme'
 
 import { IdeasIllustration } from './IdeasIllustration'
 import { OnboardingPanel, type PanelContent } from './OnboardingPanel'
@@ -45,7 +46,7 @@ export function OnboardingScreen(): ReactElement {
   const pagerRef = useRef<ScrollView>(null)
   // The destination of the running scroll animation, during which `pageIndex` is out of date.
   const targetIndexRef = useRef<number | null>(null)
-  const pageWidth = useContentWidth()
+  const [pageWidth, setPageWidth] = useState(useWindowDimensions().width)
   const [pageIndex, setPageIndex] = useState(0)
   const isMotionReduced = useReducedMotion()
   const isLastPage = pageIndex === PANELS.length - 1
@@ -88,6 +89,7 @@ export function OnboardingScreen(): ReactElement {
         scrollEventThrottle={16}
         onScroll={updatePageIndex}
         onScrollBeginDrag={clearTargetIndex}
+        onLayout={(event) => setPageWidth(event.nativeEvent.layout.width)}
       >
         {PANELS.map((panel, index) => (
           <OnboardingPanel

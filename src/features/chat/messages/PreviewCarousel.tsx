@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaFrame } from 'react-native-safe-area-context'
 
 import type { ChatMessage } from '@/domain/chat/message'
-import { spacing, useContentWidth } from '@/theme'
+import { spacing } from '@/theme'
 
 import { PreviewCard } from './PreviewCard'
 
+const MAX_CARD_WIDTH = 360
+
 /** The cards of one reply side by side, so that the whole reply fits on the screen. */
 export function PreviewCarousel({ message }: { message: ChatMessage }): ReactElement {
+  const { width } = useSafeAreaFrame()
   // Narrower than the gutter allows, so that the edge of the next card is visible.
-  const cardWidth = useContentWidth() - 2 * spacing.gutter - spacing.xxl
+  const cardWidth = Math.min(width - 2 * spacing.gutter - spacing.xxl, MAX_CARD_WIDTH)
 
   return (
     <ScrollView
