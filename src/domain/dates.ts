@@ -25,6 +25,8 @@ export interface DateFormatter {
   formatLongDate: (date: Date, now: Date) => string
   /** "Tuesday 12 January", with the year when it differs from the year of `now`. */
   formatWeekdayDate: (date: Date, now: Date) => string
+  /** "Today", "Tomorrow" or "Tue 12 Jan" */
+  formatDay: (date: Date, now: Date) => string
   /** "Today, 16:30", "Tomorrow, 09:00" or "Tue 12 Jan, 09:00" */
   formatDateTime: (date: Date, now: Date) => string
   /** "Tuesday 12 January 2027, 09:00", for text that is read outside the app. */
@@ -61,11 +63,15 @@ export function createDateFormatter({ hourCycle, isMonthFirst }: DateSettings): 
     return `${format(date, 'EEEE')} ${formatLongDate(date, now)}`
   }
 
-  function formatDateTime(date: Date, now: Date): string {
-    const dayLabel =
+  function formatDay(date: Date, now: Date): string {
+    return (
       RELATIVE_DAY_LABELS.get(differenceInCalendarDays(date, now)) ??
       `${format(date, 'EEE')} ${formatShortDate(date, now)}`
-    return `${dayLabel}, ${formatTime(date)}`
+    )
+  }
+
+  function formatDateTime(date: Date, now: Date): string {
+    return `${formatDay(date, now)}, ${formatTime(date)}`
   }
 
   function formatAbsoluteDateTime(date: Date): string {
@@ -77,6 +83,7 @@ export function createDateFormatter({ hourCycle, isMonthFirst }: DateSettings): 
     formatShortDate,
     formatLongDate,
     formatWeekdayDate,
+    formatDay,
     formatDateTime,
     formatAbsoluteDateTime,
   }

@@ -24,6 +24,7 @@ export const {
   formatShortDate,
   formatLongDate,
   formatWeekdayDate,
+  formatDay,
   formatDateTime,
   formatAbsoluteDateTime,
 } = createDateFormatter(dateSettings)

@@ -34,6 +34,14 @@ export function getQuickDays(now: Date): QuickDay[] {
   ]
 }
 
+export function getRecentDays(now: Date): QuickDay[] {
+  const today = startOfDay(now)
+  return [
+    { label: 'Today', day: today },
+    { label: 'Yesterday', day: addDays(today, -1) },
+  ]
+}
+
 /** Returns the local hour and minute of `time` on the local day of `day`. */
 export function combineDayAndTime(day: Date, time: Date): Date {
   return set(startOfDay(day), { hours: time.getHours(), minutes: time.getMinutes() })
@@ -48,6 +56,12 @@ export function moveToDay(time: Date, day: Date, now: Date): Date {
     roundingMethod: 'ceil',
   })
   return min([nextHour, startOfMinute(endOfDay(now))])
+}
+
+/** Keeps the time of day, unless it is still to come today: then it returns `now`. */
+export function moveToPastDay(time: Date, day: Date, now: Date): Date {
+  const movedTime = combineDayAndTime(day, time)
+  return isSameDay(day, now) ? min([movedTime, now]) : movedTime
 }
 
 export function moveToTomorrow(time: Date, now: Date): Date {

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, Text } from '@/components/ui'
+import { Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
 import { groupCardsByDay } from '@/domain/planning/agenda'
 import { combineDayAndTime } from '@/domain/planning/shootTime'
 import { formatTime, formatWeekdayDate } from '@/services/locale'
-import { useServices } from '@/services/ServicesContext'
 import { spacing, useIsLargeText } from '@/theme'
+
+import { TimeButton } from './TimeButton'
 
 interface TimeFieldProps {
   value: Date
@@ -19,7 +20,6 @@ interface TimeFieldProps {
 }
 
 export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps): ReactElement {
-  const { TimePicker } = useServices()
   const detailLineCount = useIsLargeText() ? 3 : 1
 
   return (
@@ -30,19 +30,7 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
           {formatOtherShoots(otherCards, value)}
         </Text>
       </View>
-      <TimePicker
-        value={value}
-        onChange={(time) => onChange(combineDayAndTime(value, time))}
-        renderButton={(openPicker) => (
-          <Button
-            label={formatTime(value)}
-            aria-label={`Time, ${formatTime(value)}`}
-            variant="secondary"
-            size="small"
-            onPress={openPicker}
-          />
-        )}
-      />
+      <TimeButton value={value} onChange={(time) => onChange(combineDayAndTime(value, time))} />
     </View>
   )
 }

@@ -29,6 +29,15 @@ export function updateBrand(brand: BrandProfile, fields: BrandFields): void {
   putRecords(useBrandStore, [{ ...brand, ...fields, updatedAt: new Date().toISOString() }])
 }
 
+export function setPostingSchedule(
+  brandId: string,
+  postingSchedule: BrandProfile['postingSchedule'],
+): void {
+  const brand = useBrandStore.getState().get(brandId)
+  if (brand === undefined || brand.postingSchedule === postingSchedule) return
+  putRecords(useBrandStore, [{ ...brand, postingSchedule, updatedAt: new Date().toISOString() }])
+}
+
 /** Deletes a brand with its cards, clips and messages. */
 export function deleteBrand(brandId: string): void {
   deleteCards((card) => card.brandId === brandId)

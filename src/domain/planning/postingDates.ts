@@ -1,0 +1,75 @@
+import { addDays } from 'date-fns/addDays'
+import { set } from 'date-fns/set'
+import { startOfDay } from 'date-fns/startOfDay'
+
+import type { BrandProfile } from '@/domain/brands/brand'
+import type { VideoCard } from '@/domain/cards/card'
+import { toDayKey } from '@/domain/dates'
+import { compareStrings } from '@/domain/text'
+
+export type PostingSchedule = NonNullable<BrandProfile['postingSchedule']>
+
+/** A card that has a posting date and is neither published nor archived. */
+export interface PendingPost extends VideoCard {
+  postAt: string
+}
+
+export function isPlannable({ status }: VideoCard): boolean {
+  return status !== 'published' && status !== 'archived'
+}
+
+export function isPendingPost(card: VideoCard): card is PendingPost {
+  return card.postAt !== null && isPlannable(card)
+}
+
+/** Returns the pending posts, earliest first. */
+export function getPendingPosts(cards: readonly VideoCard[]): PendingPost[] {
+  return cards
+    .filter(isPendingPost)
+    .sort((a, b) => compareStrings(a.postAt, b.postAt) || compareStrings(a.id, b.id))
+}
+
+/** A post is late from the day after its posting date. */
+export function isPostLate({ postAt }: PendingPost, now: Date): boolean {
+  return new Date(postAt) < startOfDay(now)
+}
+
+/** Returns when the card was published or is to be posted. An archived card has no such time. */
+export function getPostTime(card: VideoCard): string | null {
+  if (card.status === 'published') return card.publishedAt
+  return isPendingPost(card) ? card.postAt : null
+}
+
+export function getNextDayStart(date: Date | string): Date {
+  return startOfDay(addDays(date, 1))
+}
+
+/** Returns the day keys on which the brand posts a card other than `excludedCards`. */
+export function getOccupiedDays(
+  brandId: string,
+  allCards: readonly VideoCard[],
+  excludedCards: readonly VideoCard[],
+): ReadonlySet<string> {
+  const excludedIds = new Set(excludedCards.map((card) => card.id))
+  return new Set(
+    allCards
+      .filter((card) => card.brandId === brandId && !excludedIds.has(card.id))
+      .flatMap((card) => getPostTime(card) ?? [])
+      .map((postTime) => toDayKey(new Date(postTime))),
+  )
+}
+
+/** Returns the schedule's first time from `earliestTime` on whose day is not in `occupiedDays`. */
+export function findPostingTime(
+  earliestTime: Date,
+  { weekdays, hours, minutes }: PostingSchedule,
+  occupiedDays: ReadonlySet<string>,
+): Date {
+  if (weekdays.length === 0) throw new RangeError('weekdays must not be empty')
+
+  for (let day = startOfDay(earliestTime); ; day = getNextDayStart(day)) {
+    if (!weekdays.includes(day.getDay()) || occupiedDays.has(toDayKey(day))) continue
+    const time = set(day, { hours, minutes })
+    if (time >= earliestTime) return time
+  }
+}

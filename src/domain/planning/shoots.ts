@@ -1,0 +1,91 @@
+import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import { scheduleCard } from '@/domain/cards/status'
+import { isPartlyFilmed, type ClipCounts } from '@/domain/clips/filmingProgress'
+import { compareStrings } from '@/domain/text'
+
+export interface DatedCard extends VideoCard {
+  scheduledAt: string
+}
+
+/** The cards of one brand that have the same `scheduledAt`. It is derived, never stored. */
+export interface Shoot {
+  id: string
+  brandId: string
+  scheduledAt: string
+  /** In the planned order. */
+  cards: [DatedCard, ...DatedCard[]]
+}
+
+export interface ShootSettings {
+  scheduledAt: Date
+  /** Each card keeps its own reminder when this is undefined. */
+  reminderOffsetMin?: VideoCard['reminderOffsetMin']
+}
+
+export function hasShootDate(card: VideoCard): card is DatedCard {
+  return card.scheduledAt !== null && card.status !== 'archived'
+}
+
+export function needsFilming(card: VideoCard, clipCounts: ClipCounts): boolean {
+  return isUnshot(card) || isPartlyFilmed(card, clipCounts)
+}
+
+export function getShootId({ brandId, scheduledAt }: DatedCard): string {
+  return `${brandId}-${scheduledAt}`
+}
+
+/** A total order, so that every screen and the widget select the same next card. */
+export function compareByShoot(a: DatedCard, b: DatedCard): number {
+  return (
+    compareStrings(a.scheduledAt, b.scheduledAt) ||
+    compareStrings(a.brandId, b.brandId) ||
+    a.shootOrder - b.shootOrder ||
+    compareStrings(a.createdAt, b.createdAt) ||
+    compareStrings(a.id, b.id)
+  )
+}
+
+/** Returns the shoots of the unarchived `cards`, earliest first. */
+export function groupShoots(cards: readonly VideoCard[]): Shoot[] {
+  const shoots: Shoot[] = []
+  for (const card of cards.filter(hasShootDate).sort(compareByShoot)) {
+    const id = getShootId(card)
+    const lastShoot = shoots.at(-1)
+    if (lastShoot?.id === id) lastShoot.cards.push(card)
+    else shoots.push({ id, brandId: card.brandId, scheduledAt: card.scheduledAt, cards: [card] })
+  }
+  return shoots
+}
+
+/** Schedules `cards` in their order, after those of `allCards` that already have the same time. */
+export function scheduleShoot(
+  cards: readonly VideoCard[],
+  { scheduledAt, reminderOffsetMin }: ShootSettings,
+  allCards: readonly VideoCard[],
+  now: Date,
+): VideoCard[] {
+  const firstOrder = getFirstOrder(cards, scheduledAt.toISOString(), allCards)
+
+  return cards.map((card, index) => {
+    const offsetMin = reminderOffsetMin === undefined ? card.reminderOffsetMin : reminderOffsetMin
+    return {
+      ...scheduleCard(card, scheduledAt, offsetMin),
+      reminderSetAt: now.toISOString(),
+      shootOrder: firstOrder + index,
+    }
+  })
+}
+
+function getFirstOrder(
+  cards: readonly VideoCard[],
+  scheduledAt: string,
+  allCards: readonly VideoCard[],
+): number {
+  // A single card that stays in its shoot keeps its position.
+  if (cards.length === 1 && cards[0]?.scheduledAt === scheduledAt) return cards[0].shootOrder
+
+  const cardIds = new Set(cards.map((card) => card.id))
+  return allCards
+    .filter((card) => card.scheduledAt === scheduledAt && !cardIds.has(card.id))
+    .reduce((order, card) => Math.max(order, card.shootOrder + 1), 0)
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button, ChipGroup, Sheet, Text } from '@/components/ui'
+import { formatCount } from '@/domain/text'
+import { useNow } from '@/hooks/useNow'
+import { useBrandStore } from '@/store/state/brandStore'
+import { spacing } from '@/theme'
+
+import { FilmSection } from './FilmSection'
+import { PlannedCardList } from './PlannedCardList'
+import { PostSection } from './PostSection'
+import { usePlans } from './usePlans'
+
+interface PlanSheetProps {
+  /** Cards without a date are planned in this order. */
+  cardIds: readonly string[]
+  onClose: () => void
+  /** Called before `onClose` when the plan is saved. */
+  onSaved?: () => void
+}
+
+/** Gives cards a shoot, posting days or both, one brand after another. */
+export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactElement {
+  const now = useNow()
+  const brands = useBrandStore()
+  const { plans, changePlan, getPlannedCards, savePlans } = usePlans(cardIds, now)
+  const [planIndex, setPlanIndex] = useState(0)
+  const plan = plans[planIndex]
+
+  if (plan === undefined) {
+    return (
+      <Sheet title="Nothing to plan" onClose={onClose}>
+        <Text color="textSecondary">
+          Published and archived cards are skipped. Choose cards that you haven’t posted yet.
+        </Text>
+      </Sheet>
+    )
+  }
+
+  const plannedCards = getPlannedCards(plan)
+  const skippedCount = cardIds.length - plans.flatMap((brandPlan) => brandPlan.cardIds).length
+  const isEmpty = plans.every(
+    ({ shootAt, postingSchedule }) => shootAt === null && postingSchedule.weekdays.length === 0,
+  )
+
+  function saveAndClose(): void {
+    savePlans()
+    onSaved?.()
+    onClose()
+  }
+
+  const footer =
+    planIndex === plans.length - 1 ? (
+      <Button label="Save plan" disabled={isEmpty} onPress={saveAndClose} />
+    ) : (
+      <Button label="Next brand" onPress={() => setPlanIndex(planIndex + 1)} />
+    )
+
+  return (
+    <Sheet
+      title={`Plan ${formatCount(plannedCards.length, 'video')}`}
+      onClose={onClose}
+      footer={footer}
+    >
+      {plans.length > 1 && (
+        <ChipGroup
+          label="Brand"
+          layout="scroll"
+          options={plans.map(({ brandId }, index) => ({
+            value: index,
+            label: brands.get(brandId)?.name ?? '',
+          }))}
+          value={planIndex}
+          onChange={setPlanIndex}
+        />
+      )}
+      <View style={styles.sections}>
+        <FilmSection plan={plan} cards={plannedCards} now={now} onChange={changePlan} />
+        <PostSection plan={plan} now={now} onChange={changePlan} />
+      </View>
+      <PlannedCardList
+        key={plan.brandId}
+        plan={plan}
+        cards={plannedCards}
+        now={now}
+        onChange={changePlan}
+      />
+      {skippedCount > 0 && (
+        <Text variant="footnote" color="textSecondary" align="center">
+          {`${formatCount(skippedCount, 'published or archived card')} skipped`}
+        </Text>
+      )}
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  // A section's title includes the space above it.
+  sections: { marginTop: -spacing.md },
+})

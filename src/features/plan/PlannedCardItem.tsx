@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { CompactCardContent } from '@/components/cards'
+import { Divider, ReorderHandle } from '@/components/ui'
+import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
+import { formatDay } from '@/services/locale'
+import { radii, spacing, useTheme } from '@/theme'
+
+interface PlannedCardItemProps {
+  card: VideoCard
+  index: number
+  now: Date
+  onMove: (cardId: string, toIndex: number) => void
+}
+
+export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemProps): ReactElement {
+  const { colors } = useTheme()
+
+  return (
+    <View style={[styles.item, { backgroundColor: colors.surface }]}>
+      {index > 0 && <Divider />}
+      <View style={styles.row}>
+        <CompactCardContent card={card} detail={formatPlannedDate(card, now)} />
+        <ReorderHandle
+          label={`Reorder ${getCardTitle(card)}`}
+          onMove={(offset) => onMove(card.id, index + offset)}
+        />
+      </View>
+    </View>
+  )
+}
+
+function formatPlannedDate(card: VideoCard, now: Date): string {
+  const { postAt, scheduledAt } = card
+  if (postAt === null) {
+    return scheduledAt === null ? 'No date' : `Film ${formatDay(new Date(scheduledAt), now)}`
+  }
+  const isBeforeShoot = isUnshot(card) && scheduledAt !== null && postAt <= scheduledAt
+  return `Post ${formatDay(new Date(postAt), now)}${isBeforeShoot ? ', before its shoot' : ''}`
+}
+
+const styles = StyleSheet.create({
+  item: { borderRadius: radii.card },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
+})
