@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Banner } from '@/components/ui'
+import { RECOVERED_BRAND_NAME } from '@/domain/brands/recoveredBrand'
 import { formatCount } from '@/domain/text'
 import { flushWrites } from '@/store/storage/persistence'
+import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 import { contentColumn, spacing, useTheme } from '@/theme'
 
@@ -13,9 +15,9 @@ export function StorageBannerLayout({ children }: { children: ReactNode }): Reac
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const hasWriteError = useStorageStatusStore((state) => state.hasWriteError)
-  const unreadableCount = useStorageStatusStore((state) => state.unreadableKeys.length)
+  const unreadableKeys = useStorageStatusStore((state) => state.unreadableKeys)
   const [isReadErrorDismissed, setIsReadErrorDismissed] = useState(false)
-  const hasBanner = hasWriteError || (unreadableCount > 0 && !isReadErrorDismissed)
+  const hasBanner = hasWriteError || (unreadableKeys.length > 0 && !isReadErrorDismissed)
 
   return (
     <View style={[styles.layout, { backgroundColor: colors.background }]}>
@@ -31,8 +33,8 @@ export function StorageBannerLayout({ children }: { children: ReactNode }): Reac
           ) : (
             <Banner
               tone="warning"
-              title={`${formatCount(unreadableCount, 'saved item')} couldn’t be opened`}
-              message="Nothing was deleted, and everything else is here."
+              title={`${formatCount(unreadableKeys.length, 'saved item')} couldn’t be opened`}
+              message={formatReadErrorMessage(unreadableKeys)}
               onDismiss={() => setIsReadErrorDismissed(true)}
             />
           )}
@@ -43,6 +45,16 @@ export function StorageBannerLayout({ children }: { children: ReactNode }): Reac
       </SafeAreaInsetsContext>
     </View>
   )
+}
+
+function formatReadErrorMessage(unreadableKeys: readonly string[]): string {
+  if (unreadableKeys.some((key) => key.startsWith(KEY_PREFIXES.brands))) {
+    return `A brand’s details are missing, so its cards are under “${RECOVERED_BRAND_NAME}”. Edit that brand, or restore a backup.`
+  }
+  if (unreadableKeys.includes(STORAGE_KEYS.preferences)) {
+    return 'Your preferences are back to their defaults. Set them again, or restore a backup.'
+  }
+  return 'Nothing was deleted, and everything else is here.'
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,13 @@
 import { deleteBrand } from '@/store/state/brandStore'
 import { updateCard } from '@/store/state/cardStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { BRAND_ID, buildBrand, buildCard, buildClip, buildMessage } from '@test/factories'
 import { createFakeStorage } from '@test/fakes/storage'
 import { buildStorageEntries } from '@test/storageEntries'
 
 import { flushWrites, loadStores, startPersistence } from './persistence'
+import { useStorageStatusStore } from './storageStatusStore'
 
 const card = buildCard()
 
@@ -80,5 +82,34 @@ describe('startPersistence', () => {
     await flushWrites()
 
     expect(storage.values.get('card:corrupt')).toBe('{"id":')
+  })
+
+  describe('with a corrupt value that a change overwrites', () => {
+    const corruptText = '{"appearance":"da'
+
+    async function overwriteCorruptPreferences() {
+      const { storage } = await startWithEntries([['preferences', corruptText]])
+      updatePreferences({ appearance: 'light' })
+      await flushWrites()
+      return storage
+    }
+
+    it('keeps a copy of its text', async () => {
+      const storage = await overwriteCorruptPreferences()
+
+      expect(storage.values.get('corrupt:preferences')).toBe(JSON.stringify(corruptText))
+    })
+
+    it('stores the change', async () => {
+      const storage = await overwriteCorruptPreferences()
+
+      expect(storage.values.get('preferences')).toContain('"appearance":"light"')
+    })
+
+    it('no longer reports the key as unreadable', async () => {
+      await overwriteCorruptPreferences()
+
+      expect(useStorageStatusStore.getState().unreadableKeys).toEqual([])
+    })
   })
 })

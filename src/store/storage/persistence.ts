@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand'
 
+import { createRecoveredBrands } from '@/domain/brands/recoveredBrand'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { useBrandStore } from '@/store/state/brandStore'
@@ -12,20 +13,38 @@ import { useQuotaStore } from '@/store/state/quotaStore'
 import { indexById, type RecordMap } from '@/store/state/records'
 import { useSessionStore } from '@/store/state/sessionStore'
 
+import type { Entry } from './readEntries'
 import { readStoredData, type StoredData } from './readStoredData'
-import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
-import { useStorageStatusStore } from './storageStatusStore'
+import {
+  CORRUPT_COPY_PREFIX,
+  KEY_PREFIXES,
+  STORAGE_FORMAT_VERSION,
+  STORAGE_KEYS,
+} from './storageKeys'
+import { markKeysWritten, useStorageStatusStore } from './storageStatusStore'
 import { createWriteQueue, type WriteQueue } from './writeQueue'
 
 type PersistenceServices = Pick<Services, 'storage' | 'lifecycle' | 'reportError'>
 
 let activeQueue: WriteQueue | undefined
+/** The invalid values that `loadStores` found. */
+let corruptEntries: Entry[] = []
 
 /** Fills the stores from storage. Call it before `startPersistence`. */
 export async function loadStores({ storage }: Pick<Services, 'storage'>): Promise<void> {
-  const { data, unreadableKeys } = await readStoredData(storage)
-  replaceStoreData(data)
-  useStorageStatusStore.setState({ unreadableKeys, hasWriteError: false })
+  const { data, incompleteRestores, unreadableEntries } = await readStoredData(storage)
+  const unreadableKeys = new Set(unreadableEntries.map(([key]) => key))
+  const orphanedRecords = [...data.cards, ...data.messages].filter(({ brandId }) =>
+    unreadableKeys.has(KEY_PREFIXES.brands + brandId),
+  )
+
+  replaceStoreData({ ...data, brands: [...data.brands, ...createRecoveredBrands(orphanedRecords)] })
+  useStorageStatusStore.setState({
+    unreadableKeys: [...unreadableKeys],
+    hasWriteError: false,
+    incompleteRestores,
+  })
+  corruptEntries = unreadableEntries.filter(([, text]) => text !== null)
 }
 
 export function replaceStoreData(data: StoredData): void {
@@ -46,7 +65,7 @@ export function startPersistence({
   reportError,
 }: PersistenceServices): Unsubscribe {
   const queue = createWriteQueue(storage, {
-    onSuccess: () => useStorageStatusStore.setState({ hasWriteError: false }),
+    onSuccess: markKeysWritten,
     onError: (error) => {
       reportError(error)
       useStorageStatusStore.setState({ hasWriteError: true })
@@ -54,6 +73,8 @@ export function startPersistence({
   })
   activeQueue = queue
   queue.enqueue(STORAGE_KEYS.formatVersion, STORAGE_FORMAT_VERSION)
+  // A later change can overwrite a corrupt value, such as the preferences.
+  for (const [key, text] of corruptEntries) queue.enqueue(CORRUPT_COPY_PREFIX + key, text)
 
   const unsubscribe = combineUnsubscribes([
     persistRecords(queue, KEY_PREFIXES.brands, useBrandStore),
@@ -69,6 +90,9 @@ export function startPersistence({
     ),
     persistValue(queue, STORAGE_KEYS.quota, useQuotaStore, (state) => state.quota),
     persistValue(queue, STORAGE_KEYS.account, useSessionStore, (state) => state.account),
+    persistValue(queue, STORAGE_KEYS.incompleteRestores, useStorageStatusStore, (state) =>
+      state.incompleteRestores.length > 0 ? state.incompleteRestores : null,
+    ),
     // The system may terminate a background app before the write delay ends.
     lifecycle.subscribe(() => void queue.flush()),
   ])
@@ -86,6 +110,11 @@ export function startPersistence({
 export function flushWrites(): Promise<boolean> {
   if (activeQueue === undefined) throw new Error('flushWrites requires startPersistence')
   return activeQueue.flush()
+}
+
+/** Cancels the copies of corrupt values, which may still be queued. */
+export function discardCorruptCopies(): void {
+  for (const [key] of corruptEntries) activeQueue?.enqueue(CORRUPT_COPY_PREFIX + key, null)
 }
 
 function persistRecords<T>(

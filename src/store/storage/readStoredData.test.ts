@@ -3,6 +3,7 @@ import { buildCard } from '@test/factories'
 import { createFakeStorage } from '@test/fakes/storage'
 import { buildStorageEntries } from '@test/storageEntries'
 
+import { MAX_KEYS_PER_READ } from './readEntries'
 import { NewerStorageFormatError, readStoredData } from './readStoredData'
 
 const card = buildCard()
@@ -28,7 +29,10 @@ describe('readStoredData', () => {
 
     const result = await readStoredData(storage)
 
-    expect(result).toMatchObject({ data: { cards: [card] }, unreadableKeys: ['card:corrupt'] })
+    expect(result).toMatchObject({
+      data: { cards: [card] },
+      unreadableEntries: [['card:corrupt', value]],
+    })
   })
 
   it('loads the other records when one row cannot be read', async () => {
@@ -41,7 +45,21 @@ describe('readStoredData', () => {
 
     const result = await readStoredData(storage)
 
-    expect(result).toMatchObject({ data: { cards: [card] }, unreadableKeys: ['card:oversized'] })
+    expect(result).toMatchObject({
+      data: { cards: [card] },
+      unreadableEntries: [['card:oversized', null]],
+    })
+  })
+
+  it('reads many keys in chunks', async () => {
+    const cards = Array.from({ length: MAX_KEYS_PER_READ + 1 }, () => buildCard())
+    const storage = createFakeStorage(buildStorageEntries({ cards }))
+    const multiGet = jest.spyOn(storage, 'multiGet')
+
+    const { data } = await readStoredData(storage)
+
+    expect(multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([MAX_KEYS_PER_READ, 1])
+    expect(data.cards).toEqual(cards)
   })
 
   it('rejects when the keys cannot be listed', async () => {

@@ -1,6 +1,7 @@
 import { preprocess, type ZodType } from 'zod'
 
 import { accountSchema, type Account } from '@/domain/account'
+import { incompleteRestoreSchema, type IncompleteRestore } from '@/domain/backup/incompleteRestore'
 import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
 import { brandSchema, type BrandProfile } from '@/domain/brands/brand'
 import { cardSchema, type VideoCard } from '@/domain/cards/card'
@@ -11,6 +12,7 @@ import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from '@/doma
 import { migrateBlanks } from '@/domain/templates/migrateBlanks'
 import type { KeyValueStorage } from '@/services/storage'
 
+import { readEntries, type Entry } from './readEntries'
 import { KEY_PREFIXES, STORAGE_FORMAT_VERSION, STORAGE_KEYS } from './storageKeys'
 
 export interface StoredData {
@@ -26,12 +28,10 @@ export interface StoredData {
 
 interface ReadResult {
   data: StoredData
-  /** Keys whose value could not be read or is invalid. They stay in storage untouched. */
-  unreadableKeys: string[]
+  incompleteRestores: IncompleteRestore[]
+  /** The entries whose value could not be read or is invalid. */
+  unreadableEntries: Entry[]
 }
-
-/** The value is `null` when it could not be read. */
-type Entry = readonly [key: string, value: string | null]
 
 export class NewerStorageFormatError extends Error {
   constructor(version: number) {
@@ -45,7 +45,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
   if (version > STORAGE_FORMAT_VERSION) throw new NewerStorageFormatError(version)
 
   const entries = await readEntries(storage)
-  const unreadableKeys: string[] = []
+  const unreadableEntries: Entry[] = []
 
   function parseRecords<T>(keyPrefix: string, schema: ZodType<T>): T[] {
     const records: T[] = []
@@ -54,7 +54,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
       try {
         records.push(schema.parse(JSON.parse(value ?? '')))
       } catch {
-        unreadableKeys.push(key)
+        unreadableEntries.push([key, value])
       }
     }
     return records
@@ -71,20 +71,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
       parseRecords(STORAGE_KEYS.preferences, preferencesSchema)[0] ?? DEFAULT_PREFERENCES,
     quota: parseRecords(STORAGE_KEYS.quota, quotaSchema)[0] ?? null,
   }
-  return { data, unreadableKeys }
-}
-
-async function readEntries(storage: KeyValueStorage): Promise<readonly Entry[]> {
-  const keys = await storage.getAllKeys()
-  try {
-    return await storage.multiGet(keys)
-  } catch (error) {
-    // One unreadable row rejects the whole multiGet, so each key is read separately.
-    const results = await Promise.allSettled(keys.map((key) => storage.getItem(key)))
-    if (results.every(({ status }) => status === 'rejected')) throw error
-    return keys.map((key, index) => {
-      const result = results[index]
-      return [key, result?.status === 'fulfilled' ? result.value : null]
-    })
-  }
+  const incompleteRestores =
+    parseRecords(STORAGE_KEYS.incompleteRestores, incompleteRestoreSchema.array())[0] ?? []
+  return { data, incompleteRestores, unreadableEntries }
 }

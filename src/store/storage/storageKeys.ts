@@ -5,6 +5,7 @@ export const STORAGE_KEYS = {
   formatVersion: 'format-version',
   account: 'account',
   entitlement: 'entitlement',
+  incompleteRestores: 'incomplete-restores',
   preferences: 'preferences',
   quota: 'quota',
 } as const
@@ -16,3 +17,6 @@ export const KEY_PREFIXES = {
   clips: 'clip:',
   messages: 'message:',
 } as const
+
+/** Followed by the key of a corrupt value, to hold a copy of its text. */
+export const CORRUPT_COPY_PREFIX = 'corrupt:'

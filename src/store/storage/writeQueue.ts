@@ -12,7 +12,7 @@ export interface WriteQueue {
 }
 
 interface WriteListeners {
-  onSuccess: () => void
+  onSuccess: (writtenKeys: ReadonlySet<string>) => void
   onError: (error: unknown) => void
 }
 
@@ -49,7 +49,7 @@ export function createWriteQueue(storage: KeyValueStorage, listeners: WriteListe
       listeners.onError(error)
       return false
     }
-    listeners.onSuccess()
+    listeners.onSuccess(new Set(batch.keys()))
     return true
   }
 

@@ -1,4 +1,4 @@
-import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup/backup'
+import { type Backup, type Collections } from '@/domain/backup/backup'
 import { buildBackupFiles, type BackupFile } from '@/domain/backup/backupFiles'
 import { planRestore } from '@/domain/backup/planRestore'
 import type { Services } from '@/services/services'
@@ -9,8 +9,6 @@ import { useMessageStore } from '@/store/state/messageStore'
 import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 import { listRecords, putRecords } from '@/store/state/records'
 import { flushWrites } from '@/store/storage/persistence'
-import { KEY_PREFIXES } from '@/store/storage/storageKeys'
-import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 export function getCollections(): Collections {
   return {
@@ -53,17 +51,6 @@ export function restoreBackup(backup: Backup): Promise<boolean> {
     updatePreferences({ ...backup.preferences, isOnboardingComplete: true })
   }
   putCollections(changes)
-  markKeysReadable(changes)
 
   return flushWrites()
-}
-
-/** A restored record replaces an unreadable value under the same key. */
-function markKeysReadable(changes: Collections): void {
-  const restoredKeys = new Set(
-    COLLECTION_NAMES.flatMap((name) => changes[name].map(({ id }) => KEY_PREFIXES[name] + id)),
-  )
-  useStorageStatusStore.setState(({ unreadableKeys }) => ({
-    unreadableKeys: unreadableKeys.filter((key) => !restoredKeys.has(key)),
-  }))
 }

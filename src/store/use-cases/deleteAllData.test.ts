@@ -50,14 +50,14 @@ describe('deleteAllData', () => {
     })
   })
 
-  it('removes a key that could not be read', async () => {
+  it('removes a corrupt value and its copy', async () => {
     const services = createFakeServices()
     services.storage.values.set('card:corrupt', '{"title":"Private')
     await startWithData(services)
 
     await deleteAllData(services)
 
-    expect(services.storage.values.has('card:corrupt')).toBe(false)
+    expect([...services.storage.values.values()].join()).not.toContain('Private')
   })
 
   it('deletes the session token when the server is unreachable', async () => {

@@ -5,13 +5,15 @@ import { clearDrafts } from '@/store/state/draftStore'
 import { getEntitlement } from '@/store/state/entitlementStore'
 import { signOut } from '@/store/state/sessionStore'
 import { clearUndoEntries } from '@/store/state/undoStore'
-import { flushWrites, replaceStoreData } from '@/store/storage/persistence'
-import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
+import { discardCorruptCopies, flushWrites, replaceStoreData } from '@/store/storage/persistence'
+import { CORRUPT_COPY_PREFIX, KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 const USER_DATA_KEY_PREFIXES = [
   ...Object.values(KEY_PREFIXES),
+  CORRUPT_COPY_PREFIX,
   STORAGE_KEYS.account,
+  STORAGE_KEYS.incompleteRestores,
   STORAGE_KEYS.preferences,
   STORAGE_KEYS.quota,
 ]
@@ -42,7 +44,7 @@ async function deleteStoredKeys({ storage }: Pick<Services, 'storage'>): Promise
   )
   // AsyncStorage rejects an empty list of keys.
   if (keys.length > 0) await storage.multiRemove(keys)
-  useStorageStatusStore.setState({ unreadableKeys: [] })
+  useStorageStatusStore.setState({ unreadableKeys: [], incompleteRestores: [] })
 }
 
 function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
@@ -53,6 +55,7 @@ function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
 async function clearStores(): Promise<void> {
   clearDrafts()
   clearUndoEntries()
+  discardCorruptCopies()
   replaceStoreData({
     account: null,
     brands: [],
