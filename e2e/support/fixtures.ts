@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test'
 
+import { separateClicks } from './separateClicks'
+
 /** Playwright's `test`, which also fails on an error in the browser console. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -12,6 +14,7 @@ export const test = baseTest.extend({
     })
     // When PREVIEW_URL names a running Metro server, an edit must not reload the page mid-test.
     await page.routeWebSocket(/\/(hot|message)/, () => undefined)
+    await separateClicks(page)
 
     await runTest(page)
 

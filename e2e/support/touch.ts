@@ -7,15 +7,12 @@ export async function startTouchDrag(
   target: Locator,
   offset: { x: number; y: number },
 ): Promise<() => Promise<void>> {
-  // A trial action waits until the target is visible and has stopped moving.
-  await target.tap({ trial: true })
-  const box = await target.boundingBox()
-  if (box === null) throw new Error('target has no bounding box')
+  const centre = await findCentre(target)
   const session = await target.page().context().newCDPSession(target.page())
 
   for (let index = 0; index <= MOVE_COUNT; index += 1) {
-    const x = box.x + box.width / 2 + (offset.x * index) / MOVE_COUNT
-    const y = box.y + box.height / 2 + (offset.y * index) / MOVE_COUNT
+    const x = centre.x + (offset.x * index) / MOVE_COUNT
+    const y = centre.y + (offset.y * index) / MOVE_COUNT
     const type = index === 0 ? 'touchStart' : 'touchMove'
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] })
     await target.page().evaluate(() => new Promise(requestAnimationFrame))
@@ -32,4 +29,25 @@ export async function dragByTouch(
 ): Promise<void> {
   const endTouch = await startTouchDrag(target, offset)
   await endTouch()
+}
+
+/** Taps the centre of `target` twice, 150 ms apart by the touches' timestamps. */
+export async function doubleTap(target: Locator): Promise<void> {
+  const touchPoints = [await findCentre(target)]
+  const session = await target.page().context().newCDPSession(target.page())
+  const startSec = Date.now() / 1000
+
+  for (const timestamp of [startSec, startSec + 0.15]) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp })
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp })
+    await target.page().evaluate(() => new Promise(requestAnimationFrame))
+  }
+}
+
+async function findCentre(target: Locator): Promise<{ x: number; y: number }> {
+  // A trial action waits until the target is visible and has stopped moving.
+  await target.tap({ trial: true })
+  const box = await target.boundingBox()
+  if (box === null) throw new Error('target has no bounding box')
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
 }

@@ -26,3 +26,11 @@ export function getCoverGradient(id: string): CoverGradient {
   }
   return GRADIENTS[hash % GRADIENTS.length] ?? coverGradients.rose
 }
+
+/** Neighbours differ most in hue. Each is visible on the surfaces of both colour schemes. */
+const BRAND_COLORS = ['#D6457A', '#12978F', '#8F63E8', '#D96A1E', '#3B82F0', '#5B9A2E'] as const
+
+/** Returns the colour of the brand at `brandIndex`, counted from the oldest brand. */
+export function getBrandColor(brandIndex: number): HexColor {
+  return BRAND_COLORS[brandIndex % BRAND_COLORS.length] ?? BRAND_COLORS[0]
+}

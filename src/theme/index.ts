@@ -13,7 +13,13 @@ export {
   type ColorValue,
   type HexColor,
 } from './colors'
-export { coverGradients, getCoverGradient, type CoverGradient, type CoverName } from './covers'
+export {
+  coverGradients,
+  getBrandColor,
+  getCoverGradient,
+  type CoverGradient,
+  type CoverName,
+} from './covers'
 export { fontAssets } from './fontAssets'
 export { contentColumn, DISABLED_OPACITY, radii, sizes, spacing, springs } from './metrics'
 export { ThemeProvider, useTheme, type Theme } from './ThemeProvider'

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text, Touchable, useSurfaceStyle, type TouchableProps } from '@/components/ui'
+import {
+  CheckMark,
+  Icon,
+  Text,
+  Touchable,
+  useSurfaceStyle,
+  type TouchableProps,
+} from '@/components/ui'
 import { CARD_STATUS_LABELS, getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
 import { formatTime } from '@/services/locale'
-import { radii, spacing, useIsLargeText } from '@/theme'
+import { radii, spacing, useIsLargeText, type HexColor } from '@/theme'
 
+import { BrandDot } from './BrandDot'
 import { formatStatusDetail, getExcerpt } from './cardLabels'
 import { CardThumbnail } from './CardThumbnail'
 import { StatusBadge } from './StatusBadge'
 
-const MIN_BRAND_NAME_WIDTH = 48
+const MIN_BRAND_WIDTH = 60
 
 interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   card: VideoCard
@@ -19,6 +27,9 @@ interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   clipCount?: number
   /** Pass it when the list mixes brands. */
   brandName?: string
+  brandColor?: HexColor
+  /** Makes the row a `checkbox` with a selection mark. */
+  selected?: boolean
   /** For a list of one day: shows the shoot's time without its date, and a bell for a reminder. */
   timeOnly?: boolean
 }
@@ -29,6 +40,8 @@ export function CardListItem({
   now,
   clipCount = 0,
   brandName,
+  brandColor,
+  selected,
   timeOnly = false,
   style,
   ...props
@@ -52,11 +65,14 @@ export function CardListItem({
 
   return (
     <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
       aria-label={labelParts.filter(Boolean).join(', ')}
       pressedScale={0.98}
       style={[styles.item, surfaceStyle, style]}
       {...props}
     >
+      {selected !== undefined && <CheckMark checked={selected} />}
       <CardThumbnail card={card} />
       <View style={styles.body}>
         <View style={styles.row}>
@@ -71,19 +87,24 @@ export function CardListItem({
         <View style={[styles.row, styles.statusRow]}>
           <StatusBadge status={card.status} />
           <View style={styles.details}>
-            <Text variant="footnote" color="textSecondary" style={styles.detail}>
-              {detail}
-            </Text>
+            {detail ? (
+              <Text variant="footnote" color="textSecondary" style={styles.detail}>
+                {detail}
+              </Text>
+            ) : null}
             {hasReminderIcon && <Icon name="bell" size={14} color="textSecondary" />}
             {brandName ? (
-              <Text
-                variant="footnote"
-                color="textSecondary"
-                numberOfLines={1}
-                style={styles.brandName}
-              >
-                {detail ? `· ${brandName}` : brandName}
-              </Text>
+              <View style={styles.brand}>
+                <BrandDot color={brandColor} />
+                <Text
+                  variant="footnote"
+                  color="textSecondary"
+                  numberOfLines={1}
+                  style={styles.detail}
+                >
+                  {brandName}
+                </Text>
+              </View>
             ) : null}
           </View>
         </View>
@@ -112,9 +133,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
   detail: { flexShrink: 1 },
   // It takes only the remaining width, so a long name does not wrap the row.
-  brandName: { flexGrow: 1, width: MIN_BRAND_NAME_WIDTH },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: 5,
+    width: MIN_BRAND_WIDTH,
+  },
 })

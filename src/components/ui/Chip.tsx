@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { radii, sizes, spacing, useTheme } from '@/theme'
@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable'
 export interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string
   icon?: IconName
+  /** Content before the label, instead of `icon`. */
+  leading?: ReactNode
   /** Use `chevron-down` on a chip that opens a sheet and `x` on one that removes a filter. */
   trailingIcon?: IconName
   /** Makes the chip a toggle: its role becomes `checkbox`, and it has the accent fill when true. */
@@ -20,6 +22,7 @@ export interface ChipProps extends Omit<TouchableProps, 'children'> {
 export function Chip({
   label,
   icon,
+  leading,
   trailingIcon,
   selected,
   role: customRole,
@@ -42,6 +45,7 @@ export function Chip({
       {...props}
     >
       <View style={[styles.capsule, fillStyle]}>
+        {leading}
         {icon && <Icon name={icon} size={15} color={color} />}
         <Text variant="subheadMedium" color={color} numberOfLines={1} style={styles.label}>
           {label}

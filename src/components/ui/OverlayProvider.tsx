@@ -3,6 +3,7 @@ import {
   use,
   useId,
   useLayoutEffect,
+  useRef,
   useState,
   type Dispatch,
   type ReactElement,
@@ -11,6 +12,7 @@ import {
 } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { ToastRootContext } from './ToastAnchor'
 import { ToastHost } from './ToastHost'
 
 type Overlays = ReadonlyMap<string, ReactNode>
@@ -26,12 +28,13 @@ export const IsTopPortalContext = createContext(true)
  */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<Overlays>(new Map())
+  const rootRef = useRef<View>(null)
 
   return (
     <SetOverlaysContext value={setOverlays}>
-      <View style={styles.root}>
+      <View ref={rootRef} collapsable={false} style={styles.root}>
         <View aria-hidden={overlays.size > 0} collapsable={false} style={styles.content}>
-          {children}
+          <ToastRootContext value={rootRef}>{children}</ToastRootContext>
         </View>
         <View collapsable={false} style={[StyleSheet.absoluteFill, styles.overlays]}>
           {Array.from(overlays, ([id, overlay], index) => (
@@ -40,7 +43,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
             </IsTopPortalContext>
           ))}
         </View>
-        <ToastHost />
+        <ToastHost position={overlays.size > 0 ? 'top' : 'bottom'} />
       </View>
     </SetOverlaysContext>
   )

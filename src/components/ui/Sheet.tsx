@@ -1,11 +1,12 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native'
-import { use, useLayoutEffect, useSyncExternalStore, type ReactElement } from 'react'
+import { use, useLayoutEffect, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 
 import { ThemeProvider, useTheme } from '@/theme'
 
 import { Portal } from './OverlayProvider'
 import { SheetPanel, type SheetProps } from './SheetPanel'
+import { useIsScreenFocused } from './useIsScreenFocused'
 
 /**
  * A bottom sheet, open for as long as it is mounted. It renders in `OverlayProvider`, with the
@@ -35,20 +36,4 @@ export function Sheet(props: SheetProps): ReactElement | null {
       </NavigationContext>
     </Portal>
   )
-}
-
-/** Like `useIsFocused`, but returns true outside a screen instead of throwing. */
-function useIsScreenFocused(): boolean {
-  const navigation = use(NavigationContext)
-
-  function subscribeToFocus(listener: () => void): () => void {
-    const removeFocusListener = navigation?.addListener('focus', listener)
-    const removeBlurListener = navigation?.addListener('blur', listener)
-    return () => {
-      removeFocusListener?.()
-      removeBlurListener?.()
-    }
-  }
-
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? true)
 }

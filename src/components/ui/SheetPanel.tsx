@@ -11,8 +11,10 @@ import { IconButton } from './IconButton'
 import { useBottomOffset } from './insets'
 import { IsTopPortalContext } from './OverlayProvider'
 import { Text } from './Text'
+import { useToastInset } from './toastStore'
 import { useAndroidBackPress } from './useAndroidBackPress'
 import { useAnnouncement } from './useAnnouncement'
+import { useDoubleTapGuard } from './useDoubleTapGuard'
 import { useSheetAnimation } from './useSheetAnimation'
 
 const TRANSITION_DURATION_MS = 220
@@ -35,6 +37,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
   const bottomOffset = useBottomOffset()
   const insets = useSafeAreaInsets()
   const { panelStyle, createDragGesture } = useSheetAnimation(onClose)
+  const scrimHandlers = useDoubleTapGuard(onClose)
+  // Toasts are at the top of the screen while a sheet is open.
+  const paddingTop = insets.top + spacing.md + useToastInset()
   const [viewportHeight, setViewportHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
   const isScrollable = contentHeight > viewportHeight + 1
@@ -61,9 +66,9 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
         aria-label={title}
         onAccessibilityEscape={onClose}
         exiting={SlideOutDown.duration(TRANSITION_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.dialog, { paddingTop: insets.top + spacing.md }]}
+        style={[StyleSheet.absoluteFill, styles.dialog, { paddingTop }]}
       >
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden {...scrimHandlers} style={StyleSheet.absoluteFill} />
         <Animated.View style={[styles.panel, { backgroundColor: colors.background }, panelStyle]}>
           <Backdrop />
           <GestureDetector gesture={createDragGesture().withTestId('sheet-header')}>

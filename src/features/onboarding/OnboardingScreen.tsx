@@ -104,6 +104,7 @@ export function OnboardingScreen(): ReactElement {
       <StickyFooter>
         <Button
           label={isLastPage ? 'Create my brand' : 'Continue'}
+          repeatable={!isLastPage}
           onPress={isLastPage ? completeOnboarding : showNextPage}
         />
         <RestoreBackupButton />

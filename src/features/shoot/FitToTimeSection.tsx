@@ -31,6 +31,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
           <IconButton
             icon="minus"
             label="Shorter"
+            repeatable
             variant="translucent"
             disabled={durationSec <= TARGET_DURATION_RANGE_SEC.min}
             onPress={() => setTargetDurationSec(durationSec - 1)}
@@ -46,6 +47,7 @@ export function FitToTimeSection({ timing }: { timing: ScriptTiming }): ReactEle
           <IconButton
             icon="plus"
             label="Longer"
+            repeatable
             variant="translucent"
             disabled={durationSec >= TARGET_DURATION_RANGE_SEC.max}
             onPress={() => setTargetDurationSec(durationSec + 1)}

@@ -1,0 +1,52 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { addToastAnchor } from './toastStore'
+import { useIsScreenFocused } from './useIsScreenFocused'
+
+/** The view that toasts are positioned in. */
+export const ToastRootContext = createContext<RefObject<View | null>>({ current: null })
+
+/**
+ * Keeps toasts above its parent while its screen is focused. Put it in each group of controls at
+ * the bottom of a screen that is taller than a floating bar.
+ */
+export function ToastAnchor(): ReactElement {
+  const id = useId()
+  const rootRef = use(ToastRootContext)
+  const viewRef = useRef<View>(null)
+  const isScreenFocused = useIsScreenFocused()
+  const [bottomOffset, setBottomOffset] = useState(0)
+
+  // `measureLayout` ignores transforms, so a screen's transition does not affect the result.
+  function measureOffset(): void {
+    const root = rootRef.current
+    root?.measure((_x, _y, _width, rootHeight) => {
+      viewRef.current?.measureLayout(root, (_left, top, width) => {
+        // A screen that is not displayed has no size or position.
+        if (width > 0) setBottomOffset(rootHeight - top)
+      })
+    })
+  }
+
+  useEffect(() => {
+    if (isScreenFocused) return addToastAnchor(id, bottomOffset)
+  }, [id, bottomOffset, isScreenFocused])
+
+  return (
+    <View ref={viewRef} onLayout={measureOffset} style={[StyleSheet.absoluteFill, styles.anchor]} />
+  )
+}
+
+const styles = StyleSheet.create({
+  anchor: { pointerEvents: 'none' },
+})
