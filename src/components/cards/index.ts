@@ -1,3 +1,4 @@
+export { BrandDot } from './BrandDot'
 export { CardHeader } from './CardHeader'
 export { formatCardSummary } from './cardLabels'
 export { CardListItem } from './CardListItem'

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
-import { useBottomOffset, useFloatingBarInset } from '@/components/ui'
+import { useBottomOffset, useFloatingBarInset, useToastInset } from '@/components/ui'
 import { sizes, spacing } from '@/theme'
 
 // The space between the cursor and the keyboard, which leaves room for a `StickyFooter`.
@@ -20,7 +20,8 @@ export function ScreenScrollView({
   ...props
 }: ScreenScrollViewProps): ReactElement {
   const insets = { safeArea: useBottomOffset(), floatingBar: useFloatingBarInset(), none: 0 }
-  const paddingBottom = insets[bottomInset] + spacing.lg
+  const toastInset = useToastInset()
+  const paddingBottom = insets[bottomInset] + toastInset + spacing.lg
 
   return (
     <KeyboardAwareScrollView

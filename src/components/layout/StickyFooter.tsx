@@ -2,11 +2,11 @@ import type { ReactElement } from 'react'
 import { StyleSheet, type ViewProps } from 'react-native'
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller'
 
-import { useBottomOffset } from '@/components/ui'
+import { ToastAnchor, useBottomOffset } from '@/components/ui'
 import { spacing, useTheme } from '@/theme'
 
 /** The last child of a `Screen`: it has the gutter and moves up with the keyboard. */
-export function StickyFooter({ style, ...props }: ViewProps): ReactElement {
+export function StickyFooter({ style, children, ...props }: ViewProps): ReactElement {
   const { colors } = useTheme()
   const paddingBottom = useBottomOffset()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
@@ -18,7 +18,10 @@ export function StickyFooter({ style, ...props }: ViewProps): ReactElement {
       offset={{ opened: paddingBottom - spacing.md }}
       style={[styles.footer, { paddingBottom, backgroundColor }, style]}
       {...props}
-    />
+    >
+      <ToastAnchor />
+      {children}
+    </KeyboardStickyView>
   )
 }
 

@@ -14,6 +14,8 @@ export interface ChipOption<Value> {
   value: Value
   label: string
   icon?: IconName
+  /** Content before the label, instead of `icon`. */
+  leading?: ReactNode
   disabled?: boolean
 }
 
@@ -71,6 +73,7 @@ export function ChipGroup<Value>({
           role="radio"
           label={option.label}
           icon={option.icon}
+          leading={option.leading}
           disabled={option.disabled}
           selected={option.value === value}
           onLayout={(event) => recordChipOffset(option.value, event)}

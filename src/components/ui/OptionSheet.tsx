@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 
 import { CheckMark } from './CheckMark'
 import type { ChipOption } from './ChipGroup'
@@ -12,8 +12,6 @@ import { Text } from './Text'
 export interface SheetOption<Value> extends ChipOption<Value> {
   /** A second line, such as the reason why the option is disabled. */
   description?: string
-  /** Content before the label, instead of `icon`. */
-  leading?: ReactNode
 }
 
 interface OptionSheetProps<Value> extends Omit<SheetProps, 'children'> {

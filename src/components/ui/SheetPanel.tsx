@@ -39,7 +39,8 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
   const { panelStyle, createDragGesture } = useSheetAnimation(onClose)
   const scrimHandlers = useDoubleTapGuard(onClose)
   // Toasts are at the top of the screen while a sheet is open.
-  const paddingTop = insets.top + spacing.md + useToastInset()
+  const toastInset = useToastInset()
+  const paddingTop = insets.top + spacing.md + toastInset
   const [viewportHeight, setViewportHeight] = useState(0)
   const [contentHeight, setContentHeight] = useState(0)
   const isScrollable = contentHeight > viewportHeight + 1
