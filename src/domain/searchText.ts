@@ -1,8 +1,10 @@
-// Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. The marks
-// of other scripts, such as Thai and Devanagari, are part of the spelling.
-const ACCENT_PATTERN = /[\u0300-\u036F\u05B0-\u05BC\u05C1\u05C2\u064B-\u0652]/g
+// Latin, Greek and Cyrillic accents, the optional vowel marks of Hebrew and Arabic, and the Arabic
+// hamza and tatweel. The marks of other scripts, such as Thai and Devanagari, are part of the spelling.
+const ACCENT_PATTERN = /[\u0300-\u036F\u05B0-\u05BC\u05C1\u05C2\u064B-\u0655\u0670\u0640]/g
+const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu
+const DASH_PATTERN = /[\p{Pd}−]/gu
 
-/** Characters that Unicode does not decompose, and the quotes that phone keyboards substitute. */
+/** Letters that Unicode does not decompose or that keyboards substitute, and typographic quotes. */
 const REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -12,6 +14,10 @@ const REPLACEMENTS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   ς: 'σ',
+  ى: 'ي',
+  ی: 'ي',
+  ک: 'ك',
+  ة: 'ه',
   '‘': "'",
   '’': "'",
   '“': '"',
@@ -25,5 +31,7 @@ export function normalizeSearchText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENT_PATTERN, '')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(DASH_PATTERN, '-')
     .replace(REPLACED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? character)
 }

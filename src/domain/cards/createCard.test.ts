@@ -42,6 +42,12 @@ describe('createDuplicate', () => {
     })
   })
 
+  it('copies the notes and the spare hooks', () => {
+    const fields = { notes: 'Music: piano', spareHooks: ['Put the box down.'] }
+
+    expect(createDuplicate({ ...card, ...fields }, NOW, randomUUID)).toMatchObject(fields)
+  })
+
   it('copies no progress', () => {
     expect(createDuplicate(card, NOW, randomUUID)).toMatchObject({
       status: 'scripted',

@@ -6,7 +6,7 @@ export interface NewCard {
   /** A chat preview passes its own id, so saving it twice makes one card. */
   id?: string
   templateId?: string | null
-  content?: CardContent
+  content?: CardContent & Partial<Pick<VideoCard, 'notes' | 'spareHooks'>>
 }
 
 const EMPTY_CONTENT: CardContent = {
@@ -29,8 +29,8 @@ export function createCard(newCard: NewCard, now: Date, createId: () => string):
     script,
     caption,
     hashtags,
-    spareHooks: [],
-    notes: '',
+    spareHooks: newCard.content?.spareHooks ?? [],
+    notes: newCard.content?.notes ?? '',
     fitDurationSec: null,
     status: script.trim() === '' ? 'idea' : 'scripted',
     favourite: false,

@@ -21,7 +21,9 @@ export function isEditAccepted(currentText: string, nextText: string, maxLength:
 
 export function isCardEmpty(card: VideoCard): boolean {
   return (
-    [card.title, card.hook, card.script, card.caption].every((text) => text.trim() === '') &&
+    [card.title, card.hook, card.script, card.caption, card.notes].every(
+      (text) => text.trim() === '',
+    ) &&
     card.steps.every(isBlankStep) &&
     card.hashtags.length === 0
   )

@@ -1,14 +1,20 @@
+import { splitListItems } from '@/domain/pastedText'
 import { countCharacters } from '@/domain/text'
 
 import { CARD_LIMITS } from './card'
 import { EDITOR_LIMITS } from './editing'
+import { HASHTAG_CHARACTERS, URL_PATTERN } from './hashtagSyntax'
 
-// Whitespace, and the Latin, full-width, ideographic and Arabic forms of # , and ;
-const SEPARATOR_PATTERN = /[\s#＃,，、،;；؛]+/u
-// Platforms end a hashtag at punctuation. The joiners belong to Persian words and emoji sequences.
-const UNSUPPORTED_CHARACTER_PATTERN =
-  /(?!\u200C|\u200D)[^\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]/gu
+// The Latin, full-width, ideographic and Arabic forms of the characters that separate list items.
+const SEPARATOR_PATTERN = /[\n\t#＃,，、،;；؛|｜/／•]| [-–·] /
+// Platforms end a hashtag at punctuation, so "#self-care" becomes "#selfcare".
+const MARKED_HASHTAG_PATTERN = new RegExp(
+  `[#＃](?!\\p{M})[${HASHTAG_CHARACTERS}\\p{Cf}'’.&\\\\-]+`,
+  'gu',
+)
+const UNSUPPORTED_CHARACTER_PATTERN = new RegExp(`[^${HASHTAG_CHARACTERS}]`, 'gu')
 const VISIBLE_CHARACTER_PATTERN = /[\p{L}\p{N}\p{So}]/u
+const LEADING_LABEL_PATTERN = /^[^\n,:：]{1,30}[:：](?=\s*\S)/
 
 export interface RejectedHashtag {
   hashtag: string
@@ -20,13 +26,22 @@ interface AddHashtagsResult {
   rejected: RejectedHashtag[]
 }
 
-/** Splits typed or pasted text into hashtags, each with a leading #. */
+/**
+ * Splits typed or pasted text into hashtags, each with a leading #. When the text marks any with #,
+ * only those are taken.
+ */
 export function parseHashtags(text: string): string[] {
-  return text
-    .normalize('NFC')
-    .split(SEPARATOR_PATTERN)
-    .filter((word) => VISIBLE_CHARACTER_PATTERN.test(word))
-    .map((word) => `#${word.replace(UNSUPPORTED_CHARACTER_PATTERN, '')}`)
+  const normalizedText = text.normalize('NFC').replace(URL_PATTERN, ' ')
+  const names = normalizedText.match(MARKED_HASHTAG_PATTERN) ?? splitUnmarkedNames(normalizedText)
+  return names
+    .filter((name) => VISIBLE_CHARACTER_PATTERN.test(name))
+    .map((name) => `#${name.replace(UNSUPPORTED_CHARACTER_PATTERN, '')}`)
+}
+
+/** A space separates names only in a text that has no other separator. */
+function splitUnmarkedNames(text: string): string[] {
+  const list = splitListItems(text.replace(LEADING_LABEL_PATTERN, '')).join('\n')
+  return list.split(SEPARATOR_PATTERN.test(list) ? SEPARATOR_PATTERN : /\s/)
 }
 
 /** Appends the hashtags in `text`. Those that differ only in case merge into the first spelling. */

@@ -13,6 +13,7 @@ describe('searchCards', () => {
     ['hook', { hook: 'Fringe' }],
     ['script', { script: 'Fringe' }],
     ['caption', { caption: 'Fringe' }],
+    ['notes', { notes: 'Fringe' }],
     ['steps', { steps: buildSteps(['Fringe']) }],
     ['hashtags', { hashtags: ['#fringe'] }],
   ])('searches the %s', (_field, fields) => {
@@ -28,6 +29,13 @@ describe('searchCards', () => {
     ['don’t', "Don't"],
     ['美容', '東京の美容室'],
     ['شعر', 'شَعْر'],
+    ['احمد', 'أحمد'],
+    ['dye, roots', 'Box dye on dark roots'],
+    ['"box dye"', 'Box dye to balayage'],
+    ['dye - roots?', 'Box dye on dark roots'],
+    ['9-5', 'Hair for your 9–5'],
+    ['9–5', 'Hair for your 9-5'],
+    ['東京、美容', '東京の美容室'],
     ['  dye   box ', 'Box dye to balayage'],
   ])('finds "%s" in "%s"', (query, title) => {
     expect(matchesQuery(buildCard({ title }), query)).toBe(true)

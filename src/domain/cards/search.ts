@@ -6,9 +6,12 @@ import type { VideoCard } from './card'
 // object, and the previous entry is garbage-collected with the previous object.
 const searchTextByCard = new WeakMap<VideoCard, string>()
 
-/** Returns the cards whose text contains every word of `query`, ignoring case and accents. */
+// A term keeps a leading # or @, and the punctuation inside "9-5", "6:30" and "don't".
+const TERM_PATTERN = /[#@]?[^\s\p{P}]+(?:[-'.:/_&][^\s\p{P}]+)*/gu
+
+/** Returns the cards that contain every word of `query`, ignoring case, accents and punctuation. */
 export function searchCards(cards: readonly VideoCard[], query: string): VideoCard[] {
-  const terms = getDistinctWords(query)
+  const terms = normalizeSearchText(query).match(TERM_PATTERN) ?? getDistinctWords(query)
   return cards.filter((card) => terms.every((term) => indexCard(card).includes(term)))
 }
 
@@ -22,7 +25,8 @@ export function indexCard(card: VideoCard): string {
   if (cachedText !== undefined) return cachedText
 
   const stepTexts = card.steps.map((step) => step.text)
-  const fields = [card.title, card.hook, card.script, card.caption, ...stepTexts, ...card.hashtags]
+  const { title, hook, script, caption, notes, hashtags } = card
+  const fields = [title, hook, script, caption, notes, ...stepTexts, ...hashtags]
   const searchText = getDistinctWords(fields.join(' ')).join(' ')
   searchTextByCard.set(card, searchText)
   return searchText

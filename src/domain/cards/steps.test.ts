@@ -6,6 +6,7 @@ import {
   moveStep,
   removeBlankSteps,
   removeStep,
+  setStepLines,
   setStepText,
   toggleStep,
 } from './steps'
@@ -21,6 +22,26 @@ function listSteps({ steps }: VideoCard) {
 describe('toggleStep', () => {
   it('sets done on the given step only', () => {
     expect(toggleStep(card, 'b').steps.map((step) => step.done)).toEqual([false, true, false])
+  })
+})
+
+describe('setStepLines', () => {
+  function listTexts(text: string) {
+    return setStepLines(card, 'b', text, () => 'new').steps.map((step) => step.text)
+  }
+
+  it('makes one step of each line, without its list marker', () => {
+    expect(listTexts('1. Wash\n\n2. Cut\n3. Dry\n')).toEqual([
+      'Shot a',
+      'Wash',
+      'Cut',
+      'Dry',
+      'Shot c',
+    ])
+  })
+
+  it('keeps a single line as typed', () => {
+    expect(listTexts('1. Wash ')).toEqual(['Shot a', '1. Wash ', 'Shot c'])
   })
 })
 

@@ -1,3 +1,5 @@
+import { splitListItems } from '@/domain/pastedText'
+
 import type { Step, VideoCard } from './card'
 
 export function toggleStep(card: VideoCard, stepId: string): VideoCard {
@@ -10,6 +12,23 @@ export function toggleStep(card: VideoCard, stepId: string): VideoCard {
 export function setStepText(card: VideoCard, stepId: string, text: string): VideoCard {
   const steps = card.steps.map((step) => (step.id === stepId ? { ...step, text } : step))
   return { ...card, steps }
+}
+
+/** Sets the text of a step to the first line of `text`, and inserts a step for each further line. */
+export function setStepLines(
+  card: VideoCard,
+  stepId: string,
+  text: string,
+  createId: () => string,
+): VideoCard {
+  if (!text.includes('\n')) return setStepText(card, stepId, text)
+
+  const [firstLine = '', ...otherLines] = splitListItems(text)
+  const newSteps = otherLines.map((line) => ({ id: createId(), text: line, done: false }))
+  const steps = card.steps.flatMap((step) =>
+    step.id === stepId ? [{ ...step, text: firstLine }, ...newSteps] : step,
+  )
+  return replaceSteps(card, steps)
 }
 
 /** Inserts `step` at the index `step.order`, or last when the list is shorter. */
@@ -39,6 +58,6 @@ export function removeBlankSteps(card: VideoCard): VideoCard {
   return steps.length === card.steps.length ? card : replaceSteps(card, steps)
 }
 
-function replaceSteps(card: VideoCard, steps: readonly Step[]): VideoCard {
+function replaceSteps(card: VideoCard, steps: readonly Omit<Step, 'order'>[]): VideoCard {
   return { ...card, steps: steps.map((step, order) => ({ ...step, order })) }
 }

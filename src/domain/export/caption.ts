@@ -1,5 +1,6 @@
 import type { VideoCard } from '@/domain/cards/card'
 import { getHashtagKey } from '@/domain/cards/hashtags'
+import { findHashtags } from '@/domain/cards/hashtagSyntax'
 import { formatCount, formatNumber } from '@/domain/text'
 
 /** Lengths are in UTF-16 code units. */
@@ -32,27 +33,11 @@ export interface LimitUsage {
   limit: number
 }
 
-interface CaptionSegment {
-  text: string
-  isHashtag: boolean
-}
-
-// A hashtag cannot start with a combining mark, which excludes the keycap emoji "#️⃣".
-const HASHTAG_PATTERN =
-  /([#＃](?!\p{M})(?:[\p{L}\p{M}\p{N}\p{So}\p{Emoji_Modifier}_]|\u200C|\u200D)+)/gu
-
 /** Returns the text to post: the caption, then each hashtag that it does not already contain. */
 export function buildCaptionText(card: Pick<VideoCard, 'caption' | 'hashtags'>): string {
   const inlineKeys = new Set(findHashtags(card.caption).map(getHashtagKey))
   const hashtags = card.hashtags.filter((hashtag) => !inlineKeys.has(getHashtagKey(hashtag)))
   return `${card.caption.trim()}\n\n${hashtags.join(' ')}`.trim()
-}
-
-export function splitHashtags(text: string): CaptionSegment[] {
-  // `split` puts the captured hashtags at the odd indexes.
-  return text
-    .split(HASHTAG_PATTERN)
-    .map((segmentText, index) => ({ text: segmentText, isHashtag: index % 2 === 1 }))
 }
 
 export function measureCaption(text: string, platform: SocialPlatform): LimitUsage[] {
@@ -83,8 +68,4 @@ export function getLimitWarning(
     .map(({ unit, count, limit }) => formatCount(count - limit, unit))
   if (excesses.length === 0) return null
   return `Remove ${excesses.join(' and ')} before you post to ${platformName}.`
-}
-
-function findHashtags(text: string): string[] {
-  return text.match(HASHTAG_PATTERN) ?? []
 }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native'
 
 import { Banner, Button, ListGroup, Text } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { splitHashtags } from '@/domain/cards/hashtagSyntax'
 import {
   buildCaptionText,
   measureCaption,
   measureLength,
-  splitHashtags,
   type SocialPlatform,
 } from '@/domain/export/caption'
 import { findBlank } from '@/domain/script/blanks'
