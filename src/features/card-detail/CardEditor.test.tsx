@@ -1,31 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Keyboard } from 'react-native'
+import { act, screen } from '@testing-library/react-native'
 
-import type { VideoCard } from '@/domain/cards/card'
-import { getCards } from '@/store/state/cardStore'
 import { WRITE_DELAY_MS } from '@/store/storage/writeQueue'
-import { buildCard, buildSteps } from '@test/factories'
-import { advanceTime, navigateTo, pressButton, renderApp, restartApp, user } from '@test/renderApp'
-
-const CARD_ID = '00000000-0000-4000-8000-0000000000c1'
-
-async function renderCard(fields: Partial<VideoCard> = {}) {
-  const services = await renderApp({ cards: [buildCard({ id: CARD_ID, ...fields })] })
-  await navigateTo('CardDetail', { cardId: CARD_ID })
-  return services
-}
-
-/** Unlike `user.paste`, this leaves the input focused. */
-async function changeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text)
-  await advanceTime(0)
-}
-
-function getStepTexts() {
-  return getCards()
-    .get(CARD_ID)
-    ?.steps.map((step) => step.text)
-}
+import { CARD_ID, changeText, renderCard } from '@test/cardActions'
+import { advanceTime, navigateTo, restartApp } from '@test/renderApp'
 
 describe('text fields', () => {
   it.each(['Title', 'Hook', 'Step 1', 'Script', 'Caption', 'Notes'])(
@@ -75,6 +52,14 @@ describe('text fields', () => {
     expect(screen.getByText('7 words · hook takes 2 s')).toBeOnTheScreen()
   })
 
+  it('converts the line breaks and bullets of Word', async () => {
+    await renderCard()
+
+    await changeText('Script', 'Rinse cool.\v\uF0B7 Pat dry.')
+
+    expect(screen.getByLabelText('Script')).toHaveDisplayValue('Rinse cool.\n• Pat dry.')
+  })
+
   it('keeps a script past 2,000 characters and warns', async () => {
     await renderCard()
 
@@ -98,134 +83,5 @@ describe('text fields', () => {
 
     expect(screen.getByRole('alert', { name: /up to 20,000 characters/ })).toBeOnTheScreen()
     expect(screen.getByLabelText('Script')).toHaveDisplayValue('Rinse cool.')
-  })
-})
-
-describe('hashtags', () => {
-  it('converts typed words to chips on return', async () => {
-    await renderCard({ hashtags: [] })
-
-    await user.type(screen.getByLabelText('Add hashtags'), 'bob, #cut', { submitEditing: true })
-
-    expect(screen.getAllByRole('button', { name: /^Remove #(bob|cut)$/ })).toHaveLength(2)
-  })
-
-  it('saves a hashtag that is still being typed, without its earlier prefixes', async () => {
-    await renderCard({ hashtags: ['#hair'] })
-
-    await user.type(screen.getByLabelText('Add hashtags'), 'bob', { skipBlur: true })
-
-    expect(getCards().get(CARD_ID)?.hashtags).toEqual(['#hair', '#bob'])
-  })
-
-  it('does not modify the card when the empty input loses focus', async () => {
-    await renderCard()
-    const card = getCards().get(CARD_ID)
-
-    fireEvent(screen.getByLabelText('Add hashtags'), 'blur')
-
-    expect(getCards().get(CARD_ID)).toBe(card)
-  })
-
-  it('dismisses the keyboard on return in the empty input', async () => {
-    await renderCard()
-    const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear()
-
-    fireEvent(screen.getByLabelText('Add hashtags'), 'submitEditing')
-
-    expect(dismiss).toHaveBeenCalled()
-  })
-
-  it('removes a hashtag', async () => {
-    await renderCard({ hashtags: ['#hair', '#bob'] })
-
-    await pressButton('Remove #hair')
-
-    expect(getCards().get(CARD_ID)?.hashtags).toEqual(['#bob'])
-  })
-
-  it('leaves the hashtags past the 30th in the input with a message', async () => {
-    await renderCard({ hashtags: Array.from({ length: 29 }, (_, index) => `#tag${index}`) })
-
-    await user.paste(screen.getByLabelText('Add hashtags'), 'last extra')
-
-    expect(screen.getByLabelText('Add hashtags')).toHaveDisplayValue('#extra')
-    expect(screen.getByRole('alert', { name: /1 hashtag not added/ })).toBeOnTheScreen()
-  })
-})
-
-describe('steps', () => {
-  const steps = buildSteps(['Before', 'After'])
-
-  it('adds a step at the end', async () => {
-    await renderCard({ steps })
-
-    await pressButton('Add step')
-    await changeText('Step 3', 'Smile')
-
-    expect(getStepTexts()).toEqual(['Before', 'After', 'Smile'])
-  })
-
-  it('does not focus a new step before the list has positioned it', async () => {
-    await renderCard({ steps })
-
-    await pressButton('Add step')
-
-    expect(screen.getByLabelText('Step 3')).not.toHaveProp('autoFocus', true)
-  })
-
-  it('adds a step below the current one on return', async () => {
-    await renderCard({ steps })
-
-    fireEvent(screen.getByLabelText('Step 1'), 'submitEditing')
-    await changeText('Step 2', 'During')
-
-    expect(getStepTexts()).toEqual(['Before', 'During', 'After'])
-  })
-
-  it('removes a blank step when the screen closes', async () => {
-    await renderCard({ steps })
-    await pressButton('Add step')
-
-    await pressButton('Back')
-
-    expect(getStepTexts()).toEqual(['Before', 'After'])
-  })
-
-  it('counts a ticked step', async () => {
-    await renderCard({ steps })
-
-    await user.press(screen.getByRole('checkbox', { name: 'Step 2 done' }))
-
-    expect(screen.getByText('1 of 2 steps')).toBeOnTheScreen()
-  })
-
-  it('removes the focused step', async () => {
-    await renderCard({ steps })
-    fireEvent(screen.getByLabelText('Step 1'), 'focus')
-
-    await pressButton('Remove step 1')
-
-    expect(getStepTexts()).toEqual(['After'])
-  })
-
-  it('restores a removed step at its index on Undo', async () => {
-    await renderCard({ steps })
-    fireEvent(screen.getByLabelText('Step 1'), 'focus')
-    await pressButton('Remove step 1')
-
-    await pressButton('Undo')
-
-    expect(getStepTexts()).toEqual(['Before', 'After'])
-  })
-
-  it('moves a step with an accessibility action', async () => {
-    await renderCard({ steps })
-
-    fireEvent(screen.getByLabelText('Reorder step 2'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveUp' },
-    })
-
-    expect(getStepTexts()).toEqual(['After', 'Before'])
   })
 })

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react'
 
 import { GrowingTextInput, showToast, type GrowingTextInputProps } from '@/components/ui'
 import { EDITOR_LIMITS, isEditAccepted } from '@/domain/cards/editing'
+import { cleanPastedText } from '@/domain/pastedText'
 import { formatNumber } from '@/domain/text'
 
 interface CardTextInputProps extends GrowingTextInputProps {
+  /** Applies `maxLength` to each line, for an input whose lines become separate values. */
+  isLimitPerLine?: boolean
   onChangeText: (text: string) => void
 }
 
@@ -14,13 +17,16 @@ interface CardTextInputProps extends GrowingTextInputProps {
  */
 export function CardTextInput({
   maxLength = EDITOR_LIMITS.fieldLength,
+  isLimitPerLine = false,
   onChangeText,
   ...props
 }: CardTextInputProps): ReactElement {
   const isSubmittable = props.onSubmitEditing !== undefined
 
-  function changeText(text: string): void {
-    if (isEditAccepted(props.value, text, maxLength)) {
+  function changeText(inputText: string): void {
+    const text = cleanPastedText(inputText)
+    const values = isLimitPerLine ? text.split('\n') : [text]
+    if (values.every((value) => isEditAccepted(props.value, value, maxLength))) {
       onChangeText(text)
       return
     }

@@ -1,12 +1,10 @@
-import { randomUUID } from 'expo-crypto'
 import { useState, type ReactElement } from 'react'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import type { AnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
 
-import { Button, showToast, Surface, Text, triggerHaptic } from '@/components/ui'
-import { EDITOR_LIMITS } from '@/domain/cards/editing'
-import { insertStep, isBlankStep, moveStep } from '@/domain/cards/steps'
+import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
+import { isBlankStep, moveStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
 import { ClipList } from '@/features/clips'
 import { updateCard } from '@/store/state/cardStore'
@@ -14,6 +12,7 @@ import { updateCard } from '@/store/state/cardStore'
 import { useCardField } from './CardContext'
 import { EditorSection } from './EditorSection'
 import { ShootDateItem } from './ShootDateItem'
+import { addBlankStep } from './stepActions'
 import { StepItem } from './StepItem'
 
 interface FilmSectionProps {
@@ -30,16 +29,7 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
   const doneCount = writtenSteps.filter((step) => step.done).length
 
   function addStep(index: number): void {
-    if (steps.length >= EDITOR_LIMITS.stepCount) {
-      showToast({
-        tone: 'warning',
-        message: `A card holds up to ${EDITOR_LIMITS.stepCount} steps.`,
-      })
-      return
-    }
-    const step = { id: randomUUID(), text: '', done: false, order: index }
-    updateCard(cardId, (card) => insertStep(card, step))
-    setSelectedStepId(step.id)
+    setSelectedStepId(addBlankStep(cardId, index))
   }
 
   return (

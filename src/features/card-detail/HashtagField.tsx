@@ -7,6 +7,7 @@ import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { addHashtags } from '@/domain/cards/hashtags'
 import { formatCount } from '@/domain/text'
 import { setCardFields } from '@/store/state/cardStore'
+import { runUndoable } from '@/store/state/undoStore'
 import { sizes, spacing } from '@/theme'
 
 import { useCardField } from './CardContext'
@@ -17,6 +18,12 @@ const REJECTION_MESSAGES = {
   tooLong: `Keep each within ${EDITOR_LIMITS.hashtagLength} characters.`,
 }
 
+interface Draft {
+  text: string
+  /** The card's hashtags that come from `text`. */
+  typedHashtags: string[]
+}
+
 /**
  * The hashtags in the input are saved on each keystroke, after those shown as chips. They become
  * chips only on return or blur, because changing the text while typing breaks IME composition.
@@ -24,18 +31,20 @@ const REJECTION_MESSAGES = {
 export function HashtagField(): ReactElement {
   const cardId = useCardField('id')
   const hashtags = useCardField('hashtags')
-  const [draft, setDraft] = useState<{ chips: string[]; text: string } | null>(null)
-  const { chips, text } = draft ?? { chips: hashtags, text: '' }
+  const [{ text, typedHashtags }, setDraft] = useState<Draft>({ text: '', typedHashtags: [] })
+  const chips = hashtags.filter((hashtag) => !typedHashtags.includes(hashtag))
   const { rejected } = addHashtags(chips, text)
 
   function saveDraft(nextChips: string[], nextText: string): void {
-    setDraft(nextText === '' ? null : { chips: nextChips, text: nextText })
-    setCardFields(cardId, { hashtags: addHashtags(nextChips, nextText).hashtags })
+    const nextHashtags = addHashtags(nextChips, nextText).hashtags
+    setDraft({ text: nextText, typedHashtags: nextHashtags.slice(nextChips.length) })
+    setCardFields(cardId, { hashtags: nextHashtags })
   }
 
-  function removeChip(hashtag: string): void {
-    const remainingChips = chips.filter((chip) => chip !== hashtag)
-    saveDraft(remainingChips, text)
+  function removeChip(chip: string): void {
+    runUndoable({ singular: 'Hashtag removed', plural: 'hashtags removed' }, () =>
+      setCardFields(cardId, { hashtags: hashtags.filter((hashtag) => hashtag !== chip) }),
+    )
   }
 
   function convertTextToChips(): void {

@@ -1,37 +1,25 @@
 import type { ReactElement } from 'react'
-import { Keyboard, StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
-import Sortable from 'react-native-sortables'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import {
   CheckMark,
   Divider,
-  Icon,
   IconButton,
-  showToast,
+  ReorderHandle,
   Touchable,
   triggerHaptic,
 } from '@/components/ui'
 import type { Step } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
-import {
-  insertStep,
-  isBlankStep,
-  moveStep,
-  removeStep,
-  setStepText,
-  toggleStep,
-} from '@/domain/cards/steps'
+import { isBlankStep, moveStep, removeStep, toggleStep } from '@/domain/cards/steps'
 import { updateCard } from '@/store/state/cardStore'
+import { runUndoable } from '@/store/state/undoStore'
 import { radii, sizes, spacing, useTheme } from '@/theme'
 
 import { useCardField, useCardSelector } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { changeStepText } from './stepActions'
 import { useFocusWhenPositioned } from './useFocusWhenPositioned'
-
-const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-]
 
 interface StepItemProps {
   step: Step
@@ -62,30 +50,22 @@ export function StepItem({
     updateCard(cardId, (card) => toggleStep(card, id))
   }
 
-  function removeWithUndo(): void {
+  function deleteStep(): void {
     updateCard(cardId, (card) => removeStep(card, id))
-    if (isBlankStep(step)) return
-    showToast({
-      message: 'Step removed',
-      action: {
-        label: 'Undo',
-        onPress: () => updateCard(cardId, (card) => insertStep(card, step)),
-      },
-    })
+  }
+
+  function removeWithUndo(): void {
+    if (isBlankStep(step)) deleteStep()
+    else runUndoable({ singular: 'Step removed', plural: 'steps removed' }, deleteStep)
   }
 
   function handleBlur(): void {
-    if (isBlankStep(step)) updateCard(cardId, (card) => removeStep(card, id))
+    if (isBlankStep(step)) deleteStep()
   }
 
   function handleSubmit(): void {
     if (isBlankStep(step)) Keyboard.dismiss()
     else onAddStep(step.order + 1)
-  }
-
-  function handleMoveAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const offset = nativeEvent.actionName === 'moveUp' ? -1 : 1
-    updateCard(cardId, (card) => moveStep(card, id, step.order + offset))
   }
 
   return (
@@ -106,11 +86,12 @@ export function StepItem({
           aria-label={`Step ${stepNumber}`}
           placeholder="Describe the shot"
           value={step.text}
+          isLimitPerLine
           maxLength={EDITOR_LIMITS.stepLength}
           enterKeyHint="next"
           variant="subhead"
           color={step.done ? 'textSecondary' : 'text'}
-          onChangeText={(text) => updateCard(cardId, (card) => setStepText(card, id, text))}
+          onChangeText={(text) => changeStepText(cardId, id, text)}
           onFocus={() => onSelect(id)}
           onBlur={handleBlur}
           onSubmitEditing={handleSubmit}
@@ -125,18 +106,10 @@ export function StepItem({
             onPress={removeWithUndo}
           />
         )}
-        <Sortable.Handle>
-          <View
-            accessible
-            role="button"
-            aria-label={`Reorder step ${stepNumber}`}
-            accessibilityActions={MOVE_ACTIONS}
-            onAccessibilityAction={handleMoveAction}
-            style={styles.control}
-          >
-            <Icon name="menu" size={18} color="textSecondary" />
-          </View>
-        </Sortable.Handle>
+        <ReorderHandle
+          label={`Reorder step ${stepNumber}`}
+          onMove={(offset) => updateCard(cardId, (card) => moveStep(card, id, step.order + offset))}
+        />
       </View>
     </View>
   )

@@ -1,6 +1,7 @@
+import { removeBlankSteps } from '@/domain/cards/steps'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
-import { discardEmptyCards } from '@/store/state/cardStore'
+import { discardEmptyCards, getCards, updateCards } from '@/store/state/cardStore'
 import { failInterruptedMessages } from '@/store/state/messageStore'
 import { startQuotaSync } from '@/store/state/quotaStore'
 import { startSessionSync } from '@/store/state/sessionStore'
@@ -27,6 +28,8 @@ export function startSyncJobs(services: Services): Unsubscribe {
     startClipFileSync(services),
   ]
   failInterruptedMessages()
+  // A step is still blank when the process ended while it was being added.
+  updateCards(getCards().keys(), removeBlankSteps)
   discardEmptyCards()
 
   return combineUnsubscribes(unsubscribes)
