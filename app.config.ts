@@ -26,6 +26,14 @@ export default function createConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
+      // The app starts locked to portrait. Only the Teleprompter rotates.
+      infoPlist: {
+        UISupportedInterfaceOrientations: [
+          'UIInterfaceOrientationPortrait',
+          'UIInterfaceOrientationLandscapeLeft',
+          'UIInterfaceOrientationLandscapeRight',
+        ],
+      },
     },
     android: {
       package: APPLICATION_ID,

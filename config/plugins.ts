@@ -40,8 +40,17 @@ export const plugins: ExpoConfig['plugins'] = [
     {
       cameraPermission:
         'Hookline uses the camera to record your videos while you read your script.',
-      microphonePermission: 'Hookline uses the microphone to record your voice in your videos.',
+      microphonePermission:
+        'Hookline uses the microphone to record your videos and to scroll your script as you speak.',
       barcodeScannerEnabled: false,
+    },
+  ],
+  ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+  [
+    'expo-speech-recognition',
+    {
+      speechRecognitionPermission:
+        'Hookline recognises speech on this phone to scroll your script as you speak.',
     },
   ],
   [

@@ -105,6 +105,17 @@ describe('expo prebuild', () => {
     )
   })
 
+  it('starts in portrait on iOS and permits both landscapes', () => {
+    const infoPlist = plist.parse(readProjectFile('ios/Hookline/Info.plist'))
+
+    assert.equal(infoPlist.EXDefaultScreenOrientationMask, 'UIInterfaceOrientationMaskPortrait')
+    assert.deepEqual(infoPlist.UISupportedInterfaceOrientations, [
+      'UIInterfaceOrientationPortrait',
+      'UIInterfaceOrientationLandscapeLeft',
+      'UIInterfaceOrientationLandscapeRight',
+    ])
+  })
+
   it('has an iOS usage description of its own for each permission', () => {
     const infoPlist = plist.parse(readProjectFile('ios/Hookline/Info.plist'))
     // expo-dev-client adds this key, and removes it when Xcode builds a release.
@@ -112,11 +123,12 @@ describe('expo prebuild', () => {
 
     const keys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'))
 
-    assert.deepEqual(keys, [
+    assert.deepEqual(keys.sort(), [
       'NSCameraUsageDescription',
       'NSMicrophoneUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
+      'NSSpeechRecognitionUsageDescription',
     ])
     for (const key of keys) assert.match(infoPlist[key], /^Hookline /)
   })

@@ -5,7 +5,12 @@ import { SECTORS, type BrandProfile } from '@/domain/brands/brand'
 import { CARD_STATUSES, type VideoCard } from '@/domain/cards/card'
 import { CARD_COUNT_OPTIONS, DURATION_OPTIONS_SEC, type ChatMessage } from '@/domain/chat/message'
 import type { Clip } from '@/domain/clips/clip'
-import { COUNTDOWN_OPTIONS_SEC, FONT_SIZE_RANGE, SPEED_RANGE } from '@/domain/preferences'
+import {
+  COUNTDOWN_OPTIONS_SEC,
+  FONT_SIZE_RANGE,
+  SCROLL_MODES,
+  SPEED_RANGE,
+} from '@/domain/preferences'
 
 const id = fc.uuid({ version: 4 })
 /** Any Unicode text, and text made of the characters that JSON or a decoder treats specially. */
@@ -93,6 +98,7 @@ const preferences = fc.record<BackupData['preferences']>({
     fontSize: fc.integer(FONT_SIZE_RANGE),
     cameraFontSize: fc.integer(FONT_SIZE_RANGE),
     mirror: fc.boolean(),
+    scrollMode: fc.constantFrom(...SCROLL_MODES),
     countdownSec: fc.constantFrom(...COUNTDOWN_OPTIONS_SEC),
   }),
 })

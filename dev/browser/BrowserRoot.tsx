@@ -1,5 +1,6 @@
 import { use, type ReactElement } from 'react'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { App } from '@/App'
 import { Text } from '@/components/ui'
@@ -8,6 +9,7 @@ import { DeveloperMenu } from '@dev/menu/DeveloperMenu'
 import { DeviceControls } from '@dev/menu/DeviceControls'
 import { MenuModal } from '@dev/menu/MenuModal'
 import { setMenuOpen } from '@dev/menu/menuStore'
+import { VoiceControls } from '@dev/menu/VoiceControls'
 
 import { createBrowserServices } from './createBrowserServices'
 import { pinDocumentTitle } from './pinDocumentTitle'
@@ -29,9 +31,12 @@ export default function BrowserRoot(): ReactElement {
   const services = use(servicesPromise)
   const { width } = useWindowDimensions()
   const hasSidePanel = IS_DESKTOP && width >= MIN_SIDE_PANEL_WINDOW_WIDTH
+  const { orientation } = useStore(services.orientation.store)
+  const isLandscape = IS_DESKTOP && orientation === 'landscape'
 
   const menu = (
     <DeveloperMenu billing={services.billing}>
+      <VoiceControls service={services.speechRecognition} />
       <DeviceControls services={services} />
     </DeveloperMenu>
   )
@@ -52,7 +57,13 @@ export default function BrowserRoot(): ReactElement {
           </Pressable>
         )}
         <View style={[styles.columns, hasSidePanel && styles.paddedColumns]}>
-          <View style={[styles.column, hasSidePanel && styles.framedColumn]}>
+          <View
+            style={[
+              styles.column,
+              hasSidePanel && styles.framedColumn,
+              isLandscape && styles.landscapeColumn,
+            ]}
+          >
             <App services={services} />
           </View>
           {hasSidePanel ? (
@@ -73,4 +84,10 @@ const styles = StyleSheet.create({
   paddedColumns: { gap: spacing.xxl, margin: spacing.lg, maxHeight: PHONE_SIZE.height },
   column: { flex: 1, maxWidth: IS_DESKTOP ? MAX_PHONE_WIDTH : undefined, overflow: 'hidden' },
   framedColumn: { maxWidth: PHONE_SIZE.width, borderRadius: radii.card },
+  landscapeColumn: {
+    flex: 3,
+    alignSelf: 'center',
+    maxWidth: PHONE_SIZE.height,
+    height: PHONE_SIZE.width,
+  },
 })

@@ -15,7 +15,12 @@ import {
 } from '@dev/fakes/mediaLibrary'
 import { createFakeNetworkService, type FakeNetworkService } from '@dev/fakes/network'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
+import { createFakeOrientationService, type FakeOrientationService } from '@dev/fakes/orientation'
 import { createFakePermissionService, type FakePermissionService } from '@dev/fakes/permissions'
+import {
+  createFakeSpeechRecognitionService,
+  type FakeSpeechRecognitionService,
+} from '@dev/fakes/speechRecognition'
 import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
 import { createFakeWidgetService } from '@dev/fakes/widget'
 import { setMenuOpen } from '@dev/menu/menuStore'
@@ -31,7 +36,9 @@ export interface BrowserServices extends Services {
   lifecycle: FakeLifecycleService
   mediaLibrary: FakeMediaLibraryService
   network: FakeNetworkService
+  orientation: FakeOrientationService
   permissions: FakePermissionService
+  speechRecognition: FakeSpeechRecognitionService
 }
 
 /** The real API client and storage, with a fake for everything that a browser lacks. */
@@ -49,9 +56,11 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     mediaLibrary: createFakeMediaLibraryService(),
     network: createFakeNetworkService(),
     notifications: createFakeNotificationService(),
+    orientation: createFakeOrientationService(),
     // The developer menu has the permission switches, so it stands in for the Settings app.
     permissions: createFakePermissionService(async () => setMenuOpen(true)),
     sharing: createBrowserSharingService(),
+    speechRecognition: createFakeSpeechRecognitionService(),
     storage: AsyncStorage,
     TimePicker: FakeTimePicker,
     tokenStorage,
@@ -67,6 +76,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     persistFakeState('mediaLibrary', services.mediaLibrary.store),
     persistFakeState('network', services.network.store),
     persistFakeState('permissions', services.permissions.store),
+    persistFakeState('speechRecognition', services.speechRecognition.store),
     persistFakeState('tokenStorage', tokenStorage.store),
   ])
   forwardBrowserEvents(services)

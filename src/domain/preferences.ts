@@ -6,6 +6,9 @@ import { idSchema, timestampSchema } from './fields'
 export const SPEED_RANGE = { min: 1, max: 10 } as const
 export const FONT_SIZE_RANGE = { min: 24, max: 72 } as const
 export const COUNTDOWN_OPTIONS_SEC = [0, 3, 5, 10] as const
+export const SCROLL_MODES = ['fixed', 'voice'] as const
+
+export type ScrollMode = (typeof SCROLL_MODES)[number]
 
 const teleprompterPrefsSchema = z.object({
   speed: z.int().min(SPEED_RANGE.min).max(SPEED_RANGE.max),
@@ -13,6 +16,8 @@ const teleprompterPrefsSchema = z.object({
   /** The camera's overlay is a third of the screen, so it has its own size. */
   cameraFontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max),
   mirror: z.boolean(),
+  /** Absent from format version 1. The Camera always scrolls at a fixed speed. */
+  scrollMode: z.enum(SCROLL_MODES).default('fixed'),
   countdownSec: z.literal(COUNTDOWN_OPTIONS_SEC),
 })
 
@@ -36,5 +41,12 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isOnboardingComplete: false,
   aiConsentAt: null,
   lastExportedAt: null,
-  teleprompter: { speed: 5, fontSize: 36, cameraFontSize: 26, mirror: false, countdownSec: 3 },
+  teleprompter: {
+    speed: 5,
+    fontSize: 36,
+    cameraFontSize: 26,
+    mirror: false,
+    scrollMode: 'fixed',
+    countdownSec: 3,
+  },
 }

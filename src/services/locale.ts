@@ -33,3 +33,8 @@ export const {
 export function getDeviceLanguageCode(): string {
   return getLocales()[0].languageCode ?? 'en'
 }
+
+/** Returns the ISO 3166 code of the phone's region. */
+export function getDeviceRegionCode(): string | null {
+  return getLocales()[0].regionCode
+}

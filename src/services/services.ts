@@ -9,8 +9,10 @@ import type { LinkService } from './links'
 import type { MediaLibraryService } from './mediaLibrary'
 import type { NetworkService } from './network'
 import type { NotificationService } from './notifications'
+import type { OrientationService } from './orientation'
 import type { PermissionService } from './permissions'
 import type { SharingService } from './sharing'
+import type { SpeechRecognitionService } from './speechRecognition'
 import type { KeyValueStorage } from './storage'
 import type { TimePickerComponent } from './timePicker'
 import type { TokenStorage } from './tokenStorage'
@@ -29,8 +31,10 @@ export interface Services {
   mediaLibrary: MediaLibraryService
   network: NetworkService
   notifications: NotificationService
+  orientation: OrientationService
   permissions: PermissionService
   sharing: SharingService
+  speechRecognition: SpeechRecognitionService
   storage: KeyValueStorage
   TimePicker: TimePickerComponent
   tokenStorage: TokenStorage

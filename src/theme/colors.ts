@@ -139,6 +139,10 @@ export const shootingColors = {
   textSecondary: '#BDB5AA',
   /** Text in [square brackets]. */
   direction: '#F5C96B',
+  /** Text in {braces}. */
+  blank: '#82B6FF',
+  /** Words that Follow my voice has heard. */
+  spoken: '#8A8680',
   readingMarker: '#82B6FF',
   panel: '#1E1C1A',
   panelBorder: '#FFFFFF1F',

@@ -6,7 +6,9 @@ import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeMediaLibraryService } from '@dev/fakes/mediaLibrary'
 import { createFakeNetworkService } from '@dev/fakes/network'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
+import { createFakeOrientationService } from '@dev/fakes/orientation'
 import { createFakePermissionService } from '@dev/fakes/permissions'
+import { createFakeSpeechRecognitionService } from '@dev/fakes/speechRecognition'
 import { createFakeTokenStorage } from '@dev/fakes/tokenStorage'
 import { createFakeWidgetService } from '@dev/fakes/widget'
 
@@ -32,8 +34,10 @@ export function createFakeServices() {
     mediaLibrary: createFakeMediaLibraryService(),
     network: createFakeNetworkService(),
     notifications: createFakeNotificationService(),
+    orientation: createFakeOrientationService(),
     permissions: createFakePermissionService(jest.fn().mockResolvedValue(undefined)),
     sharing: createFakeSharingService(),
+    speechRecognition: createFakeSpeechRecognitionService(),
     storage: createFakeStorage(),
     TimePicker: FakeTimePicker,
     tokenStorage,

@@ -67,6 +67,17 @@ export function getLanguageName(languageCode: string): string {
   return LANGUAGES.find(({ codes }) => codes.includes(languageCode))?.name ?? DEFAULT_LANGUAGE_NAME
 }
 
+/** Returns the codes of a listed language, also within a typed name such as "Swiss German". */
+export function getLanguageCodes(languageName: string): string[] {
+  const text = normalizeSearchText(languageName)
+  const words = text.split(/[^a-z]+/)
+  const language = LANGUAGES.find(
+    ({ name, nativeName }) =>
+      words.includes(name.toLowerCase()) || text === normalizeSearchText(nativeName),
+  )
+  return language?.codes ?? []
+}
+
 /**
  * Returns the languages whose English or native name contains `query`, with `selectedName` first.
  * `selectedName` may be a language that the user typed, which is not listed.

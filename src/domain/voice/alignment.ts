@@ -93,7 +93,11 @@ export function extendAlignment(
 }
 
 /** Returns the highest score of the states that are at most `radius` from `centerIndex`. */
-export function getBestScoreNear(alignment: Alignment, centerIndex: number, radius: number): number {
+export function getBestScoreNear(
+  alignment: Alignment,
+  centerIndex: number,
+  radius: number,
+): number {
   const start = Math.max(0, centerIndex - radius - alignment.firstIndex)
   const end = Math.max(0, centerIndex + radius + 1 - alignment.firstIndex)
   return Math.max(

@@ -15,8 +15,10 @@ import { createDeviceLinkService } from './links'
 import { createDeviceMediaLibraryService } from './mediaLibrary'
 import { createDeviceNetworkService } from './network'
 import { createDeviceNotificationService } from './notifications'
+import { createDeviceOrientationService } from './orientation'
 import { createDevicePermissionService } from './permissions'
 import { createDeviceSharingService } from './sharing'
+import { createDeviceSpeechRecognitionService } from './speechRecognition'
 import { createDeviceTokenStorage } from './tokenStorage'
 import { createDeviceWidgetService } from './widget'
 
@@ -37,8 +39,10 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     mediaLibrary: createDeviceMediaLibraryService(),
     network: createDeviceNetworkService(lifecycle, reportError),
     notifications: createDeviceNotificationService(),
+    orientation: createDeviceOrientationService(),
     permissions: createDevicePermissionService(),
     sharing: createDeviceSharingService(),
+    speechRecognition: createDeviceSpeechRecognitionService(),
     storage: AsyncStorage,
     TimePicker: DeviceTimePicker,
     tokenStorage,
