@@ -3,7 +3,7 @@ import type { Logger } from 'pino'
 import { createApp } from '../src/app.js'
 import type { CardWriter } from '../src/generation/card-writer.js'
 import { createFailureSwitch } from './failure-switch.js'
-import { malformedCardWriter } from './fake-card-writer.js'
+import { malformedCardWriter } from './fake-writer/fake-card-writer.js'
 
 /** The browser preview runs on any port, on localhost or on an address of the local network. */
 const ANY_ORIGIN = /^https?:\/\//

@@ -1,10 +1,10 @@
 import { Router, type Request } from 'express'
 import { requestCodeRequestSchema, verifyRequestSchema } from '../src/auth/schemas.js'
 import { getTokenHash } from '../src/auth/sessions.js'
-import { createGenerationSignal } from '../src/generation/abort-signal.js'
+import { createGenerationSignals } from '../src/generation/abort-signal.js'
 import type { CardWriter } from '../src/generation/card-writer.js'
 import { generateRequestSchema } from '../src/generation/schemas.js'
-import { buildChargeRequest, writeValidatedCards } from '../src/generation/service.js'
+import { generateReply } from '../src/generation/service.js'
 import { ApiError } from '../src/http/api-error.js'
 import { parseRequest } from '../src/http/validation.js'
 import { quotaParamsSchema } from '../src/quota/schemas.js'
@@ -12,6 +12,8 @@ import { buildReportEmail } from '../src/reports/report-email.js'
 import { reportRequestSchema } from '../src/reports/schemas.js'
 import { DEV_SETTINGS, TEST_LOGIN_CODE } from './config.js'
 import { consoleMailer } from './console-mailer.js'
+import { disabledRateLimiter } from './disabled-rate-limiter.js'
+import { devLogger } from './logger.js'
 import type { MemoryStore } from './memory-store.js'
 
 /** Serves the whole API without a database. */
@@ -42,22 +44,23 @@ export function createMemoryRouter(store: MemoryStore, cardWriter: CardWriter): 
   })
 
   router.post('/generate', async (request, response) => {
-    const signal = createGenerationSignal(response, DEV_SETTINGS.modelTimeoutMs)
+    const signals = createGenerationSignals(response, DEV_SETTINGS.modelTimeoutMs)
     const userId = authenticateUser(request)
     const body = parseRequest(generateRequestSchema, request.body)
-    const chargeRequest = buildChargeRequest(DEV_SETTINGS, userId, body)
-
-    const allowance = store.getCardAllowance(chargeRequest)
-    const { reply, cards } = await writeValidatedCards(cardWriter, body, allowance, signal)
-    const deliveredCardCount = cards.length > 0 ? store.chargeCards(chargeRequest, cards.length) : 0
-    const { quota } = store.getQuotaStatus(userId, body)
-    response.json({ reply, cards: cards.slice(0, deliveredCardCount), quota })
+    const context = {
+      ...DEV_SETTINGS,
+      ...signals,
+      cardWriter,
+      quotaService: store,
+      rateLimiter: disabledRateLimiter,
+      logger: devLogger,
+    }
+    response.json(await generateReply(context, userId, body))
   })
 
-  router.get('/quota', (request, response) => {
+  router.get('/quota', async (request, response) => {
     const userId = authenticateUser(request)
-    const { quota } = store.getQuotaStatus(userId, parseRequest(quotaParamsSchema, request.query))
-    response.json(quota)
+    response.json(await store.getQuota(userId, parseRequest(quotaParamsSchema, request.query)))
   })
 
   router.delete('/account', (request, response) => {

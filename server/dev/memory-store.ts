@@ -5,22 +5,23 @@ import { hashSessionToken } from '../src/hashing.js'
 import {
   computeCardAllowance,
   computeQuotaStatus,
+  type CardAllowance,
   type Charge,
   type QuotaStatus,
-  type UsageEntry,
 } from '../src/quota/rules.js'
-import type { QuotaParams } from '../src/quota/schemas.js'
-import type { ChargeRequest } from '../src/quota/service.js'
+import type { Quota, QuotaParams } from '../src/quota/schemas.js'
+import type { ChargeRequest, ChargeResult, QuotaService } from '../src/quota/service.js'
+import type { BillingState, UsageEntry } from '../src/quota/usage.js'
 
 interface User {
   id: string
   email: string
-  billingDay: number | null
+  billingState: BillingState
   chargesByRequestId: Map<string, Charge & UsageEntry>
 }
 
 /** The state of the in-memory stand-in. It applies the same quota rules as the real server. */
-export class MemoryStore {
+export class MemoryStore implements QuotaService {
   private readonly usersById = new Map<string, User>()
   private readonly userIdsByTokenHash = new Map<string, string>()
 
@@ -45,41 +46,55 @@ export class MemoryStore {
     this.usersById.delete(userId)
   }
 
-  getQuotaStatus(userId: string, params: QuotaParams): QuotaStatus {
-    const { billingDay, chargesByRequestId } = this.getUser(userId)
-    const history = { billingDay, entries: [...chargesByRequestId.values()] }
+  getQuota(userId: string, params: QuotaParams): Promise<Quota> {
+    return Promise.resolve(this.getQuotaStatus(userId, params).quota)
+  }
+
+  getCardAllowance(request: ChargeRequest): Promise<CardAllowance> {
+    const { quota } = this.getQuotaStatus(request.userId, request.quotaParams)
+    const existingCharge = this.getUser(request.userId).chargesByRequestId.get(request.requestId)
+    return Promise.resolve(computeCardAllowance(quota, existingCharge, request))
+  }
+
+  async chargeCards(
+    request: ChargeRequest,
+    writtenCardCount: number,
+    signal: AbortSignal,
+  ): Promise<ChargeResult> {
+    signal.throwIfAborted()
+    const { userId, requestId, promptHmac, optionsHmac, quotaParams } = request
+    const user = this.getUser(userId)
+    const { quota, billingState, ...entry } = this.getQuotaStatus(userId, quotaParams)
+    const existingCharge = user.chargesByRequestId.get(requestId)
+    const { maxCardCount } = computeCardAllowance(quota, existingCharge, request)
+    const cardCount = Math.min(writtenCardCount, maxCardCount)
+
+    if (existingCharge) {
+      existingCharge.cardCount = cardCount
+      existingCharge.deliveryCount += 1
+    } else {
+      const charge = { ...entry, promptHmac, optionsHmac, cardCount, deliveryCount: 1 }
+      user.chargesByRequestId.set(requestId, charge)
+      if (entry.tier === 'pro') {
+        user.billingState = billingState
+      }
+    }
+    return { deliveredCardCount: cardCount, quota: await this.getQuota(userId, quotaParams) }
+  }
+
+  private getQuotaStatus(userId: string, params: QuotaParams): QuotaStatus {
+    const { billingState, chargesByRequestId } = this.getUser(userId)
+    const history = { ...billingState, entries: [...chargesByRequestId.values()] }
     return computeQuotaStatus(history, params, new Date())
   }
 
-  getCardAllowance({ userId, requestId, promptHmac, quotaParams }: ChargeRequest): number {
-    const { quota } = this.getQuotaStatus(userId, quotaParams)
-    const existingCharge = this.getUser(userId).chargesByRequestId.get(requestId)
-    return computeCardAllowance(quota, existingCharge, promptHmac)
-  }
-
-  /** Returns the number of cards to deliver. */
-  chargeCards(request: ChargeRequest, generatedCardCount: number): number {
-    const { userId, requestId, promptHmac, quotaParams } = request
-    const user = this.getUser(userId)
-    const cardCount = Math.min(generatedCardCount, this.getCardAllowance(request))
-
-    const existingCharge = user.chargesByRequestId.get(requestId)
-    if (existingCharge) {
-      existingCharge.deliveryCount += 1
-      return cardCount
-    }
-
-    const { tier, localDate, periodStartDay } = this.getQuotaStatus(userId, quotaParams)
-    const charge = { promptHmac, tier, chargedOn: localDate, cardCount, deliveryCount: 1 }
-    user.chargesByRequestId.set(requestId, charge)
-    if (tier === 'pro') {
-      user.billingDay = periodStartDay
-    }
-    return cardCount
-  }
-
   private createUser(email: string): User {
-    const user: User = { id: randomUUID(), email, billingDay: null, chargesByRequestId: new Map() }
+    const user: User = {
+      id: randomUUID(),
+      email,
+      billingState: { billingDay: null, purchasedAt: null, periodRestartedAt: null },
+      chargesByRequestId: new Map(),
+    }
     this.usersById.set(user.id, user)
     return user
   }

@@ -1,19 +1,17 @@
 import { Router } from 'express'
-import type { Pool } from 'pg'
 import { createApiRouter } from '../src/api-router.js'
 import { verifyRequestSchema } from '../src/auth/schemas.js'
 import { createSession } from '../src/auth/sessions.js'
+import type { DatabasePool } from '../src/database/pool.js'
 import type { CardWriter } from '../src/generation/card-writer.js'
 import { parseRequest } from '../src/http/validation.js'
-import type { RateLimiter } from '../src/rate-limits/rate-limiter.js'
 import { DEV_SETTINGS, TEST_LOGIN_CODE } from './config.js'
 import { consoleMailer } from './console-mailer.js'
-
-/** End-to-end tests sign in hundreds of times from one address. */
-export const disabledRateLimiter: RateLimiter = { enforceLimit: () => Promise.resolve() }
+import { disabledRateLimiter } from './disabled-rate-limiter.js'
+import { devLogger } from './logger.js'
 
 /** The production routes, preceded by the test login. Other codes get the real verification. */
-export function createPostgresRouter(pool: Pool, cardWriter: CardWriter): Router {
+export function createPostgresRouter(pool: DatabasePool, cardWriter: CardWriter): Router {
   const router = Router()
 
   router.post('/auth/verify', async (request, response, next) => {
@@ -28,6 +26,7 @@ export function createPostgresRouter(pool: Pool, cardWriter: CardWriter): Router
   return router.use(
     createApiRouter({
       pool,
+      logger: devLogger,
       cardWriter,
       mailer: consoleMailer,
       rateLimiter: disabledRateLimiter,

@@ -3,7 +3,6 @@ import { addAccountRoutes } from './account/routes.js'
 import { addAuthRoutes } from './auth/routes.js'
 import type { Dependencies } from './dependencies.js'
 import { addGenerationRoutes } from './generation/routes.js'
-import { createDatabaseOutageHandler } from './health/database-outage.js'
 import { addHealthRoutes } from './health/routes.js'
 import { addQuotaRoutes } from './quota/routes.js'
 import { addReportRoutes } from './reports/routes.js'
@@ -16,6 +15,5 @@ export function createApiRouter(dependencies: Dependencies): Router {
   addAccountRoutes(router, dependencies)
   addReportRoutes(router, dependencies)
   addHealthRoutes(router, dependencies)
-  router.use(createDatabaseOutageHandler(dependencies.pool))
   return router
 }

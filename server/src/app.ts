@@ -4,7 +4,7 @@ import helmet from 'helmet'
 import type { Logger } from 'pino'
 import { createErrorHandler, handleUnknownRoute } from './http/error-handlers.js'
 import { parseJsonBody } from './http/json-body.js'
-import { createRequestLogger, REQUEST_ID_HEADER } from './http/request-logger.js'
+import { createRequestLogger, CORRELATION_ID_HEADER } from './http/request-logger.js'
 
 interface AppOptions {
   logger: Logger
@@ -21,7 +21,9 @@ export function createApp(router: Router, options: AppOptions): Express {
 
   app.use(createRequestLogger(options.logger))
   app.use(helmet())
-  app.use(cors({ origin: options.corsOrigins, exposedHeaders: ['Retry-After', REQUEST_ID_HEADER] }))
+  app.use(
+    cors({ origin: options.corsOrigins, exposedHeaders: ['Retry-After', CORRELATION_ID_HEADER] }),
+  )
   app.use(parseJsonBody)
   app.use(router)
   app.use(handleUnknownRoute)

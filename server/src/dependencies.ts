@@ -1,4 +1,5 @@
-import type { Pool } from 'pg'
+import type { Logger } from 'pino'
+import type { DatabasePool } from './database/pool.js'
 import type { CardWriter } from './generation/card-writer.js'
 import type { Mailer } from './mail/mailer.js'
 import type { RateLimiter } from './rate-limits/rate-limiter.js'
@@ -12,7 +13,8 @@ export interface Settings {
 
 /** Everything that an entry point passes to the routes. */
 export interface Dependencies extends Settings {
-  pool: Pool
+  pool: DatabasePool
+  logger: Logger
   mailer: Mailer
   cardWriter: CardWriter
   rateLimiter: RateLimiter

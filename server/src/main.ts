@@ -3,10 +3,10 @@ import { createApp } from './app.js'
 import { loadConfigOrExit, serverConfigSchema } from './config.js'
 import { createPool } from './database/pool.js'
 import { MODEL_TIMEOUT_MS } from './generation/abort-signal.js'
-import { createModelCardWriter } from './generation/model-card-writer.js'
 import { startHttpServer } from './http/http-server.js'
 import { createLogger } from './logger.js'
 import { createSmtpMailer } from './mail/mailer.js'
+import { createModelCardWriter } from './model/model-card-writer.js'
 import { schedulePurge } from './purge.js'
 import { createRateLimiter } from './rate-limits/rate-limiter.js'
 
@@ -24,6 +24,7 @@ const pool = createPool(config.DATABASE_URL, logger)
 
 const router = createApiRouter({
   pool,
+  logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   cardWriter: createModelCardWriter(config),
   rateLimiter: createRateLimiter(pool, config.LOGIN_CODE_SECRET),

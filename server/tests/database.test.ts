@@ -1,12 +1,12 @@
-import { describe, expect } from 'vitest'
+import { describe, expect, onTestFinished } from 'vitest'
 import { upsertUser } from '../src/account/queries.js'
-import { runInTransaction } from '../src/database/pool.js'
+import { createPool } from '../src/database/pool.js'
 import { expectError, getUsedCount } from './helpers/api-client.js'
 import { startDatabaseProxy } from './helpers/database-proxy.js'
 import { countRows } from './helpers/database.js'
 import { EMAIL } from './helpers/factories.js'
 import { it as baseIt } from './helpers/fixtures.js'
-import { sendRequestedCards } from './helpers/model-server.js'
+import { sendValidOutput } from './helpers/model-server.js'
 
 const it = baseIt
   .extend('proxy', ({ databaseUrl }) => startDatabaseProxy(databaseUrl))
@@ -47,7 +47,7 @@ describe('a database outage', () => {
   }) => {
     modelServer.handleNextRequest((response) => {
       proxy.startOutage()
-      sendRequestedCards(response)
+      sendValidOutput(response)
     })
 
     expectError(await proxiedApi.generateCards(), 503, 'database_unavailable')
@@ -64,9 +64,47 @@ describe('a database outage', () => {
   })
 })
 
+describe('a database restart', () => {
+  it('returns 503 for a query that loses its connection', async ({ proxy, proxiedApi }) => {
+    proxy.dropNextQuery()
+
+    expectError(await proxiedApi.getQuota(), 503, 'database_unavailable')
+  })
+})
+
+describe('a frozen database returns 503 within 10 s', () => {
+  it('on an open connection', async ({ proxy, proxiedApi }) => {
+    proxy.freezeConnections()
+
+    expectError(await proxiedApi.getQuota().timeout(10_000), 503, 'database_unavailable')
+  })
+
+  it('on a new connection', async ({ proxy, startApp }) => {
+    const api = await startApp({ databaseUrl: proxy.url })
+    proxy.freezeConnections()
+
+    expectError(await api.requestCode(EMAIL).timeout(10_000), 503, 'database_unavailable')
+  })
+
+  it('in the transaction of a charge', async ({ proxy, proxiedApi, modelServer }) => {
+    modelServer.handleNextRequest((response) => {
+      proxy.freezeConnections()
+      sendValidOutput(response)
+    })
+
+    expectError(await proxiedApi.generateCards().timeout(10_000), 503, 'database_unavailable')
+  })
+})
+
+describe('a failed statement', () => {
+  it('is not reported as an outage', async ({ pool }) => {
+    await expect(pool.query('SELECT FROM missing_table')).rejects.toMatchObject({ code: '42P01' })
+  })
+})
+
 describe('runInTransaction', () => {
   it('rolls back when the callback throws', async ({ pool }) => {
-    const transaction = runInTransaction(pool, async (client) => {
+    const transaction = pool.runInTransaction(async (client) => {
       await upsertUser(client, EMAIL)
       throw new Error('Callback failed')
     })
@@ -75,8 +113,20 @@ describe('runInTransaction', () => {
     expect(await countRows(pool, 'users')).toBe(0)
   })
 
+  it('rejects with the original error when it cannot roll back', async ({ proxy, logger }) => {
+    const pool = createPool(proxy.url, logger)
+    onTestFinished(() => pool.end())
+
+    const transaction = pool.runInTransaction(async () => {
+      proxy.startOutage()
+      throw new Error('Callback failed')
+    })
+
+    await expect(transaction).rejects.toThrow('Callback failed')
+  })
+
   it('leaves the pool usable when PostgreSQL terminates the connection', async ({ pool }) => {
-    const transaction = runInTransaction(pool, (client) =>
+    const transaction = pool.runInTransaction((client) =>
       client.query('SELECT pg_terminate_backend(pg_backend_pid())'),
     )
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect } from 'vitest'
 import { createDevApp } from '../dev/dev-app.js'
-import { fakeCardWriter } from '../dev/fake-card-writer.js'
+import { fakeCardWriter } from '../dev/fake-writer/fake-card-writer.js'
 import { createMemoryRouter } from '../dev/memory-router.js'
 import { MemoryStore } from '../dev/memory-store.js'
 import { createPostgresRouter } from '../dev/postgres-router.js'

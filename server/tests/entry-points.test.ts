@@ -1,13 +1,14 @@
-import { spawnSync } from 'node:child_process'
+import { execFile, spawnSync } from 'node:child_process'
 import { once } from 'node:events'
 import { createServer } from 'node:net'
+import { promisify } from 'node:util'
 import { describe, expect, onTestFinished } from 'vitest'
 import { createTemporaryDatabase } from '../dev/databases.js'
 import { buildServerEnvironment, startServerProcess } from '../dev/server-process.js'
 import { createApiClient } from './helpers/api-client.js'
 import { EMAIL } from './helpers/factories.js'
 import { it as baseIt } from './helpers/fixtures.js'
-import { sendRequestedCards } from './helpers/model-server.js'
+import { sendValidOutput } from './helpers/model-server.js'
 
 const it = baseIt.extend(
   'server',
@@ -54,7 +55,7 @@ describe('src/main.ts', () => {
     modelServer.handleNextRequest(async (modelResponse) => {
       exitCode = server.stop()
       await once(server.logLines, 'line')
-      sendRequestedCards(modelResponse)
+      sendValidOutput(modelResponse)
     })
 
     const response = await createApiClient(server.url, session.sessionToken).generateCards()
@@ -85,6 +86,31 @@ describe('src/migrate.ts', () => {
 
     const api = await startApp({ databaseUrl: database.url })
     expect((await api.requestCode(EMAIL)).status).toBe(204)
+  })
+})
+
+describe('scripts/check-model.ts', () => {
+  function checkModel({ baseUrl }) {
+    return promisify(execFile)(process.execPath, ['--import', 'tsx', 'scripts/check-model.ts'], {
+      env: { MODEL_BASE_URL: baseUrl, MODEL_NAME: 'test-model' },
+    })
+  }
+
+  it('prints each card with its validity and latency', async ({ modelServer }) => {
+    const { stdout } = await checkModel(modelServer)
+
+    expect(stdout).toMatch(/VALID in \d+\.\d s\nReply: Here is your video.\nCard: Card 1\n/)
+  })
+
+  it('fails and names the cause when a call is rejected', async ({ modelServer }) => {
+    modelServer.handleNextRequest((response) =>
+      response.status(400).json({ error: { param: 'max_tokens' } }),
+    )
+
+    await expect(checkModel(modelServer)).rejects.toMatchObject({
+      code: 1,
+      stdout: expect.stringMatching(/FAILED in .*\n.*"param":"max_tokens"/),
+    })
   })
 })
 

@@ -1,28 +1,118 @@
 import { describe, expect, it } from 'vitest'
-import { fakeCardWriter } from '../dev/fake-card-writer.js'
-import { parseModelOutput } from '../src/generation/model-output.js'
-import { buildBrand, buildGenerateRequest, buildUserMessage } from './helpers/factories.js'
+import { fakeCardWriter } from '../dev/fake-writer/fake-card-writer.js'
+import { devLogger } from '../dev/logger.js'
+import { writeReply } from '../src/generation/write-reply.js'
+import {
+  buildBrand,
+  buildCard,
+  buildGenerateRequest,
+  buildIdeaCard,
+  buildUserMessage,
+} from './helpers/factories.js'
 
-async function writeCards(overrides) {
-  return parseModelOutput(await fakeCardWriter.writeCards(buildGenerateRequest(overrides))).cards
+const SECTORS = ['hairdresser', 'coach', 'food_service', 'fitness', 'retail', 'other']
+
+function writeFakeReply(overrides) {
+  const context = { cardWriter: fakeCardWriter, logger: devLogger }
+  return writeReply(context, buildGenerateRequest(overrides), {
+    maxCardCount: 3,
+    isRedelivery: false,
+  })
 }
 
-describe('fakeCardWriter', () => {
-  it.for(['hairdresser', 'coach', 'food_service', 'fitness', 'retail', 'other'])(
-    'writes three valid %s cards with the longest brand name',
-    async (sector) => {
-      const name = 'x'.repeat(80)
+async function reviseCard(attachedCard, instruction) {
+  const { cards } = await writeFakeReply({
+    attachedCard,
+    messages: [buildUserMessage(instruction)],
+  })
+  return cards[0]
+}
 
-      const cards = await writeCards({ brand: buildBrand({ name, sector }), cardCount: 3 })
+describe.for(SECTORS)('fakeCardWriter for sector %s and the longest brand name', (sector) => {
+  const brand = buildBrand({ name: 'x'.repeat(80), sector })
 
-      expect(cards.filter((card) => card.script.includes(name))).toHaveLength(3)
+  it('writes three cards with two spare hooks each', async () => {
+    const { cards } = await writeFakeReply({ brand, cardCount: 3 })
+
+    expect(cards.map((card) => card.spareHooks.length)).toEqual([2, 2, 2])
+  })
+
+  it('suggests ideas in at least six formats', async () => {
+    const { ideas } = await writeFakeReply({ brand, ideaCount: 12 })
+
+    expect(new Set(ideas.map((idea) => idea.format)).size).toBeGreaterThanOrEqual(6)
+  })
+
+  it.for(['Give me ideas', 'Ideas for January'])(
+    'writes 12 different scripts for the ideas of "%s"',
+    async (prompt) => {
+      const { ideas } = await writeFakeReply({
+        brand,
+        ideaCount: 12,
+        messages: [buildUserMessage(prompt)],
+      })
+
+      const replies = await Promise.all(
+        ideas.map((idea) => writeFakeReply({ brand, topics: [idea] })),
+      )
+
+      expect(new Set(replies.map(({ cards }) => cards[0].script)).size).toBe(12)
     },
   )
+})
 
+describe('fakeCardWriter', () => {
   it('writes a different card after the latest one in the chat', async () => {
-    const cards = await writeCards({ cardCount: 1 })
+    const { cards } = await writeFakeReply()
     const messages = [{ role: 'assistant', text: 'Here you are.', cards }, buildUserMessage()]
 
-    expect(await writeCards({ cardCount: 1, messages })).not.toEqual(cards)
+    expect((await writeFakeReply({ messages })).cards).not.toEqual(cards)
+  })
+
+  it('suggests other ideas than those in the chat', async () => {
+    const titles = (await writeFakeReply({ ideaCount: 12 })).ideas.map((idea) => idea.title)
+    const messages = [{ role: 'assistant', text: 'Some ideas.', titles }, buildUserMessage()]
+
+    const { ideas } = await writeFakeReply({ ideaCount: 12, messages })
+
+    expect(ideas.filter((idea) => !titles.includes(idea.title))).toHaveLength(12)
+  })
+
+  it('writes a card for each unknown topic of one format', async () => {
+    const topics = ['a', 'b', 'c'].map((letter) => ({ title: letter.repeat(120), format: '' }))
+
+    expect((await writeFakeReply({ topics })).cards).toHaveLength(3)
+  })
+
+  it('asks a question for a prompt of two characters', async () => {
+    const reply = await writeFakeReply({ messages: [buildUserMessage('Hi')] })
+
+    expect(reply).toEqual({ reply: expect.stringMatching(/\?$/), cards: [] })
+  })
+
+  it.for([
+    ['Shorter', 'Use low heat. Keep it still.', 'Use low heat.'],
+    ['Shorter', 'One.\n\nTwo.\n\nThree.', 'One.\n\nThree.'],
+    ['Simpler words', 'Rinse it, and dry it immediately.', 'Rinse it. And dry it at once.'],
+  ])('follows "%s" for the script %j', async ([instruction, script, expected]) => {
+    const card = await reviseCard(buildCard({ script }), instruction)
+
+    expect(card).toMatchObject({ script: expected, hook: buildCard().hook })
+  })
+
+  it('changes the hook and keeps the script for "Stronger hook"', async () => {
+    const card = await reviseCard(buildCard(), 'Stronger hook')
+
+    expect(card.hook).not.toBe(buildCard().hook)
+    expect(card.script).toBe(buildCard().script)
+  })
+
+  it('writes the script of an attached idea', async () => {
+    const card = await reviseCard(buildIdeaCard('Winter static, solved'), 'Write this card')
+
+    expect(card).toMatchObject({
+      title: 'Winter static, solved',
+      script: expect.stringContaining('static'),
+    })
   })
 })

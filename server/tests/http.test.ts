@@ -23,7 +23,7 @@ describe('the app', () => {
   })
 
   it('hides the message of an unexpected error', async ({ startApp, session }) => {
-    const cardWriter = { writeCards: () => Promise.reject(new Error('Internal detail')) }
+    const cardWriter = { writeCard: () => Promise.reject(new Error('Internal detail')) }
     const api = await startApp({ cardWriter })
 
     const { body } = await api.withToken(session.sessionToken).generateCards()

@@ -1,20 +1,20 @@
 import { describe, expect, it } from 'vitest'
-import { parseModelOutput } from '../src/generation/model-output.js'
-import { buildCard, buildCards, buildModelOutput } from './helpers/factories.js'
+import { parseCardOutput, parseIdeasOutput } from '../src/generation/model-output.js'
+import { buildCard, buildIdeas, buildModelOutput } from './helpers/factories.js'
 
 function parseCard(overrides) {
-  return parseModelOutput(buildModelOutput({ cards: [buildCard(overrides)] })).cards[0]
+  return parseCardOutput(buildModelOutput({ card: buildCard(overrides) })).card
 }
 
 function buildHashtags(hashtagCount) {
   return Array.from({ length: hashtagCount }, (_, index) => `#tag${index}`)
 }
 
-describe('parseModelOutput', () => {
+describe('parseCardOutput', () => {
   it.for(['```json', '```JSON', '```'])('removes a code fence that opens with %s', (opening) => {
-    const output = parseModelOutput(`\n${opening}\n${buildModelOutput()}\n\`\`\`\n`)
+    const output = parseCardOutput(`\n${opening}\n${buildModelOutput()}\n\`\`\`\n`)
 
-    expect(output.cards).toEqual([buildCard()])
+    expect(output.card).toEqual(buildCard())
   })
 
   it.for([
@@ -54,18 +54,58 @@ describe('parseModelOutput', () => {
     ['a caption of 2,201 characters', 'caption', 'x'.repeat(2201)],
     ['31 hashtags', 'hashtags', buildHashtags(31)],
   ])('rejects %s', ([, field, value]) => {
-    expect(() => parseCard({ [field]: value })).toThrow(`cards.0.${field}:`)
+    expect(() => parseCard({ [field]: value })).toThrow(`card.${field}:`)
   })
 
-  it('rejects 4 cards', () => {
-    expect(() => parseModelOutput(buildModelOutput({ cards: buildCards(4) }))).toThrow('cards:')
+  it.for([
+    ['is too long', ['x'.repeat(151), 'Valid']],
+    ['is blank', [' ', 'Valid']],
+    ['is not a string', [{ text: 'Hook' }, 'Valid']],
+    ['repeats the hook', [buildCard().hook, 'Valid']],
+    ['repeats another', ['Valid', 'valid!']],
+  ])('drops a spare hook that %s', ([, spareHooks]) => {
+    expect(parseCard({ spareHooks }).spareHooks).toEqual(['Valid'])
   })
 
-  it('rejects a reply that is too long to send back as history', () => {
-    expect(() => parseModelOutput(buildModelOutput({ reply: 'x'.repeat(4001) }))).toThrow('reply:')
+  it('keeps the first two spare hooks', () => {
+    expect(parseCard({ spareHooks: ['A', 'B', 'C'] }).spareHooks).toEqual(['A', 'B'])
+  })
+
+  it('accepts a card without spare hooks', () => {
+    expect(parseCard({ spareHooks: undefined }).spareHooks).toEqual([])
+  })
+
+  it('drops a reply that is too long to send back as history', () => {
+    const output = parseCardOutput(buildModelOutput({ reply: 'x'.repeat(4001) }))
+
+    expect(output).toEqual({ card: buildCard() })
   })
 
   it('rejects prose around the JSON', () => {
-    expect(() => parseModelOutput(`Sure! ${buildModelOutput()}`)).toThrow('not JSON')
+    expect(() => parseCardOutput(`Sure! ${buildModelOutput()}`)).toThrow('Must be JSON')
+  })
+})
+
+describe('parseIdeasOutput', () => {
+  const parseIdeas = (ideas) => parseIdeasOutput(JSON.stringify({ reply: 'Ideas', ideas })).ideas
+
+  it.for([
+    ['has no title', { format: 'Myth' }],
+    ['has a title of 121 characters', { title: 'x'.repeat(121), format: 'Myth' }],
+    ['repeats a title', { title: 'IDEA 1', format: 'Myth' }],
+  ])('drops an idea that %s', ([, idea]) => {
+    expect(parseIdeas([...buildIdeas(1), idea])).toEqual(buildIdeas(1))
+  })
+
+  it('puts a title on one line', () => {
+    expect(parseIdeas([{ title: 'Idea\n1', format: 'Quick tip' }])).toEqual(buildIdeas(1))
+  })
+
+  it('accepts an idea without a format', () => {
+    expect(parseIdeas([{ title: 'Idea' }])).toEqual([{ title: 'Idea', format: '' }])
+  })
+
+  it('rejects a list without a valid idea', () => {
+    expect(() => parseIdeas([{}])).toThrow('ideas:')
   })
 })

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, vi } from 'vitest'
-import { disabledRateLimiter } from '../dev/postgres-router.js'
+import { disabledRateLimiter } from '../dev/disabled-rate-limiter.js'
 import { getUsedCount, sendConcurrently } from './helpers/api-client.js'
 import { it as baseIt } from './helpers/fixtures.js'
-import { sendRequestedCards } from './helpers/model-server.js'
+import { sendValidOutput } from './helpers/model-server.js'
 
 // The model replies only when every request has passed the first quota check, so all of them
 // compete for the charge.
@@ -16,12 +16,12 @@ const it = baseIt.extend('generateConcurrently', async ({ startApp, session, mod
   ]
 
   return async (requestCount, body) => {
-    const modelResponses = modelServer.waitForRequests(requestCount)
+    const modelResponses = modelServer.waitForRequests(requestCount * (body.cardCount ?? 1))
     const responses = sendConcurrently(requestCount, (index) =>
       instances[index % 2].withToken(session.sessionToken).generateCards(body),
     )
     for (const modelResponse of await modelResponses) {
-      sendRequestedCards(modelResponse)
+      sendValidOutput(modelResponse)
     }
     return responses
   }

@@ -5,8 +5,10 @@ import { computeQuotaStatus } from '../src/quota/rules.js'
 
 fc.configureGlobal({ seed: 20270109, numRuns: 500 })
 
+const EMPTY_HISTORY = { billingDay: null, purchasedAt: null, periodRestartedAt: null, entries: [] }
+
 function getPeriodAt(instant, params) {
-  const { quota } = computeQuotaStatus({ billingDay: null, entries: [] }, params, new Date(instant))
+  const { quota } = computeQuotaStatus(EMPTY_HISTORY, params, new Date(instant))
   return { start: quota.periodStart, end: quota.periodEnd }
 }
 

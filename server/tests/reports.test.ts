@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest'
 import { expectError } from './helpers/api-client.js'
-import { buildCard } from './helpers/factories.js'
+import { buildCard, buildIdeas } from './helpers/factories.js'
 import { it } from './helpers/fixtures.js'
 
 describe('POST /reports', () => {
@@ -24,6 +24,12 @@ describe('POST /reports', () => {
     for (const value of Object.values(card).flat()) {
       expect(smtpServer.messages[0].text).toContain(value)
     }
+  })
+
+  it('includes the ideas', async ({ signedInApi, smtpServer }) => {
+    await signedInApi.reportReply({ reply: 'A rude reply', ideas: buildIdeas(1) }).expect(204)
+
+    expect(smtpServer.messages[0].text).toContain('Idea: Idea 1\nFormat: Quick tip')
   })
 
   it('sends markup as plain text', async ({ signedInApi, smtpServer }) => {

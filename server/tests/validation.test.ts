@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest'
 import { expectError } from './helpers/api-client.js'
-import { buildBrand, buildUserMessage, EMAIL } from './helpers/factories.js'
+import { buildBrand, buildCard, buildIdeas, buildUserMessage, EMAIL } from './helpers/factories.js'
 import { it } from './helpers/fixtures.js'
 
 function expectInvalidField(response, field) {
@@ -58,6 +58,7 @@ describe('POST /generate', () => {
     ['audience', 'has 301 characters', 'x'.repeat(301)],
     ['tone', 'has 61 characters', 'x'.repeat(61)],
     ['outputLanguage', 'has 61 characters', 'x'.repeat(61)],
+    ['businessDetails', 'has 1,501 characters', 'x'.repeat(1501)],
     ['sector', 'is unknown', 'florist'],
   ])('rejects a brand.%s that %s', async ([field, , value], { signedInApi }) => {
     const response = await signedInApi.generateCards({ brand: buildBrand({ [field]: value }) })
@@ -74,6 +75,9 @@ describe('POST /generate', () => {
     ['requestId', 'is not a UUID', 'request-1'],
     ['cardCount', 'is 0', 0],
     ['cardCount', 'is 4', 4],
+    ['topics', 'is empty', []],
+    ['topics', 'has 4 items', buildIdeas(4)],
+    ['ideaCount', 'is 13', 13],
     ['targetDurationSec', 'is 91', 91],
     ['plan', 'is unknown', 'lifetime'],
   ])('returns 400 when %s %s', async ([field, , value], { signedInApi }) => {
@@ -84,6 +88,18 @@ describe('POST /generate', () => {
     const messages = [buildUserMessage('x'.repeat(4001))]
 
     expectInvalidField(await signedInApi.generateCards({ messages }), 'messages.0.text')
+  })
+
+  it('rejects an attached script of 2,001 characters', async ({ signedInApi }) => {
+    const attachedCard = buildCard({ script: 'x'.repeat(2001) })
+
+    expectInvalidField(await signedInApi.generateCards({ attachedCard }), 'attachedCard.script')
+  })
+
+  it('rejects topics together with ideaCount', async ({ signedInApi }) => {
+    const response = await signedInApi.generateCards({ topics: buildIdeas(1), ideaCount: 12 })
+
+    expectInvalidField(response, 'body')
   })
 
   it('accepts the longest history in four-byte characters', async ({ signedInApi }) => {

@@ -22,3 +22,25 @@ export async function deleteUser(database: Queryable, userId: string): Promise<v
   )
   await database.query('DELETE FROM users WHERE id = $1', [userId])
 }
+
+export async function insertAccountDeletion(
+  database: Queryable,
+  tokenHash: string,
+  expiresAt: Date,
+): Promise<void> {
+  await database.query(
+    'INSERT INTO account_deletions (token_hash, expires_at) VALUES ($1, $2) ON CONFLICT DO NOTHING',
+    [tokenHash, expiresAt],
+  )
+}
+
+export async function hasAccountDeletion(database: Queryable, tokenHash: string): Promise<boolean> {
+  const { rowCount } = await database.query('SELECT FROM account_deletions WHERE token_hash = $1', [
+    tokenHash,
+  ])
+  return rowCount === 1
+}
+
+export async function deleteExpiredAccountDeletions(database: Queryable, now: Date): Promise<void> {
+  await database.query('DELETE FROM account_deletions WHERE expires_at <= $1', [now])
+}

@@ -1,12 +1,11 @@
 import type { Router } from 'express'
-import { authenticateUser } from '../auth/sessions.js'
+import { getTokenHash } from '../auth/sessions.js'
 import type { Dependencies } from '../dependencies.js'
-import { deleteUser } from './queries.js'
+import { deleteAccount } from './service.js'
 
 export function addAccountRoutes(router: Router, { pool }: Dependencies): void {
   router.delete('/account', async (request, response) => {
-    const userId = await authenticateUser(pool, request)
-    await deleteUser(pool, userId)
+    await deleteAccount(pool, getTokenHash(request))
     response.sendStatus(204)
   })
 }

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto'
 import { DateTime } from 'luxon'
-import { runInTransaction } from '../database/pool.js'
 import type { Dependencies } from '../dependencies.js'
 import { computeHmac } from '../hashing.js'
 import { ApiError } from '../http/api-error.js'
@@ -44,11 +43,15 @@ export async function verifyLoginCode(
     throw new ApiError('too_many_attempts', `code allows ${MAX_VERIFY_ATTEMPTS} attempts`)
   }
 
-  return runInTransaction(pool, async (client) => {
-    const isMatch = await consumeLoginCode(client, email, computeCodeHmac(hmacSecret, email, code))
+  return pool.runInTransaction(async (transaction) => {
+    const isMatch = await consumeLoginCode(
+      transaction,
+      email,
+      computeCodeHmac(hmacSecret, email, code),
+    )
     if (!isMatch) {
       throw new ApiError('invalid_code', 'code does not match the latest code sent to email')
     }
-    return createSession(client, email)
+    return createSession(transaction, email)
   })
 }

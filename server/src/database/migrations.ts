@@ -4,12 +4,18 @@ import type { Logger } from 'pino'
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url))
 
-export async function runMigrations(databaseUrl: string, logger: Logger): Promise<void> {
+/** Applies the first `count` pending migrations. */
+export async function runMigrations(
+  databaseUrl: string,
+  logger: Logger,
+  count = Infinity,
+): Promise<void> {
   await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     migrationsTable: 'schema_migrations',
     direction: 'up',
+    count,
     advisoryLockMode: 'wait',
     logger,
   })

@@ -1,13 +1,59 @@
-import { Pool, type PoolClient } from 'pg'
+import { DatabaseError, Pool, type QueryResult, type QueryResultRow } from 'pg'
 import type { Logger } from 'pino'
+import { ApiError } from '../http/api-error.js'
 
-export const CONNECTION_TIMEOUT_MS = 10_000
-const QUERY_TIMEOUT_MS = 10_000
+// Their sum is the longest that a request waits for a database that has stopped responding.
+export const CONNECTION_TIMEOUT_MS = 5_000
+const QUERY_TIMEOUT_MS = 4_000
 
-/** The pool, or the client of a transaction. */
-export type Queryable = Pool | PoolClient
+/** SQLSTATE classes: connection, authorization, unknown database, resources and shutdown. */
+const OUTAGE_CODE_PATTERN = /^(08|28|3D|53|57)/
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+/** The pool, or the connection of a transaction. An outage rejects with `database_unavailable`. */
+export interface Queryable {
+  query<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<QueryResult<Row>>
+}
+
+export interface DatabasePool extends Queryable {
+  runInTransaction<Result>(callback: (transaction: Queryable) => Promise<Result>): Promise<Result>
+  end(): Promise<void>
+}
+
+/** pg's socket errors and timeouts have no common class, so only a failed statement is recognised. */
+function rethrowDatabaseError(error: unknown): never {
+  if (error instanceof DatabaseError && !OUTAGE_CODE_PATTERN.test(error.code ?? '')) {
+    throw error
+  }
+  throw new ApiError('database_unavailable', 'The database is unreachable', { cause: error })
+}
+
+function createQueryable(connection: Queryable): Queryable {
+  return {
+    query: <Row extends QueryResultRow>(text: string, values?: unknown[]) =>
+      connection.query<Row>(text, values).catch(rethrowDatabaseError),
+  }
+}
+
+async function runInTransaction<Result>(
+  pool: Pool,
+  callback: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDatabaseError)
+  const transaction = createQueryable(client)
+  try {
+    await transaction.query('BEGIN')
+    const result = await callback(transaction)
+    await transaction.query('COMMIT')
+    client.release()
+    return result
+  } catch (error) {
+    // Closes the connection, which rolls back. Unlike ROLLBACK, this can neither fail nor block.
+    client.release(true)
+    throw error
+  }
+}
+
+export function createPool(databaseUrl: string, logger: Logger): DatabasePool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -19,27 +65,10 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'))
   })
-  return pool
-}
 
-export async function runInTransaction<Result>(
-  pool: Pool,
-  callback: (client: PoolClient) => Promise<Result>,
-): Promise<Result> {
-  const client = await pool.connect()
-  let isTransactionOpen = true
-  try {
-    await client.query('BEGIN')
-    const result = await callback(client)
-    await client.query('COMMIT')
-    isTransactionOpen = false
-    return result
-  } catch (error) {
-    await client.query('ROLLBACK')
-    isTransactionOpen = false
-    throw error
-  } finally {
-    // release(true) destroys a client whose rollback failed instead of returning it to the pool.
-    client.release(isTransactionOpen)
+  return {
+    ...createQueryable(pool),
+    runInTransaction: (callback) => runInTransaction(pool, callback),
+    end: () => pool.end(),
   }
 }

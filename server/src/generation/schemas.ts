@@ -3,6 +3,8 @@ import { createTextSchema } from '../http/validation.js'
 import { quotaParamsSchema, quotaSchema } from '../quota/schemas.js'
 import { attachedCardSchema, generatedCardSchema, ideaSchema } from './card-schemas.js'
 
+export const DEFAULT_CARD_COUNT = 1
+export const DEFAULT_DURATION_SEC = 30
 export const MAX_CARDS_PER_REQUEST = 3
 export const MAX_IDEA_COUNT = 12
 export const MAX_MESSAGE_LENGTH = 4000
@@ -93,6 +95,7 @@ export const generateResponseSchema = z
   .meta({ id: 'GenerateResponse' })
 
 export type Sector = z.infer<typeof sectorSchema>
+export type Brand = z.infer<typeof brandSchema>
 export type Message = z.infer<typeof messageSchema>
 export type GenerateRequest = z.infer<typeof generateRequestSchema>
 export type GenerateResponse = z.infer<typeof generateResponseSchema>

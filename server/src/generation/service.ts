@@ -1,64 +1,83 @@
 import { randomUUID } from 'node:crypto'
-import type { Dependencies, Settings } from '../dependencies.js'
+import type { Settings } from '../dependencies.js'
 import { computeHmac } from '../hashing.js'
-import { applyPlanPolicy } from '../quota/rules.js'
-import {
-  chargeCards,
-  getCardAllowance,
-  getQuotaStatus,
-  type ChargeRequest,
-} from '../quota/service.js'
-import type { CardWriter } from './card-writer.js'
-import { parseModelOutput, type ModelOutput } from './model-output.js'
-import type { GenerateRequest, GenerateResponse } from './schemas.js'
+import { ApiError } from '../http/api-error.js'
+import { applyPlanPolicy, getTier } from '../quota/rules.js'
+import type { Quota } from '../quota/schemas.js'
+import type { ChargeRequest, QuotaService } from '../quota/service.js'
+import type { RateLimiter, RateLimitName } from '../rate-limits/rate-limiter.js'
+import type { GenerationSignals } from './abort-signal.js'
+import { requiresCards } from './card-inputs.js'
+import { DEFAULT_CARD_COUNT, type GenerateRequest, type GenerateResponse } from './schemas.js'
+import { writeReply, type WriterContext } from './write-reply.js'
 
-const DEFAULT_CARD_COUNT = 1
+interface GenerationContext extends Settings, GenerationSignals, WriterContext {
+  quotaService: QuotaService
+  rateLimiter: RateLimiter
+}
 
-export function buildChargeRequest(
+function buildChargeRequest(
   { hmacSecret, trustClientPlan }: Settings,
   userId: string,
   request: GenerateRequest,
 ): ChargeRequest {
-  const { requestId = randomUUID(), messages } = request
+  const { requestId = randomUUID(), messages, cardCount, topics, attachedCard, ideaCount } = request
+  // A redelivery lowers the charge, so a replay must not be able to ask for fewer cards.
+  const options = JSON.stringify({
+    cardCount: cardCount ?? DEFAULT_CARD_COUNT,
+    topics,
+    attachedCard,
+    ideaCount,
+  })
   return {
     userId,
     requestId,
-    // Includes requestId, so that the table does not reveal which prompts are equal.
+    // Both include requestId, so that the table does not reveal which requests are equal.
     promptHmac: computeHmac(hmacSecret, `${requestId}:${messages.at(-1)?.text}`),
+    optionsHmac: computeHmac(hmacSecret, `${requestId}:${options}`),
     quotaParams: applyPlanPolicy(request, trustClientPlan),
   }
 }
 
-/** Returns validated output with no more cards than `request` and `allowance` permit. */
-export async function writeValidatedCards(
-  cardWriter: CardWriter,
-  request: GenerateRequest,
-  allowance: number,
-  signal: AbortSignal,
-): Promise<ModelOutput> {
-  const cardCount = Math.min(request.cardCount ?? DEFAULT_CARD_COUNT, allowance)
-  const outputText = await cardWriter.writeCards({ ...request, cardCount }, signal)
-  const { reply, cards } = parseModelOutput(outputText)
-  return { reply, cards: cards.slice(0, cardCount) }
+function getReplyLimitName({ quotaParams }: ChargeRequest): RateLimitName {
+  return getTier(quotaParams) === 'free'
+    ? 'replyWithoutCardsPerFreeUser'
+    : 'replyWithoutCardsPerPaidUser'
 }
 
-/** Charges only after validation, and holds no database connection during the model call. */
-export async function generateCards(
-  dependencies: Dependencies,
+async function countReplyWithoutCards(
+  { quotaService, rateLimiter }: GenerationContext,
+  request: ChargeRequest,
+): Promise<Quota> {
+  // An earlier attempt can be charged while this one waits for the model.
+  const { isRedelivery } = await quotaService.getCardAllowance(request)
+  if (isRedelivery) {
+    throw new ApiError('invalid_model_output', 'The model wrote no card for a charged requestId')
+  }
+  const quota = await quotaService.getQuota(request.userId, request.quotaParams)
+  await rateLimiter.enforceLimit(getReplyLimitName(request), request.userId)
+  return quota
+}
+
+/** Charges only after validation, and holds no database connection during the model calls. */
+export async function generateReply(
+  context: GenerationContext,
   userId: string,
   request: GenerateRequest,
-  signal: AbortSignal,
 ): Promise<GenerateResponse> {
-  const { pool, cardWriter } = dependencies
-  const chargeRequest = buildChargeRequest(dependencies, userId, request)
+  const { quotaService, rateLimiter, chargeSignal } = context
+  const chargeRequest = buildChargeRequest(context, userId, request)
 
-  const allowance = await getCardAllowance(pool, chargeRequest)
-  const { reply, cards } = await writeValidatedCards(cardWriter, request, allowance, signal)
-  if (cards.length === 0) {
-    const { quota } = await getQuotaStatus(pool, userId, chargeRequest.quotaParams)
-    return { reply, cards, quota }
+  const allowance = await quotaService.getCardAllowance(chargeRequest)
+  if (!requiresCards(request, allowance)) {
+    await rateLimiter.assertBelowLimit(getReplyLimitName(chargeRequest), userId)
   }
 
-  const { deliveredCardCount, quota } = await chargeCards(pool, chargeRequest, cards.length)
-  return { reply, cards: cards.slice(0, deliveredCardCount), quota }
+  const { reply, cards, ideas } = await writeReply(context, request, allowance)
+  if (cards.length === 0) {
+    return { reply, cards, ideas, quota: await countReplyWithoutCards(context, chargeRequest) }
+  }
+
+  const charge = await quotaService.chargeCards(chargeRequest, cards.length, chargeSignal)
+  return { reply, cards: cards.slice(0, charge.deliveredCardCount), quota: charge.quota }
 }

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, Response } from 'express'
 import type { Logger } from 'pino'
 import { ApiError, STATUS_BY_ERROR_CODE, type ErrorResponse } from './api-error.js'
-import { REQUEST_ID_HEADER } from './request-logger.js'
+import { getCorrelationId } from './request-logger.js'
 
 /** Stops a handler whose client has disconnected. It is neither sent nor logged as a failure. */
 export class ResponseClosedError extends Error {}
@@ -24,7 +24,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     const status = STATUS_BY_ERROR_CODE[code]
 
     if (status >= 500) {
-      logger.error({ requestId: response.get(REQUEST_ID_HEADER), err: apiError }, 'request failed')
+      logger.error({ correlationId: getCorrelationId(response), err: apiError }, 'request failed')
     }
     if (retryAfterSec !== undefined) {
       response.set('Retry-After', String(retryAfterSec))

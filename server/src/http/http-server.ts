@@ -6,6 +6,9 @@ import type { Express } from 'express'
 /** Longer than the model timeout, so that a generation in flight can finish. */
 const SHUTDOWN_TIMEOUT_MS = 28_000
 
+/** Longer than a reverse proxy's usual 60 s, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000
+
 interface HttpServer {
   port: number
   /** Stops accepting requests and resolves when the requests in flight have finished. */
@@ -21,6 +24,7 @@ function disableKeepAlive(response: ServerResponse): void {
 
 export async function startHttpServer(app: Express, port: number): Promise<HttpServer> {
   const server = app.listen(port)
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS
   const pendingResponses = new Set<ServerResponse>()
   server.on('request', (_request, response) => {
     pendingResponses.add(response)

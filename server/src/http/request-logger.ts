@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto'
-import type { IRoute, RequestHandler } from 'express'
+import type { IRoute, RequestHandler, Response } from 'express'
 import type { Logger } from 'pino'
 
-export const REQUEST_ID_HEADER = 'X-Request-Id'
+export const CORRELATION_ID_HEADER = 'X-Request-Id'
+
+/** Links a response to its log entries. It is unrelated to `requestId`, the idempotency key. */
+export function getCorrelationId(response: Response): string | undefined {
+  return response.get(CORRELATION_ID_HEADER)
+}
 
 /** Logs one entry per request. It names the matched route, because the URL is client input. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
-    const requestId = randomUUID()
+    const correlationId = randomUUID()
     const startTime = performance.now()
-    response.setHeader(REQUEST_ID_HEADER, requestId)
+    response.setHeader(CORRELATION_ID_HEADER, correlationId)
 
     response.on('close', () => {
       const isCompleted = response.writableFinished
       const entry = {
-        requestId,
+        correlationId,
         method: request.method,
         route: (request.route as IRoute | undefined)?.path,
         status: isCompleted ? response.statusCode : undefined,

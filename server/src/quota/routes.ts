@@ -1,20 +1,18 @@
 import type { Response, Router } from 'express'
-import { getTokenHash, throwUnauthorized } from '../auth/sessions.js'
+import { authenticateUser } from '../auth/sessions.js'
 import type { Dependencies } from '../dependencies.js'
 import { parseRequest } from '../http/validation.js'
-import { findUsageHistoryBySession } from './queries.js'
-import { applyPlanPolicy, computeQuotaStatus } from './rules.js'
+import { applyPlanPolicy } from './rules.js'
 import { quotaParamsSchema, type Quota } from './schemas.js'
+import { createQuotaService } from './service.js'
 
 export function addQuotaRoutes(router: Router, { pool, trustClientPlan }: Dependencies): void {
+  const quotaService = createQuotaService(pool)
+
   router.get('/quota', async (request, response: Response<Quota>) => {
-    const now = new Date()
-    const history = await findUsageHistoryBySession(pool, getTokenHash(request), now)
-    if (!history) {
-      throwUnauthorized()
-    }
+    const userId = await authenticateUser(pool, request)
     const params = parseRequest(quotaParamsSchema, request.query)
-    const { quota } = computeQuotaStatus(history, applyPlanPolicy(params, trustClientPlan), now)
+    const quota = await quotaService.getQuota(userId, applyPlanPolicy(params, trustClientPlan))
     response.set('Cache-Control', 'no-store').json(quota)
   })
 }

@@ -1,29 +1,25 @@
 import { ApiError } from '../http/api-error.js'
-import { formatIsoDate, getPeriod, type Period } from './period.js'
+import { resolveBillingState } from './billing.js'
+import { formatIsoDate, getPeriod } from './period.js'
 import type { Plan, Quota, QuotaParams } from './schemas.js'
-import { getLocalDate, type CalendarDate } from './time-zone.js'
+import { getLocalDate } from './time-zone.js'
+import { sumUsage, type BillingState, type Tier, type UsageHistory } from './usage.js'
 
 const LIMIT_BY_PLAN: Record<Plan, number> = { none: 3, monthly: 50, annual: 100 }
 const FIRST_DAY_OF_MONTH = 1
 const MAX_DELIVERY_COUNT = 3
 
-type Tier = 'free' | 'pro'
-
-export interface UsageEntry {
-  tier: Tier
-  chargedOn: string
-  cardCount: number
-}
-
-export interface UsageHistory {
-  billingDay: number | null
-  /** Covers at least the current period. */
-  entries: UsageEntry[]
+/** Identifies the content of a request, which a retry must repeat. */
+export interface RequestHmacs {
+  promptHmac: string
+  optionsHmac: string
 }
 
 /** What a request id has already been charged for. */
 export interface Charge {
   promptHmac: string
+  /** Null in a charge that was stored without it. */
+  optionsHmac: string | null
   cardCount: number
   deliveryCount: number
 }
@@ -31,31 +27,21 @@ export interface Charge {
 /** The quota, with the values that a charge made at the same instant stores. */
 export interface QuotaStatus {
   quota: Quota
+  billingState: BillingState
   tier: Tier
-  localDate: string
-  periodStartDay: number
+  chargedOn: string
+  chargedAt: string
 }
 
-function sumUsage(history: UsageHistory, tier: Tier, { start, end }: Period): number {
-  return history.entries
-    .filter((entry) => entry.tier === tier && entry.chargedOn >= start && entry.chargedOn < end)
-    .reduce((total, entry) => total + entry.cardCount, 0)
+export interface CardAllowance {
+  /** At least 1. */
+  maxCardCount: number
+  /** Whether the request has been charged before. */
+  isRedelivery: boolean
 }
 
-/** The stored day applies while its period has usage. Otherwise a client could reset its quota. */
-function resolveBillingDay(
-  history: UsageHistory,
-  today: CalendarDate,
-  { purchasedAt, timeZone }: QuotaParams,
-): number {
-  const { billingDay } = history
-  if (billingDay !== null && sumUsage(history, 'pro', getPeriod(today, billingDay)) > 0) {
-    return billingDay
-  }
-  if (purchasedAt) {
-    return getLocalDate(new Date(purchasedAt), timeZone).day
-  }
-  return billingDay ?? FIRST_DAY_OF_MONTH
+export function getTier({ plan = 'none' }: QuotaParams): Tier {
+  return plan === 'none' ? 'free' : 'pro'
 }
 
 export function applyPlanPolicy(params: QuotaParams, trustClientPlan: boolean): QuotaParams {
@@ -68,11 +54,11 @@ export function computeQuotaStatus(
   now: Date,
 ): QuotaStatus {
   const { plan = 'none', timeZone } = params
-  const tier = plan === 'none' ? 'free' : 'pro'
+  const tier = getTier(params)
   const today = getLocalDate(now, timeZone)
-  const periodStartDay =
-    tier === 'free' ? FIRST_DAY_OF_MONTH : resolveBillingDay(history, today, params)
-  const period = getPeriod(today, periodStartDay)
+  const billingState = resolveBillingState(history, params, now)
+  const billingDay = tier === 'pro' ? billingState.billingDay : null
+  const period = getPeriod(today, billingDay ?? FIRST_DAY_OF_MONTH)
   const limit = LIMIT_BY_PLAN[plan]
 
   const quota = {
@@ -80,29 +66,34 @@ export function computeQuotaStatus(
     periodEnd: period.end,
     limit,
     // Usage can exceed the limit after a change from the annual to the monthly plan.
-    used: Math.min(sumUsage(history, tier, period), limit),
+    used: Math.min(sumUsage({ ...history, ...billingState }, tier, period), limit),
     syncedAt: now.toISOString(),
   }
-  return { quota, tier, localDate: formatIsoDate(today), periodStartDay }
+  return { quota, billingState, tier, chargedOn: formatIsoDate(today), chargedAt: quota.syncedAt }
 }
 
-/** Returns how many cards a request may receive (at least 1), or throws the reason for none. */
+function isSameRequest(charge: Charge, { promptHmac, optionsHmac }: RequestHmacs): boolean {
+  const hasSameOptions = charge.optionsHmac === null || charge.optionsHmac === optionsHmac
+  return charge.promptHmac === promptHmac && hasSameOptions
+}
+
+/** Returns how many cards a request may receive, or throws the reason for none. */
 export function computeCardAllowance(
   quota: Quota,
   existingCharge: Charge | undefined,
-  promptHmac: string,
-): number {
+  hmacs: RequestHmacs,
+): CardAllowance {
   if (!existingCharge) {
     if (quota.used === quota.limit) {
       throw new ApiError('quota_exhausted', `All ${quota.limit} cards of the period are used`)
     }
-    return quota.limit - quota.used
+    return { maxCardCount: quota.limit - quota.used, isRedelivery: false }
   }
-  if (existingCharge.promptHmac !== promptHmac) {
-    throw new ApiError('request_id_conflict', 'requestId was charged for a different prompt')
+  if (!isSameRequest(existingCharge, hmacs)) {
+    throw new ApiError('request_id_conflict', 'requestId was charged for a different request')
   }
   if (existingCharge.deliveryCount >= MAX_DELIVERY_COUNT) {
     throw new ApiError('request_id_conflict', `requestId was delivered ${MAX_DELIVERY_COUNT} times`)
   }
-  return existingCharge.cardCount
+  return { maxCardCount: existingCharge.cardCount, isRedelivery: true }
 }

@@ -7,7 +7,8 @@ const planSchema = z.enum(['none', 'monthly', 'annual']).meta({ id: 'Plan' })
 export const quotaParamsSchema = z.object({
   plan: planSchema.optional().meta({ description: 'Defaults to `none`.' }),
   purchasedAt: z.iso.datetime({ offset: true }).max(40).optional().meta({
-    description: 'Start of the subscription. Its day of the month starts each paid period.',
+    description:
+      'Start of the subscription, or of its trial. Its day of the month starts each paid period.',
   }),
   timeZone: z
     .string()

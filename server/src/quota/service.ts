@@ -1,29 +1,48 @@
-import type { Pool } from 'pg'
 import { throwUnauthorized } from '../auth/sessions.js'
-import { runInTransaction, type Queryable } from '../database/pool.js'
+import type { DatabasePool, Queryable } from '../database/pool.js'
 import {
   findCharge,
   findUsageHistory,
-  incrementDeliveryCount,
   insertCharge,
   lockUser,
-  updateBillingDay,
+  recordRedelivery,
+  updateBillingState,
   type ChargeKey,
 } from './queries.js'
-import { computeCardAllowance, computeQuotaStatus, type QuotaStatus } from './rules.js'
+import {
+  computeCardAllowance,
+  computeQuotaStatus,
+  type CardAllowance,
+  type QuotaStatus,
+  type RequestHmacs,
+} from './rules.js'
 import type { Quota, QuotaParams } from './schemas.js'
 
-export interface ChargeRequest extends ChargeKey {
-  promptHmac: string
+export interface ChargeRequest extends ChargeKey, RequestHmacs {
   quotaParams: QuotaParams
 }
 
-interface ChargeResult {
+export interface ChargeResult {
   deliveredCardCount: number
   quota: Quota
 }
 
-export async function getQuotaStatus(
+export interface QuotaService {
+  getQuota(userId: string, params: QuotaParams): Promise<Quota>
+  /** Reserves nothing, so `chargeCards` checks the allowance again. */
+  getCardAllowance(request: ChargeRequest): Promise<CardAllowance>
+  /**
+   * Charges for as many of `writtenCardCount` cards as the allowance permits, unless `signal` has
+   * aborted. A redelivery replaces the earlier charge, and never exceeds it.
+   */
+  chargeCards(
+    request: ChargeRequest,
+    writtenCardCount: number,
+    signal: AbortSignal,
+  ): Promise<ChargeResult>
+}
+
+async function getQuotaStatus(
   database: Queryable,
   userId: string,
   params: QuotaParams,
@@ -34,39 +53,51 @@ export async function getQuotaStatus(
   return computeQuotaStatus(history, params, now)
 }
 
-/** Reserves nothing, so `chargeCards` checks the allowance again. */
-export async function getCardAllowance(pool: Pool, request: ChargeRequest): Promise<number> {
-  const { quota } = await getQuotaStatus(pool, request.userId, request.quotaParams)
-  const existingCharge = await findCharge(pool, request)
-  return computeCardAllowance(quota, existingCharge, request.promptHmac)
+async function storeCharge(
+  transaction: Queryable,
+  request: ChargeRequest,
+  writtenCardCount: number,
+): Promise<ChargeResult> {
+  const { userId, quotaParams } = request
+  await lockUser(transaction, userId)
+  const { quota, billingState, ...entry } = await getQuotaStatus(transaction, userId, quotaParams)
+  const allowance = computeCardAllowance(quota, await findCharge(transaction, request), request)
+  const cardCount = Math.min(writtenCardCount, allowance.maxCardCount)
+
+  if (allowance.isRedelivery) {
+    await recordRedelivery(transaction, request, cardCount)
+  } else {
+    await insertCharge(transaction, request, { ...entry, cardCount })
+    if (entry.tier === 'pro') {
+      await updateBillingState(transaction, userId, billingState)
+    }
+  }
+  // Read again, because the charge of a redelivery can belong to another period or tier.
+  const statusAfterCharge = await getQuotaStatus(transaction, userId, quotaParams)
+  return { deliveredCardCount: cardCount, quota: statusAfterCharge.quota }
 }
 
-/** Charges for as many of `cardCount` cards as the quota allows. A repeated request is free. */
-export function chargeCards(
-  pool: Pool,
-  request: ChargeRequest,
-  cardCount: number,
-): Promise<ChargeResult> {
-  const { userId, promptHmac, quotaParams } = request
+export function createQuotaService(pool: DatabasePool): QuotaService {
+  async function getQuota(userId: string, params: QuotaParams): Promise<Quota> {
+    const { quota } = await getQuotaStatus(pool, userId, params)
+    return quota
+  }
 
-  return runInTransaction(pool, async (client) => {
-    await lockUser(client, userId)
-    const status = await getQuotaStatus(client, userId, quotaParams)
-    const { quota, tier } = status
-    const existingCharge = await findCharge(client, request)
-    const allowance = computeCardAllowance(quota, existingCharge, promptHmac)
-    const deliveredCardCount = Math.min(cardCount, allowance)
+  return {
+    getQuota,
 
-    if (existingCharge) {
-      await incrementDeliveryCount(client, request)
-      return { deliveredCardCount, quota }
-    }
+    async getCardAllowance(request) {
+      const quota = await getQuota(request.userId, request.quotaParams)
+      return computeCardAllowance(quota, await findCharge(pool, request), request)
+    },
 
-    const entry = { tier, chargedOn: status.localDate, cardCount: deliveredCardCount }
-    await insertCharge(client, request, entry)
-    if (tier === 'pro') {
-      await updateBillingDay(client, userId, status.periodStartDay)
-    }
-    return { deliveredCardCount, quota: { ...quota, used: quota.used + deliveredCardCount } }
-  })
+    chargeCards(request, writtenCardCount, signal) {
+      return pool.runInTransaction(async (transaction) => {
+        const result = await storeCharge(transaction, request, writtenCardCount)
+        // The last step before COMMIT, because any statement above can wait.
+        signal.throwIfAborted()
+        return result
+      })
+    },
+  }
 }

@@ -1,22 +1,6 @@
-import type { GeneratedCard, Idea } from '../generation/card-schemas.js'
+import { formatCard, formatIdea } from '../generation/plain-text.js'
 import type { MailMessage } from '../mail/mailer.js'
 import type { ReportRequest } from './schemas.js'
-
-function formatCard(card: GeneratedCard): string {
-  return [
-    `Card: ${card.title}`,
-    `Hook: ${card.hook}`,
-    ...(card.spareHooks ?? []).map((hook) => `Spare hook: ${hook}`),
-    ...card.steps.map((step, index) => `Step ${index + 1}: ${step}`),
-    `Script: ${card.script}`,
-    `Caption: ${card.caption}`,
-    `Hashtags: ${card.hashtags.join(' ')}`,
-  ].join('\n')
-}
-
-function formatIdea({ title, format }: Idea): string {
-  return `Idea: ${title}\nFormat: ${format}`
-}
 
 /** The report is client input, so it appears in no header and the message has no HTML part. */
 export function buildReportEmail(

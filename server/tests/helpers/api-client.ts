@@ -35,6 +35,16 @@ export async function getUsedCount(client, query) {
   return response.body.used
 }
 
+/** Unlike supertest, `fetch` can disconnect while the request is in flight. */
+export function fetchGeneration(client, { sessionToken }, signal) {
+  return fetch(`${client.url}/generate`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${sessionToken}`, 'content-type': 'application/json' },
+    body: JSON.stringify(buildGenerateRequest()),
+    signal,
+  })
+}
+
 export function sendConcurrently(requestCount, sendRequest) {
   return Promise.all(Array.from({ length: requestCount }, (_, index) => sendRequest(index)))
 }

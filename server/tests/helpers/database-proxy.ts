@@ -1,12 +1,13 @@
 import { once } from 'node:events'
 import { connect, createServer } from 'node:net'
-import { pipeline } from 'node:stream'
+import { pipeline, Transform } from 'node:stream'
 
 /** Forwards to PostgreSQL, so that a test can simulate an outage without stopping the server. */
 export async function startDatabaseProxy(databaseUrl) {
   const { hostname, port } = new URL(databaseUrl)
   const sockets = new Set()
   let isOnline = true
+  let isFrozen = false
 
   const server = createServer((socket) => {
     if (!isOnline) {
@@ -14,7 +15,10 @@ export async function startDatabaseProxy(databaseUrl) {
       return
     }
     sockets.add(socket)
-    pipeline(socket, connect(port || 5432, hostname), socket, () => sockets.delete(socket))
+    const filter = new Transform({
+      transform: (chunk, _encoding, callback) => callback(null, isFrozen ? undefined : chunk),
+    })
+    pipeline(socket, filter, connect(port || 5432, hostname), socket, () => sockets.delete(socket))
   })
   await once(server.listen(0, '127.0.0.1').unref(), 'listening')
 
@@ -25,6 +29,14 @@ export async function startDatabaseProxy(databaseUrl) {
     startOutage() {
       isOnline = false
       sockets.forEach((socket) => socket.destroy())
+    },
+    /** Keeps every connection open, but forwards nothing to PostgreSQL. */
+    freezeConnections() {
+      isFrozen = true
+    },
+    /** As in a quick restart, a query loses its connection and new connections succeed. */
+    dropNextQuery() {
+      sockets.forEach((socket) => socket.prependOnceListener('data', () => socket.destroy()))
     },
     endOutage() {
       isOnline = true

@@ -1,3 +1,5 @@
+import { buildCardInputs } from '../../src/generation/card-inputs.js'
+
 export const EMAIL = 'creator@example.com'
 export const OTHER_EMAIL = 'other@example.com'
 
@@ -17,6 +19,7 @@ export function buildCard(overrides = {}) {
   return {
     title: 'Diffuser basics',
     hook: 'Your diffuser is not the reason for your frizz.',
+    spareHooks: ['Why does your diffuser cause frizz?', 'Stop moving your diffuser.'],
     steps: ['Close-up: hold the diffuser still'],
     script: 'Use low heat and keep it still.',
     caption: 'Less movement, less frizz.',
@@ -25,8 +28,28 @@ export function buildCard(overrides = {}) {
   }
 }
 
+/** Cards with different values of `cardNumber` are not duplicates. */
+export function buildNumberedCard(cardNumber) {
+  return buildCard({
+    title: `Card ${cardNumber}`,
+    hook: `Hook ${cardNumber}`,
+    script: `Script ${cardNumber}`,
+  })
+}
+
 export function buildCards(cardCount) {
-  return Array.from({ length: cardCount }, (_, index) => buildCard({ title: `Card ${index + 1}` }))
+  return Array.from({ length: cardCount }, (_, index) => buildNumberedCard(index + 1))
+}
+
+export function buildIdeaCard(title = 'Winter static') {
+  return { title, hook: '', steps: [], script: '', caption: '', hashtags: [] }
+}
+
+export function buildIdeas(ideaCount) {
+  return Array.from({ length: ideaCount }, (_, index) => ({
+    title: `Idea ${index + 1}`,
+    format: 'Quick tip',
+  }))
 }
 
 export function buildUserMessage(text = 'A video about frizz') {
@@ -37,10 +60,18 @@ export function buildGenerateRequest(overrides = {}) {
   return { brand: buildBrand(), messages: [buildUserMessage()], ...overrides }
 }
 
+/** Returns what the `CardWriter` receives for a request with `overrides`. */
+export function buildCardInput(overrides = {}) {
+  const allowance = { maxCardCount: 1, isRedelivery: false }
+  return buildCardInputs(buildGenerateRequest(overrides), allowance)[0]
+}
+
 /** Returns the JSON text that a model would write. */
 export function buildModelOutput(overrides = {}) {
-  return JSON.stringify({ reply: 'Here is your video.', cards: [buildCard()], ...overrides })
+  return JSON.stringify({ reply: 'Here is your video.', card: buildCard(), ...overrides })
 }
+
+export const QUESTION_OUTPUT = buildModelOutput({ reply: 'Which product?', card: null })
 
 export function buildWrongCode(code) {
   return code === '000000' ? '000001' : '000000'

@@ -7,10 +7,10 @@ import { createApp } from '../../src/app.js'
 import { createSession } from '../../src/auth/sessions.js'
 import { runMigrations } from '../../src/database/migrations.js'
 import { createPool } from '../../src/database/pool.js'
-import { createModelCardWriter } from '../../src/generation/model-card-writer.js'
 import { startHttpServer } from '../../src/http/http-server.js'
 import { createLogger } from '../../src/logger.js'
 import { createSmtpMailer } from '../../src/mail/mailer.js'
+import { createModelCardWriter } from '../../src/model/model-card-writer.js'
 import { createRateLimiter } from '../../src/rate-limits/rate-limiter.js'
 import { createApiClient } from './api-client.js'
 import { EMAIL } from './factories.js'
@@ -33,7 +33,9 @@ export const it = test
     const pool = createPool(databaseUrl, logger)
     onCleanup(async () => {
       vi.useRealTimers()
-      await pool.query('DELETE FROM users; DELETE FROM login_codes; DELETE FROM rate_limits')
+      await pool.query(
+        'DELETE FROM users; DELETE FROM login_codes; DELETE FROM rate_limits; DELETE FROM account_deletions',
+      )
       await pool.end()
     })
     return pool
@@ -63,6 +65,7 @@ export const it = test
       const router = createApiRouter({
         ...DEV_SETTINGS,
         pool,
+        logger,
         mailer: createSmtpMailer(smtpServer.url, 'Hookline <login@example.com>'),
         cardWriter: createModelCardWriter({
           MODEL_BASE_URL: modelServer.baseUrl,

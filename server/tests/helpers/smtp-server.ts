@@ -2,8 +2,9 @@ import { once } from 'node:events'
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 
-export async function startSmtpServer() {
+export async function startSmtpServer(options = {}) {
   const messages = []
+  const errors = []
   let isRejecting = false
 
   const server = new SMTPServer({
@@ -18,13 +19,17 @@ export async function startSmtpServer() {
         callback(error)
       })
     },
+    ...options,
   })
+  // A client that rejects the certificate causes an error event.
+  server.on('error', (error) => errors.push(error))
   const listener = server.listen(0, '127.0.0.1')
   await once(listener, 'listening')
 
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
     messages,
+    errors,
     getLatestCode: () => messages.at(-1).text.match(/\d{6}/)[0],
     rejectMessages() {
       isRejecting = true

@@ -1,10 +1,14 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildCoachCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'The two-minute start',
       hook: 'You’re not lazy. Your first step is just too big.',
+      spareHooks: [
+        'What have you been putting off all week?',
+        'Two minutes from now, you’ll have started.',
+      ],
       steps: [
         'Medium shot at your desk: say the hook to the lens',
         'Overhead: write a big goal on a sticky note',
@@ -24,6 +28,10 @@ export function buildCoachCards(brandName: string): GeneratedCard[] {
     {
       title: 'Say no in one sentence',
       hook: 'If you say yes and regret it, borrow this sentence.',
+      spareHooks: [
+        'Why did you just agree to that?',
+        'One sentence will give you your evenings back.',
+      ],
       steps: [
         'Close-up: read a message and wince',
         'Medium shot: lean in and say the sentence slowly',
@@ -42,6 +50,10 @@ export function buildCoachCards(brandName: string): GeneratedCard[] {
     {
       title: 'The Friday review',
       hook: 'Three questions on Friday will give you your weekend back.',
+      spareHooks: [
+        'Still thinking about work on Saturday?',
+        'Your week doesn’t end until you close it.',
+      ],
       steps: [
         'Wide shot: close the laptop and pick up a notebook',
         'Overhead: draw three columns',

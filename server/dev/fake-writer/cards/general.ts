@@ -1,10 +1,14 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildGeneralCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'The question to ask first',
       hook: 'Before you hire anyone like me, ask them this question.',
+      spareHooks: [
+        'How can you tell advice from a sales pitch?',
+        'The lowest quote isn’t the one to look for.',
+      ],
       steps: [
         'Medium shot where you work: say the hook to the lens',
         'Close-up: write the question on a card',
@@ -23,6 +27,10 @@ export function buildGeneralCards(brandName: string): GeneratedCard[] {
     {
       title: 'A day behind the scenes',
       hook: 'You see the finished result. Here’s everything that comes first.',
+      spareHooks: [
+        'What do I actually do all day?',
+        'Here’s a whole working day in thirty seconds.',
+      ],
       steps: [
         'Wide shot: arrive and set up your workspace',
         'Overhead: write today’s three jobs',
@@ -42,6 +50,10 @@ export function buildGeneralCards(brandName: string): GeneratedCard[] {
     {
       title: 'Three lessons from starting out',
       hook: 'I wish someone had told me these three things earlier.',
+      spareHooks: [
+        'What would I do differently if I started today?',
+        'My first attempt was terrible. Good.',
+      ],
       steps: [
         'Medium shot: sit down with a mug and face the lens',
         'Close-up: hold up a piece of your early work',

@@ -1,10 +1,11 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildRetailCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'Unbox the new delivery',
       hook: 'I’ve waited weeks for this box. Let’s open it together.',
+      spareHooks: ['Guess what just arrived?', 'You’re seeing this before it reaches the shelf.'],
       steps: [
         'Medium shot: put the sealed box on the counter',
         'Overhead: cut the tape and fold back the paper',
@@ -24,6 +25,7 @@ export function buildRetailCards(brandName: string): GeneratedCard[] {
     {
       title: 'Three gifts for difficult people',
       hook: 'Here are three gifts for the person who wants nothing.',
+      spareHooks: ['Who’s the hardest person on your list?', 'Put the gift voucher down.'],
       steps: [
         'Medium shot: stand behind three covered items',
         'Close-up: uncover the practical gift',
@@ -43,6 +45,7 @@ export function buildRetailCards(brandName: string): GeneratedCard[] {
     {
       title: 'Pack an order with me',
       hook: 'Somebody just made my day, so let’s pack their order.',
+      spareHooks: ['Is this one yours?', 'No robot packs a parcel like this.'],
       steps: [
         'Wide shot: take the items from the shelf',
         'Overhead: line the box with tissue paper',

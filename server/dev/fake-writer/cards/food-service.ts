@@ -1,10 +1,14 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildFoodServiceCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'Before the doors open',
       hook: 'This is what happens here while you’re still asleep.',
+      spareHooks: [
+        'Ever wondered what time your lunch gets up?',
+        'Give me thirty seconds and I’ll show you our morning.',
+      ],
       steps: [
         'Wide shot of the dark kitchen: walk in and switch on the lights',
         'Overhead: lay out the day’s ingredients',
@@ -24,6 +28,10 @@ export function buildFoodServiceCards(brandName: string): GeneratedCard[] {
     {
       title: 'What the staff order',
       hook: 'I work here every day, and this is what I order.',
+      spareHooks: [
+        'Can’t decide what to order?',
+        'The best thing on our menu is the one you skip.',
+      ],
       steps: [
         'Medium shot at the counter: hide the plate behind a menu',
         'Overhead: build the dish one layer at a time',
@@ -43,6 +51,7 @@ export function buildFoodServiceCards(brandName: string): GeneratedCard[] {
     {
       title: 'One order, start to finish',
       hook: 'Your order just came in. Follow it to the table.',
+      spareHooks: ['What happens after you order?', 'One ticket, one pan, no second chances.'],
       steps: [
         'Close-up: pick up the order ticket',
         'Low angle beside the hob: drop the ingredients into the pan',

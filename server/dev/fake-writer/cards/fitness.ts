@@ -1,10 +1,14 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildFitnessCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'Fix your squat',
       hook: 'If squats feel awkward, check these three things first.',
+      spareHooks: [
+        'Do your heels lift when you squat?',
+        'You’re not bad at squats. Your stance is.',
+      ],
       steps: [
         'Full body from the side: do one rushed squat',
         'Floor-level close-up: set your feet and turn the toes out',
@@ -23,6 +27,10 @@ export function buildFitnessCards(brandName: string): GeneratedCard[] {
     {
       title: 'Your first visit',
       hook: 'Nervous about your first session? Here’s exactly what happens.',
+      spareHooks: [
+        'Nobody here is looking at you. I promise.',
+        'In thirty seconds, you’ll know your way around.',
+      ],
       steps: [
         'Wide shot from inside: walk through the front door',
         'Medium shot: wave and put your bag down',
@@ -42,6 +50,10 @@ export function buildFitnessCards(brandName: string): GeneratedCard[] {
     {
       title: 'The desk break',
       hook: 'Been sitting for hours? Stand up and do this with me.',
+      spareHooks: [
+        'Your chair is winning. Let’s fight back.',
+        'Three moves, and your back will thank you.',
+      ],
       steps: [
         'Wide shot: push the chair back and stand up',
         'Full body from the front: reach up and lean to each side',

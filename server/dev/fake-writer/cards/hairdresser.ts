@@ -1,10 +1,14 @@
-import type { GeneratedCard } from '../../src/generation/card-schemas.js'
+import type { GeneratedCard } from '../../../src/generation/card-schemas.js'
 
 export function buildHairdresserCards(brandName: string): GeneratedCard[] {
   return [
     {
       title: 'The grown-out colour rescue',
       hook: 'Six months of roots, one appointment. Watch the mirror.',
+      spareHooks: [
+        'How long have you been hiding your roots?',
+        'Grown-out colour doesn’t need covering.',
+      ],
       steps: [
         'Wide shot from behind the chair: show the grown-out colour',
         'Close-up: lift one section to reveal the root line',
@@ -24,6 +28,10 @@ export function buildHairdresserCards(brandName: string): GeneratedCard[] {
     {
       title: 'Three blow-dry mistakes',
       hook: 'Your blow-dry falls flat by lunchtime for three reasons.',
+      spareHooks: [
+        'Why does it never look like this at home?',
+        'Change three habits and keep your volume all day.',
+      ],
       steps: [
         'Medium shot at the mirror: hold up three fingers',
         'Close-up: squeeze wet hair with a towel',
@@ -43,6 +51,10 @@ export function buildHairdresserCards(brandName: string): GeneratedCard[] {
     {
       title: 'What to ask your stylist',
       hook: 'Stop asking for just a trim. Say this instead.',
+      spareHooks: [
+        'Ever left a salon pretending to love it?',
+        'Three sentences will get you the cut you pictured.',
+      ],
       steps: [
         'Medium shot in the chair: shake your head at the lens',
         'Close-up: show a length between finger and thumb',
