@@ -1,3 +1,4 @@
+import { toggleFavourite } from '@/domain/cards/editing'
 import { NOW } from '@test/clock'
 import { BRAND_ID, buildCard, buildClip } from '@test/factories'
 
@@ -8,6 +9,8 @@ import {
   duplicateCard,
   getCards,
   setCardFields,
+  updateCard,
+  updateCards,
   useCardStore,
 } from './cardStore'
 import { useClipStore } from './clipStore'
@@ -30,6 +33,19 @@ describe('setCardFields', () => {
   })
 })
 
+describe('updateCards', () => {
+  it('changes many cards in one store update', () => {
+    putRecords(useCardStore, [buildCard(), buildCard(), buildCard()])
+    const listener = jest.fn()
+    const unsubscribe = useCardStore.subscribe(listener)
+
+    updateCards(getCards().keys(), toggleFavourite)
+    unsubscribe()
+
+    expect(listener).toHaveBeenCalledTimes(1)
+  })
+})
+
 describe('discardCardIfEmpty', () => {
   it('discards the duplicate of an empty card', () => {
     const card = addCard({ brandId: BRAND_ID, source: 'manual' })
@@ -37,6 +53,15 @@ describe('discardCardIfEmpty', () => {
     discardCardIfEmpty(duplicateCard(card).id)
 
     expect([...getCards().keys()]).toEqual([card.id])
+  })
+
+  it('keeps an empty card that was created for a date', () => {
+    const card = addCard({ brandId: BRAND_ID, source: 'manual' })
+    updateCard(card.id, () => ({ ...card, scheduledAt: '2027-01-12T15:30:00.000Z' }))
+
+    discardCardIfEmpty(card.id)
+
+    expect(getCards().has(card.id)).toBe(true)
   })
 
   it('keeps an empty card that has a clip', () => {

@@ -67,12 +67,14 @@ export function discardCardIfEmpty(cardId: string): void {
   deleteCards((card) => card.id === cardId && isDiscardable(card))
 }
 
-/** Discards the new cards that were still empty when the process ended. */
+/** Discards the new cards that were still unchanged when the process ended. */
 export function discardEmptyCards(): void {
   deleteCards(isDiscardable)
 }
 
+/** Whether the card was created empty and without a date, and has not been changed or filmed. */
 function isDiscardable(card: VideoCard): boolean {
-  if (card.source === 'ai' || !isCardEmpty(card)) return false
+  const isChanged = card.updatedAt !== card.createdAt
+  if (isChanged || card.scheduledAt !== null || !isCardEmpty(card)) return false
   return listRecords(useClipStore).every((clip) => clip.cardId !== card.id)
 }
