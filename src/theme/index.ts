@@ -1,3 +1,4 @@
+export { chartColors } from './chartColors'
 export {
   coverColors,
   darkColors,

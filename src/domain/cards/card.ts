@@ -2,15 +2,12 @@ import * as z from 'zod'
 
 import { idSchema, timestampSchema } from '@/domain/fields'
 
-export const CARD_STATUSES = [
-  'idea',
-  'scripted',
-  'scheduled',
-  'shot',
-  'published',
-  'archived',
-] as const
+/** The statuses that a card goes through, in order. */
+export const CARD_STAGES = ['idea', 'scripted', 'scheduled', 'shot', 'published'] as const
 
+export const CARD_STATUSES = [...CARD_STAGES, 'archived'] as const
+
+export type CardStage = (typeof CARD_STAGES)[number]
 export type CardStatus = (typeof CARD_STATUSES)[number]
 
 export const CARD_STATUS_LABELS: Record<CardStatus, string> = {
@@ -59,6 +56,8 @@ export const cardSchema = z.object({
   /** The Teleprompter's Fit to time. `null` means the speed in the preferences. */
   fitDurationSec: z.int().positive().nullable().default(null),
   status: z.enum(CARD_STATUSES),
+  /** The status before archiving. Only an archived card has it. */
+  archivedStage: z.enum(CARD_STAGES).optional(),
   favourite: z.boolean(),
   scheduledAt: timestampSchema.nullable(),
   /** The user's choice. The effective offset is shorter when this one was already in the past. */
@@ -67,6 +66,7 @@ export const cardSchema = z.object({
   reminderSetAt: timestampSchema.nullable().default(null),
   /** Sorts the cards that have the same brand and `scheduledAt`. */
   shootOrder: z.int().nonnegative().default(0),
+  /** Like `publishedAt`, it stays when the card is set back to an earlier status. */
   shotAt: timestampSchema.nullable(),
   /** The planned posting time. It does not affect `status`. */
   postAt: timestampSchema.nullable().default(null),

@@ -4,6 +4,7 @@ import { NOW } from '@test/clock'
 import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { CARD_STATUSES, cardSchema, isUnshot, type VideoCard } from './card'
+import { getPublicationTime } from './stage'
 import { clearSchedule, markShot, scheduleCard, setScript, setStatus } from './status'
 
 const TOMORROW = new Date('2027-01-10T09:00:00.000Z')
@@ -70,10 +71,10 @@ describe('setStatus', () => {
     })
   })
 
-  it('keeps publishedAt through archiving and back', () => {
+  it.each(CARD_STATUSES)('keeps shotAt and publishedAt through %s and back', (status) => {
     const card = buildCard({ status: 'published', shotAt: LAST_WEEK, publishedAt: LAST_WEEK })
 
-    expect(setStatus(setStatus(card, 'archived', NOW), 'published', NOW)).toEqual(card)
+    expect(setStatus(setStatus(card, status, NOW), 'published', NOW)).toEqual(card)
   })
 
   it('clears the date of a card that is set back to idea', () => {
@@ -124,13 +125,12 @@ describe('any sequence of status operations', () => {
     )
   })
 
-  it('keeps shotAt and publishedAt consistent with the status outside the archive', () => {
+  it('gives a card outside the archive a publication time exactly when it is published', () => {
     const unarchivedCard = reachableCard.filter((card) => card.status !== 'archived')
 
     fc.assert(
       fc.property(unarchivedCard, (card) => {
-        expect(card.shotAt === null).toBe(isUnshot(card))
-        expect(card.publishedAt !== null).toBe(card.status === 'published')
+        expect(getPublicationTime(card) !== null).toBe(card.status === 'published')
       }),
     )
   })

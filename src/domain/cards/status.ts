@@ -1,29 +1,29 @@
 import { isUnshot, type CardStatus, type VideoCard } from './card'
+import { getStage } from './stage'
 
 /**
- * Applies a status that the user chose, and records when the video was shot and published. An
+ * Applies a status that the user chose, and records when the video was first shot and published. An
  * unshot card has a date exactly when it is scheduled, so `idea` and `scripted` clear the date, and
  * `scheduled` has no effect without one.
  */
 export function setStatus(card: VideoCard, status: CardStatus, now: Date): VideoCard {
+  if (status === card.status) return card
+
   const timestamp = now.toISOString()
+  const shotAt = card.shotAt ?? timestamp
+  const changedCard = { ...card, status, archivedStage: undefined }
   switch (status) {
     case 'idea':
     case 'scripted':
-      return { ...clearSchedule(card), status, shotAt: null, publishedAt: null }
+      return clearSchedule(changedCard)
     case 'scheduled':
-      return card.scheduledAt === null ? card : { ...card, status, shotAt: null, publishedAt: null }
+      return card.scheduledAt === null ? card : changedCard
     case 'shot':
-      return { ...card, status, shotAt: card.shotAt ?? timestamp, publishedAt: null }
+      return { ...changedCard, shotAt }
     case 'published':
-      return {
-        ...card,
-        status,
-        shotAt: card.shotAt ?? timestamp,
-        publishedAt: card.publishedAt ?? timestamp,
-      }
+      return { ...changedCard, shotAt, publishedAt: card.publishedAt ?? timestamp }
     case 'archived':
-      return { ...card, status }
+      return { ...changedCard, archivedStage: getStage(card) }
   }
 }
 

@@ -1,4 +1,5 @@
 import type { VideoCard } from '@/domain/cards/card'
+import { setStatus } from '@/domain/cards/status'
 import { NOW } from '@test/clock'
 import { buildCard } from '@test/factories'
 
@@ -8,8 +9,8 @@ const timestamp = NOW.toISOString()
 const cards = [
   buildCard({ status: 'idea' }),
   buildCard({ status: 'scripted' }),
-  buildCard({ status: 'shot' }),
-  buildCard({ status: 'published' }),
+  buildCard({ status: 'shot', scheduledAt: timestamp }),
+  buildCard({ status: 'published', scheduledAt: timestamp }),
 ]
 
 describe('computeFunnel', () => {
@@ -21,6 +22,15 @@ describe('computeFunnel', () => {
       { stage: 'shot', count: 2 },
       { stage: 'published', count: 1 },
     ])
+  })
+
+  it.each([
+    ['scheduled', { scheduledAt: null }],
+    ['scripted', { script: '' }],
+  ])('does not count the stage %s for a card that skipped it', (stage, fields) => {
+    const funnel = computeFunnel([buildCard({ status: 'published', ...fields })])
+
+    expect(funnel).toContainEqual({ stage, count: 0 })
   })
 
   it.each<[string, Partial<VideoCard>]>([
@@ -37,6 +47,15 @@ describe('computeFunnel', () => {
 })
 
 describe('computeTotals', () => {
+  const revertedCard = setStatus(setStatus(buildCard(), 'published', NOW), 'scripted', NOW)
+
+  it.each([revertedCard, setStatus(revertedCard, 'archived', NOW)])(
+    'ignores the timestamps of a card that was set back from published and is $status',
+    (card) => {
+      expect(computeTotals([card])).toEqual({ cardCount: 1, shotCount: 0, publishedCount: 0 })
+    },
+  )
+
   it('counts a published card as shot too', () => {
     expect(computeTotals(cards)).toEqual({ cardCount: 4, shotCount: 2, publishedCount: 1 })
   })

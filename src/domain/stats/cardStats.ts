@@ -1,11 +1,8 @@
-import type { CardStatus, VideoCard } from '@/domain/cards/card'
-
-const FUNNEL_STAGES = ['idea', 'scripted', 'scheduled', 'shot', 'published'] as const
-
-type FunnelStage = Exclude<CardStatus, 'archived'>
+import { CARD_STAGES, type CardStage, type VideoCard } from '@/domain/cards/card'
+import { getStage } from '@/domain/cards/stage'
 
 interface FunnelRow {
-  stage: FunnelStage
+  stage: CardStage
   count: number
 }
 
@@ -15,29 +12,30 @@ export interface Totals {
   publishedCount: number
 }
 
-/** Counts, for each stage, the cards that reached it or a later one. */
+/** Counts, for each stage, the cards that are in it or have been through it. */
 export function computeFunnel(cards: readonly VideoCard[]): FunnelRow[] {
-  return FUNNEL_STAGES.map((stage) => ({ stage, count: countCardsFromStage(cards, stage) }))
+  return CARD_STAGES.map((stage) => ({ stage, count: countCardsReaching(cards, stage) }))
 }
 
 export function computeTotals(cards: readonly VideoCard[]): Totals {
   return {
     cardCount: cards.length,
-    shotCount: countCardsFromStage(cards, 'shot'),
-    publishedCount: countCardsFromStage(cards, 'published'),
+    shotCount: countCardsReaching(cards, 'shot'),
+    publishedCount: countCardsReaching(cards, 'published'),
   }
 }
 
-function countCardsFromStage(cards: readonly VideoCard[], stage: FunnelStage): number {
-  const stageIndex = FUNNEL_STAGES.indexOf(stage)
-  return cards.filter((card) => FUNNEL_STAGES.indexOf(getStage(card)) >= stageIndex).length
+function countCardsReaching(cards: readonly VideoCard[], stage: CardStage): number {
+  return cards.filter((card) => hasReachedStage(card, stage)).length
 }
 
-/** Archiving replaces the status, so an archived card's stage is derived from its other fields. */
-function getStage(card: VideoCard): FunnelStage {
-  if (card.status !== 'archived') return card.status
-  if (card.publishedAt !== null) return 'published'
-  if (card.shotAt !== null) return 'shot'
-  if (card.scheduledAt !== null) return 'scheduled'
-  return card.script.trim() === '' ? 'idea' : 'scripted'
+function hasReachedStage(card: VideoCard, stage: CardStage): boolean {
+  const currentStage = getStage(card)
+  if (stage === currentStage) return true
+  if (CARD_STAGES.indexOf(stage) > CARD_STAGES.indexOf(currentStage)) return false
+
+  // A card can skip these two stages.
+  if (stage === 'scripted') return card.script.trim() !== ''
+  if (stage === 'scheduled') return card.scheduledAt !== null
+  return true
 }

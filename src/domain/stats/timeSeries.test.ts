@@ -1,6 +1,6 @@
 import { toDayKey } from '@/domain/dates'
 import { NOW } from '@test/clock'
-import { buildCard } from '@test/factories'
+import { buildCard, buildClip } from '@test/factories'
 
 import { countAiCardsPerMonth, countShotsPerWeek, type PeriodCount } from './timeSeries'
 
@@ -45,9 +45,12 @@ describe('countAiCardsPerMonth', () => {
 
 describe('countShotsPerWeek', () => {
   it('returns the last eight weeks, with zero for an empty one', () => {
-    const cards = [buildCard({ shotAt: '2026-12-23T09:00:00.000Z' }), buildCard({ shotAt: null })]
+    const cards = [
+      buildCard({ status: 'shot', shotAt: '2026-12-23T09:00:00.000Z' }),
+      buildCard({ shotAt: null }),
+    ]
 
-    const counts = countShotsPerWeek(cards, NOW, MONDAY).map(({ count }) => count)
+    const counts = countShotsPerWeek({ cards, clips: [] }, NOW, MONDAY).map(({ count }) => count)
 
     expect(counts).toEqual([0, 0, 0, 0, 0, 1, 0, 0])
   })
@@ -58,16 +61,42 @@ describe('countShotsPerWeek', () => {
   ] as const)(
     'with firstWeekday %i, counts Sunday 3 January in the week of %s',
     (firstWeekday, day) => {
-      const cards = [buildCard({ shotAt: '2027-01-03T09:00:00.000Z' })]
+      const cards = [buildCard({ status: 'shot', shotAt: '2027-01-03T09:00:00.000Z' })]
 
-      expect(indexByDay(countShotsPerWeek(cards, NOW, firstWeekday))).toMatchObject({ [day]: 1 })
+      expect(indexByDay(countShotsPerWeek({ cards, clips: [] }, NOW, firstWeekday))).toMatchObject({
+        [day]: 1,
+      })
     },
   )
 
-  it('starts a week at local midnight before a daylight saving change', () => {
-    const cards = [buildCard({ shotAt: '2027-03-21T22:30:00.000Z' })]
+  it.each(['shot', 'scheduled'])('counts a %s card once in each week with a clip', (status) => {
+    const card = buildCard({ status, shotAt: '2026-12-01T09:00:00.000Z' })
+    const clips = ['2026-12-22', '2026-12-23', '2027-01-09'].map((day) =>
+      buildClip(card.id, { recordedAt: `${day}T08:00:00.000Z` }),
+    )
 
-    const weeks = countShotsPerWeek(cards, new Date('2027-04-02T09:00:00.000Z'), MONDAY)
+    const weeks = countShotsPerWeek({ cards: [card], clips }, NOW, MONDAY)
+
+    expect(weeks.map(({ count }) => count)).toEqual([0, 0, 0, 0, 0, 1, 0, 1])
+  })
+
+  it.each([
+    ['scheduled', 1],
+    ['scripted', 0],
+  ])('counts the shotAt of a card that was set back to %s %i times', (status, expectedCount) => {
+    const cards = [buildCard({ status, shotAt: NOW.toISOString() })]
+
+    expect(countShotsPerWeek({ cards, clips: [] }, NOW, MONDAY).at(-1)?.count).toBe(expectedCount)
+  })
+
+  it('starts a week at local midnight before a daylight saving change', () => {
+    const cards = [buildCard({ status: 'shot', shotAt: '2027-03-21T22:30:00.000Z' })]
+
+    const weeks = countShotsPerWeek(
+      { cards, clips: [] },
+      new Date('2027-04-02T09:00:00.000Z'),
+      MONDAY,
+    )
 
     expect(indexByDay(weeks)).toMatchObject({ '2027-03-15': 1, '2027-03-22': 0 })
   })

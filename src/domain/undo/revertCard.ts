@@ -6,8 +6,10 @@ import { revertFields, type Versions } from './revertFields'
 /** The status depends on these dates, so they are reverted together or not at all. */
 const STATUS_FIELDS = [
   'status',
+  'archivedStage',
   'scheduledAt',
   'reminderOffsetMin',
+  'reminderSetAt',
   'shootOrder',
   'shotAt',
   'publishedAt',

@@ -9,9 +9,9 @@ import { CHART_TITLES } from './chartTitles'
 
 /** `status` selects the colours of the real chart. */
 const PLACEHOLDERS = [
-  { title: CHART_TITLES.monthly, flexDirection: 'row', barCount: 6, status: 'scheduled' },
-  { title: CHART_TITLES.funnel, flexDirection: 'column', barCount: 4, status: 'published' },
   { title: CHART_TITLES.weekly, flexDirection: 'row', barCount: 6, status: 'shot' },
+  { title: CHART_TITLES.funnel, flexDirection: 'column', barCount: 4, status: 'published' },
+  { title: CHART_TITLES.monthly, flexDirection: 'row', barCount: 6, status: 'scheduled' },
   { title: CHART_TITLES.templates, flexDirection: 'column', barCount: 4, status: 'scripted' },
 ] as const
 

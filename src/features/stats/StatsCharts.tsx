@@ -14,7 +14,8 @@ import {
 import { formatCount } from '@/domain/text'
 import { useNow } from '@/hooks/useNow'
 import { dateSettings, formatLongDate } from '@/services/locale'
-import { spacing, useTheme } from '@/theme'
+import { useClipStore } from '@/store/state/clipStore'
+import { chartColors, spacing } from '@/theme'
 
 import { BarChart } from './BarChart'
 import { CHART_TITLES } from './chartTitles'
@@ -26,48 +27,49 @@ interface StatsChartsProps {
 }
 
 export function StatsCharts({ cards, creations }: StatsChartsProps): ReactElement {
-  const { colors } = useTheme()
+  const clipsById = useClipStore()
+  const clips = [...clipsById.values()]
   const now = useNow()
   const months = countAiCardsPerMonth(creations, now)
-  const weeks = countShotsPerWeek(cards, now, dateSettings.firstWeekday)
+  const weeks = countShotsPerWeek({ cards, clips }, now, dateSettings.firstWeekday)
   const templateUsages = rankTemplates(creations)
 
   return (
     <>
       <ChartCard
-        title={CHART_TITLES.monthly}
-        subtitle={`${formatCount(sumCounts(months), 'card')} in the last ${months.length} months`}
+        title={CHART_TITLES.weekly}
+        subtitle={`${formatCount(sumCounts(weeks), 'video')} in the last ${weeks.length} weeks`}
       >
         <ColumnChart
-          color={colors.accent}
-          columns={months.map(({ start, count }) => ({
+          color={chartColors.shot}
+          columns={weeks.map(({ start, count }) => ({
             count,
-            label: format(start, 'MMM'),
-            description: `${format(start, 'MMMM yyyy')}: ${formatCount(count, 'AI card')}`,
+            label: `${format(start, 'd')}\n${format(start, 'MMM')}`,
+            description: `Week of ${formatLongDate(start, now)}: ${formatCount(count, 'video')}`,
           }))}
         />
       </ChartCard>
-      <ChartCard title={CHART_TITLES.funnel} subtitle="Cards that got at least this far">
+      <ChartCard title={CHART_TITLES.funnel} subtitle="Cards that reached each stage">
         <BarChart
           labelWidth="32%"
           bars={computeFunnel(cards).map(({ stage, count }) => ({
             id: stage,
             count,
             label: CARD_STATUS_LABELS[stage],
-            color: colors.status[stage].text,
+            color: chartColors[stage],
           }))}
         />
       </ChartCard>
       <ChartCard
-        title={CHART_TITLES.weekly}
-        subtitle={`${formatCount(sumCounts(weeks), 'video')} in the last ${weeks.length} weeks`}
+        title={CHART_TITLES.monthly}
+        subtitle={`${formatCount(sumCounts(months), 'card')} in the last ${months.length} months`}
       >
         <ColumnChart
-          color={colors.status.shot.text}
-          columns={weeks.map(({ start, count }) => ({
+          color={chartColors.scheduled}
+          columns={months.map(({ start, count }) => ({
             count,
-            label: `${format(start, 'd')}\n${format(start, 'MMM')}`,
-            description: `Week of ${formatLongDate(start, now)}: ${formatCount(count, 'video')}`,
+            label: format(start, 'MMM'),
+            description: `${format(start, 'MMMM yyyy')}: ${formatCount(count, 'AI card')}`,
           }))}
         />
       </ChartCard>
@@ -84,7 +86,7 @@ export function StatsCharts({ cards, creations }: StatsChartsProps): ReactElemen
               id: template.id,
               count,
               label: template.name,
-              color: colors.status.scripted.text,
+              color: chartColors.scripted,
             }))}
           />
         </ChartCard>

@@ -9,9 +9,9 @@ import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
 export function TotalsRow({ totals }: { totals: Totals }): ReactElement {
   return (
     <View style={styles.row}>
-      <TotalTile label="Cards" count={totals.cardCount} />
-      <TotalTile label="Shot" count={totals.shotCount} />
       <TotalTile label="Published" count={totals.publishedCount} />
+      <TotalTile label="Shot" count={totals.shotCount} />
+      <TotalTile label="Cards" count={totals.cardCount} />
     </View>
   )
 }

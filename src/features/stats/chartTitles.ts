@@ -1,6 +1,6 @@
 export const CHART_TITLES = {
-  monthly: 'AI cards per month',
-  funnel: 'From idea to published',
   weekly: 'Shots per week',
+  funnel: 'From idea to published',
+  monthly: 'AI cards per month',
   templates: 'Most-used templates',
 } as const
