@@ -31,6 +31,8 @@ export interface DateFormatter {
   formatDateTime: (date: Date, now: Date) => string
   /** "Tuesday 12 January 2027, 09:00", for text that is read outside the app. */
   formatAbsoluteDateTime: (date: Date) => string
+  /** "Tue 12 Jan 2027, 09:00" */
+  formatShortAbsoluteDateTime: (date: Date) => string
 }
 
 const RELATIVE_DAY_LABELS = new Map([
@@ -78,6 +80,10 @@ export function createDateFormatter({ hourCycle, isMonthFirst }: DateSettings): 
     return `${format(date, 'EEEE')} ${formatDate(date, 'MMMM', true)}, ${formatTime(date)}`
   }
 
+  function formatShortAbsoluteDateTime(date: Date): string {
+    return `${format(date, 'EEE')} ${formatDate(date, 'MMM', true)}, ${formatTime(date)}`
+  }
+
   return {
     formatTime,
     formatShortDate,
@@ -86,6 +92,7 @@ export function createDateFormatter({ hourCycle, isMonthFirst }: DateSettings): 
     formatDay,
     formatDateTime,
     formatAbsoluteDateTime,
+    formatShortAbsoluteDateTime,
   }
 }
 

@@ -27,6 +27,7 @@ export const {
   formatDay,
   formatDateTime,
   formatAbsoluteDateTime,
+  formatShortAbsoluteDateTime,
 } = createDateFormatter(dateSettings)
 
 /** Returns the ISO 639 code of the phone's language. */

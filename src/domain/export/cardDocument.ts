@@ -1,5 +1,7 @@
 import type { VideoCard } from '@/domain/cards/card'
+import { getPublicationTime } from '@/domain/cards/stage'
 import { formatDuration, type DateFormatter } from '@/domain/dates'
+import { isPendingPost } from '@/domain/planning/postingDates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
 
 /** What the PDF and the plain text are built from. */
@@ -14,7 +16,7 @@ interface DocumentDetail {
   value: string
 }
 
-/** Returns the shoot date and the speaking time, where the card has them. */
+/** Returns the shoot date, the posting date and the speaking time, where the card has them. */
 export function getDocumentDetails({
   card,
   formatAbsoluteDateTime,
@@ -23,7 +25,18 @@ export function getDocumentDetails({
   if (card.scheduledAt !== null) {
     details.push({ label: 'Shoot on', value: formatAbsoluteDateTime(new Date(card.scheduledAt)) })
   }
+  const posting = getPosting(card)
+  if (posting !== null) {
+    details.push({ label: posting.label, value: formatAbsoluteDateTime(new Date(posting.time)) })
+  }
   const durationSec = estimateCardDurationSec(card)
   if (durationSec > 0) details.push({ label: 'Speaking time', value: formatDuration(durationSec) })
   return details
+}
+
+/** Returns when the card was published, also if it is archived, or else when it is to be posted. */
+export function getPosting(card: VideoCard): { label: string; time: string } | null {
+  const publishedAt = getPublicationTime(card)
+  if (publishedAt !== null) return { label: 'Published on', time: publishedAt }
+  return isPendingPost(card) ? { label: 'Post on', time: card.postAt } : null
 }

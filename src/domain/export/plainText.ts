@@ -2,6 +2,9 @@ import { getCardTitle, type Step } from '@/domain/cards/card'
 import { isBlankStep } from '@/domain/cards/steps'
 
 import { getDocumentDetails, type CardDocument } from './cardDocument'
+import { getContentPlanRows, type ContentPlan } from './contentPlan'
+
+const CARD_SEPARATOR = '\n\n---\n\n'
 
 /** The title comes first, because notes and reminders apps use the first line as the name. */
 export function buildPlainText(cardDocument: CardDocument): string {
@@ -14,8 +17,18 @@ export function buildPlainText(cardDocument: CardDocument): string {
     formatSection('SCRIPT', card.script),
     formatSection('CAPTION', card.caption),
     formatSection('HASHTAGS', card.hashtags.join(' ')),
+    formatSection('NOTES', card.notes),
   ]
   return blocks.filter(Boolean).join('\n\n')
+}
+
+export function buildContentPlanText(plan: ContentPlan): string {
+  const rows = getContentPlanRows(plan).map(({ title, status, shootDate, postDate }, index) => {
+    const cells = [title, status, shootDate && `Shoot ${shootDate}`, postDate && `Post ${postDate}`]
+    return `${index + 1}. ${cells.filter(Boolean).join(' | ')}`
+  })
+  const table = formatSection('CONTENT PLAN', rows.join('\n'))
+  return [table, ...plan.documents.map(buildPlainText)].join(CARD_SEPARATOR)
 }
 
 function formatSection(heading: string, text: string): string {

@@ -61,7 +61,7 @@ export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
         />
         <CaptionPreview card={card} platform={SOCIAL_PLATFORMS[platformId]} onEditCard={editCard} />
       </View>
-      <FormatList card={card} />
+      <FormatList source={{ card }} />
     </Sheet>
   )
 }

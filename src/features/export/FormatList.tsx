@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 
 import { ListGroup, ListItem, type ListItemProps } from '@/components/ui'
-import type { VideoCard } from '@/domain/cards/card'
 
-import { useShareCard, type ExportFormat } from './useShareCard'
+import { useShareCards, type ExportFormat, type ExportSource } from './useShareCards'
 
 interface FormatOption extends Pick<ListItemProps, 'title' | 'icon' | 'iconColor'> {
   format: ExportFormat
@@ -15,8 +14,8 @@ const FORMAT_OPTIONS: FormatOption[] = [
   { format: 'text', title: 'Notes or Reminders', icon: 'share', iconColor: 'orange' },
 ]
 
-export function FormatList({ card }: { card: VideoCard }): ReactElement {
-  const { shareCard, pendingFormat } = useShareCard(card)
+export function FormatList({ source }: { source: ExportSource }): ReactElement {
+  const { shareCards, pendingFormat } = useShareCards(source)
 
   return (
     <ListGroup>
@@ -28,7 +27,7 @@ export function FormatList({ card }: { card: VideoCard }): ReactElement {
           loading={format === pendingFormat}
           // Android rejects a second share while the first is open.
           disabled={pendingFormat !== null}
-          onPress={() => shareCard(format)}
+          onPress={() => shareCards(format)}
         />
       ))}
     </ListGroup>

@@ -1,2 +1,3 @@
 export { CopyCaptionButton } from './CopyCaptionButton'
+export { ExportSelectionSheet } from './ExportSelectionSheet'
 export { ExportSheet } from './ExportSheet'

@@ -6,32 +6,25 @@ import { splitDirections } from '@/domain/script/directions'
 import { getScriptLines } from '@/domain/script/scriptLines'
 import { getCoverGradient } from '@/theme/covers'
 
-import { buildStyleSheet } from './buildStyleSheet'
+import { escapeHtml, renderArticle, renderDocument } from './html'
 
-/**
- * Returns a self-contained document for printing. Each element with the user's text has
- * `dir="auto"`, so right-to-left text keeps its order and alignment.
- */
 export function buildCardHtml(cardDocument: CardDocument): string {
+  return renderDocument(getCardTitle(cardDocument.card), renderCard(cardDocument))
+}
+
+/** The user's text has `dir="auto"`, so right-to-left text keeps its order and alignment. */
+export function renderCard(cardDocument: CardDocument): string {
   const { card } = cardDocument
 
-  return `<!DOCTYPE html>
-    <html>
-      <head>
-        <meta charset="utf-8">
-        <meta name="viewport" content="width=device-width, initial-scale=1">
-        <title>${escapeHtml(getCardTitle(card))}</title>
-        <style>${buildStyleSheet(getCoverGradient(card.id))}</style>
-      </head>
-      <body>
-        ${renderHeader(cardDocument)}
-        ${renderHook(card.hook.trim())}
-        ${renderSection('Steps', renderSteps(card.steps))}
-        ${renderSection('Script', renderScript(card))}
-        ${renderSection('Caption', renderCaption(card.caption.trim()))}
-        ${renderSection('Hashtags', renderHashtags(card.hashtags))}
-      </body>
-    </html>`
+  return renderArticle(getCoverGradient(card.id), [
+    renderHeader(cardDocument),
+    renderHook(card.hook.trim()),
+    renderSection('Steps', renderSteps(card.steps)),
+    renderSection('Script', renderScript(card)),
+    renderSection('Caption', renderParagraphs(card.caption.trim())),
+    renderSection('Hashtags', renderHashtags(card.hashtags)),
+    renderSection('Notes', renderParagraphs(card.notes.trim())),
+  ])
 }
 
 function renderHeader(cardDocument: CardDocument): string {
@@ -89,16 +82,11 @@ function renderDirections(line: string): string {
     .join('')
 }
 
-function renderCaption(caption: string): string {
-  return caption && `<p class="caption">${escapeHtml(caption)}</p>`
+function renderParagraphs(text: string): string {
+  return text && `<p class="paragraphs">${escapeHtml(text)}</p>`
 }
 
 function renderHashtags(hashtags: readonly string[]): string {
   const hashtagsHtml = hashtags.map((hashtag) => `<bdi>${escapeHtml(hashtag)}</bdi>`).join(' ')
   return hashtagsHtml && `<p class="hashtags">${hashtagsHtml}</p>`
-}
-
-/** For element content only. No attribute holds the user's text. */
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
 }
