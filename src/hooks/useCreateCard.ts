@@ -12,12 +12,14 @@ import { useActiveBrand } from './useBrands'
 import { useOncePerFocus } from './useOncePerFocus'
 
 interface CreateCardOptions {
+  /** The active brand by default. */
+  brandId?: string | null
   content?: CardContent
   templateId?: string
   scheduledAt?: Date
 }
 
-/** Returns a function that adds a manual card to the active brand and opens it. */
+/** Returns a function that adds a manual card and opens it. */
 export function useCreateCard(): (options?: CreateCardOptions) => void {
   const navigation = useNavigation()
   const services = useServices()
@@ -31,9 +33,14 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
     if (offsetMin !== null) requestPermission(services, 'notifications').catch(services.reportError)
   }
 
-  function openNewCard({ content, templateId, scheduledAt }: CreateCardOptions = {}): void {
+  function openNewCard({
+    brandId,
+    content,
+    templateId,
+    scheduledAt,
+  }: CreateCardOptions = {}): void {
     if (brand === undefined) throw new Error('A card cannot be created before the first brand')
-    const card = addCard({ brandId: brand.id, source: 'manual', content, templateId })
+    const card = addCard({ brandId: brandId ?? brand.id, source: 'manual', content, templateId })
     if (scheduledAt) scheduleWithDefaultReminder(card.id, scheduledAt)
     navigation.navigate('CardDetail', { cardId: card.id, isNew: true })
   }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated'
 
-import { FloatingBar } from '@/components/layout'
-import { Icon, Text, Touchable, type IconName } from '@/components/ui'
-import { MAX_COMPACT_FONT_SCALE, radii, spacing, springs, useTheme } from '@/theme'
+import { FloatingBar, FloatingBarButton } from '@/components/layout'
+import type { IconName } from '@/components/ui'
+import { radii, springs, useTheme } from '@/theme'
 
 export interface TabBarItem {
   title: string
@@ -35,36 +35,23 @@ export function TabBar({ items, selectedIndex }: TabBarProps): ReactElement {
             indicatorStyle,
           ]}
         />
-        {items.map(({ title, icon, onPress }, index) => {
-          const color = index === selectedIndex ? 'accent' : 'textSecondary'
-          return (
-            <Touchable
-              key={title}
-              role="tab"
-              aria-label={title}
-              aria-selected={index === selectedIndex}
-              onPress={onPress}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={22} color={color} />
-              <Text
-                variant="caption"
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              >
-                {title}
-              </Text>
-            </Touchable>
-          )
-        })}
+        {items.map(({ title, icon, onPress }, index) => (
+          <FloatingBarButton
+            key={title}
+            role="tab"
+            label={title}
+            icon={icon}
+            color={index === selectedIndex ? 'accent' : 'textSecondary'}
+            aria-selected={index === selectedIndex}
+            onPress={onPress}
+          />
+        ))}
       </View>
     </FloatingBar>
   )
 }
 
 const styles = StyleSheet.create({
-  tabList: { flex: 1, flexDirection: 'row', height: 52 },
+  tabList: { flex: 1, flexDirection: 'row' },
   indicator: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.capsule },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs / 2 },
 })

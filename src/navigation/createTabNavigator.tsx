@@ -24,6 +24,8 @@ const ACTIVITY_STATE = { detached: 0, active: 2 } as const
 interface TabOptions {
   title: string
   icon: IconName
+  /** Set by a screen while it shows its own bar. */
+  isTabBarHidden?: boolean
 }
 
 // `useScrollToTop` listens for `tabPress`.
@@ -78,7 +80,9 @@ function TabNavigator(props: TabNavigatorProps): ReactElement {
             </LazyTabScreen>
           ))}
         </ScreenContainer>
-        <TabBar items={tabBarItems} selectedIndex={state.index} />
+        {!tabs[state.index]?.options.isTabBarHidden && (
+          <TabBar items={tabBarItems} selectedIndex={state.index} />
+        )}
       </View>
     </NavigationContent>
   )

@@ -2,12 +2,13 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { StackScreenProps } from '@react-navigation/stack'
 
 import type { PaywallReason } from '@/domain/billing/access'
-import type { CardStatus } from '@/domain/cards/card'
+import type { CardFilters } from '@/domain/cards/filters'
 
 export type TabParamList = {
   Home: undefined
   Chat: { templateId?: string; shouldFocusInput?: boolean } | undefined
-  Library: { status?: CardStatus } | undefined
+  /** `filters` replaces the current filters. Those that it omits are turned off. */
+  Library: { filters?: Partial<CardFilters> } | undefined
   Calendar: undefined
 }
 

@@ -46,6 +46,23 @@ describe('CardListItem', () => {
     expect(screen.getByText('2 takes')).toBeOnTheScreen()
   })
 
+  it.each([
+    ['2027-01-13T17:00:00.000Z', 'Post Wed 13 Jan'],
+    ['2027-01-10T17:00:00.000Z', 'Post tomorrow'],
+  ])('shows the posting date %s of a shot card', (postAt, expectedText) => {
+    render(<CardListItem card={buildCard({ status: 'shot', scheduledAt, postAt })} now={now} />)
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it('shows the publication date of an archived card', () => {
+    const card = buildCard({ status: 'archived', publishedAt: '2027-01-04T17:00:00.000Z' })
+
+    render(<CardListItem card={card} now={now} />)
+
+    expect(screen.getByText('Published 4 Jan')).toBeOnTheScreen()
+  })
+
   it('shows the hook only once when the card has no title', () => {
     render(<CardListItem card={buildCard({ title: '', hook: 'Stop scrolling.' })} now={now} />)
 

@@ -1,10 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
 import type { VideoCard } from '@/domain/cards/card'
+import { getPublicationTime } from '@/domain/cards/stage'
 import { formatDuration } from '@/domain/dates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
 import { formatCount } from '@/domain/text'
-import { formatDateTime, formatShortDate, formatTime } from '@/services/locale'
+import { formatDateTime, formatDay, formatShortDate, formatTime } from '@/services/locale'
 
 const MAX_EXCERPT_LENGTH = 120
 
@@ -38,23 +39,36 @@ export function formatStatusDetail(
   if (card.status === 'published') {
     return formatShortDate(new Date(card.publishedAt ?? card.updatedAt), now)
   }
+  if (card.status === 'archived') {
+    const publishedAt = getPublicationTime(card)
+    return publishedAt === null ? '' : `Published ${formatShortDate(new Date(publishedAt), now)}`
+  }
+  if (card.status === 'scheduled' && card.scheduledAt !== null) {
+    const date = new Date(card.scheduledAt)
+    return isCompact ? formatCompactDateTime(date, now) : formatDateTime(date, now)
+  }
+  if (card.postAt !== null) return `Post ${formatPostingDay(new Date(card.postAt), now)}`
   if (card.status === 'shot') {
     return clipCount > 0
       ? formatCount(clipCount, 'take')
       : formatShortDate(new Date(card.shotAt ?? card.updatedAt), now)
   }
-  if (card.scheduledAt && card.status !== 'archived') {
-    const date = new Date(card.scheduledAt)
-    return isCompact ? formatCompactDateTime(date, now) : formatDateTime(date, now)
-  }
   return card.steps.length > 0 ? formatCount(card.steps.length, 'step') : ''
 }
 
 function formatCompactDateTime(date: Date, now: Date): string {
-  const hasRelativeLabel = Math.abs(differenceInCalendarDays(date, now)) <= 1
-  return hasRelativeLabel
+  return hasRelativeLabel(date, now)
     ? formatDateTime(date, now)
     : `${formatShortDate(date, now)}, ${formatTime(date)}`
+}
+
+function formatPostingDay(date: Date, now: Date): string {
+  const day = formatDay(date, now)
+  return hasRelativeLabel(date, now) ? day.toLowerCase() : day
+}
+
+function hasRelativeLabel(date: Date, now: Date): boolean {
+  return Math.abs(differenceInCalendarDays(date, now)) <= 1
 }
 
 /** Returns a row's second line: the hook, or the script when the hook already serves as title. */

@@ -1,4 +1,5 @@
 export { FloatingBar } from './FloatingBar'
+export { FloatingBarButton } from './FloatingBarButton'
 export { Screen } from './Screen'
 export { ScreenScrollView } from './ScreenScrollView'
 export { StackHeader } from './StackHeader'

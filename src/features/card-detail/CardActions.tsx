@@ -7,7 +7,7 @@ import { ActionSheet, ConfirmSheet, IconButton, showToast, triggerHaptic } from 
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toggleFavourite } from '@/domain/cards/editing'
 import { ExportSheet } from '@/features/export'
-import { useDeleteCard } from '@/hooks/useDeleteCard'
+import { useDeleteCards } from '@/hooks/useDeleteCards'
 import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 import { duplicateCard, updateCard } from '@/store/state/cardStore'
 
@@ -22,7 +22,7 @@ export function CardActions(): ReactElement {
   const [visibleSheet, setVisibleSheet] = useState<'export' | 'menu' | null>(null)
   const card = useSheetCard(visibleSheet !== null)
   const runOnce = useOncePerFocus()
-  const { requestDeletion, confirmation } = useDeleteCard(() => runOnce(navigation.goBack))
+  const { requestDeletion, confirmation } = useDeleteCards(() => runOnce(navigation.goBack))
 
   function closeSheet(): void {
     setVisibleSheet(null)
@@ -63,7 +63,7 @@ export function CardActions(): ReactElement {
               label: 'Delete',
               icon: 'trash-2',
               destructive: true,
-              onPress: () => requestDeletion(id),
+              onPress: () => requestDeletion([id]),
             },
           ]}
           onClose={closeSheet}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
+import { StatusSheet } from '@/components/cards'
 import { CARD_STATUS_LABELS, type CardStatus } from '@/domain/cards/card'
 import { setStatus } from '@/domain/cards/status'
 import { ScheduleSheet } from '@/features/schedule'
@@ -7,7 +8,6 @@ import { updateCard } from '@/store/state/cardStore'
 
 import { useCardField, useSheetCard } from './CardContext'
 import { CoverChip } from './CoverChip'
-import { StatusSheet } from './StatusSheet'
 
 /** The status chip with its sheet. Choosing Scheduled asks for the date first. */
 export function StatusPicker(): ReactElement {
@@ -35,7 +35,7 @@ export function StatusPicker(): ReactElement {
         onPress={() => setOpenSheet('status')}
       />
       {card && openSheet === 'status' && (
-        <StatusSheet card={card} onSelect={selectStatus} onClose={closeSheet} />
+        <StatusSheet cards={[card]} onSelect={selectStatus} onClose={closeSheet} />
       )}
       {card && openSheet === 'schedule' && (
         <ScheduleSheet isReshoot card={card} onClose={closeSheet} />

@@ -2,11 +2,12 @@ import { useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, type ReactElement } from 'react'
 
-import { ConfirmSheet, useFloatingBarInset } from '@/components/ui'
+import { ConfirmSheet, useFloatingBarInset, useToastInset } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import type { CardFilters } from '@/domain/cards/filters'
 import { useClipCounts } from '@/hooks/useClipCounts'
-import { useDeleteCard } from '@/hooks/useDeleteCard'
+import { useBrandColors } from '@/hooks/useBrands'
+import { useDeleteCards } from '@/hooks/useDeleteCards'
 import { useNow } from '@/hooks/useNow'
 import { useBrandStore } from '@/store/state/brandStore'
 
@@ -16,15 +17,25 @@ interface CardListProps {
   cards: readonly VideoCard[]
   /** The filters that selected `cards`. A change scrolls to the top. */
   filters: CardFilters
+  /** `null` while the user is not selecting. */
+  selectedIds: ReadonlySet<string> | null
+  onToggleCard: (cardId: string) => void
 }
 
-export function CardList({ cards, filters }: CardListProps): ReactElement {
+export function CardList({
+  cards,
+  filters,
+  selectedIds,
+  onToggleCard,
+}: CardListProps): ReactElement {
   const listRef = useRef<FlashListRef<VideoCard>>(null)
   const now = useNow()
   const brands = useBrandStore()
   const clipCounts = useClipCounts()
-  const paddingBottom = useFloatingBarInset()
-  const { requestDeletion, confirmation } = useDeleteCard()
+  const brandColors = useBrandColors()
+  const floatingBarInset = useFloatingBarInset()
+  const toastInset = useToastInset()
+  const { requestDeletion, confirmation } = useDeleteCards()
   const hasMixedBrands = brands.size > 1 && filters.brandId === null
 
   useScrollToTop(listRef)
@@ -44,6 +55,9 @@ export function CardList({ cards, filters }: CardListProps): ReactElement {
             now={now}
             clipCount={clipCounts.get(card.id)}
             brandName={hasMixedBrands ? brands.get(card.brandId)?.name : undefined}
+            brandColor={brandColors.get(card.brandId)}
+            selected={selectedIds?.has(card.id)}
+            onToggleSelection={onToggleCard}
             onDelete={requestDeletion}
           />
         )}
@@ -51,7 +65,7 @@ export function CardList({ cards, filters }: CardListProps): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
+        contentContainerStyle={{ paddingBottom: floatingBarInset + toastInset }}
       />
       {confirmation && <ConfirmSheet {...confirmation} />}
     </>

@@ -9,19 +9,25 @@ import { DATE_OPTIONS } from './filterOptions'
 import { QuickFilters } from './QuickFilters'
 import type { FilterProps } from './useLibraryFilters'
 
+interface FilterBarProps extends FilterProps {
+  isSearchVisible: boolean
+}
+
 /** The search field, the quick filters, and a chip for each filter that only the sheet can set. */
-export function FilterBar({ filters, onChange }: FilterProps): ReactElement {
+export function FilterBar({ filters, onChange, isSearchVisible }: FilterBarProps): ReactElement {
   const brand = useBrands().find(({ id }) => id === filters.brandId)
   const dateOption = DATE_OPTIONS.find(({ value }) => value === filters.hasDate)
 
   return (
     <View style={styles.bar}>
-      <SearchField
-        label="Search cards"
-        value={filters.query}
-        onChangeText={(query) => onChange({ query })}
-        style={styles.searchField}
-      />
+      {isSearchVisible && (
+        <SearchField
+          label="Search cards"
+          value={filters.query}
+          onChangeText={(query) => onChange({ query })}
+          style={styles.searchField}
+        />
+      )}
       <QuickFilters filters={filters} onChange={onChange} />
       <View style={styles.activeFilters}>
         {brand && <ActiveFilter label={brand.name} onRemove={() => onChange({ brandId: null })} />}

@@ -160,11 +160,11 @@ describe('search and filters', () => {
 
   it('replaces the filters each time another screen requests a status', async () => {
     await renderLibrary()
-    await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
+    await navigateTo('Tabs', { screen: 'Library', params: { filters: { status: 'scheduled' } } })
     await toggleFavouritesOnly()
     await openTab('Home')
 
-    await navigateTo('Tabs', { screen: 'Library', params: { status: 'scheduled' } })
+    await navigateTo('Tabs', { screen: 'Library', params: { filters: { status: 'scheduled' } } })
 
     expect(getRowTitles()).toEqual(['Balayage'])
   })

@@ -12,19 +12,27 @@ import { FilterBar } from './FilterBar'
 import { FilterSheet } from './FilterSheet'
 import { LibrarySummary } from './LibrarySummary'
 import { NoMatches } from './NoMatches'
+import { SelectButton } from './SelectButton'
+import { SelectionBar } from './SelectionBar'
+import { SelectionHeader } from './SelectionHeader'
 import { useLibraryCards } from './useLibraryCards'
 import { useLibraryFilters } from './useLibraryFilters'
+import { useSelection } from './useSelection'
 
 export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElement {
   const createCard = useCreateCard()
-  const [filters, changeFilters] = useLibraryFilters(route.params?.status)
+  const [filters, changeFilters] = useLibraryFilters(route.params?.filters)
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false)
   const { cards, matches } = useLibraryCards(filters)
+  const { selectedIds, selectedCards, selectCards, toggleCard, endSelection } =
+    useSelection(matches)
+  const isSelecting = selectedIds !== null
 
   function openNewCard(): void {
-    // A filter could hide the new card on return.
-    changeFilters(DEFAULT_FILTERS)
-    createCard()
+    const { brandId } = filters
+    // Any other filter could hide the new card on return.
+    changeFilters({ ...DEFAULT_FILTERS, brandId })
+    createCard({ brandId })
   }
 
   const newCardButton = <IconButton icon="plus" label="New card" onPress={openNewCard} />
@@ -44,26 +52,46 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
 
   return (
     <Screen>
-      <TabHeader
-        title="Library"
-        subtitle={<LibrarySummary matches={matches} filters={filters} onChange={changeFilters} />}
-        actions={
-          <>
-            <IconButton
-              icon="sliders"
-              label="Filters"
-              onPress={() => setIsFilterSheetVisible(true)}
-            />
-            {newCardButton}
-          </>
-        }
+      {isSelecting ? (
+        <SelectionHeader
+          matches={matches}
+          selectedCount={selectedCards.length}
+          onSelect={selectCards}
+          onDone={endSelection}
+        />
+      ) : (
+        <TabHeader
+          title="Library"
+          subtitle={<LibrarySummary matches={matches} filters={filters} onChange={changeFilters} />}
+          actions={
+            <>
+              {matches.length > 1 && <SelectButton onPress={() => selectCards([])} />}
+              <IconButton
+                icon="sliders"
+                label="Filters"
+                onPress={() => setIsFilterSheetVisible(true)}
+              />
+              {newCardButton}
+            </>
+          }
+        />
+      )}
+      <FilterBar
+        filters={filters}
+        isSearchVisible={!isSelecting || filters.query !== ''}
+        onChange={changeFilters}
       />
-      <FilterBar filters={filters} onChange={changeFilters} />
       {matches.length > 0 ? (
-        <CardList cards={matches} filters={filters} />
+        <CardList
+          cards={matches}
+          filters={filters}
+          selectedIds={selectedIds}
+          onToggleCard={toggleCard}
+        />
       ) : (
         <NoMatches cards={cards} filters={filters} onChange={changeFilters} />
       )}
+      {isSelecting && <SelectionBar cards={selectedCards} onDone={endSelection} />}
       {isFilterSheetVisible && (
         <FilterSheet
           filters={filters}

@@ -11,7 +11,7 @@ import { Icon, Text, triggerHaptic, type IconName } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { toggleFavourite } from '@/domain/cards/editing'
 import { updateCard } from '@/store/state/cardStore'
-import { radii, spacing, springs, useTheme, type ColorName } from '@/theme'
+import { radii, spacing, springs, useTheme, type ColorName, type HexColor } from '@/theme'
 
 const ACTION_WIDTH = 104
 const DELETE_THRESHOLD = 120
@@ -21,15 +21,28 @@ interface SwipeableCardProps {
   now: Date
   clipCount?: number
   brandName?: string
-  onDelete: (cardId: string) => void
+  brandColor?: HexColor
+  /** Undefined while the user is not selecting. */
+  selected?: boolean
+  onToggleSelection: (cardId: string) => void
+  onDelete: (cardIds: string[]) => void
 }
 
-/** A Library row. A swipe to the right toggles its favourite, and one to the left deletes it. */
-export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardProps): ReactElement {
+/**
+ * A Library row. A swipe to the right toggles its favourite, one to the left deletes it, and a long
+ * press selects it.
+ */
+export function SwipeableCard({
+  card,
+  onToggleSelection,
+  onDelete,
+  ...itemProps
+}: SwipeableCardProps): ReactElement {
   const navigation = useNavigation()
   const { colors } = useTheme()
   const swipeableRef = useRef<SwipeableMethods>(null)
   const isSwipingRef = useRef(false)
+  const isSelecting = itemProps.selected !== undefined
   const favouriteLabel = card.favourite ? 'Unfavourite' : 'Favourite'
 
   // FlashList reuses this row for other cards.
@@ -38,7 +51,11 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
     isSwipingRef.current = false
   }, [card.id])
 
-  function handlePress(): void {
+  function toggleSelection(): void {
+    if (!isSwipingRef.current) onToggleSelection(card.id)
+  }
+
+  function openCard(): void {
     if (!isSwipingRef.current) navigation.navigate('CardDetail', { cardId: card.id })
   }
 
@@ -51,19 +68,20 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
 
   function handleOpen(direction: SwipeDirection): void {
     if (direction !== SwipeDirection.LEFT) return
-    onDelete(card.id)
+    onDelete([card.id])
     // The row stays in the list while the deletion waits for a confirmation.
     swipeableRef.current?.close()
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     if (nativeEvent.actionName === 'favourite') updateCard(card.id, toggleFavourite)
-    if (nativeEvent.actionName === 'delete') onDelete(card.id)
+    if (nativeEvent.actionName === 'delete') onDelete([card.id])
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={!isSelecting}
       animationOptions={springs.sheet}
       rightThreshold={DELETE_THRESHOLD}
       overshootFriction={4}
@@ -96,7 +114,8 @@ export function SwipeableCard({ card, onDelete, ...itemProps }: SwipeableCardPro
           { name: 'delete', label: 'Delete' },
         ]}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={handlePress}
+        onPress={isSelecting ? toggleSelection : openCard}
+        onLongPress={toggleSelection}
         {...itemProps}
       />
     </Swipeable>

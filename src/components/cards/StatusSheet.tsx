@@ -20,16 +20,17 @@ const STATUS_DETAILS: Record<CardStatus, { icon: IconName; description: string }
 }
 
 interface StatusSheetProps {
-  card: VideoCard
+  cards: readonly VideoCard[]
   onSelect: (status: CardStatus) => void
   onClose: () => void
 }
 
-export function StatusSheet({ card, onSelect, onClose }: StatusSheetProps): ReactElement {
+export function StatusSheet({ cards, onSelect, onClose }: StatusSheetProps): ReactElement {
   const { colors } = useTheme()
+  const hasDate = cards.some((card) => card.scheduledAt !== null)
   const options = CARD_STATUSES.map((status) => {
     const { icon, description } = STATUS_DETAILS[status]
-    const isClearingDate = card.scheduledAt !== null && (status === 'idea' || status === 'scripted')
+    const isClearingDate = hasDate && (status === 'idea' || status === 'scripted')
     return {
       value: status,
       label: CARD_STATUS_LABELS[status],
@@ -46,7 +47,7 @@ export function StatusSheet({ card, onSelect, onClose }: StatusSheetProps): Reac
     <OptionSheet
       title="Status"
       options={options}
-      value={card.status}
+      value={CARD_STATUSES.find((status) => cards.every((card) => card.status === status))}
       onChange={onSelect}
       onClose={onClose}
     />
