@@ -70,3 +70,43 @@ captureScreen('library-unsaved-take', async (page) => {
   await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
   await expect(page.getByRole('dialog')).toBeVisible()
 })
+
+async function selectAll(page: Page, options?: AppOptions) {
+  await openLibrary(page, options)
+  await pressButton(page, 'Select')
+  await pressButton(page, /^Select all/)
+}
+
+captureScreen('library-selection', async (page) => {
+  await openLibrary(page)
+  await pressButton(page, 'Select')
+  for (const index of [0, 1, 2]) await page.getByRole('checkbox', { name: /, / }).nth(index).click()
+})
+
+captureScreen('library-selection-empty', async (page) => {
+  await openLibrary(page)
+  await pressButton(page, 'Select')
+})
+
+captureScreen('library-selection-status', async (page) => {
+  await selectAll(page)
+  await pressButton(page, 'Status')
+})
+
+captureScreen('library-selection-export', async (page) => {
+  await selectAll(page)
+  await pressButton(page, 'Export')
+})
+
+captureScreen('library-selection-over-limit', async (page) => {
+  const cards = Array.from({ length: 101 }, () => buildCard())
+  await selectAll(page, { brands: [buildBrand()], cards, clips: [] })
+  await pressButton(page, 'Export')
+})
+
+captureScreen('library-undo-above-sheet', async (page) => {
+  await openLibrary(page)
+  await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
+  await pressButton(page, 'Filters')
+})

@@ -158,6 +158,16 @@ describe('search and filters', () => {
     expect(getRowTitles()).toHaveLength(3)
   })
 
+  it('clears the filters when another screen requests none', async () => {
+    await renderLibrary()
+    await pressRadio('Scheduled')
+    await openTab('Home')
+
+    await navigateTo('Tabs', { screen: 'Library', params: { filters: {} } })
+
+    expect(getRowTitles()).toHaveLength(3)
+  })
+
   it('replaces the filters each time another screen requests a status', async () => {
     await renderLibrary()
     await navigateTo('Tabs', { screen: 'Library', params: { filters: { status: 'scheduled' } } })
@@ -190,6 +200,18 @@ describe('New card', () => {
     await pressButton('Back')
 
     expect(getRowTitles()).toContain('Meet the team')
+  })
+
+  it('gives the card the brand of the filter', async () => {
+    const bakery = buildSecondBrand()
+    await renderLibrary({ brands: [buildBrand(), bakery] })
+    await navigateTo('Tabs', { screen: 'Library', params: { filters: { brandId: bakery.id } } })
+    await pressButton('New card')
+
+    await user.paste(screen.getByLabelText('Title'), 'Rye')
+    await pressButton('Back')
+
+    expect(screen.getByRole('button', { name: 'Rye, Idea, Corner Bakery' })).toBeOnTheScreen()
   })
 
   it('creates one card on a double tap', async () => {
