@@ -5,42 +5,60 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Banner } from '@/components/ui'
 import { RECOVERED_BRAND_NAME } from '@/domain/brands/recoveredBrand'
 import { formatCount } from '@/domain/text'
+import {
+  IncompleteRestoreBanner,
+  PickerResultSheet,
+  useBackupPicker,
+  useIsRestoring,
+} from '@/features/backup'
 import { flushWrites } from '@/store/storage/persistence'
 import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 import { contentColumn, spacing, useTheme } from '@/theme'
 
-/** Reports a failed write or unreadable records in a banner that moves every screen down. */
+/** Reports the most urgent storage problem in a banner that moves every screen down. */
 export function StorageBannerLayout({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const hasWriteError = useStorageStatusStore((state) => state.hasWriteError)
+  const incompleteRestore = useStorageStatusStore((state) => state.incompleteRestores[0])
   const unreadableKeys = useStorageStatusStore((state) => state.unreadableKeys)
+  const isRestoring = useIsRestoring()
+  const picker = useBackupPicker()
   const [isReadErrorDismissed, setIsReadErrorDismissed] = useState(false)
-  const hasBanner = hasWriteError || (unreadableKeys.length > 0 && !isReadErrorDismissed)
+
+  function renderBanner(): ReactElement | null {
+    if (hasWriteError) {
+      return (
+        <Banner
+          tone="danger"
+          title="Your latest changes aren’t saved yet"
+          message="Keep Hookline open and free some space on your phone."
+          action={{ label: 'Retry', onPress: () => void flushWrites() }}
+        />
+      )
+    }
+    if (incompleteRestore && !isRestoring) {
+      return <IncompleteRestoreBanner restore={incompleteRestore} onRestore={picker.pickFile} />
+    }
+    if (unreadableKeys.length === 0 || isReadErrorDismissed) return null
+    return (
+      <Banner
+        tone="warning"
+        title={`${formatCount(unreadableKeys.length, 'saved item')} couldn’t be opened`}
+        message={formatReadErrorMessage(unreadableKeys)}
+        onDismiss={() => setIsReadErrorDismissed(true)}
+      />
+    )
+  }
+
+  const banner = renderBanner()
 
   return (
     <View style={[styles.layout, { backgroundColor: colors.background }]}>
-      {hasBanner && (
-        <View style={[styles.bannerArea, { marginTop: insets.top }]}>
-          {hasWriteError ? (
-            <Banner
-              tone="danger"
-              title="Your latest changes aren’t saved yet"
-              message="Keep Hookline open and free some space on your phone."
-              action={{ label: 'Retry', onPress: () => void flushWrites() }}
-            />
-          ) : (
-            <Banner
-              tone="warning"
-              title={`${formatCount(unreadableKeys.length, 'saved item')} couldn’t be opened`}
-              message={formatReadErrorMessage(unreadableKeys)}
-              onDismiss={() => setIsReadErrorDismissed(true)}
-            />
-          )}
-        </View>
-      )}
-      <SafeAreaInsetsContext value={hasBanner ? { ...insets, top: 0 } : insets}>
+      {banner && <View style={[styles.bannerArea, { marginTop: insets.top }]}>{banner}</View>}
+      <PickerResultSheet picker={picker} />
+      <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
     </View>

@@ -16,7 +16,7 @@ interface ConfirmSheetProps {
   loading?: boolean
   /** The reason why the last attempt failed. */
   error?: string
-  /** Does not close the sheet: set `visible` to false when the action has succeeded. */
+  /** Does not close the sheet: unmount it when the action has succeeded. */
   onConfirm: () => void
   onClose: () => void
   /** Extra content below the message. */

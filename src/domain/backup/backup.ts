@@ -1,13 +1,12 @@
-import { parseISO } from 'date-fns/parseISO'
 import * as z from 'zod'
 
-import { brandSchema } from '@/domain/brands/brand'
-import { cardSchema } from '@/domain/cards/card'
-import { messageSchema } from '@/domain/chat/message'
-import { clipSchema } from '@/domain/clips/clip'
-import { timestampSchema } from '@/domain/fields'
+import type { BrandProfile } from '@/domain/brands/brand'
+import type { VideoCard } from '@/domain/cards/card'
+import type { ChatMessage } from '@/domain/chat/message'
+import type { Clip } from '@/domain/clips/clip'
 import { preferencesSchema } from '@/domain/preferences'
-import { migrateBlanks } from '@/domain/templates/migrateBlanks'
+
+import { isoTimestampSchema } from './timestamps'
 
 export const BACKUP_FORMAT = 'hookline-backup'
 export const BACKUP_FORMAT_VERSION = 2
@@ -30,65 +29,40 @@ const backupPreferencesSchema = preferencesSchema.pick({
   teleprompter: true,
 })
 
-const UTC_OFFSET_PATTERN = /(Z|[+-]\d{2}:?\d{2})$/
-
-/**
- * Some JSON tools save timestamps in another ISO 8601 form, which is converted to that of
- * `timestampSchema`. One without a UTC offset is ambiguous and stays invalid.
- */
-const isoTimestampSchema = timestampSchema.or(
-  z
-    .string()
-    .regex(UTC_OFFSET_PATTERN)
-    .transform((value) => parseISO(value))
-    .pipe(z.date())
-    .transform((date) => date.toISOString()),
-)
-
 /** The position of a file in a backup that has several. `number` starts at 1. */
 const backupPartSchema = z.object({ number: z.int().positive(), count: z.int().positive() })
 
-const backupBrandSchema = brandSchema.extend({
-  createdAt: isoTimestampSchema,
-  updatedAt: isoTimestampSchema,
-})
-
-const backupCardSchema = cardSchema.extend({
-  scheduledAt: isoTimestampSchema.nullable(),
-  shotAt: isoTimestampSchema.nullable(),
-  postAt: isoTimestampSchema.nullable().default(null),
-  publishedAt: isoTimestampSchema.nullable(),
-  createdAt: isoTimestampSchema,
-  updatedAt: isoTimestampSchema,
-})
-
-const backupFailureSchema = messageSchema.shape.failure
-  .unwrap()
-  .extend({ retryAt: isoTimestampSchema.optional() })
-
-const backupMessageSchema = messageSchema.extend({
-  failure: backupFailureSchema.optional(),
-  createdAt: isoTimestampSchema,
-})
-
-const backupClipSchema = clipSchema.extend({ recordedAt: isoTimestampSchema })
-
-export const backupSchema = z.object({
+/** A backup file. `parseRecords` validates each record, so that an invalid one can be skipped. */
+export const backupFileSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   formatVersion: z.int().positive(),
   exportedAt: isoTimestampSchema,
   part: backupPartSchema.optional(),
   preferences: backupPreferencesSchema,
-  brands: z.array(backupBrandSchema),
-  cards: z.array(z.preprocess(migrateBlanks, backupCardSchema)),
-  messages: z.array(backupMessageSchema),
-  clips: z.array(backupClipSchema),
+  brands: z.array(z.unknown()),
+  cards: z.array(z.unknown()),
+  messages: z.array(z.unknown()),
+  clips: z.array(z.unknown()),
 })
 
-export type Backup = z.infer<typeof backupSchema>
+export interface Collections {
+  brands: BrandProfile[]
+  cards: VideoCard[]
+  messages: ChatMessage[]
+  clips: Clip[]
+}
+
+export type Backup = Omit<z.infer<typeof backupFileSchema>, CollectionName> & Collections
 export type BackupPart = z.infer<typeof backupPartSchema>
-export type Collections = Pick<Backup, CollectionName>
+export type BackupPreferences = z.infer<typeof backupPreferencesSchema>
 export type BackupData = Pick<Backup, CollectionName | 'preferences'>
+
+/** Compares the preferences that a backup holds, apart from the active brand. */
+export function arePreferencesEqual(a: BackupPreferences, b: BackupPreferences): boolean {
+  const schema = backupPreferencesSchema.omit({ activeBrandId: true })
+  // `parse` returns the keys in the order of the schema.
+  return JSON.stringify(schema.parse(a)) === JSON.stringify(schema.parse(b))
+}
 
 /** Returns the text of a backup file. Only named fields are copied, which excludes account data. */
 export function serializeBackup(data: BackupData, now: Date, part?: BackupPart): string {

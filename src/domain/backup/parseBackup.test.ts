@@ -4,6 +4,7 @@ import { buildBackupText, buildCard } from '@test/factories'
 import backupFixture from '@test/fixtures/backup-v1.json'
 
 import { parseBackup } from './parseBackup'
+import { MAX_SKIPPED_RECORD_COUNT } from './parseRecords'
 
 const card = buildCard({ title: 'Caffè ☕️ 早い 🎬', script: 'Line one\r\nLine two\n' })
 const backupText = buildBackupText({ cards: [card] })
@@ -92,12 +93,18 @@ describe('parseBackup', () => {
     expect(parseBackup(buildBackupText({ cards }))).toMatchObject({ backup: { cards } })
   })
 
-  it('returns the path of the first invalid value', () => {
-    const text = replaceFields({ cards: [card, { ...card, status: 'filmed' }] })
+  it('returns the path of an invalid value outside the records', () => {
+    const text = backupText.replace('"system"', '"sepia"')
 
     expect(parseBackup(text)).toEqual({
       success: false,
-      error: { code: 'invalidValue', path: ['cards', 1, 'status'] },
+      error: { code: 'invalidValue', path: ['preferences', 'appearance'] },
     })
+  })
+
+  it('rejects a file with more than MAX_SKIPPED_RECORD_COUNT invalid records', () => {
+    const text = replaceFields({ cards: Array(MAX_SKIPPED_RECORD_COUNT + 1).fill(0) })
+
+    expect(parseBackup(text)).toEqual({ success: false, error: { code: 'tooManyInvalidRecords' } })
   })
 })

@@ -1,24 +1,31 @@
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
-  backupSchema,
+  backupFileSchema,
   REPLACEMENT_CHARACTER,
   type Backup,
 } from './backup'
+import { MAX_SKIPPED_RECORD_COUNT, parseRecords, type SkippedRecord } from './parseRecords'
 
 // Every format version has these two fields, so they are checked before the rest.
-const formatSchema = backupSchema.pick({ format: true })
-const versionSchema = backupSchema.pick({ formatVersion: true })
+const formatSchema = backupFileSchema.pick({ format: true })
+const versionSchema = backupFileSchema.pick({ formatVersion: true })
 
 export type BackupError =
   | { code: 'tooLarge' | 'empty' | 'invalidJson' | 'notBackup' | 'notUtf8' | 'newerVersion' }
-  /** `path` locates the first invalid value, such as `['cards', 3, 'status']`. */
+  | { code: 'tooManyInvalidRecords' }
+  /** `path` locates the first invalid value, such as `['preferences', 'appearance']`. */
   | { code: 'invalidValue'; path: PropertyKey[] }
 
-export type ParseBackupResult =
-  { success: true; backup: Backup } | { success: false; error: BackupError }
+export interface ParsedBackup {
+  backup: Backup
+  skippedRecords: SkippedRecord[]
+}
 
-/** Validates a whole backup file. Unknown keys are dropped. */
+export type ParseBackupResult =
+  ({ success: true } & ParsedBackup) | { success: false; error: BackupError }
+
+/** Validates a whole backup file. Unknown keys are dropped, and invalid records are skipped. */
 export function parseBackup(fileText: string): ParseBackupResult {
   // `trim` also removes a byte order mark, which `JSON.parse` rejects.
   const text = fileText.trim()
@@ -47,8 +54,15 @@ function validateBackup(json: unknown): ParseBackupResult {
     return { success: false, error: { code: 'newerVersion' } }
   }
 
-  const result = backupSchema.safeParse(json)
-  if (result.success) return { success: true, backup: result.data }
-  const path = result.error.issues[0]?.path ?? []
-  return { success: false, error: { code: 'invalidValue', path } }
+  const result = backupFileSchema.safeParse(json)
+  if (!result.success) {
+    const path = result.error.issues[0]?.path ?? []
+    return { success: false, error: { code: 'invalidValue', path } }
+  }
+
+  const { collections, skippedRecords } = parseRecords(result.data)
+  if (skippedRecords.length > MAX_SKIPPED_RECORD_COUNT) {
+    return { success: false, error: { code: 'tooManyInvalidRecords' } }
+  }
+  return { success: true, backup: { ...result.data, ...collections }, skippedRecords }
 }

@@ -1,61 +1,177 @@
-import { buildBrand, buildCard, buildClip, buildCollections, buildMessage } from '@test/factories'
+import { randomUUID } from 'node:crypto'
+
+import { createRecoveredBrands, RECOVERED_BRAND_NAME } from '@/domain/brands/recoveredBrand'
+import {
+  BRAND_ID,
+  buildBrand,
+  buildCard,
+  buildClip,
+  buildCollections,
+  buildMessage,
+  buildReply,
+} from '@test/factories'
 
 import type { Collections } from './backup'
 import { planRestore } from './planRestore'
 
-const olderCard = buildCard({ title: 'Older', updatedAt: '2027-01-04T09:00:00.000Z' })
-const newerCard = { ...olderCard, title: 'Newer', updatedAt: '2027-01-05T09:00:00.000Z' }
+const MONDAY = '2027-01-04T09:00:00.000Z'
+const TUESDAY = '2027-01-05T09:00:00.000Z'
+const WEDNESDAY = '2027-01-06T09:00:00.000Z'
 
-function planChanges(backup: Partial<Collections>, local: Partial<Collections> = {}) {
-  return planRestore(buildCollections(backup), buildCollections(local))
+const card = buildCard({ script: 'Original', updatedAt: MONDAY })
+const rewrittenCard = { ...card, script: 'Rewrite', textEditedAt: TUESDAY, updatedAt: TUESDAY }
+const starredCard = { ...card, favourite: true, updatedAt: WEDNESDAY }
+
+function createPlan(
+  backup: Partial<Collections>,
+  local: Partial<Collections> = {},
+  choices = new Map(),
+) {
+  return planRestore(buildCollections(backup), buildCollections(local), {
+    choices,
+    createId: randomUUID,
+  })
 }
 
-describe('planRestore', () => {
-  it('adds a record that is not on the phone', () => {
-    expect(planChanges({ cards: [olderCard] }).cards).toEqual([olderCard])
+describe('a card', () => {
+  it('is added when the phone lacks it', () => {
+    expect(createPlan({ cards: [card] }).changes.cards).toEqual([card])
   })
 
-  it('replaces a local card that has an earlier updatedAt', () => {
-    expect(planChanges({ cards: [newerCard] }, { cards: [olderCard] }).cards).toEqual([newerCard])
+  it('replaces a local version with an earlier updatedAt', () => {
+    expect(createPlan({ cards: [starredCard] }, { cards: [card] }).changes.cards).toEqual([
+      starredCard,
+    ])
   })
 
-  it('keeps a local card that has a later updatedAt', () => {
-    expect(planChanges({ cards: [olderCard] }, { cards: [newerCard] }).cards).toEqual([])
+  it('does not replace a local version with a later updatedAt', () => {
+    expect(createPlan({ cards: [card] }, { cards: [starredCard] }).changes.cards).toEqual([])
   })
 
-  it('keeps a local card that has the same updatedAt', () => {
-    const localCard = { ...olderCard, title: 'Local' }
-
-    expect(planChanges({ cards: [olderCard] }, { cards: [localCard] }).cards).toEqual([])
+  it('is restored in its later version when the backup repeats its id', () => {
+    expect(createPlan({ cards: [starredCard, card] }).changes.cards).toEqual([starredCard])
   })
 
-  it('replaces a local brand that has an earlier updatedAt', () => {
-    const brand = buildBrand({ name: 'Studio Sole', updatedAt: '2027-01-05T09:00:00.000Z' })
+  it('is no conflict when the newer version only fills an empty field', () => {
+    const annotatedCard = { ...card, notes: 'Bring a towel', updatedAt: TUESDAY }
 
-    expect(planChanges({ brands: [brand] }).brands).toEqual([brand])
+    expect(createPlan({ cards: [card] }, { cards: [annotatedCard] }).conflicts).toEqual([])
+  })
+})
+
+describe('a card whose text differs', () => {
+  const backup = { cards: [starredCard] }
+  const local = { cards: [rewrittenCard] }
+
+  it('keeps the older text in an archived copy without dates', () => {
+    const dates = { scheduledAt: MONDAY, shotAt: MONDAY, postAt: MONDAY, publishedAt: MONDAY }
+
+    const { archivedCopies } = createPlan({ cards: [{ ...card, ...dates }] }, local)
+
+    expect(archivedCopies).toMatchObject([
+      {
+        title: `${card.title} (older version)`,
+        script: 'Original',
+        status: 'archived',
+        scheduledAt: null,
+        shotAt: null,
+        postAt: null,
+        publishedAt: null,
+      },
+    ])
   })
 
-  it('keeps a local message with the same id', () => {
-    const message = buildMessage()
-    const backup = { messages: [{ ...message, text: 'Edited' }] }
-
-    expect(planChanges(backup, { messages: [message] }).messages).toEqual([])
+  it.each([
+    ['local', 'Rewrite'],
+    ['backup', 'Original'],
+  ])('keeps only the %s text when that is the choice', (choice, script) => {
+    expect(createPlan(backup, local, new Map([[card.id, choice]]))).toMatchObject({
+      changes: { cards: [{ script }] },
+      archivedCopies: [],
+    })
   })
 
-  it('selects the later record when the backup repeats an id', () => {
-    expect(planChanges({ cards: [newerCard, olderCard] }).cards).toEqual([newerCard])
+  it('gets no second copy when the backup already holds one', () => {
+    const { archivedCopies } = createPlan(backup, local)
+
+    const plan = createPlan({ cards: [rewrittenCard, ...archivedCopies] }, backup)
+
+    expect(plan.archivedCopies).toEqual([])
+  })
+})
+
+describe('a brand', () => {
+  const editedBrand = buildBrand({ audience: 'Students', updatedAt: TUESDAY })
+
+  it('replaces a local version with an earlier updatedAt', () => {
+    expect(createPlan({ brands: [editedBrand] }).changes.brands).toEqual([editedBrand])
   })
 
-  it('marks a message that was being sent as interrupted', () => {
-    const { messages } = planChanges({ messages: [buildMessage({ status: 'sending' })] })
-
-    expect(messages).toMatchObject([{ status: 'failed', failure: { reason: 'interrupted' } }])
+  it('keeps its older text in the notes of an archived card', () => {
+    expect(createPlan({ brands: [editedBrand] }).archivedCopies).toMatchObject([
+      { status: 'archived', notes: expect.stringContaining('Audience: Busy women nearby') },
+    ])
   })
 
-  it('skips a clip whose video is not in the photo library', () => {
-    const savedClip = buildClip(olderCard.id)
-    const unsavedClip = buildClip(olderCard.id, { assetId: null })
+  it('gets a placeholder when neither side has it', () => {
+    const { changes } = createPlan({ brands: [], cards: [card] }, { brands: [] })
 
-    expect(planChanges({ clips: [savedClip, unsavedClip] }).clips).toEqual([savedClip])
+    expect(changes.brands).toMatchObject([{ id: BRAND_ID, name: RECOVERED_BRAND_NAME }])
+  })
+
+  it('replaces its placeholder without a conflict', () => {
+    expect(createPlan({}, { brands: createRecoveredBrands([card]) })).toMatchObject({
+      changes: { brands: [buildBrand()] },
+      conflicts: [],
+    })
+  })
+})
+
+describe('a message', () => {
+  const answeredPrompt = buildMessage({ status: 'sent' })
+  const failedPrompt = { ...answeredPrompt, status: 'failed', failure: { reason: 'timeout' } }
+
+  it('replaces a failed local prompt when it was answered', () => {
+    const { changes } = createPlan({ messages: [answeredPrompt] }, { messages: [failedPrompt] })
+
+    expect(changes.messages).toEqual([answeredPrompt])
+  })
+
+  it('does not replace an answered local prompt', () => {
+    const { changes } = createPlan({ messages: [failedPrompt] }, { messages: [answeredPrompt] })
+
+    expect(changes.messages).toEqual([])
+  })
+
+  it('lists the previews that either side saved', () => {
+    const reply = buildReply({ cardIds: [randomUUID()] })
+
+    const { changes } = createPlan(
+      { messages: [{ ...reply, cardIds: [card.id] }] },
+      { messages: [reply] },
+    )
+
+    expect(changes.messages).toMatchObject([{ cardIds: [...reply.cardIds, card.id] }])
+  })
+
+  it('is marked as interrupted when it was being sent', () => {
+    const { changes } = createPlan({ messages: [buildMessage({ status: 'sending' })] })
+
+    expect(changes.messages).toMatchObject([
+      { status: 'failed', failure: { reason: 'interrupted' } },
+    ])
+  })
+})
+
+describe('a clip', () => {
+  it('is skipped when its video is not in the photo library', () => {
+    const savedClip = buildClip(card.id)
+    const clips = [savedClip, buildClip(card.id, { assetId: null })]
+
+    expect(createPlan({ cards: [card], clips }).changes.clips).toEqual([savedClip])
+  })
+
+  it('is skipped when neither side has its card', () => {
+    expect(createPlan({ clips: [buildClip(card.id)] }).changes.clips).toEqual([])
   })
 })

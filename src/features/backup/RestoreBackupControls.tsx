@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 
-import { Button, ConfirmSheet, ListItem } from '@/components/ui'
+import { Button, ListItem } from '@/components/ui'
 
-import { formatBackupError } from './backupLabels'
-import { RestorePreviewSheet } from './RestorePreviewSheet'
-import { useBackupPicker, type BackupPicker } from './useBackupPicker'
+import { PickerResultSheet } from './PickerResultSheet'
+import { useBackupPicker } from './useBackupPicker'
 
 const RESTORE_LABEL = 'Restore a backup'
 
@@ -43,22 +42,5 @@ export function RestoreBackupItem(): ReactElement {
       />
       <PickerResultSheet picker={picker} />
     </>
-  )
-}
-
-function PickerResultSheet({ picker }: { picker: BackupPicker }): ReactElement | null {
-  const { result, pickFile, clearResult } = picker
-  if (result === null) return null
-  if (result.success) return <RestorePreviewSheet backup={result.backup} onClose={clearResult} />
-
-  return (
-    <ConfirmSheet
-      title="This file can’t be restored"
-      message="Nothing on this phone has changed."
-      confirmLabel="Choose another file"
-      error={formatBackupError(result.error)}
-      onConfirm={pickFile}
-      onClose={clearResult}
-    />
   )
 }

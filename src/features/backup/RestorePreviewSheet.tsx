@@ -1,45 +1,68 @@
+import { randomUUID } from 'expo-crypto'
 import { useState, type ReactElement } from 'react'
 
-import { Banner, Button, ConfirmSheet, ListGroup, ListItem, Sheet, Text } from '@/components/ui'
-import { COLLECTION_NAMES, type Backup, type Collections } from '@/domain/backup/backup'
-import { countRecords, planRestore } from '@/domain/backup/planRestore'
-import { formatNumber } from '@/domain/text'
+import {
+  Banner,
+  Button,
+  CheckMark,
+  ConfirmSheet,
+  ListGroup,
+  ListItem,
+  Sheet,
+  Text,
+} from '@/components/ui'
+import { arePreferencesEqual, type Backup } from '@/domain/backup/backup'
+import type { VersionChoice } from '@/domain/backup/mergeRecords'
+import type { ParsedBackup } from '@/domain/backup/parseBackup'
+import { isPlanEmpty, planRestore } from '@/domain/backup/planRestore'
+import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences'
 import { formatAbsoluteDateTime } from '@/services/locale'
+import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { indexById } from '@/store/state/records'
 import { getCollections } from '@/store/use-cases/backup'
+import { isRestoreIncomplete } from '@/store/use-cases/restoreBackup'
 
+import { BackupContents } from './BackupContents'
+import { ConflictList } from './ConflictList'
 import { LockedBrandsNotice } from './LockedBrandsNotice'
+import { SkippedRecordsNotice } from './SkippedRecordsNotice'
 import { useBackupRestore } from './useBackupRestore'
 
-const COLLECTION_ROWS = {
-  brands: { title: 'Brands', icon: 'briefcase', iconColor: 'rose' },
-  cards: { title: 'Cards', icon: 'layers', iconColor: 'blue' },
-  messages: { title: 'Chat messages', icon: 'message-circle', iconColor: 'violet' },
-  clips: { title: 'Links to takes', icon: 'video', iconColor: 'orange' },
-} as const
-
-interface RestorePreviewSheetProps {
-  backup: Backup
+interface RestorePreviewSheetProps extends ParsedBackup {
   onClose: () => void
 }
 
-/** Shows what a valid backup holds, and restores it on confirmation. */
-export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProps): ReactElement {
+/** Shows what a valid backup would change, and restores it on confirmation. */
+export function RestorePreviewSheet({
+  backup,
+  skippedRecords,
+  onClose,
+}: RestorePreviewSheetProps): ReactElement {
   const { mutate, isPending } = useBackupRestore(backup, onClose)
-  // The counts describe the phone before the restore, so they stay the same while it is written.
+  // The preview describes the phone before the restore, so it stays the same while that is written.
   const [local] = useState(getCollections)
-  const changes = planRestore(backup, local)
+  const [localPreferences] = useState(getPreferences)
+  const [wasIncomplete] = useState(() => isRestoreIncomplete(backup))
+  const [choices, setChoices] = useState<ReadonlyMap<string, VersionChoice>>(new Map())
+  const [includePreferences, setIncludePreferences] = useState(
+    arePreferencesEqual(localPreferences, DEFAULT_PREFERENCES),
+  )
+
+  const plan = planRestore(backup, local, { choices, createId: randomUUID })
+  const hasOtherPreferences = !arePreferencesEqual(backup.preferences, localPreferences)
   const exportDate = formatAbsoluteDateTime(new Date(backup.exportedAt))
 
-  if (countRecords(changes) === 0) {
+  if (isPlanEmpty(plan) && !hasOtherPreferences && !wasIncomplete) {
+    const subject = skippedRecords.length > 0 ? 'the rest of' : 'everything in'
     return (
       <Sheet
         title="Already up to date"
         onClose={onClose}
         footer={<Button label="Done" onPress={onClose} />}
       >
+        <SkippedRecordsNotice records={skippedRecords} />
         <Text color="textSecondary">
-          This phone already has everything in the backup from {exportDate}.
+          This phone already has {subject} the backup from {exportDate}.
         </Text>
         <BackupPartNotice part={backup.part} />
       </Sheet>
@@ -51,19 +74,40 @@ export function RestorePreviewSheet({ backup, onClose }: RestorePreviewSheetProp
       message={`Exported on ${exportDate}.`}
       confirmLabel="Restore"
       loading={isPending}
-      onConfirm={mutate}
+      onConfirm={() =>
+        mutate({ choices, includePreferences: hasOtherPreferences && includePreferences })
+      }
       onClose={onClose}
     >
       <BackupPartNotice part={backup.part} />
-      <BackupContents backup={backup} changes={changes} />
-      {local.brands.length > 0 && (
-        <Text variant="footnote" color="textSecondary">
-          Nothing is deleted. If a card or brand is in both places, the latest edit is kept.
-        </Text>
+      <SkippedRecordsNotice records={skippedRecords} />
+      {plan.conflicts.length > 0 && (
+        <ConflictList conflicts={plan.conflicts} choices={choices} onChange={setChoices} />
       )}
-      <LockedBrandsNotice brands={[...indexById([...local.brands, ...changes.brands]).values()]} />
+      <BackupContents backup={backup} plan={plan} />
+      {hasOtherPreferences && (
+        <ListGroup>
+          <ListItem
+            role="checkbox"
+            aria-checked={includePreferences}
+            title="Preferences"
+            subtitle="Appearance, reminder and teleprompter"
+            icon="sliders"
+            iconColor="teal"
+            trailing={<CheckMark checked={includePreferences} />}
+            onPress={() => setIncludePreferences(!includePreferences)}
+          />
+        </ListGroup>
+      )}
+      <LockedBrandsNotice
+        brands={[...indexById([...local.brands, ...plan.changes.brands]).values()]}
+      />
     </ConfirmSheet>
   )
+}
+
+function getPreferences(): Preferences {
+  return usePreferencesStore.getState()
 }
 
 function BackupPartNotice({ part }: Pick<Backup, 'part'>): ReactElement | null {
@@ -74,30 +118,4 @@ function BackupPartNotice({ part }: Pick<Backup, 'part'>): ReactElement | null {
       message={`This is file ${part.number} of ${part.count}. Restore each one in Settings to get everything back.`}
     />
   )
-}
-
-function BackupContents({
-  backup,
-  changes,
-}: {
-  backup: Backup
-  changes: Collections
-}): ReactElement {
-  return (
-    <ListGroup>
-      {COLLECTION_NAMES.filter((name) => backup[name].length > 0).map((name) => (
-        <ListItem
-          key={name}
-          {...COLLECTION_ROWS[name]}
-          subtitle={formatChangeCount(changes[name].length, backup[name].length)}
-          value={formatNumber(backup[name].length)}
-        />
-      ))}
-    </ListGroup>
-  )
-}
-
-function formatChangeCount(changeCount: number, recordCount: number): string | undefined {
-  if (changeCount === recordCount) return undefined
-  return changeCount === 0 ? 'Nothing new' : `${formatNumber(changeCount)} to restore`
 }

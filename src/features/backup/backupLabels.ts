@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, MAX_BACKUP_SIZE_MB, type CollectionName } from '@/domain/backup/backup'
 import type { BackupError } from '@/domain/backup/parseBackup'
+import { MAX_SKIPPED_RECORD_COUNT, type SkippedRecord } from '@/domain/backup/parseRecords'
 import { formatCount, formatNumber } from '@/domain/text'
 import { KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 
@@ -24,19 +25,27 @@ export function formatBackupError(error: BackupError): string {
       return 'Some letters in this file can’t be read. Use the original backup, or save it again as UTF-8.'
     case 'newerVersion':
       return 'This backup was made by a newer version of Hookline. Update the app, then try again.'
+    case 'tooManyInvalidRecords':
+      return `This backup is damaged: more than ${formatNumber(MAX_SKIPPED_RECORD_COUNT)} of its items aren’t valid.`
     case 'invalidValue':
-      return `This backup is damaged: ${formatValuePath(error.path)} is missing or not valid.`
+      return `This backup is damaged: “${error.path.join('.')}” is missing or not valid.`
   }
 }
 
-/** Formats `['cards', 3, 'status']` as "“status” in card 4". */
-function formatValuePath(path: PropertyKey[]): string {
-  const [rootKey, index, fieldName] = path
-  const collectionName = COLLECTION_NAMES.find((name) => name === rootKey)
-  if (collectionName === undefined || typeof index !== 'number') return `“${path.join('.')}”`
+/** Formats a sentence such as "The card “Box dye” is too large." */
+export function formatSkippedRecord({
+  collectionName,
+  index,
+  title,
+  cause,
+}: SkippedRecord): string {
+  const noun = RECORD_NOUNS[collectionName]
+  const subject =
+    title === null ? `The file’s ${noun} ${formatNumber(index + 1)}` : `The ${noun} “${title}”`
 
-  const recordName = `${RECORD_NOUNS[collectionName]} ${formatNumber(index + 1)}`
-  return fieldName === undefined ? recordName : `“${String(fieldName)}” in ${recordName}`
+  if (cause.code === 'tooLarge') return `${subject} is too large.`
+  if (cause.fieldName === undefined) return `${subject} isn’t valid.`
+  return `${subject} has no valid “${cause.fieldName}”.`
 }
 
 /** Names what a backup would lack, such as ["2 cards", "your preferences"]. */

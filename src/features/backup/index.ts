@@ -1,2 +1,6 @@
 export { ExportBackupItem } from './ExportBackupItem'
+export { IncompleteRestoreBanner } from './IncompleteRestoreBanner'
+export { PickerResultSheet } from './PickerResultSheet'
 export { RestoreBackupButton, RestoreBackupItem } from './RestoreBackupControls'
+export { useBackupPicker } from './useBackupPicker'
+export { useIsRestoring } from './useBackupRestore'

@@ -1,24 +1,36 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { showToast } from '@/components/ui'
 import type { Backup } from '@/domain/backup/backup'
 import { hasFutureReminder } from '@/domain/planning/reminders'
 import { useReminderPermission } from '@/features/schedule'
-import { restoreBackup } from '@/store/use-cases/backup'
+import {
+  restoreBackup,
+  type RestoreOptions,
+  type RestoreOutcome,
+} from '@/store/use-cases/restoreBackup'
+
+const MUTATION_KEY = ['restoreBackup']
+
+const FAILURE_MESSAGES = {
+  notStarted: 'Nothing was restored. Free up some space on this phone, then try again.',
+  notStored: 'The backup isn’t saved yet. Free up some space on this phone.',
+}
+
+export function useIsRestoring(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0
+}
 
 export function useBackupRestore(
   backup: Backup,
   onFinish: () => void,
-): UseMutationResult<boolean, Error, void> {
+): UseMutationResult<RestoreOutcome, Error, RestoreOptions> {
   const { requestReminderPermission } = useReminderPermission()
 
-  function finishRestore(isStored: boolean): void {
-    onFinish()
-    if (!isStored) {
-      showToast({
-        tone: 'danger',
-        message: 'The backup isn’t saved yet. Free up some space on this phone.',
-      })
+  function finishRestore(outcome: RestoreOutcome): void {
+    if (outcome !== 'notStarted') onFinish()
+    if (outcome !== 'stored') {
+      showToast({ tone: 'danger', message: FAILURE_MESSAGES[outcome] })
       return
     }
 
@@ -29,7 +41,8 @@ export function useBackupRestore(
   }
 
   return useMutation({
-    mutationFn: () => restoreBackup(backup),
+    mutationKey: MUTATION_KEY,
+    mutationFn: (options) => restoreBackup(backup, options),
     onSuccess: finishRestore,
     gcTime: 0,
   })

@@ -1,6 +1,5 @@
-import { type Backup, type Collections } from '@/domain/backup/backup'
+import type { Collections } from '@/domain/backup/backup'
 import { buildBackupFiles, type BackupFile } from '@/domain/backup/backupFiles'
-import { planRestore } from '@/domain/backup/planRestore'
 import type { Services } from '@/services/services'
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
@@ -8,7 +7,6 @@ import { useClipStore } from '@/store/state/clipStore'
 import { useMessageStore } from '@/store/state/messageStore'
 import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 import { listRecords, putRecords } from '@/store/state/records'
-import { flushWrites } from '@/store/storage/persistence'
 
 export function getCollections(): Collections {
   return {
@@ -39,18 +37,4 @@ export async function shareBackupFile(
 ): Promise<void> {
   await sharing.shareFile({ fileName, mimeType: 'application/json', content })
   if (part.number === part.count) updatePreferences({ lastExportedAt: new Date().toISOString() })
-}
-
-/** Merges `backup` into the stores, and resolves to whether the result is in storage. */
-export function restoreBackup(backup: Backup): Promise<boolean> {
-  const local = getCollections()
-  const changes = planRestore(backup, local)
-
-  // Preferences have no `updatedAt`, so they are restored only on a phone that is not set up yet.
-  if (local.brands.length === 0) {
-    updatePreferences({ ...backup.preferences, isOnboardingComplete: true })
-  }
-  putCollections(changes)
-
-  return flushWrites()
 }

@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native'
 
 import { MAX_BACKUP_SIZE_BYTES } from '@/domain/backup/backup'
-import type { PickedFile } from '@/services/documentPicker'
 import { getCards } from '@/store/state/cardStore'
-import type { StoredData } from '@/store/storage/readStoredData'
 import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
+import { pickFileInOnboarding, pickFileInSettings } from '@test/backupActions'
 import {
   buildBackupText,
   buildBrand,
@@ -13,85 +12,10 @@ import {
   buildSecondBrand,
 } from '@test/factories'
 import { buildPickedFile } from '@test/fakes/documentPicker'
-import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
+import { advanceTime, pressButton } from '@test/renderApp'
 
 const cards = [buildCard(), buildCard(), buildCard({ status: 'idea' })]
 const backupText = buildBackupText({ cards })
-
-async function pickFileInSettings(file: PickedFile | null, data: Partial<StoredData> = {}) {
-  const services = await renderApp(data)
-  services.documentPicker.pickJsonFile.mockResolvedValue(file)
-  await navigateTo('Settings')
-  await pressButton('Restore a backup')
-  return services
-}
-
-async function pickFileInOnboarding(text: string) {
-  const services = await launchApp()
-  services.documentPicker.pickJsonFile.mockResolvedValue(buildPickedFile(text))
-  await pressButton('Restore a backup')
-  return services
-}
-
-describe('Export all data', () => {
-  async function exportWithUnreadableCard() {
-    const services = createFakeServices()
-    services.storage.values.set('card:damaged', '{"id":')
-    await renderApp({}, services)
-    await navigateTo('Settings')
-    await pressButton(/^Export all data/)
-    return services
-  }
-
-  it('shows the date of the last export', async () => {
-    await renderApp()
-    await navigateTo('Settings')
-
-    await pressButton('Export all data, Never exported')
-
-    expect(await screen.findByText('Last export: 9 Jan')).toBeOnTheScreen()
-  })
-
-  it('shares data over 50 MB as several JSON files', async () => {
-    const caption = 'a'.repeat(MAX_BACKUP_SIZE_BYTES / 2)
-    const { sharing } = await renderApp({ cards: [buildCard({ caption }), buildCard({ caption })] })
-    await navigateTo('Settings')
-
-    await pressButton(/^Export all data/)
-    await pressButton('Export file 1 of 2')
-    await pressButton('Export file 2 of 2')
-
-    expect(sharing.shareFile.mock.calls.map(([file]) => [file.fileName, file.mimeType])).toEqual([
-      ['hookline-backup-2027-01-09-file-1-of-2.json', 'application/json'],
-      ['hookline-backup-2027-01-09-file-2-of-2.json', 'application/json'],
-    ])
-  })
-
-  it('shows an error when the file cannot be written', async () => {
-    const { sharing } = await renderApp()
-    sharing.shareFile.mockRejectedValue(new Error('ENOSPC'))
-    await navigateTo('Settings')
-
-    await pressButton(/^Export all data/)
-
-    expect(await screen.findByText(/^Couldn’t export your data/)).toBeOnTheScreen()
-  })
-
-  it('reports an unreadable record before the export', async () => {
-    await exportWithUnreadableCard()
-
-    expect(await screen.findByText(/^The backup will be missing 1 card\./)).toBeOnTheScreen()
-  })
-
-  it('exports the readable records on confirmation', async () => {
-    const { sharing } = await exportWithUnreadableCard()
-
-    await pressButton('Export the rest')
-
-    await waitFor(() => expect(sharing.shareFile).toHaveBeenCalledTimes(1))
-  })
-})
 
 describe('Restore a backup', () => {
   it('shows the date of the backup and how many cards it would restore', async () => {
@@ -192,15 +116,6 @@ describe('Restore a backup', () => {
     expect(await permissions.getStatus('notifications')).toBe('requestable')
   })
 
-  it('shows an error when the restored records cannot be written', async () => {
-    const { storage } = await pickFileInSettings(buildPickedFile(backupText))
-    jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('ENOSPC'))
-
-    await pressButton('Restore')
-
-    expect(await screen.findByText(/^The backup isn’t saved yet/)).toBeOnTheScreen()
-  })
-
   it.each([
     ['a truncated file', backupText.slice(0, -200), /is cut short/],
     ['the JSON of another app', '{"notes":[]}', /isn’t a Hookline backup/],
@@ -209,7 +124,7 @@ describe('Restore a backup', () => {
       backupText.replace('"formatVersion": 2', '"formatVersion": 3'),
       /newer version/,
     ],
-    ['an invalid card', backupText.replace('"idea"', '"draft"'), /“status” in card 3/],
+    ['invalid preferences', backupText.replace('"system"', '"sepia"'), /“preferences.appearance”/],
   ])('rejects %s and names the cause', async (_name, text, expectedMessage) => {
     await pickFileInSettings(buildPickedFile(text))
 

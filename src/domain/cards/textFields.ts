@@ -1,0 +1,33 @@
+import type { VideoCard } from './card'
+
+/** Everything that the user or the model wrote in a record, by the label of its field. */
+export type TextFields = Record<string, string>
+
+export function getCardTextFields(card: VideoCard): TextFields {
+  return {
+    Title: card.title,
+    Hook: card.hook,
+    'Spare hooks': card.spareHooks.join('\n'),
+    Script: card.script,
+    Steps: card.steps.map((step) => step.text).join('\n'),
+    Caption: card.caption,
+    Hashtags: card.hashtags.join(' '),
+    Notes: card.notes,
+  }
+}
+
+export function hasSameText(card: VideoCard, otherCard: VideoCard): boolean {
+  const otherFields = getCardTextFields(otherCard)
+  return Object.entries(getCardTextFields(card)).every(
+    ([label, text]) => text === otherFields[label],
+  )
+}
+
+/** Returns `card` with the text of `source`. */
+export function replaceCardText(card: VideoCard, source: VideoCard): VideoCard {
+  const { title, hook, spareHooks, script, caption, hashtags, notes } = source
+  // Steps with the same text keep their `done` state.
+  const hasSameSteps = getCardTextFields(card).Steps === getCardTextFields(source).Steps
+  const steps = hasSameSteps ? card.steps : source.steps
+  return { ...card, title, hook, spareHooks, script, steps, caption, hashtags, notes }
+}
