@@ -1,6 +1,6 @@
 import { buildBrand, buildPreferences, buildPreview, buildReply } from '@test/factories'
 
-import { captureScreen, pressButton, PRO_ENTITLEMENT } from '../support'
+import { captureScreen, openApp, pressButton, PRO_ENTITLEMENT } from '../support'
 import { openChat, setFailureMode, submitPrompt } from '../support/chat'
 
 const NEW_CHAT = { isSignedIn: true, messages: [] }
@@ -25,7 +25,7 @@ captureScreen('chat-reply', async (page) => {
 
 captureScreen('chat-three-cards', async (page) => {
   await openChat(page, { ...NEW_CHAT, entitlement: PRO_ENTITLEMENT })
-  await pressButton(page, '1 card')
+  await pressButton(page, '1 card · 30 s')
   await page.getByRole('radio', { name: '3 cards' }).click()
   await submitPrompt(page)
   await page.getByLabel('Save to library').first().click()
@@ -33,10 +33,10 @@ captureScreen('chat-three-cards', async (page) => {
 
 captureScreen('chat-quota-exhausted', async (page) => {
   await openChat(page, NEW_CHAT)
-  await pressButton(page, '1 card')
+  await pressButton(page, '1 card · 30 s')
   await page.getByRole('radio', { name: '3 cards' }).click()
   await submitPrompt(page)
-  await page.getByText('0 cards left').waitFor()
+  await page.getByText('0 AI cards left').waitFor()
 })
 
 captureScreen('chat-history', async (page) => {
@@ -49,16 +49,17 @@ captureScreen('chat-preview', async (page) => {
   await pressButton(page, 'Read all')
 })
 
-captureScreen('chat-card-count', async (page) => {
+captureScreen('chat-options', async (page) => {
   await openChat(page, NEW_CHAT)
   await submitPrompt(page)
-  await page.getByText('2 cards left').waitFor()
-  await pressButton(page, '1 card')
+  await page.getByText('2 AI cards left').waitFor()
+  await pressButton(page, '1 card · 30 s')
 })
 
-captureScreen('chat-length', async (page) => {
-  await openChat(page)
-  await pressButton(page, '30 seconds')
+captureScreen('chat-new-chat', async (page) => {
+  await openApp(page)
+  await pressButton(page, 'New chat')
+  await page.getByLabel('Help me fill the quiet hours').waitFor()
 })
 
 captureScreen('chat-template', async (page) => {

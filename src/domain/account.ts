@@ -1,9 +1,11 @@
+import { addMinutes } from 'date-fns/addMinutes'
 import * as z from 'zod'
 
 import { timestampSchema } from './fields'
 
 export const LOGIN_CODE_LENGTH = 6
 
+const LOGIN_CODE_LIFETIME_MIN = 10
 const MAX_EMAIL_LENGTH = 254
 
 /** The session token is not part of this record: it is kept in the phone's secure storage. */
@@ -14,6 +16,14 @@ export const accountSchema = z.object({
 })
 
 export type Account = z.infer<typeof accountSchema>
+
+export const codeRequestSchema = z.object({ email: z.string(), sentAt: timestampSchema })
+
+export type CodeRequest = z.infer<typeof codeRequestSchema>
+
+export function hasValidCode(codeRequest: CodeRequest | null, now: Date): boolean {
+  return codeRequest !== null && now < addMinutes(codeRequest.sentAt, LOGIN_CODE_LIFETIME_MIN)
+}
 
 export const emailFormSchema = z.object({
   email: z

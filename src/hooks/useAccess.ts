@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 
 import { hasAccess, type AccessRequest, type PaywallReason } from '@/domain/billing/access'
 import { useEntitlementStore } from '@/store/state/entitlementStore'
-import { setPaywallAction } from '@/store/state/paywallStore'
+import { setPendingAction } from '@/store/state/pendingActionStore'
 
 import { useNow } from './useNow'
 
@@ -23,7 +23,7 @@ export function useAccess(): Access {
   }
 
   function openPaywall(reason: PaywallReason, actionAfterPurchase?: () => void): void {
-    setPaywallAction(actionAfterPurchase ?? null)
+    setPendingAction(actionAfterPurchase ?? null)
     navigation.navigate('Paywall', { reason })
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { MONTHLY_CARD_LIMITS } from '@/domain/billing/entitlement'
 import type { CardContent } from '@/domain/cards/card'
-import type { CardPreview, ChatMessage } from '@/domain/chat/message'
+import type { CardPreview, ChatMessage, Idea } from '@/domain/chat/message'
 import type { QuotaState } from '@/domain/chat/quota'
 import { NOW } from '@test/clock'
 
@@ -53,6 +53,15 @@ export function buildGeneratedCard(overrides: Partial<CardContent> = {}): CardCo
 
 export function buildPreview(overrides: Partial<CardPreview> = {}): CardPreview {
   return { ...buildGeneratedCard(), id: randomUUID(), ...overrides }
+}
+
+/** Ideas with the titles "Idea 1", "Idea 2" and so on. */
+export function buildIdeas(count: number): Idea[] {
+  return Array.from({ length: count }, (_, index) => ({
+    id: randomUUID(),
+    title: `Idea ${index + 1}`,
+    format: 'Quick tip',
+  }))
 }
 
 /** The unused quota at `NOW`. A paid `plan` gets the period of `buildProEntitlement()`. */

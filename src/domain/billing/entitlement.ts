@@ -30,10 +30,14 @@ export const FREE_ENTITLEMENT: Entitlement = {
 
 export const MONTHLY_CARD_LIMITS: Record<Plan, number> = { none: 3, monthly: 50, annual: 100 }
 
-export function isProActive({ tier, expiresAt, willRenew }: Entitlement, now: Date): boolean {
-  if (tier === 'free') return false
-  if (expiresAt === null) return true
-  return now < addDays(expiresAt, willRenew ? RENEWAL_GRACE_PERIOD_DAYS : 0)
+/** Returns when Pro ends unless the store confirms a renewal, or `null` if it has no end. */
+export function getProEndDate({ expiresAt, willRenew }: Entitlement): Date | null {
+  return expiresAt === null ? null : addDays(expiresAt, willRenew ? RENEWAL_GRACE_PERIOD_DAYS : 0)
+}
+
+export function isProActive(entitlement: Entitlement, now: Date): boolean {
+  const endDate = getProEndDate(entitlement)
+  return entitlement.tier === 'pro' && (endDate === null || now < endDate)
 }
 
 export function getActivePlan(entitlement: Entitlement, now: Date): Plan {

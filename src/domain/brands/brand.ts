@@ -30,6 +30,7 @@ export const BRAND_LIMITS = {
   audience: 300,
   tone: 60,
   outputLanguage: 60,
+  businessDetails: 1500,
 } as const
 
 /** The local weekdays and time at which a brand posts. */
@@ -59,10 +60,7 @@ export const brandSchema = z.object({
 
 export type BrandProfile = z.infer<typeof brandSchema>
 
-export type BrandFields = Omit<
-  BrandProfile,
-  'id' | 'businessDetails' | 'postingSchedule' | 'createdAt' | 'updatedAt'
->
+export type BrandFields = Omit<BrandProfile, 'id' | 'postingSchedule' | 'createdAt' | 'updatedAt'>
 
 /** Returns the brands from oldest to newest. */
 export function sortBrands(brands: Iterable<BrandProfile>): BrandProfile[] {

@@ -35,6 +35,7 @@ export const brandFormSchema = z
     customTone: z.string().trim(),
     sector: z.enum(SECTORS),
     outputLanguage: createTextSchema(BRAND_LIMITS.outputLanguage),
+    businessDetails: createTextSchema(BRAND_LIMITS.businessDetails),
   })
   .superRefine(({ toneChoice, customTone }, context) => {
     if (toneChoice !== 'custom') return
@@ -58,6 +59,7 @@ export function createEmptyFormValues(languageCode: string): BrandFormValues {
     customTone: '',
     sector: 'other',
     outputLanguage: getLanguageName(languageCode),
+    businessDetails: '',
   }
 }
 
@@ -68,6 +70,7 @@ export function convertToFormValues({
   tone,
   sector,
   outputLanguage,
+  businessDetails,
 }: BrandFields): BrandFormValues {
   const presetTone = PRESET_TONES.find((preset) => preset === tone)
   return {
@@ -78,5 +81,6 @@ export function convertToFormValues({
     customTone: presetTone ? '' : tone,
     sector,
     outputLanguage,
+    businessDetails,
   }
 }

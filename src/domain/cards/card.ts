@@ -21,7 +21,10 @@ export const CARD_STATUS_LABELS: Record<CardStatus, string> = {
 
 /** Limits on AI output. The editor warns past the text limits, so stored cards may exceed them. */
 export const CARD_LIMITS = {
+  title: 120,
   hook: 150,
+  step: 500,
+  hashtag: 100,
   script: 2000,
   caption: 2200,
   stepCount: 12,

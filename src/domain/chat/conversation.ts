@@ -1,15 +1,18 @@
 import { millisecondsInHour } from 'date-fns/constants'
 
-import type { CardContent } from '@/domain/cards/card'
 import { compareStrings } from '@/domain/text'
 
-import type { ChatMessage } from './message'
+import type { CardPreview, ChatMessage, Idea } from './message'
 
-export type Prompt = Pick<ChatMessage, 'id' | 'brandId' | 'text' | 'templateId' | 'options'>
+export type Prompt = Pick<
+  ChatMessage,
+  'id' | 'brandId' | 'text' | 'templateId' | 'options' | 'task' | 'failure'
+>
 
 interface GeneratedReply {
   reply: string
-  cards: CardContent[]
+  cards: (Omit<CardPreview, 'id'> & { topicIndex?: number })[]
+  ideas?: Omit<Idea, 'id'>[]
 }
 
 /** Returns the messages of one brand, from oldest to newest. */
@@ -20,6 +23,31 @@ export function getConversation(
   return [...messages.values()]
     .filter((message) => message.brandId === brandId)
     .sort((a, b) => compareStrings(a.createdAt, b.createdAt))
+}
+
+export function hasPendingPrompt(conversation: readonly ChatMessage[]): boolean {
+  return conversation.some((message) => message.status === 'sending')
+}
+
+export function getTopics({ task }: Prompt): Idea[] {
+  return task?.type === 'topics' ? task.ideas : []
+}
+
+export function getRequestedCardCount({ task, options }: Prompt): number {
+  switch (task?.type) {
+    case 'ideas':
+      return 0
+    case 'revision':
+      return 1
+    case 'topics':
+      return task.ideas.length
+    case undefined:
+      return options?.cardCount ?? 1
+  }
+}
+
+export function isQuestion(reply: ChatMessage): boolean {
+  return reply.cards.length === 0 && reply.ideas === undefined
 }
 
 /** Returns a `createdAt` that sorts after `conversation`, also when the clock has moved back. */
@@ -40,24 +68,31 @@ export function createPromptMessage(prompt: Prompt, createdAt: string): ChatMess
     cards: [],
     status: 'sending',
     options: prompt.options,
+    task: prompt.task,
     createdAt,
   }
 }
 
 export function createReplyMessage(
   prompt: Prompt,
-  { reply, cards }: GeneratedReply,
+  { reply, cards, ideas }: GeneratedReply,
   createdAt: string,
   createId: () => string,
 ): ChatMessage {
+  const topics = getTopics(prompt)
   return {
     id: createId(),
+    promptId: prompt.id,
     brandId: prompt.brandId,
     role: 'assistant',
     text: reply,
     templateId: prompt.templateId,
     cardIds: [],
-    cards: cards.map((card) => ({ ...card, id: createId() })),
+    cards: cards.map(({ topicIndex, ...card }, index) => ({
+      ...card,
+      id: topics[topicIndex ?? index]?.id ?? createId(),
+    })),
+    ideas: ideas?.map((idea) => ({ ...idea, id: createId() })),
     status: 'sent',
     createdAt,
   }

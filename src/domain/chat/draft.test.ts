@@ -1,10 +1,19 @@
-import { applyPrefill, clampCardCount, EMPTY_DRAFT, isValidPromptText } from './draft'
+import { BRAND_ID } from '@test/factories'
 
+import {
+  applyPrefill,
+  clampCardCount,
+  clearSentFields,
+  EMPTY_DRAFT,
+  hasSendableText,
+} from './draft'
+
+const DRAFT = { ...EMPTY_DRAFT, id: BRAND_ID }
 const TEMPLATE_PREFILL = { text: 'Show a before and after.', templateId: 'before-after' }
 
 describe('applyPrefill', () => {
   it('replaces the previous prefill and its template', () => {
-    const draft = applyPrefill(EMPTY_DRAFT, TEMPLATE_PREFILL)
+    const draft = applyPrefill(DRAFT, TEMPLATE_PREFILL)
 
     expect(applyPrefill(draft, { text: 'Show the salon', templateId: null })).toMatchObject({
       text: 'Show the salon',
@@ -13,29 +22,53 @@ describe('applyPrefill', () => {
   })
 
   it('keeps typed text after the prefill', () => {
-    const draft = applyPrefill({ ...EMPTY_DRAFT, text: 'About red hair' }, TEMPLATE_PREFILL)
+    const draft = applyPrefill({ ...DRAFT, text: 'About red hair' }, TEMPLATE_PREFILL)
 
     expect(draft.text).toBe('Show a before and after.\nAbout red hair')
   })
 
+  it('keeps every word of a text that replaced the prefill', () => {
+    const text = 'Film a cut and colour for Maria.'
+    const draft = { ...applyPrefill(DRAFT, TEMPLATE_PREFILL), text }
+
+    expect(applyPrefill(draft, { text: '' }).text).toBe(text)
+  })
+
   it('leaves only the typed text when the prefill is empty', () => {
-    const draft = applyPrefill({ ...EMPTY_DRAFT, text: 'About red hair' }, TEMPLATE_PREFILL)
+    const draft = applyPrefill({ ...DRAFT, text: 'About red hair' }, TEMPLATE_PREFILL)
 
     expect(applyPrefill(draft, { text: '', templateId: null }).text).toBe('About red hair')
   })
 })
 
-describe('isValidPromptText', () => {
+describe('clearSentFields', () => {
+  it('keeps targetDurationSec but not cardCount', () => {
+    const draft = clearSentFields({
+      ...DRAFT,
+      text: 'Red hair',
+      cardCount: 3,
+      targetDurationSec: 60,
+    })
+
+    expect(draft).toEqual({ ...DRAFT, targetDurationSec: 60 })
+  })
+})
+
+describe('hasSendableText', () => {
+  it('accepts a request for ideas without a theme', () => {
+    expect(hasSendableText({ text: '', task: { type: 'ideas' } })).toBe(true)
+  })
+
   it('rejects whitespace', () => {
-    expect(isValidPromptText(' \n')).toBe(false)
+    expect(hasSendableText({ text: ' \n' })).toBe(false)
   })
 
   it('accepts 4,000 code points', () => {
-    expect(isValidPromptText('🎬'.repeat(4000))).toBe(true)
+    expect(hasSendableText({ text: '🎬'.repeat(4000) })).toBe(true)
   })
 
   it('rejects 4,001 code points', () => {
-    expect(isValidPromptText('a'.repeat(4001))).toBe(false)
+    expect(hasSendableText({ text: 'a'.repeat(4001) })).toBe(false)
   })
 })
 

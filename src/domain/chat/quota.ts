@@ -14,17 +14,25 @@ import {
 import { parseDayKey } from '@/domain/dates'
 import { timestampSchema } from '@/domain/fields'
 
-export const quotaSchema = z.object({
-  /** The cache persists after sign-out. It is discarded when another `userId` signs in. */
-  userId: z.string(),
-  /** The plan that the app reported in the request. */
-  plan: entitlementSchema.shape.plan,
+/** The quota as the server returns it. */
+export const usageSchema = z.object({
   periodStart: z.iso.date(),
   /** Exclusive: the day on which the quota renews. */
   periodEnd: z.iso.date(),
   limit: z.int().positive(),
   used: z.int().nonnegative(),
   syncedAt: timestampSchema,
+})
+
+const planQuotaSchema = usageSchema.extend({
+  userId: z.string(),
+  /** The plan that the app reported in the request. */
+  plan: entitlementSchema.shape.plan,
+})
+
+export const quotaSchema = planQuotaSchema.extend({
+  /** On a paid plan: the last free quota, which applies again when Pro ends. */
+  freeQuota: planQuotaSchema.optional(),
 })
 
 export type QuotaState = z.infer<typeof quotaSchema>
@@ -34,6 +42,16 @@ export interface QuotaSummary {
   limit: number
   remainingCount: number
   renewsAt: Date
+  /** Set when the subscription ends instead of renewing at `renewsAt`. */
+  proEndsAt?: Date
+}
+
+export function mergeQuota(cachedQuota: QuotaState | null, quota: QuotaState): QuotaState {
+  return quota.plan === 'none' ? quota : { ...quota, freeQuota: getFreeQuota(cachedQuota) }
+}
+
+function getFreeQuota(cachedQuota: QuotaState | null): QuotaState | undefined {
+  return cachedQuota?.plan === 'none' ? cachedQuota : cachedQuota?.freeQuota
 }
 
 /**
@@ -46,23 +64,28 @@ export function summarizeQuota(
   now: Date,
 ): QuotaSummary {
   const plan = getActivePlan(entitlement, now)
-  const planLimit = MONTHLY_CARD_LIMITS[plan]
+  const quota = findCurrentQuota(cachedQuota, plan, now)
+  const limit = quota?.plan === plan ? quota.limit : MONTHLY_CARD_LIMITS[plan]
+  const remainingCount = Math.max(0, limit - (quota?.used ?? 0))
+  const purchasedAt = plan === 'none' ? null : entitlement.purchasedAt
+  const renewsAt = quota ? parseDayKey(quota.periodEnd) : estimateRenewalDate(purchasedAt, now)
 
-  if (cachedQuota === null || !isUsageCurrent(cachedQuota, plan, now)) {
-    const purchasedAt = plan === 'none' ? null : entitlement.purchasedAt
-    const renewsAt = estimateRenewalDate(purchasedAt, now)
-    return { plan, limit: planLimit, remainingCount: planLimit, renewsAt }
-  }
-
-  const limit = cachedQuota.plan === plan ? cachedQuota.limit : planLimit
-  const remainingCount = Math.max(0, limit - cachedQuota.used)
-  return { plan, limit, remainingCount, renewsAt: parseDayKey(cachedQuota.periodEnd) }
+  const { willRenew, expiresAt } = entitlement
+  const isLastPeriod =
+    plan !== 'none' && !willRenew && expiresAt !== null && startOfDay(expiresAt) <= renewsAt
+  const proEndsAt = isLastPeriod ? new Date(expiresAt) : undefined
+  return { plan, limit, remainingCount, renewsAt, proEndsAt }
 }
 
 /** The server counts free and paid usage separately, and both paid plans together. */
-export function isUsageCurrent(cachedQuota: QuotaState, plan: Plan, now: Date): boolean {
-  const isSameTier = (cachedQuota.plan === 'none') === (plan === 'none')
-  return isSameTier && now < parseDayKey(cachedQuota.periodEnd)
+export function findCurrentQuota(
+  cachedQuota: QuotaState | null,
+  plan: Plan,
+  now: Date,
+): QuotaState | null {
+  const paidQuota = cachedQuota?.plan === 'none' ? null : cachedQuota
+  const quota = plan === 'none' ? getFreeQuota(cachedQuota) : paidQuota
+  return quota && now < parseDayKey(quota.periodEnd) ? quota : null
 }
 
 /** A paid period starts on the day of the month of `purchasedAt`, and a free one on the 1st. */

@@ -8,7 +8,7 @@ import { useNow } from '@/hooks/useNow'
 import { hasErrorCode } from '@/services/api/apiError'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { signIn } from '@/store/state/sessionStore'
+import { requestLoginCode, signIn } from '@/store/use-cases/session'
 import { spacing } from '@/theme'
 
 import { CodeInput } from './CodeInput'
@@ -41,7 +41,7 @@ export function CodeStep({
     },
   })
   const resend = useMutation({
-    mutationFn: () => services.api.requestCode({ email }),
+    mutationFn: () => requestLoginCode(services, email),
     onSuccess: () => {
       setCode('')
       setResendCount((count) => count + 1)

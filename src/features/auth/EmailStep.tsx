@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
 import { useSessionStore } from '@/store/state/sessionStore'
+import { requestLoginCode } from '@/store/use-cases/session'
 
 import { SignInCard } from './SignInCard'
 
@@ -19,7 +20,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactElement {
-  const { api } = useServices()
+  const services = useServices()
   const isOnline = useIsOnline()
   const now = useNow()
   const isSessionInvalid = useSessionStore((state) => state.signOutReason === 'invalidSession')
@@ -28,7 +29,9 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     defaultValues: { email: initialEmail },
   })
   const { field, fieldState } = useController({ control, name: 'email' })
-  const codeRequest = useMutation({ mutationFn: (email: string) => api.requestCode({ email }) })
+  const codeRequest = useMutation({
+    mutationFn: (email: string) => requestLoginCode(services, email),
+  })
   const requestError = codeRequest.error ? describeRequestError(codeRequest.error, now) : undefined
 
   const submitForm = handleSubmit(({ email }) => {

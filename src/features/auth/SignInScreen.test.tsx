@@ -7,7 +7,7 @@ import {
   REPLY_TEXT,
   SESSION_TOKEN,
 } from '@test/fakes/apiServer'
-import { advanceTime, navigateTo, pressButton, restartApp } from '@test/renderApp'
+import { advanceTime, navigateTo, openTab, pressButton, restartApp } from '@test/renderApp'
 
 /** Sends a prompt as a signed-out user, which opens the sign-in screen. */
 async function renderSignIn() {
@@ -115,6 +115,35 @@ describe('code step', () => {
     await screen.findByLabelText('6-digit code')
     return services
   }
+
+  it('is resumed after Back', async () => {
+    await renderCodeStep()
+    await pressButton('Back')
+
+    await navigateTo('SignIn')
+
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen()
+  })
+
+  it('is resumed with the prompt after a restart', async () => {
+    await restartApp(await renderCodeStep())
+    await openTab('Chat')
+    await pressButton('Send')
+
+    await enterLoginCode()
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+  })
+
+  it('keeps only the address once the code has expired', async () => {
+    await renderCodeStep()
+    await pressButton('Back')
+    jest.setSystemTime(Date.now() + 600_000)
+
+    await navigateTo('SignIn')
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('luna@example.com')
+  })
 
   it('accepts a pasted code with spaces', async () => {
     await renderCodeStep()

@@ -1,11 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
 import { Banner, Button, Text, triggerHaptic } from '@/components/ui'
+import { hasValidCode } from '@/domain/account'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import type { RootScreenProps } from '@/navigation/routes'
-import { setSignInAction, useSignInStore } from '@/store/state/signInStore'
+import { usePendingAction } from '@/store/state/pendingActionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
 import { spacing } from '@/theme'
 
 import { CodeStep } from './CodeStep'
@@ -13,13 +15,12 @@ import { EmailStep } from './EmailStep'
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
   const isOnline = useIsOnline()
-  const [step, setStep] = useState<'email' | 'code'>('email')
-  const [email, setEmail] = useState('')
-
-  // The action moves into component state, so a cancelled one cannot run at a later sign-in.
-  const storedAction = useSignInStore((state) => state.pendingAction)
-  const [pendingAction] = useState(() => storedAction)
-  useEffect(() => setSignInAction(null), [])
+  const pendingAction = usePendingAction()
+  const codeRequest = useSessionStore((state) => state.codeRequest)
+  const [email, setEmail] = useState(codeRequest?.email ?? '')
+  const [step, setStep] = useState<'email' | 'code'>(() =>
+    hasValidCode(codeRequest, new Date()) ? 'code' : 'email',
+  )
 
   function showCodeStep(recipient: string): void {
     setEmail(recipient)

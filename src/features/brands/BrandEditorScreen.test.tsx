@@ -34,6 +34,15 @@ function getStoredBrand() {
 }
 
 describe('BrandEditorScreen', () => {
+  it('saves the prices, hours and links', async () => {
+    await renderEditor()
+    await fillField('Prices, hours and links', 'Balayage from £90')
+
+    await pressButton('Save brand')
+
+    expect(getStoredBrand()?.businessDetails).toBe('Balayage from £90')
+  })
+
   it('keeps a saved change after a restart', async () => {
     const services = await renderEditor()
     await fillField('Name', 'Luna Colour')

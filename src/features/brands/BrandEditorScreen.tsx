@@ -41,7 +41,7 @@ export function BrandEditorScreen({
   return (
     <Screen>
       <StackHeader title={brand ? 'Edit brand' : 'New brand'} />
-      <BrandForm form={form} onSave={saveAndClose}>
+      <BrandForm form={form} hasBusinessDetails={brand !== undefined} onSave={saveAndClose}>
         {brand && <DeleteBrandItem brand={brand} onDelete={() => deleteAndClose(brand.id)} />}
       </BrandForm>
       {isConfirming && (

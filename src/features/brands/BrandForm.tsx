@@ -38,12 +38,19 @@ interface BrandFormProps {
   form: BrandFormMethods
   /** Called once, so it must close the screen. */
   onSave: (fields: BrandFields) => void
+  /** Adds the optional field that a new brand does not ask for. */
+  hasBusinessDetails?: boolean
   /** Content below the last field. */
   children?: ReactNode
 }
 
 /** The fields of a brand, and the Save button that validates them. */
-export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElement {
+export function BrandForm({
+  form,
+  onSave,
+  hasBusinessDetails = false,
+  children,
+}: BrandFormProps): ReactElement {
   const { control, handleSubmit, setFocus } = form
   const { field: tone, fieldState: toneState } = useController({ control, name: 'toneChoice' })
   const sector = useController({ control, name: 'sector' }).field
@@ -114,6 +121,17 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
           style={styles.chipField}
         />
         <LanguageField value={language.value} onChange={language.onChange} />
+        {hasBusinessDetails && (
+          <BrandTextField
+            control={control}
+            name="businessDetails"
+            label="Prices, hours and links"
+            placeholder="Optional. AI may quote these in your cards."
+            limit={BRAND_LIMITS.businessDetails}
+            multiline
+            style={styles.description}
+          />
+        )}
         {children}
       </ScreenScrollView>
       <StickyFooter>
@@ -125,7 +143,7 @@ export function BrandForm({ form, onSave, children }: BrandFormProps): ReactElem
 
 interface BrandTextFieldProps extends Omit<TextFieldProps, 'value'> {
   control: BrandFormMethods['control']
-  name: 'name' | 'description' | 'audience' | 'customTone'
+  name: 'name' | 'description' | 'audience' | 'customTone' | 'businessDetails'
 }
 
 function BrandTextField({ control, name, ...props }: BrandTextFieldProps): ReactElement {

@@ -8,6 +8,7 @@ import { coverColors, getCoverGradient, radii, spacing } from '@/theme'
 import { useCardField } from './CardContext'
 import { CardTextInput } from './CardTextInput'
 import { HookField } from './HookField'
+import { SpareHookPicker } from './SpareHookPicker'
 import { StatusPicker } from './StatusPicker'
 
 /** The cover, with the title and the hook as inputs and the status below them. */
@@ -21,6 +22,7 @@ export function CoverEditor({ isNew }: { isNew: boolean }): ReactElement {
       <HookField inputRef={hookInputRef} />
       <View style={styles.chips}>
         <StatusPicker />
+        <SpareHookPicker />
       </View>
     </Gradient>
   )

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Surface, Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
+import { convertToPreview } from '@/domain/chat/revision'
 import { formatDuration } from '@/domain/dates'
 import {
   countSpokenWords,
@@ -11,16 +12,28 @@ import {
 } from '@/domain/script/speechDuration'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { formatCount } from '@/domain/text'
+import { ImproveButton } from '@/features/chat'
 import { spacing } from '@/theme'
 
-import { useCardSelector } from './CardContext'
+import { CardContext, useCardField, useCardSelector } from './CardContext'
 import { EditorSection } from './EditorSection'
 import { LengthWarning } from './LengthWarning'
 import { ScriptField } from './ScriptField'
 
 export function ScriptSection(): ReactElement {
+  const snapshot = use(CardContext)
+  const brandId = useCardField('brandId')
+
   return (
-    <EditorSection title="Script" detail={<SpeakingTime />}>
+    <EditorSection
+      title="Script"
+      detail={<SpeakingTime />}
+      action={
+        snapshot && (
+          <ImproveButton brandId={brandId} card={convertToPreview(snapshot)} size="small" />
+        )
+      }
+    >
       <Surface padding={0}>
         <ScriptField />
         <WordCount />

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react'
 
 import { ConfirmSheet, ListGroup, ListItem } from '@/components/ui'
+import { usePendingAction } from '@/store/state/pendingActionStore'
+import { updatePreferences } from '@/store/state/preferencesStore'
 
-interface AiNoticeSheetProps {
-  onAgree: () => void
-  onClose: () => void
-}
+/** Asks for consent before any text is sent to the AI model, and then runs the pending action. */
+export function AiNoticeSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const pendingAction = usePendingAction()
 
-/** Asks for consent before any text is sent to the AI model. */
-export function AiNoticeSheet({ onAgree, onClose }: AiNoticeSheetProps): ReactElement {
+  function acceptNotice(): void {
+    updatePreferences({ aiConsentAt: new Date().toISOString() })
+    onClose()
+    pendingAction?.()
+  }
+
   return (
     <ConfirmSheet
-      title="Before your first AI card"
-      message="AI can get things wrong, so check each card before you film it."
+      title="Before you use AI"
+      message="AI can be wrong, so check each card before you film."
       confirmLabel="Agree and continue"
       cancelLabel="Not now"
-      onConfirm={onAgree}
+      onConfirm={acceptNotice}
       onClose={onClose}
     >
       <ListGroup>
@@ -23,22 +28,15 @@ export function AiNoticeSheet({ onAgree, onClose }: AiNoticeSheetProps): ReactEl
           alignTop
           icon="send"
           iconColor="blue"
-          title="Sent to an AI model"
-          subtitle="Your brand profile, last 20 messages, latest cards, template and options. Our server passes them on, and another company may run the model."
-        />
-        <ListItem
-          alignTop
-          icon="user"
-          iconColor="violet"
-          title="Sent only to our server"
-          subtitle="Account and request IDs, your plan, purchase date and time zone, to count your cards."
+          title="What the AI sees"
+          subtitle="Your brand, this chat and any card you attach. Another company may run the AI."
         />
         <ListItem
           alignTop
           icon="shield"
           iconColor="green"
-          title="Not stored"
-          subtitle="Our server keeps no chat or brand text."
+          title="What we keep"
+          subtitle="Your sign-in and what we need to count your AI cards. Never your words."
         />
       </ListGroup>
     </ConfirmSheet>

@@ -2,23 +2,24 @@ import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
-import { Banner, useFloatingBarInset } from '@/components/ui'
+import { ToastAnchor, useFloatingBarInset } from '@/components/ui'
 import type { BrandProfile } from '@/domain/brands/brand'
 import { getConversation } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
-import { useIsOnline } from '@/hooks/useIsOnline'
-import { prefillDraft } from '@/store/state/draftStore'
+import { prefillDraft, useDraftField } from '@/store/state/draftStore'
 import { useMessageStore } from '@/store/state/messageStore'
+import { sendDraft } from '@/store/use-cases/sendFlow'
 import { spacing } from '@/theme'
 
 import { AiNoticeSheet } from './AiNoticeSheet'
-import { PromptInput } from './composer/PromptInput'
-import { PromptOptions } from './composer/PromptOptions'
+import { Composer } from './composer/Composer'
 import { EmptyChat } from './EmptyChat'
+import { BatchProgress } from './ideas/BatchProgress'
 import { LockedChatNotice } from './LockedChatNotice'
 import { MessageList } from './messages/MessageList'
 import { RenewalSheet } from './RenewalSheet'
 import { ReportSheet } from './ReportSheet'
+import { StarterPrompts } from './StarterPrompts'
 import { useChatParams } from './useChatParams'
 import { useSendFlow } from './useSendFlow'
 
@@ -30,20 +31,25 @@ interface BrandChatProps {
 /** One brand's messages, with the input below them. */
 export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
   const allMessages = useMessageStore()
-  const isOnline = useIsOnline()
   const tabBarInset = useFloatingBarInset()
-  const { sendDraft, retryMessage, sheet, closeSheet } = useSendFlow(brand.id)
+  const { runAction, sheet, closeSheet } = useSendFlow()
   const [reportedReply, setReportedReply] = useState<ChatMessage | null>(null)
   const inputRef = useRef<TextInput>(null)
-  useChatParams(brand.id, inputRef)
-
+  const task = useDraftField(brand.id, 'task')
+  const prefilledText = useDraftField(brand.id, 'prefilledText')
+  const batchIdeas = useDraftField(brand.id, 'batchIdeas')
   const messages = getConversation(allMessages, brand.id)
-  const isReplyPending = messages.some((message) => message.status === 'sending')
+  const { isNewChat } = useChatParams(brand.id, messages.length, inputRef)
 
   function prefillInput(text: string): void {
-    prefillDraft(brand.id, { text, templateId: null })
+    prefillDraft(brand.id, { text })
     inputRef.current?.focus()
   }
+
+  const starterPrompts =
+    isLocked || task !== undefined || prefilledText !== '' ? null : (
+      <StarterPrompts sector={brand.sector} onSelect={prefillInput} />
+    )
 
   return (
     <KeyboardAvoidingView
@@ -54,37 +60,39 @@ export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
     >
       <View style={styles.messages}>
         {messages.length === 0 ? (
-          <EmptyChat brand={brand} isLocked={isLocked} onSelectPrompt={prefillInput} />
+          <EmptyChat isLocked={isLocked} task={task} starterPrompts={starterPrompts} />
         ) : (
           <MessageList
             messages={messages}
-            isReplyPending={isReplyPending}
-            onRetry={retryMessage}
+            footer={isNewChat ? starterPrompts : null}
+            runAction={runAction}
             onReport={setReportedReply}
           />
         )}
       </View>
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
+        <ToastAnchor />
+        {batchIdeas.length > 0 && (
+          <BatchProgress
+            brandId={brand.id}
+            ideas={batchIdeas}
+            conversation={messages}
+            runAction={runAction}
+          />
+        )}
         {isLocked ? (
           <LockedChatNotice />
         ) : (
-          <>
-            {!isOnline && (
-              <Banner tone="warning" icon="wifi-off" message="No connection, AI unavailable" />
-            )}
-            <PromptOptions brandId={brand.id} />
-            <PromptInput
-              ref={inputRef}
-              brandId={brand.id}
-              isOnline={isOnline}
-              isReplyPending={isReplyPending}
-              onSend={sendDraft}
-            />
-          </>
+          <Composer
+            inputRef={inputRef}
+            brandId={brand.id}
+            conversation={messages}
+            onSend={() => runAction((services) => sendDraft(services, brand.id))}
+          />
         )}
       </View>
-      {sheet?.name === 'aiNotice' && <AiNoticeSheet onAgree={sheet.onAgree} onClose={closeSheet} />}
-      {sheet?.name === 'renewal' && <RenewalSheet onClose={closeSheet} />}
+      {sheet === 'aiNotice' && <AiNoticeSheet onClose={closeSheet} />}
+      {sheet === 'renewal' && <RenewalSheet onClose={closeSheet} />}
       {reportedReply && (
         <ReportSheet reply={reportedReply} onClose={() => setReportedReply(null)} />
       )}

@@ -16,7 +16,7 @@ import {
   buildReply,
   buildSecondBrand,
 } from '@test/factories'
-import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
+import { buildErrorResponse, buildGenerateResponse, REPLY_TEXT } from '@test/fakes/apiServer'
 import { openTab, pressButton, pressRadio, restartApp } from '@test/renderApp'
 
 const CARD = buildGeneratedCard()
@@ -48,7 +48,8 @@ describe('acceptance check 2: generation and quota', () => {
   })
 
   it('shows 2 left on the meter', async () => {
-    await renderChat({ quota: buildQuota({ used: 0 }) })
+    const { api } = await renderChat({ quota: buildQuota({ used: 0 }) })
+    api.server.respondOnce('/generate', buildGenerateResponse({ quota: buildQuota({ used: 1 }) }))
 
     await submitPrompt()
     await openTab('Home')
@@ -83,13 +84,12 @@ describe('acceptance check 10: offline chat', () => {
 describe('AI notice', () => {
   const preferences = buildPreferences({ aiConsentAt: null })
 
-  it('names the content and the billing fields of the request', async () => {
+  it('says what the AI receives', async () => {
     await renderChat({ preferences })
 
     await submitPrompt()
 
-    expect(screen.getByText(/brand profile.*20 messages.*latest cards.*template/)).toBeOnTheScreen()
-    expect(screen.getByText(/plan, purchase date and time zone/)).toBeOnTheScreen()
+    expect(screen.getByText(/^Your brand, this chat and any card you attach/)).toBeOnTheScreen()
   })
 
   it('sends nothing and keeps the prompt when the user declines', async () => {

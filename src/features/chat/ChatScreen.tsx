@@ -34,7 +34,7 @@ export function ChatScreen(): ReactElement | null {
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.remainingCount}
             >
-              {isLocked ? '· AI locked' : `· ${formatCount(remainingCount, 'card')} left`}
+              {isLocked ? '· AI locked' : `· ${formatCount(remainingCount, 'AI card')} left`}
             </Text>
           </>
         }

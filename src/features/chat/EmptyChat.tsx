@@ -2,32 +2,28 @@ import { useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { CoverFan } from '@/components/cards'
-import { EmptyState, Icon, ListGroup, ListItem } from '@/components/ui'
-import type { BrandProfile } from '@/domain/brands/brand'
-import { STARTER_PROMPTS } from '@/domain/chat/starterPrompts'
-import { useDraftField } from '@/store/state/draftStore'
+import { EmptyState } from '@/components/ui'
+import type { Draft } from '@/domain/chat/draft'
 import { spacing } from '@/theme'
 
 /** In less height, as on a small phone or above the keyboard, the illustration and hint are hidden. */
 const MIN_FULL_LAYOUT_HEIGHTS = { withPrompts: 460, withoutPrompts: 240 }
 
 interface EmptyChatProps {
-  brand: BrandProfile
   isLocked: boolean
-  onSelectPrompt: (text: string) => void
+  task: Draft['task']
+  starterPrompts: ReactElement | null
 }
 
-export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): ReactElement {
+export function EmptyChat(props: EmptyChatProps): ReactElement {
+  const { starterPrompts } = props
   const [height, setHeight] = useState(Infinity)
-  const isPrefilled = useDraftField(brand.id, 'prefilledText') !== ''
-  const hasPrompts = !isLocked && !isPrefilled
-  const isCompact = height < MIN_FULL_LAYOUT_HEIGHTS[hasPrompts ? 'withPrompts' : 'withoutPrompts']
+  const isCompact =
+    height < MIN_FULL_LAYOUT_HEIGHTS[starterPrompts ? 'withPrompts' : 'withoutPrompts']
   const illustration = !isCompact && (
     <CoverFan icons={['zap', 'message-circle', 'film']} coverWidth={64} />
   )
-  const hint = isPrefilled
-    ? 'Add your own details, or send it as it is.'
-    : 'Type your idea, or try one of these.'
+  const { title, hint } = getHeading(props)
 
   return (
     <ScrollView
@@ -39,24 +35,33 @@ export function EmptyChat({ brand, isLocked, onSelectPrompt }: EmptyChatProps): 
     >
       <EmptyState
         illustration={illustration}
-        title={isLocked ? 'No messages yet' : 'What’s your next video?'}
-        message={isLocked || isCompact ? undefined : hint}
+        title={title}
+        message={isCompact ? undefined : hint}
         style={isCompact && styles.compactHeading}
       />
-      {hasPrompts && (
-        <ListGroup>
-          {STARTER_PROMPTS[brand.sector].map((text) => (
-            <ListItem
-              key={text}
-              title={text}
-              trailing={<Icon name="arrow-down-left" size={18} color="accent" />}
-              onPress={() => onSelectPrompt(text)}
-            />
-          ))}
-        </ListGroup>
-      )}
+      {starterPrompts}
     </ScrollView>
   )
+}
+
+function getHeading({ isLocked, task, starterPrompts }: EmptyChatProps): {
+  title: string
+  hint?: string
+} {
+  if (isLocked) return { title: 'No messages yet' }
+  switch (task?.type) {
+    case 'ideas':
+      return { title: 'A month of ideas', hint: 'Get up to 12, then choose which to write.' }
+    case 'revision':
+      return { title: 'Let’s work on this card', hint: 'You see every change before it’s saved.' }
+    case undefined:
+      return {
+        title: 'What’s your next video?',
+        hint: starterPrompts
+          ? 'Type your idea, or try one of these.'
+          : 'Add your own details, or send it as it is.',
+      }
+  }
 }
 
 const styles = StyleSheet.create({

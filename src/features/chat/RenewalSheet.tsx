@@ -12,9 +12,12 @@ interface RenewalSheetProps {
 
 /** What a Pro user sees at zero quota, instead of the Paywall. */
 export function RenewalSheet({ onClose }: RenewalSheetProps): ReactElement {
-  const { limit, renewsAt } = useQuota()
+  const { limit, renewsAt, proEndsAt } = useQuota()
   const createCard = useCreateCard()
   const now = useNow()
+  const nextEvent = proEndsAt
+    ? `Pro ends on ${formatLongDate(proEndsAt, now)}`
+    : `They renew on ${formatLongDate(renewsAt, now)}`
 
   function startManualCard(): void {
     onClose()
@@ -24,7 +27,7 @@ export function RenewalSheet({ onClose }: RenewalSheetProps): ReactElement {
   return (
     <ConfirmSheet
       title={`All ${limit} AI cards used`}
-      message={`They renew on ${formatLongDate(renewsAt, now)}. Until then you can write as many cards yourself as you like.`}
+      message={`${nextEvent}. You can write as many cards yourself as you like.`}
       confirmLabel="Write one myself"
       cancelLabel="Not now"
       onConfirm={startManualCard}

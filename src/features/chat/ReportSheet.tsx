@@ -31,7 +31,7 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
   return (
     <ConfirmSheet
       title="Report this reply?"
-      message="If it’s offensive or harmful, we want to know. The reply, its cards and your account ID are emailed to Hookline support. Your own messages aren’t."
+      message="If it’s offensive or harmful, we want to know. The reply, its cards or ideas and your account ID are emailed to Hookline support. Your own messages aren’t."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}
       loading={report.isPending}
       error={report.error ? describeRequestError(report.error, now) : undefined}

@@ -1,15 +1,25 @@
 import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native'
-import { useEffect, type RefObject } from 'react'
+import { useEffect, useState, type RefObject } from 'react'
 import type { TextInput } from 'react-native'
 
 import { findTemplate } from '@/domain/templates'
 import type { TabParamList, TabScreenProps } from '@/navigation/routes'
-import { prefillDraft } from '@/store/state/draftStore'
+import { getDraft, prefillDraft } from '@/store/state/draftStore'
+
+interface ChatParams {
+  /** The user chose New chat and has not sent anything since. */
+  isNewChat: boolean
+}
 
 /** Applies the route's params and then clears them, so that the same ones can be passed again. */
-export function useChatParams(brandId: string, inputRef: RefObject<TextInput | null>): void {
+export function useChatParams(
+  brandId: string,
+  messageCount: number,
+  inputRef: RefObject<TextInput | null>,
+): ChatParams {
   const navigation = useNavigation<NavigationProp<TabParamList, 'Chat'>>()
   const { templateId, shouldFocusInput } = useRoute<TabScreenProps<'Chat'>['route']>().params ?? {}
+  const [newChatMessageCount, setNewChatMessageCount] = useState<number | null>(null)
 
   useEffect(() => {
     const template = findTemplate(templateId ?? null)
@@ -22,9 +32,13 @@ export function useChatParams(brandId: string, inputRef: RefObject<TextInput | n
     if (!shouldFocusInput) return undefined
     // The input cannot take focus until the tab's native view is attached, one frame later.
     const frame = requestAnimationFrame(() => {
+      if (getDraft(brandId).text === '') prefillDraft(brandId, { text: '' })
+      setNewChatMessageCount(messageCount)
       inputRef.current?.focus()
       navigation.setParams({ shouldFocusInput: undefined })
     })
     return () => cancelAnimationFrame(frame)
-  }, [shouldFocusInput, inputRef, navigation])
+  }, [shouldFocusInput, brandId, messageCount, inputRef, navigation])
+
+  return { isNewChat: newChatMessageCount === messageCount }
 }

@@ -1,103 +1,77 @@
 import { useNavigation } from '@react-navigation/native'
-import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
 import { AccessibilityInfo, Keyboard } from 'react-native'
 
-import type { Prompt } from '@/domain/chat/conversation'
-import { clampCardCount, isValidPromptText } from '@/domain/chat/draft'
-import type { ChatMessage, SendFailure } from '@/domain/chat/message'
-import { findTemplate } from '@/domain/templates'
+import { showToast } from '@/components/ui'
 import { useOpenSignIn } from '@/features/auth'
 import { useAccess } from '@/hooks/useAccess'
-import { useBrands } from '@/hooks/useBrands'
 import type { Services } from '@/services/services'
 import { useServices } from '@/services/ServicesContext'
-import { getDraft, resetDraft } from '@/store/state/draftStore'
-import { deleteMessage, isMessageFailed } from '@/store/state/messageStore'
+import { setPendingAction } from '@/store/state/pendingActionStore'
 import { getQuotaSummary } from '@/store/state/quotaStore'
-import { sendPrompt } from '@/store/use-cases/sendPrompt'
+import type { SendResult, StopReason } from '@/store/use-cases/sendFlow'
 
-import { useSendGuards, type GuardSheet } from './useSendGuards'
+export const OFFLINE_MESSAGE = 'No connection, AI unavailable'
+
+type SendAction = (services: Services) => Promise<SendResult>
+type StopHandler = (reason: StopReason, resume: () => void) => void
+
+export type RunSendAction = (action: SendAction) => void
 
 interface SendFlow {
-  sendDraft: () => void
-  retryMessage: (message: ChatMessage) => void
-  sheet: GuardSheet | null
+  runAction: RunSendAction
+  sheet: 'aiNotice' | 'renewal' | null
   closeSheet: () => void
 }
 
-/** Sends and retries a brand's prompts. The draft stays in the input until every guard passes. */
-export function useSendFlow(brandId: string): SendFlow {
+/** Runs an action that sends prompts, shows what stopped it, and resumes it once that is resolved. */
+export function useSendFlow(): SendFlow {
   const services = useServices()
   const navigation = useNavigation()
-  const { openPaywall, runWithAccess } = useAccess()
+  const { openPaywall } = useAccess()
   const openSignIn = useOpenSignIn()
-  const brands = useBrands()
-  const { runWithQuota, runWithConsentAndSession, showQuotaExhausted, sheet, closeSheet } =
-    useSendGuards()
+  const [sheet, setSheet] = useState<SendFlow['sheet']>(null)
 
-  function showResult(failure: SendFailure | null, retryPrompt: () => void): void {
-    // The result must not interrupt another screen. A failure also shows under its message.
+  function showStopReason(reason: StopReason, resume: () => void): void {
+    // A late failure must not interrupt another screen. Every failure also shows under its prompt.
     if (!navigation.isFocused()) return
+    const isFreePlan = getQuotaSummary().plan === 'none'
 
-    if (failure === null) {
-      AccessibilityInfo.announceForAccessibility('Reply received')
-    } else if (failure.reason === 'unauthorized') {
-      openSignIn(retryPrompt)
-    } else if (failure.reason === 'quotaExhausted') {
-      showQuotaExhausted(retryPrompt)
-    } else if (failure.reason === 'rateLimited' && getQuotaSummary().plan === 'none') {
-      openPaywall('upgrade', retryPrompt)
+    switch (reason) {
+      case 'replyPending':
+        return showToast({ message: 'Wait for the current reply first' })
+      case 'offline':
+        return showToast({ message: OFFLINE_MESSAGE, tone: 'warning' })
+      case 'brandLocked':
+        return openPaywall('brandGeneration', resume)
+      case 'templateLocked':
+        return openPaywall('template', resume)
+      case 'quotaExhausted':
+        return isFreePlan ? openPaywall('quota', resume) : setSheet('renewal')
+      case 'rateLimited':
+      case 'replyLimit':
+        return isFreePlan ? openPaywall('upgrade', resume) : undefined
+      case 'consentMissing':
+        setPendingAction(resume)
+        return setSheet('aiNotice')
+      case 'unauthorized':
+        return openSignIn(resume)
     }
   }
 
-  function submitDraft(): void {
-    const { text, templateId, cardCount, targetDurationSec } = getDraft(brandId)
-    // After the first tap of a double tap, `text` is empty.
-    if (!isValidPromptText(text)) return
-
-    const { remainingCount } = getQuotaSummary()
-    const options = { cardCount: clampCardCount(cardCount, remainingCount), targetDurationSec }
-    resetDraft(brandId)
-    submitPrompt(services, { id: randomUUID(), brandId, text, templateId, options }, showResult)
-  }
-
-  function sendDraft(): void {
+  function runAction(action: SendAction): void {
     Keyboard.dismiss()
-    const proOnly = findTemplate(getDraft(brandId).templateId)?.proOnly ?? false
-    runWithAccess({ feature: 'template', proOnly }, () =>
-      runWithQuota(() => runWithConsentAndSession(submitDraft)),
-    )
+    startAction(services, action, showStopReason)
   }
 
-  function resubmitMessage(message: ChatMessage, requestId: string): void {
-    // After the first tap of a double tap, the stored message is pending or deleted.
-    if (!isMessageFailed(message.id)) return
-
-    submitPrompt(services, { ...message, id: requestId }, showResult)
-    if (requestId !== message.id) deleteMessage(message.id)
-  }
-
-  function retryMessage(message: ChatMessage): void {
-    if (message.failure?.reason === 'requestIdConflict') {
-      runWithAccess({ feature: 'brandGeneration', brandId, brands }, () =>
-        runWithConsentAndSession(() => resubmitMessage(message, randomUUID())),
-      )
-    } else {
-      // No quota or plan check applies, because the server may have charged this request already.
-      runWithConsentAndSession(() => resubmitMessage(message, message.id))
-    }
-  }
-
-  return { sendDraft, retryMessage, sheet, closeSheet }
+  return { runAction, sheet, closeSheet: () => setSheet(null) }
 }
 
 // Declared at module level, because the React Compiler skips a hook with a recursive function.
-function submitPrompt(
-  services: Services,
-  prompt: Prompt,
-  onResult: (failure: SendFailure | null, retryPrompt: () => void) => void,
-): void {
-  sendPrompt(services, prompt)
-    .then((failure) => onResult(failure, () => submitPrompt(services, prompt, onResult)))
-    .catch(services.reportError)
+function startAction(services: Services, action: SendAction, onStop: StopHandler): void {
+  action(services).then((result) => {
+    if (result.status === 'answered') AccessibilityInfo.announceForAccessibility('Reply received')
+    if (result.status === 'stopped')
+      onStop(result.reason, () => startAction(services, result.resume, onStop))
+  }, services.reportError)
 }

@@ -6,7 +6,7 @@ import { createUnavailableBillingService } from '@/services/device/billing'
 import type { FakeBillingState } from '@dev/fakes/billing'
 import { buildProEntitlement } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { navigateTo, pressButton, renderApp } from '@test/renderApp'
+import { advanceTime, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
 async function renderPaywall(
   reason: PaywallReason = 'upgrade',
@@ -133,5 +133,18 @@ describe('Restore purchases', () => {
     await pressButton('Restore purchases')
 
     expect(await screen.findByText(/^Couldn’t restore your purchases/)).toBeOnTheScreen()
+  })
+})
+
+describe('an unanswered price request', () => {
+  it('offers Retry after 15 seconds', async () => {
+    const { billing } = await renderApp()
+    jest.spyOn(billing, 'getProducts').mockReturnValueOnce(new Promise(() => {}))
+    await navigateTo('Paywall', { reason: 'upgrade' })
+    await advanceTime(15_000)
+
+    await pressButton('Retry')
+
+    expect(await screen.findByRole('radio', { name: /^Monthly/ })).toBeOnTheScreen()
   })
 })

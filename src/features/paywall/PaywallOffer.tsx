@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -7,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button, IconButton } from '@/components/ui'
 import type { PaywallReason } from '@/domain/billing/access'
 import type { PaidPlan } from '@/domain/billing/entitlement'
-import { useServices } from '@/services/ServicesContext'
 import { coverGradients, spacing } from '@/theme'
 
 import { BenefitList } from './BenefitList'
@@ -16,6 +14,7 @@ import { PaywallFooter } from './PaywallFooter'
 import { PaywallHeader } from './PaywallHeader'
 import { PlanList } from './PlanList'
 import { useIsShortWindow } from './useIsShortWindow'
+import { useProducts } from './useProducts'
 import { usePurchase } from './usePurchase'
 
 /** What the Paywall shows to a user without Pro. */
@@ -24,15 +23,9 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
   const insets = useSafeAreaInsets()
   // On a short screen the list would push the prices out of view.
   const areBenefitsBelowPlans = useIsShortWindow()
-  const { billing } = useServices()
   const purchase = usePurchase()
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>('monthly')
-  // A purchase changes trial eligibility, so the products are not cached between visits.
-  const productsQuery = useQuery({
-    queryKey: ['products'],
-    queryFn: () => billing.getProducts(),
-    gcTime: 0,
-  })
+  const productsQuery = useProducts()
   const products = productsQuery.data ?? []
   const selectedProduct = products.find(({ plan }) => plan === preferredPlan) ?? products[0]
   const isRequestPending = purchase.pendingRequest !== null

@@ -1,10 +1,10 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native'
 import { StatusBar } from 'expo-status-bar'
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { Screen } from '@/components/layout'
 import type { RootScreenProps } from '@/navigation/routes'
-import { setPaywallAction, usePaywallStore } from '@/store/state/paywallStore'
+import { usePendingAction } from '@/store/state/pendingActionStore'
 
 import { PaywallOffer } from './PaywallOffer'
 import { PaywallSuccess } from './PaywallSuccess'
@@ -13,13 +13,7 @@ import { useSubscription } from './useSubscription'
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
   const isFocused = useIsFocused()
   const subscription = useSubscription()
-  const pendingAction = usePaywallStore((state) => state.pendingAction)
-
-  // A later visit through a deep link must not run the action of this one.
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => setPaywallAction(null)),
-    [navigation],
-  )
+  const pendingAction = usePendingAction()
 
   // After a purchase, Continue and Android's back button both close the Paywall, then run the action.
   usePreventRemove(subscription.isActive, ({ data }) => {

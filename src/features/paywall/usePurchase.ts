@@ -8,7 +8,7 @@ import { setEntitlement } from '@/store/state/entitlementStore'
 
 import { APP_STORE } from './appStore'
 
-export interface PurchaseNotice {
+interface PurchaseNotice {
   tone: 'info' | 'danger'
   message: string
 }
@@ -26,6 +26,8 @@ const NOTICES = {
   },
 } as const satisfies Record<string, PurchaseNotice>
 
+type Outcome = 'unlocked' | keyof typeof NOTICES
+
 type BillingRequest = { type: 'purchase'; plan: PaidPlan } | { type: 'restore' }
 
 export interface Purchase {
@@ -42,34 +44,32 @@ export function usePurchase(): Purchase {
   const { mutate, data, variables, isPending, isError } = useMutation({
     mutationFn: (request: BillingRequest) =>
       request.type === 'purchase' ? purchasePlan(billing, request.plan) : restorePurchases(billing),
-    onSuccess: (notice) => {
-      if (notice === null) triggerHaptic('success')
+    onSuccess: (result) => {
+      if (result === 'unlocked') triggerHaptic('success')
     },
     onError: (error) => reportError(error),
   })
-  const errorNotice = variables?.type === 'restore' ? NOTICES.restoreFailed : NOTICES.purchaseFailed
+  const errorOutcome = variables?.type === 'restore' ? 'restoreFailed' : 'purchaseFailed'
+  const outcome = isError ? errorOutcome : data
 
   return {
     purchasePlan: (plan) => mutate({ type: 'purchase', plan }),
     restorePurchases: () => mutate({ type: 'restore' }),
     pendingRequest: isPending ? variables.type : null,
-    hasUnlockedPro: data === null,
-    notice: isError ? errorNotice : (data ?? null),
+    hasUnlockedPro: outcome === 'unlocked',
+    notice: outcome === undefined || outcome === 'unlocked' ? null : NOTICES[outcome],
   }
 }
 
-async function purchasePlan(
-  billing: BillingService,
-  plan: PaidPlan,
-): Promise<PurchaseNotice | null> {
+async function purchasePlan(billing: BillingService, plan: PaidPlan): Promise<Outcome> {
   const result = await billing.purchase(plan)
-  if (result.status === 'cancelled') return NOTICES.cancelled
+  if (result.status === 'cancelled') return 'cancelled'
   setEntitlement(result.entitlement)
-  return null
+  return 'unlocked'
 }
 
-async function restorePurchases(billing: BillingService): Promise<PurchaseNotice | null> {
+async function restorePurchases(billing: BillingService): Promise<Outcome> {
   const entitlement = await billing.restore()
   setEntitlement(entitlement)
-  return isProActive(entitlement, new Date()) ? null : NOTICES.nothingToRestore
+  return isProActive(entitlement, new Date()) ? 'unlocked' : 'nothingToRestore'
 }

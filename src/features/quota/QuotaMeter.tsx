@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button, ProgressBar, Surface, Text } from '@/components/ui'
 import type { Plan } from '@/domain/billing/entitlement'
-import { isClockBehind, isUsageCurrent } from '@/domain/chat/quota'
+import { findCurrentQuota, isClockBehind } from '@/domain/chat/quota'
 import { useAccess } from '@/hooks/useAccess'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
-import { formatLongDate, formatShortDate, formatTime } from '@/services/locale'
+import { formatShortDate, formatTime } from '@/services/locale'
 import { useQuotaStore } from '@/store/state/quotaStore'
-import { useSessionStore } from '@/store/state/sessionStore'
 import { spacing } from '@/theme'
 
 import { useQuota } from './useQuota'
@@ -18,18 +17,28 @@ import { useQuota } from './useQuota'
 const MAX_SEGMENT_COUNT = 10
 
 export function QuotaMeter(): ReactElement {
-  const { plan, limit, remainingCount, renewsAt } = useQuota()
+  const { plan, limit, remainingCount, renewsAt, proEndsAt } = useQuota()
   const { openPaywall } = useAccess()
   const now = useNow()
   const staleSyncTime = useStaleSyncTime(plan, now)
   const isFree = plan === 'none'
+  const renewalText = `${isFree ? 'Resets' : 'Renews'} ${formatShortDate(renewsAt, now)}`
 
   return (
     <Surface style={styles.meter}>
-      <View style={styles.titleRow}>
-        <Text variant="subheadStrong" style={styles.title}>
-          {`${remainingCount} of ${limit} AI cards left this month`}
+      <View style={styles.textRow}>
+        <Text variant="footnoteStrong">{`${remainingCount} of ${limit} AI cards left this month`}</Text>
+        <Text variant="footnote" color="textSecondary">
+          {proEndsAt ? `Pro ends ${formatShortDate(proEndsAt, now)}` : renewalText}
         </Text>
+      </View>
+      <View style={styles.barRow}>
+        <ProgressBar
+          label="AI cards left"
+          progress={remainingCount / limit}
+          segmentCount={limit <= MAX_SEGMENT_COUNT ? limit : 1}
+          style={styles.bar}
+        />
         {isFree && (
           <Button
             label="Get more"
@@ -40,43 +49,33 @@ export function QuotaMeter(): ReactElement {
           />
         )}
       </View>
-      <ProgressBar
-        label="AI cards left"
-        progress={remainingCount / limit}
-        segmentCount={limit <= MAX_SEGMENT_COUNT ? limit : 1}
-      />
-      <View style={styles.detailRow}>
+      {staleSyncTime && (
         <Text variant="footnote" color="textSecondary">
-          {`${isFree ? 'Resets' : 'Renews'} on ${formatLongDate(renewsAt, now)}`}
+          {`As of ${formatShortDate(staleSyncTime, now)}, ${formatTime(staleSyncTime)}`}
         </Text>
-        {staleSyncTime && (
-          <Text variant="footnote" color="textSecondary">
-            {`As of ${formatShortDate(staleSyncTime, now)}, ${formatTime(staleSyncTime)}`}
-          </Text>
-        )}
-      </View>
+      )}
     </Surface>
   )
 }
 
 /** Returns the time of the last sync when the cached quota may be out of date, or else `null`. */
 function useStaleSyncTime(plan: Plan, now: Date): Date | null {
-  const { quota, hasSyncError } = useQuotaStore()
+  const { quota: cachedQuota, hasSyncError } = useQuotaStore()
   const isOnline = useIsOnline()
-  const isSignedIn = useSessionStore((state) => state.account !== null)
+  const quota = findCurrentQuota(cachedQuota, plan, now)
 
-  if (quota === null || !isUsageCurrent(quota, plan, now)) return null
-  const isStale = !isOnline || !isSignedIn || hasSyncError || isClockBehind(quota, now)
+  if (quota === null) return null
+  const isStale = !isOnline || hasSyncError || isClockBehind(quota, now)
   return isStale ? new Date(quota.syncedAt) : null
 }
 
 const styles = StyleSheet.create({
-  meter: { gap: 10 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  meter: { gap: spacing.sm, paddingVertical: spacing.md },
+  barRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  bar: { flex: 1 },
   // The touch target extends into the card's padding, so the row stays as high as its text.
   action: { marginVertical: -spacing.md, marginRight: -spacing.xs },
-  detailRow: {
+  textRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

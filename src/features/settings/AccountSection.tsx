@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 
 import { ListItem, showToast } from '@/components/ui'
-import { useShowError } from '@/hooks/useShowError'
 import { useServices } from '@/services/ServicesContext'
-import { signOut, useSessionStore } from '@/store/state/sessionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
+import { signOut } from '@/store/use-cases/session'
 
 import { DeleteAccountItem } from './DeleteAccountItem'
 import { SettingsSection } from './SettingsSection'
@@ -13,13 +12,12 @@ import { SettingsSection } from './SettingsSection'
 export function AccountSection(): ReactElement {
   const navigation = useNavigation()
   const services = useServices()
-  const showError = useShowError()
   const account = useSessionStore((state) => state.account)
-  const signOutMutation = useMutation({
-    mutationFn: () => signOut(services),
-    onSuccess: () => showToast({ message: 'Signed out. Your cards are still here.' }),
-    onError: (error) => showError('Couldn’t sign you out. Try again.', error),
-  })
+
+  async function signOutWithToast(): Promise<void> {
+    await signOut(services)
+    showToast({ message: 'Signed out. Your cards are still here.' })
+  }
 
   if (account === null) {
     return (
@@ -40,8 +38,7 @@ export function AccountSection(): ReactElement {
         title="Sign out"
         icon="log-out"
         variant="accent"
-        loading={signOutMutation.isPending}
-        onPress={() => signOutMutation.mutate()}
+        onPress={() => void signOutWithToast()}
       />
       <DeleteAccountItem />
     </SettingsSection>

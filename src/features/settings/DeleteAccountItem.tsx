@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react'
 
 import { Banner, ConfirmSheet, ListItem, showToast } from '@/components/ui'
 import { APP_STORE } from '@/features/paywall'
+import { hasUnknownOutcome } from '@/services/api/apiError'
 import { describeRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
-import { deleteAccount, useSessionStore } from '@/store/state/sessionStore'
+import { useSessionStore } from '@/store/state/sessionStore'
+import { deleteAccount } from '@/store/use-cases/session'
 
 export function DeleteAccountItem(): ReactElement {
   const services = useServices()
@@ -57,5 +59,8 @@ export function DeleteAccountItem(): ReactElement {
 }
 
 function formatFailure(error: Error): string {
-  return `Your account wasn’t deleted. ${describeRequestError(error, new Date())}`
+  const outcome = hasUnknownOutcome(error)
+    ? 'We couldn’t confirm that your account was deleted.'
+    : 'Your account wasn’t deleted.'
+  return `${outcome} ${describeRequestError(error, new Date())}`
 }

@@ -39,15 +39,15 @@ export function PrivacyScreen(): ReactElement {
           />
           <ListItem
             alignTop
-            title="When you ask for AI cards"
-            subtitle="The brand’s profile, the last 20 messages of its chat with the latest cards, and your choice of template, length and number of cards. Our server stores none of this text. It passes it to an AI model, which another company may run."
+            title="When you use AI"
+            subtitle="The brand’s profile with its prices, hours and links, the last 20 messages of its chat with their cards and ideas, your options, and any card you attach. Never your notes or the rest of your Library. Our server stores none of this text. It passes it to an AI model, which another company may run."
             icon="zap"
             iconColor="violet"
           />
           <ListItem
             alignTop
             title="When you report a reply"
-            subtitle="That reply and its cards, which are emailed to our support team with your account ID."
+            subtitle="That reply and its cards or ideas, which are emailed to our support team with your account ID."
             icon="flag"
             iconColor="orange"
           />
@@ -59,7 +59,7 @@ export function PrivacyScreen(): ReactElement {
           <ListItem
             alignTop
             title="Your account"
-            subtitle="Your email address, sign-ins, billing day and how many AI cards you have used. Delete account, in Settings, erases them all."
+            subtitle="Your email address, sign-ins, purchase date and how many AI cards you have used. Delete account, in Settings, erases them all."
             icon="server"
             iconColor="green"
           />

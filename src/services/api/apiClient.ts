@@ -3,8 +3,8 @@ import type { ZodType } from 'zod'
 
 import type { Unsubscribe } from '@/services/unsubscribe'
 
-import { hasErrorCode } from './apiError'
 import type { ApiSchemas, QuotaParams } from './apiTypes'
+import { buildAuthorizationHeader, getRequestToken } from './httpClient'
 import {
   emptyResponseSchema,
   generateResponseSchema,
@@ -13,31 +13,32 @@ import {
 } from './responseSchemas'
 import { sendRequest, type RequestConfig } from './sendRequest'
 
+type UnauthorizedListener = (rejectedToken: string | null) => Promise<void>
+
 /** The server's routes. A failed request rejects with an `ApiError`. */
 export interface ApiClient {
   requestCode: (body: ApiSchemas['RequestCodeRequest']) => Promise<void>
   verifyCode: (body: ApiSchemas['VerifyRequest']) => Promise<ApiSchemas['Session']>
-  signOut: () => Promise<void>
+  signOut: (token: string) => Promise<void>
   deleteAccount: () => Promise<void>
   getQuota: (params: QuotaParams) => Promise<ApiSchemas['Quota']>
   generateCards: (body: ApiSchemas['GenerateRequest']) => Promise<ApiSchemas['GenerateResponse']>
   reportReply: (body: ApiSchemas['ReportRequest']) => Promise<void>
-  /** Calls `listener` on each 401 response, before the request rejects. */
-  subscribeToUnauthorized: (listener: () => void) => Unsubscribe
+  /** Awaits `listener` on each 401 response, before the request rejects. */
+  subscribeToUnauthorized: (listener: UnauthorizedListener) => Unsubscribe
 }
 
 export function createApiClient(httpClient: AxiosInstance): ApiClient {
-  const unauthorizedListeners = new Set<() => void>()
+  const unauthorizedListeners = new Set<UnauthorizedListener>()
 
-  async function requestJson<Body>(config: RequestConfig, schema: ZodType<Body>): Promise<Body> {
-    try {
-      return await sendRequest(httpClient, config, schema)
-    } catch (error) {
-      if (hasErrorCode(error, 'unauthorized')) {
-        unauthorizedListeners.forEach((listener) => listener())
-      }
-      throw error
-    }
+  httpClient.interceptors.response.use(async (response) => {
+    if (response.status !== 401) return response
+    for (const listener of unauthorizedListeners) await listener(getRequestToken(response))
+    return response
+  })
+
+  function requestJson<Body>(config: RequestConfig, schema: ZodType<Body>): Promise<Body> {
+    return sendRequest(httpClient, config, schema)
   }
 
   async function requestNoContent(config: RequestConfig): Promise<void> {
@@ -48,7 +49,12 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
     requestCode: (data) => requestNoContent({ method: 'POST', url: '/auth/request-code', data }),
     verifyCode: (data) =>
       requestJson({ method: 'POST', url: '/auth/verify', data }, sessionResponseSchema),
-    signOut: () => requestNoContent({ method: 'POST', url: '/auth/sign-out' }),
+    signOut: (token) =>
+      requestNoContent({
+        method: 'POST',
+        url: '/auth/sign-out',
+        headers: buildAuthorizationHeader(token),
+      }),
     deleteAccount: () => requestNoContent({ method: 'DELETE', url: '/account' }),
     getQuota: (params) =>
       requestJson({ method: 'GET', url: '/quota', params }, quotaResponseSchema),

@@ -25,3 +25,17 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code
 }
+
+/** A proxy's own 5xx response is an `internal_error`, and a database can fail after a commit. */
+const UNKNOWN_OUTCOME_CODES: readonly ApiErrorCode[] = [
+  'database_unavailable',
+  'internal_error',
+  'invalid_response',
+  'network_error',
+  'request_timeout',
+]
+
+/** Whether the server may have completed the request although it failed here. */
+export function hasUnknownOutcome(error: unknown): boolean {
+  return error instanceof ApiError && UNKNOWN_OUTCOME_CODES.includes(error.code)
+}

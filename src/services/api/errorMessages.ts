@@ -28,7 +28,7 @@ export function describeRateLimit(retryAt: Date | undefined, now: Date): string 
   return `Too many requests. Try again ${formatRetryTime(retryAt, now)}.`
 }
 
-function formatRetryTime(retryAt: Date | undefined, now: Date): string {
+export function formatRetryTime(retryAt: Date | undefined, now: Date): string {
   if (retryAt === undefined) return 'in a few minutes'
   if (retryAt <= now) return 'now'
 

@@ -9,6 +9,7 @@ import { NOW } from '@test/clock'
 import {
   buildBrand,
   buildGeneratedCard,
+  buildIdeas,
   buildMessage,
   buildPreview,
   buildProEntitlement,
@@ -41,6 +42,7 @@ describe('buildGenerateRequest', () => {
       'tone',
       'sector',
       'outputLanguage',
+      'businessDetails',
     ])
   })
 
@@ -69,13 +71,36 @@ describe('buildGenerateRequest', () => {
     ])
   })
 
+  it('names every earlier card and idea by title', () => {
+    const ideaReply = buildReply({ cards: [], ideas: buildIdeas(2) })
+
+    const { messages } = buildGenerateRequest(PROMPT, buildBrand(), [
+      buildReply(),
+      ideaReply,
+      buildReply(),
+    ])
+
+    expect(messages.flatMap(({ titles = [] }) => titles)).toEqual([
+      'Three fringe mistakes',
+      'Idea 1',
+      'Idea 2',
+    ])
+  })
+
   it('matches the OpenAPI schema for any stored brand and history', () => {
     const requestSchema = loadGenerateRequestSchema()
     const text = fc
       .tuple(fc.string({ unit: 'binary', maxLength: 3 }), fc.constantFrom(0, 1, 1, 100, 5000))
       .map(([unit, count]) => unit.repeat(count))
     const brand = fc
-      .record({ name: text, description: text, audience: text, tone: text, outputLanguage: text })
+      .record({
+        name: text,
+        description: text,
+        audience: text,
+        tone: text,
+        outputLanguage: text,
+        businessDetails: text,
+      })
       .map(buildBrand)
     const preview = fc
       .record(
@@ -84,7 +109,11 @@ describe('buildGenerateRequest', () => {
       )
       .map(buildPreview)
     const reply = fc.record({ text, cards: fc.array(preview, { maxLength: 5 }) }).map(buildReply)
-    const prompt = fc.record({ text, templateId: fc.option(text) }).map(buildMessage)
+    const task = fc.option(
+      preview.map((card) => ({ type: 'revision' as const, card })),
+      { nil: undefined },
+    )
+    const prompt = fc.record({ text, templateId: fc.option(text), task }).map(buildMessage)
 
     fc.assert(
       fc.property(prompt, brand, fc.array(reply), (...input) => {

@@ -3,11 +3,17 @@ import { getCalendars } from 'expo-localization'
 import { getActivePlan, type Entitlement, type Plan } from '@/domain/billing/entitlement'
 import { BRAND_LIMITS, type BrandProfile } from '@/domain/brands/brand'
 import { DEFAULT_LANGUAGE_NAME } from '@/domain/brands/languages'
-import { MAX_MESSAGE_LENGTH, type ChatMessage } from '@/domain/chat/message'
+import { CARD_LIMITS, type CardContent } from '@/domain/cards/card'
+import {
+  MAX_CARDS_PER_REPLY,
+  MAX_MESSAGE_LENGTH,
+  type ChatMessage,
+  type Idea,
+} from '@/domain/chat/message'
 import { truncateText } from '@/domain/text'
 
 import type { ApiSchemas, QuotaParams } from './apiTypes'
-import { generatedCardSchema, MAX_CARDS_PER_REPLY } from './responseSchemas'
+import { cardTextSchema, hashtagSchema, MAX_FORMAT_LENGTH, MAX_IDEA_COUNT } from './responseSchemas'
 
 // Stored records have no length limits and can come from an edited backup, so every builder
 // reduces its input to what the server accepts.
@@ -52,9 +58,11 @@ export function buildGenerateRequest(
       role: message.role,
       text: sanitizeRequiredText(message.text, MAX_MESSAGE_LENGTH),
       cards: index === latestCardsIndex ? getValidCards(message) : undefined,
+      titles: index === latestCardsIndex ? undefined : getTitles(message),
     })),
     templateId: sanitizeText(prompt.templateId ?? '', MAX_TEMPLATE_ID_LENGTH) || null,
     ...prompt.options,
+    ...buildTaskFields(prompt),
   }
 }
 
@@ -62,6 +70,7 @@ export function buildReportRequest(reply: ChatMessage): ApiSchemas['ReportReques
   return {
     reply: sanitizeRequiredText(reply.text, MAX_MESSAGE_LENGTH),
     cards: getValidCards(reply),
+    ideas: reply.ideas?.slice(0, MAX_IDEA_COUNT).map(buildIdea),
   }
 }
 
@@ -74,12 +83,50 @@ function buildBrandFields(brand: BrandProfile): ApiSchemas['Brand'] {
     sector: brand.sector,
     outputLanguage:
       sanitizeText(brand.outputLanguage, BRAND_LIMITS.outputLanguage) || DEFAULT_LANGUAGE_NAME,
+    businessDetails: sanitizeText(brand.businessDetails, BRAND_LIMITS.businessDetails),
   }
+}
+
+function buildTaskFields({ task }: ChatMessage): Partial<ApiSchemas['GenerateRequest']> {
+  switch (task?.type) {
+    case 'ideas':
+      return { ideaCount: MAX_IDEA_COUNT }
+    case 'revision':
+      return { attachedCard: buildAttachedCard(task.card) }
+    case 'topics':
+      return { topics: task.ideas.slice(0, MAX_CARDS_PER_REPLY).map(buildIdea) }
+    case undefined:
+      return {}
+  }
+}
+
+function buildAttachedCard(card: CardContent): ApiSchemas['AttachedCard'] {
+  return {
+    title: sanitizeText(card.title, CARD_LIMITS.title),
+    hook: sanitizeText(card.hook, CARD_LIMITS.hook),
+    steps: card.steps.map((step) => sanitizeText(step, CARD_LIMITS.step)).filter(Boolean),
+    script: sanitizeText(card.script, CARD_LIMITS.script),
+    caption: sanitizeText(card.caption, CARD_LIMITS.caption),
+    hashtags: card.hashtags.filter((hashtag) => hashtagSchema.safeParse(hashtag).success),
+  }
+}
+
+function buildIdea({ title, format }: Idea): ApiSchemas['Idea'] {
+  return {
+    title: sanitizeRequiredText(title, CARD_LIMITS.title),
+    format: sanitizeText(format, MAX_FORMAT_LENGTH),
+  }
+}
+
+function getTitles({ cards, ideas = [] }: ChatMessage): string[] {
+  return [...cards, ...ideas]
+    .slice(0, MAX_IDEA_COUNT)
+    .map(({ title }) => sanitizeRequiredText(title, CARD_LIMITS.title))
 }
 
 function getValidCards({ cards }: ChatMessage): ApiSchemas['GeneratedCard'][] {
   return cards
-    .flatMap((card) => generatedCardSchema.safeParse(card).data ?? [])
+    .flatMap((card) => cardTextSchema.safeParse(card).data ?? [])
     .slice(0, MAX_CARDS_PER_REPLY)
 }
 

@@ -4,6 +4,7 @@ import { create } from 'zustand'
 import type { BrandFields, BrandProfile } from '@/domain/brands/brand'
 
 import { deleteCards } from './cardStore'
+import { useDraftStore } from './draftStore'
 import { useMessageStore } from './messageStore'
 import { updatePreferences } from './preferencesStore'
 import { putRecords, removeRecords, type RecordMap } from './records'
@@ -16,7 +17,6 @@ export function addBrand(fields: BrandFields): void {
   const brand = {
     ...fields,
     id: randomUUID(),
-    businessDetails: '',
     postingSchedule: null,
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -38,9 +38,10 @@ export function setPostingSchedule(
   putRecords(useBrandStore, [{ ...brand, postingSchedule, updatedAt: new Date().toISOString() }])
 }
 
-/** Deletes a brand with its cards, clips and messages. */
+/** Deletes a brand with its cards, clips, messages and draft. */
 export function deleteBrand(brandId: string): void {
   deleteCards((card) => card.brandId === brandId)
   removeRecords(useMessageStore, (message) => message.brandId === brandId)
+  removeRecords(useDraftStore, (draft) => draft.id === brandId)
   removeRecords(useBrandStore, (brand) => brand.id === brandId)
 }

@@ -2,39 +2,37 @@ import { create } from 'zustand'
 
 import { applyPrefill, EMPTY_DRAFT, type Draft, type Prefill } from '@/domain/chat/draft'
 
-/** Drafts by brand id. They are not written to storage. */
-const useDraftStore = create<Partial<Record<string, Draft>>>(() => ({}))
+import { putRecords, type RecordMap } from './records'
+
+/** Drafts by brand id. */
+export const useDraftStore = create<RecordMap<Draft>>(() => new Map())
 
 /** Subscribes to one field, so that a keystroke renders only the component that reads `text`. */
-export function useDraftField<Field extends keyof Draft>(
+export function useDraftField<Field extends keyof typeof EMPTY_DRAFT>(
   brandId: string,
   field: Field,
-): Draft[Field] {
-  return useDraftStore((drafts) => (drafts[brandId] ?? EMPTY_DRAFT)[field])
+): (typeof EMPTY_DRAFT)[Field] {
+  return useDraftStore((drafts) => (drafts.get(brandId) ?? EMPTY_DRAFT)[field])
 }
 
 export function getDraft(brandId: string): Draft {
-  return useDraftStore.getState()[brandId] ?? EMPTY_DRAFT
+  return useDraftStore.getState().get(brandId) ?? { ...EMPTY_DRAFT, id: brandId }
+}
+
+export function setDraft(draft: Draft): void {
+  putRecords(useDraftStore, [draft])
 }
 
 export function updateDraft(brandId: string, changes: Partial<Draft>): void {
-  useDraftStore.setState({ [brandId]: { ...getDraft(brandId), ...changes } })
+  setDraft({ ...getDraft(brandId), ...changes })
 }
 
-/** Deleting all the text also removes the prefill and its template. */
+/** Deleting all of a prefilled text also removes its template. */
 export function setDraftText(brandId: string, text: string): void {
-  updateDraft(brandId, text === '' ? { text, prefilledText: '', templateId: null } : { text })
+  const isPrefillDeleted = text === '' && getDraft(brandId).prefilledText !== ''
+  updateDraft(brandId, isPrefillDeleted ? { text, prefilledText: '', templateId: null } : { text })
 }
 
 export function prefillDraft(brandId: string, prefill: Prefill): void {
-  updateDraft(brandId, applyPrefill(getDraft(brandId), prefill))
-}
-
-/** Keeps only the video length: a retained `cardCount` would spend quota unnoticed. */
-export function resetDraft(brandId: string): void {
-  updateDraft(brandId, { ...EMPTY_DRAFT, targetDurationSec: getDraft(brandId).targetDurationSec })
-}
-
-export function clearDrafts(): void {
-  useDraftStore.setState({}, true)
+  setDraft(applyPrefill(getDraft(brandId), prefill))
 }

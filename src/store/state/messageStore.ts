@@ -1,8 +1,8 @@
 import { create } from 'zustand'
 
-import { markFailed, type CardPreview, type ChatMessage } from '@/domain/chat/message'
+import { getConversation } from '@/domain/chat/conversation'
+import { markFailed, type ChatMessage } from '@/domain/chat/message'
 
-import { addCard, getCards } from './cardStore'
 import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
 export const useMessageStore = create<RecordMap<ChatMessage>>(() => new Map())
@@ -15,21 +15,10 @@ export function failInterruptedMessages(): void {
   putRecords(useMessageStore, failedMessages)
 }
 
-export function isMessageFailed(messageId: string): boolean {
-  return useMessageStore.getState().get(messageId)?.status === 'failed'
+export function readConversation(brandId: string): ChatMessage[] {
+  return getConversation(useMessageStore.getState(), brandId)
 }
 
 export function deleteMessage(messageId: string): void {
   removeRecords(useMessageStore, (message) => message.id === messageId)
-}
-
-/** Adds a preview to the library. A card that is already there keeps its edits. */
-export function savePreview(messageId: string, preview: CardPreview): void {
-  const message = useMessageStore.getState().get(messageId)
-  if (message === undefined || getCards().has(preview.id)) return
-
-  const { brandId, templateId } = message
-  addCard({ id: preview.id, brandId, templateId, source: 'ai', content: preview })
-  const cardIds = [...new Set([...message.cardIds, preview.id])]
-  putRecords(useMessageStore, [{ ...message, cardIds }])
 }

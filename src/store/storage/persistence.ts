@@ -6,6 +6,7 @@ import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
 import { useClipStore } from '@/store/state/clipStore'
+import { useDraftStore } from '@/store/state/draftStore'
 import { useEntitlementStore } from '@/store/state/entitlementStore'
 import { useMessageStore } from '@/store/state/messageStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
@@ -51,11 +52,12 @@ export function replaceStoreData(data: StoredData): void {
   useBrandStore.setState(indexById(data.brands), true)
   useCardStore.setState(indexById(data.cards), true)
   useClipStore.setState(indexById(data.clips), true)
+  useDraftStore.setState(indexById(data.drafts), true)
   useMessageStore.setState(indexById(data.messages), true)
   usePreferencesStore.setState(data.preferences, true)
   useEntitlementStore.setState({ entitlement: data.entitlement })
   useQuotaStore.setState({ quota: data.quota })
-  useSessionStore.setState({ account: data.account })
+  useSessionStore.setState({ account: data.account, codeRequest: data.codeRequest })
 }
 
 /** Writes each later change of a store to storage, one key per changed record. */
@@ -80,6 +82,7 @@ export function startPersistence({
     persistRecords(queue, KEY_PREFIXES.brands, useBrandStore),
     persistRecords(queue, KEY_PREFIXES.cards, useCardStore),
     persistRecords(queue, KEY_PREFIXES.clips, useClipStore),
+    persistRecords(queue, KEY_PREFIXES.drafts, useDraftStore),
     persistRecords(queue, KEY_PREFIXES.messages, useMessageStore),
     persistValue(queue, STORAGE_KEYS.preferences, usePreferencesStore, (state) => state),
     persistValue(
@@ -90,6 +93,7 @@ export function startPersistence({
     ),
     persistValue(queue, STORAGE_KEYS.quota, useQuotaStore, (state) => state.quota),
     persistValue(queue, STORAGE_KEYS.account, useSessionStore, (state) => state.account),
+    persistValue(queue, STORAGE_KEYS.codeRequest, useSessionStore, (state) => state.codeRequest),
     persistValue(queue, STORAGE_KEYS.incompleteRestores, useStorageStatusStore, (state) =>
       state.incompleteRestores.length > 0 ? state.incompleteRestores : null,
     ),

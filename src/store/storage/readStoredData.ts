@@ -1,10 +1,11 @@
 import { preprocess, type ZodType } from 'zod'
 
-import { accountSchema, type Account } from '@/domain/account'
+import { accountSchema, codeRequestSchema, type Account, type CodeRequest } from '@/domain/account'
 import { incompleteRestoreSchema, type IncompleteRestore } from '@/domain/backup/incompleteRestore'
 import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
 import { brandSchema, type BrandProfile } from '@/domain/brands/brand'
 import { cardSchema, type VideoCard } from '@/domain/cards/card'
+import { draftSchema, type Draft } from '@/domain/chat/draft'
 import { messageSchema, type ChatMessage } from '@/domain/chat/message'
 import { quotaSchema, type QuotaState } from '@/domain/chat/quota'
 import { clipSchema, type Clip } from '@/domain/clips/clip'
@@ -20,6 +21,8 @@ export interface StoredData {
   brands: BrandProfile[]
   cards: VideoCard[]
   clips: Clip[]
+  codeRequest: CodeRequest | null
+  drafts: Draft[]
   entitlement: Entitlement
   messages: ChatMessage[]
   preferences: Preferences
@@ -65,6 +68,8 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
     brands: parseRecords(KEY_PREFIXES.brands, brandSchema),
     cards: parseRecords(KEY_PREFIXES.cards, preprocess(migrateBlanks, cardSchema)),
     clips: parseRecords(KEY_PREFIXES.clips, clipSchema),
+    codeRequest: parseRecords(STORAGE_KEYS.codeRequest, codeRequestSchema)[0] ?? null,
+    drafts: parseRecords(KEY_PREFIXES.drafts, draftSchema),
     entitlement: parseRecords(STORAGE_KEYS.entitlement, entitlementSchema)[0] ?? FREE_ENTITLEMENT,
     messages: parseRecords(KEY_PREFIXES.messages, messageSchema),
     preferences:

@@ -4,6 +4,7 @@ export const STORAGE_FORMAT_VERSION = 2
 export const STORAGE_KEYS = {
   formatVersion: 'format-version',
   account: 'account',
+  codeRequest: 'code-request',
   entitlement: 'entitlement',
   incompleteRestores: 'incomplete-restores',
   preferences: 'preferences',
@@ -15,6 +16,7 @@ export const KEY_PREFIXES = {
   brands: 'brand:',
   cards: 'card:',
   clips: 'clip:',
+  drafts: 'draft:',
   messages: 'message:',
 } as const
 

@@ -3,15 +3,15 @@ import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { discardEmptyCards, getCards, updateCards } from '@/store/state/cardStore'
 import { failInterruptedMessages } from '@/store/state/messageStore'
-import { startQuotaSync } from '@/store/state/quotaStore'
-import { startSessionSync } from '@/store/state/sessionStore'
 import { startPersistence } from '@/store/storage/persistence'
 
 import { startAppearanceSync } from './appearanceSync'
 import { startClipFileSync } from './clipFileSync'
 import { startEntitlementSync } from './entitlementSync'
 import { startPermissionSync } from './permissionSync'
+import { startQuotaSync } from './quotaSync'
 import { startReminderSync } from './reminderSync'
+import { startSessionSync } from './sessionSync'
 import { startWidgetSync } from './widgetSync'
 
 /** Connects the loaded stores to the services. Persistence starts first, so it misses no change. */

@@ -1,18 +1,19 @@
 import { buildWidgetTimeline } from '@/domain/planning/widgetContent'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import type { Services } from '@/services/services'
-import { clearDrafts } from '@/store/state/draftStore'
 import { getEntitlement } from '@/store/state/entitlementStore'
-import { signOut } from '@/store/state/sessionStore'
 import { clearUndoEntries } from '@/store/state/undoStore'
 import { discardCorruptCopies, flushWrites, replaceStoreData } from '@/store/storage/persistence'
 import { CORRUPT_COPY_PREFIX, KEY_PREFIXES, STORAGE_KEYS } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
+import { signOut } from './session'
+
 const USER_DATA_KEY_PREFIXES = [
   ...Object.values(KEY_PREFIXES),
   CORRUPT_COPY_PREFIX,
   STORAGE_KEYS.account,
+  STORAGE_KEYS.codeRequest,
   STORAGE_KEYS.incompleteRestores,
   STORAGE_KEYS.preferences,
   STORAGE_KEYS.quota,
@@ -31,7 +32,6 @@ export async function deleteAllData(services: Services): Promise<void> {
   await services.notifications.clearAll()
   await clearWidget(services)
 
-  // `signOut` waits for the server, which must not delay Onboarding.
   await Promise.all([signOut(services), clearStores()])
 }
 
@@ -53,7 +53,6 @@ function clearWidget({ widget }: Pick<Services, 'widget'>): Promise<void> {
 }
 
 async function clearStores(): Promise<void> {
-  clearDrafts()
   clearUndoEntries()
   discardCorruptCopies()
   replaceStoreData({
@@ -61,6 +60,8 @@ async function clearStores(): Promise<void> {
     brands: [],
     cards: [],
     clips: [],
+    codeRequest: null,
+    drafts: [],
     messages: [],
     preferences: DEFAULT_PREFERENCES,
     quota: null,

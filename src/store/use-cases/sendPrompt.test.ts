@@ -2,8 +2,8 @@ import { deleteMessage, useMessageStore } from '@/store/state/messageStore'
 import { getQuotaSummary } from '@/store/state/quotaStore'
 import { listRecords } from '@/store/state/records'
 import { readStoredData } from '@/store/storage/readStoredData'
-import { buildAccount, buildBrand, buildMessage } from '@test/factories'
-import { buildErrorResponse, REPLY_TEXT } from '@test/fakes/apiServer'
+import { buildAccount, buildBrand, buildMessage, buildQuota } from '@test/factories'
+import { buildErrorResponse, buildGenerateResponse, REPLY_TEXT } from '@test/fakes/apiServer'
 import { startStores, stopStores } from '@test/startStores'
 
 import { sendPrompt } from './sendPrompt'
@@ -30,6 +30,10 @@ describe('sendPrompt', () => {
 
   it('caches the quota of the response', async () => {
     const services = await startSignedIn()
+    services.api.server.respondOnce(
+      '/generate',
+      buildGenerateResponse({ quota: buildQuota({ used: 1 }) }),
+    )
 
     await sendPrompt(services, prompt)
 
@@ -41,6 +45,7 @@ describe('sendPrompt', () => {
     [402, 'quota_exhausted', 'quotaExhausted'],
     [409, 'request_id_conflict', 'requestIdConflict'],
     [429, 'rate_limited', 'rateLimited'],
+    [429, 'reply_limit_reached', 'replyLimit'],
     [500, 'internal_error', 'server'],
     [502, 'invalid_model_output', 'invalidOutput'],
     [504, 'model_timeout', 'timeout'],

@@ -3,36 +3,31 @@ import { randomUUID } from 'expo-crypto'
 import {
   createPromptMessage,
   createReplyMessage,
-  getConversation,
   getNextTimestamp,
+  isQuestion,
   type Prompt,
 } from '@/domain/chat/conversation'
-import { markFailed, type ChatMessage, type SendFailure } from '@/domain/chat/message'
-import { ApiError, type ApiErrorCode } from '@/services/api/apiError'
+import { applyPromptSettings } from '@/domain/chat/draft'
+import { markFailed, mayBeCharged, type ChatMessage, type SendFailure } from '@/domain/chat/message'
+import { ApiError } from '@/services/api/apiError'
 import type { ApiSchemas } from '@/services/api/apiTypes'
 import { buildGenerateRequest, buildQuotaParams } from '@/services/api/requestBuilders'
+import { retryAfterSuspension } from '@/services/api/retryAfterSuspension'
+import { createSendFailure } from '@/services/api/sendFailure'
 import type { Services } from '@/services/services'
 import { useBrandStore } from '@/store/state/brandStore'
+import { getDraft, setDraft } from '@/store/state/draftStore'
 import { getEntitlement } from '@/store/state/entitlementStore'
-import { useMessageStore } from '@/store/state/messageStore'
-import { cacheQuota, refreshQuota } from '@/store/state/quotaStore'
+import { readConversation, useMessageStore } from '@/store/state/messageStore'
+import { cacheQuota } from '@/store/state/quotaStore'
 import { putRecords } from '@/store/state/records'
 import { getAccount } from '@/store/state/sessionStore'
 import { flushWrites } from '@/store/storage/persistence'
+import { refreshQuota } from '@/store/sync/quotaSync'
 
-type PromptServices = Pick<Services, 'api' | 'network' | 'lifecycle' | 'reportError'>
+import { savePreview } from './savePreviews'
 
-const FAILURE_REASONS: Partial<Record<ApiErrorCode, SendFailure['reason']>> = {
-  invalid_model_output: 'invalidOutput',
-  invalid_response: 'network',
-  model_timeout: 'timeout',
-  network_error: 'network',
-  quota_exhausted: 'quotaExhausted',
-  rate_limited: 'rateLimited',
-  request_id_conflict: 'requestIdConflict',
-  request_timeout: 'timeout',
-  unauthorized: 'unauthorized',
-}
+export type PromptServices = Pick<Services, 'api' | 'network' | 'lifecycle' | 'reportError'>
 
 /**
  * Puts `prompt` at the end of its brand's chat, replacing a failed message with the same id, and
@@ -42,13 +37,15 @@ export async function sendPrompt(
   services: PromptServices,
   prompt: Prompt,
 ): Promise<SendFailure | null> {
+  const wasChargePossible = mayBeCharged(prompt)
   const createdAt = getNextTimestamp(readConversation(prompt.brandId), new Date())
   const message = createPromptMessage(prompt, createdAt)
   putRecords(useMessageStore, [message])
 
   // The request id must be durable before the server can charge it.
   const isStored = await flushWrites()
-  if (!isStored) return storeFailure(message, { reason: 'storage' })
+  if (!isStored)
+    return storeFailure(message, { reason: 'storage', isChargePossible: wasChargePossible })
 
   try {
     await requestReply(services, message)
@@ -56,22 +53,24 @@ export async function sendPrompt(
   } catch (error) {
     if (!(error instanceof ApiError)) services.reportError(error)
     void refreshQuota(services)
-    return storeFailure(message, classifyError(error))
+    return storeFailure(message, createSendFailure(error, wasChargePossible))
   }
 }
 
-function readConversation(brandId: string): ChatMessage[] {
-  return getConversation(useMessageStore.getState(), brandId)
-}
-
-async function requestReply({ api }: PromptServices, prompt: ChatMessage): Promise<void> {
+async function requestReply(
+  { api, lifecycle }: PromptServices,
+  prompt: ChatMessage,
+): Promise<void> {
   const brand = useBrandStore.getState().get(prompt.brandId)
   if (brand === undefined) return
 
   const account = getAccount()
   const quotaParams = buildQuotaParams(getEntitlement(), new Date())
-  const request = buildGenerateRequest(prompt, brand, readConversation(brand.id))
-  const response = await api.generateCards({ ...request, ...quotaParams })
+  const request = {
+    ...buildGenerateRequest(prompt, brand, readConversation(brand.id)),
+    ...quotaParams,
+  }
+  const response = await retryAfterSuspension(lifecycle, () => api.generateCards(request))
 
   if (account) cacheQuota({ ...response.quota, userId: account.userId, plan: quotaParams.plan })
   storeReply(prompt, response)
@@ -82,9 +81,19 @@ function storeReply(prompt: ChatMessage, response: ApiSchemas['GenerateResponse'
   if (isDeleted(prompt)) return
 
   const createdAt = getNextTimestamp(readConversation(prompt.brandId), new Date())
-  // The reply is written first: a crash between the two writes then leaves a prompt with Retry.
-  putRecords(useMessageStore, [createReplyMessage(prompt, response, createdAt, randomUUID)])
+  const reply = createReplyMessage(prompt, response, createdAt, randomUUID)
+  // The prompt is written last: a crash between the writes then leaves it with Retry.
+  putRecords(useMessageStore, [reply])
+  if (prompt.task?.type === 'topics') reply.cards.forEach((card) => savePreview(reply.id, card))
+  if (isQuestion(reply)) prepareAnswer(prompt)
   putRecords(useMessageStore, [{ ...prompt, status: 'sent' }])
+}
+
+/** The answer to a question continues `prompt`, unless the user has started something else. */
+function prepareAnswer(prompt: Prompt): void {
+  const draft = getDraft(prompt.brandId)
+  if (draft.templateId === null && draft.task === undefined)
+    setDraft(applyPromptSettings(draft, prompt))
 }
 
 function storeFailure(prompt: ChatMessage, failure: SendFailure): SendFailure | null {
@@ -97,9 +106,4 @@ function storeFailure(prompt: ChatMessage, failure: SendFailure): SendFailure | 
 /** The user can delete the brand, or all data, while a request is pending. */
 function isDeleted(prompt: ChatMessage): boolean {
   return !useMessageStore.getState().has(prompt.id)
-}
-
-function classifyError(error: unknown): SendFailure {
-  if (!(error instanceof ApiError)) return { reason: 'server' }
-  return { reason: FAILURE_REASONS[error.code] ?? 'server', retryAt: error.retryAt?.toISOString() }
 }

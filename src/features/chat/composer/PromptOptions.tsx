@@ -1,93 +1,72 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
 
-import { Chip, OptionSheet } from '@/components/ui'
+import { Chip } from '@/components/ui'
 import { clampCardCount } from '@/domain/chat/draft'
-import { CARD_COUNT_OPTIONS, DURATION_OPTIONS_SEC } from '@/domain/chat/message'
+import type { ChatMessage } from '@/domain/chat/message'
+import { convertToPreview, findEditedCard } from '@/domain/chat/revision'
 import { formatCount } from '@/domain/text'
 import { useQuota } from '@/features/quota'
 import { useCreateCard } from '@/hooks/useCreateCard'
-import { updateDraft, useDraftField } from '@/store/state/draftStore'
-import { spacing } from '@/theme'
+import { getCards, useCardStore } from '@/store/state/cardStore'
+import { prefillDraft, useDraftField } from '@/store/state/draftStore'
 
-const DURATION_DESCRIPTIONS = {
-  15: 'One quick point',
-  30: 'A tip or a reveal',
-  60: 'A short how-to',
-  90: 'A full story',
+import { attachCard } from '../revision/attachCard'
+import { ChipRow } from './ChipRow'
+import { OptionsSheet } from './OptionsSheet'
+
+interface PromptOptionsProps {
+  brandId: string
+  conversation: ChatMessage[]
 }
 
-/** The row above the input: the template gallery, the number of cards and the video length. */
-export function PromptOptions({ brandId }: { brandId: string }): ReactElement {
+/** The row above the input: ideas, the template gallery, the number of cards and their length. */
+export function PromptOptions({ brandId, conversation }: PromptOptionsProps): ReactElement {
   const navigation = useNavigation()
   const createCard = useCreateCard()
   const { remainingCount } = useQuota()
   const cardCount = clampCardCount(useDraftField(brandId, 'cardCount'), remainingCount)
   const targetDurationSec = useDraftField(brandId, 'targetDurationSec')
-  const [visibleSheet, setVisibleSheet] = useState<'cardCount' | 'duration' | null>(null)
+  // A boolean, so that typing in the card does not render this row.
+  const hasEditedCard = useCardStore((cards) => findEditedCard(conversation, cards) !== undefined)
+  const [isSheetOpen, setIsSheetOpen] = useState(false)
+
+  function attachEditedCard(): void {
+    const card = findEditedCard(conversation, getCards())
+    if (card) attachCard(brandId, convertToPreview(card))
+  }
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.row}
-        contentContainerStyle={styles.chips}
-      >
-        <Chip label="Templates" icon="grid" onPress={() => navigation.navigate('Templates')} />
-        {remainingCount === 0 ? (
+      <ChipRow>
+        {hasEditedCard && (
+          <Chip label="Attach edited card" icon="paperclip" onPress={attachEditedCard} />
+        )}
+        {remainingCount === 0 && (
           <Chip label="Write one myself" icon="edit-3" onPress={() => createCard()} />
-        ) : (
-          <Chip
-            label={formatCount(cardCount, 'card')}
-            accessibilityHint="Changes the number of cards"
-            trailingIcon="chevron-down"
-            onPress={() => setVisibleSheet('cardCount')}
-          />
         )}
         <Chip
-          label={formatCount(targetDurationSec, 'second')}
-          accessibilityHint="Changes the video length"
+          label="Ideas"
+          icon="list"
+          onPress={() => prefillDraft(brandId, { text: '', task: { type: 'ideas' } })}
+        />
+        <Chip label="Templates" icon="grid" onPress={() => navigation.navigate('Templates')} />
+        <Chip
+          label={`${formatCount(cardCount, 'card')} · ${targetDurationSec} s`}
+          accessibilityHint="Changes the number of cards and the video length"
           trailingIcon="chevron-down"
-          onPress={() => setVisibleSheet('duration')}
+          onPress={() => setIsSheetOpen(true)}
         />
-      </ScrollView>
-      {visibleSheet === 'cardCount' && (
-        <OptionSheet
-          title="How many cards?"
-          message={`Each is a different angle on your idea. You have ${formatCount(remainingCount, 'AI card')} left this month.`}
-          options={CARD_COUNT_OPTIONS.map((count) => ({
-            value: count,
-            label: formatCount(count, 'card'),
-            description:
-              count > remainingCount ? 'Not enough left' : `Leaves you ${remainingCount - count}`,
-            disabled: count > remainingCount,
-          }))}
-          value={cardCount}
-          onChange={(count) => updateDraft(brandId, { cardCount: count })}
-          onClose={() => setVisibleSheet(null)}
-        />
-      )}
-      {visibleSheet === 'duration' && (
-        <OptionSheet
-          title="How long is the video?"
-          options={DURATION_OPTIONS_SEC.map((durationSec) => ({
-            value: durationSec,
-            label: formatCount(durationSec, 'second'),
-            description: DURATION_DESCRIPTIONS[durationSec],
-          }))}
-          value={targetDurationSec}
-          onChange={(durationSec) => updateDraft(brandId, { targetDurationSec: durationSec })}
-          onClose={() => setVisibleSheet(null)}
+      </ChipRow>
+      {isSheetOpen && (
+        <OptionsSheet
+          brandId={brandId}
+          cardCount={cardCount}
+          targetDurationSec={targetDurationSec}
+          remainingCount={remainingCount}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  chips: { gap: 6, paddingHorizontal: spacing.gutter },
-})

@@ -3,12 +3,13 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui'
-import { hasTimeGap } from '@/domain/chat/conversation'
+import { hasPendingPrompt, hasTimeGap } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
 import { useNow } from '@/hooks/useNow'
 import { formatDateTime } from '@/services/locale'
 import { spacing } from '@/theme'
 
+import type { RunSendAction } from '../useSendFlow'
 import { PromptMessage } from './PromptMessage'
 import { ReplyMessage } from './ReplyMessage'
 
@@ -18,19 +19,21 @@ const SCROLL_ANCHORING = { autoscrollToBottomThreshold: 0.3 }
 interface MessageListProps {
   /** From oldest to newest, and not empty. */
   messages: ChatMessage[]
-  isReplyPending: boolean
-  onRetry: (message: ChatMessage) => void
+  /** Content below the last message. */
+  footer: ReactElement | null
+  runAction: RunSendAction
   onReport: (message: ChatMessage) => void
 }
 
 export function MessageList({
   messages,
-  isReplyPending,
-  onRetry,
+  footer,
+  runAction,
   onReport,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatMessage>>(null)
   const now = useNow()
+  const isReplyPending = hasPendingPrompt(messages)
 
   useEffect(() => {
     if (isReplyPending) listRef.current?.scrollToEnd({ animated: false })
@@ -45,9 +48,14 @@ export function MessageList({
           </Text>
         )}
         {message.role === 'user' ? (
-          <PromptMessage message={message} onRetry={onRetry} />
+          <PromptMessage prompt={message} runAction={runAction} />
         ) : (
-          <ReplyMessage message={message} onReport={onReport} />
+          <ReplyMessage
+            reply={message}
+            conversation={messages}
+            runAction={runAction}
+            onReport={onReport}
+          />
         )}
       </View>
     )
@@ -60,6 +68,16 @@ export function MessageList({
       renderItem={renderMessage}
       keyExtractor={(message) => message.id}
       getItemType={(message) => `${message.role}-${message.cards.length}`}
+      ListFooterComponent={
+        footer && (
+          <View
+            onLayout={() => listRef.current?.scrollToEnd({ animated: false })}
+            style={styles.row}
+          >
+            {footer}
+          </View>
+        )
+      }
       initialScrollIndex={messages.length - 1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="interactive"

@@ -17,9 +17,7 @@ const DOT_DELAYS_MS = [0, 160, 320]
 const PULSE_DURATION_MS = 480
 const MIN_DOT_OPACITY = 0.25
 
-export function PendingReply({ cardCount }: { cardCount: number }): ReactElement {
-  const label = cardCount === 1 ? 'Writing your card' : `Writing your ${cardCount} cards`
-
+export function PendingReply({ label }: { label: string }): ReactElement {
   return (
     <Bubble author="assistant">
       <View accessible role="progressbar" aria-label={label} style={styles.row}>

@@ -1,25 +1,67 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CardHeader, formatCardSummary, NumberedSteps, ScriptText } from '@/components/cards'
-import { SectionTitle, Sheet, Surface, Text } from '@/components/ui'
+import { Button, SectionTitle, Sheet, Surface, Text } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
-import type { CardPreview } from '@/domain/chat/message'
+import type { CardPreview, ChatMessage } from '@/domain/chat/message'
+import { useCardStore } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
+import { ImproveButton } from '../revision/ImproveButton'
+import { saveToLibrary } from './saveToLibrary'
+
 interface PreviewSheetProps {
+  reply: ChatMessage
   preview: CardPreview
-  footer: ReactNode
+  saveLabel?: string
   onClose: () => void
 }
 
 /** Every field of a generated card, read-only. */
-export function PreviewSheet({ preview, footer, onClose }: PreviewSheetProps): ReactElement {
-  const { id, hook, steps, script, caption, hashtags } = preview
+export function PreviewSheet({
+  reply,
+  preview,
+  saveLabel = 'Save to library',
+  onClose,
+}: PreviewSheetProps): ReactElement {
+  const navigation = useNavigation()
+  const { id, hook, spareHooks = [], steps, script, caption, hashtags } = preview
+  const isSaved = useCardStore((cards) => cards.has(id))
+
+  function saveOrOpenCard(): void {
+    onClose()
+    if (isSaved) navigation.navigate('CardDetail', { cardId: id })
+    else saveToLibrary(reply, [preview])
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={isSaved ? 'Open card' : saveLabel}
+        icon={isSaved ? undefined : 'plus'}
+        onPress={saveOrOpenCard}
+      />
+      <ImproveButton brandId={reply.brandId} card={preview} variant="plain" onAttached={onClose} />
+    </>
+  )
 
   return (
     <Sheet title={getCardTitle(preview)} footer={footer} onClose={onClose}>
       <CardHeader cardId={id} hook={hook} summary={formatCardSummary({ ...preview, title: '' })} />
+      {spareHooks.length > 0 && (
+        <Section title="Other hooks">
+          {spareHooks.map((spareHook) => (
+            <Text key={spareHook} selectable>
+              {spareHook}
+            </Text>
+          ))}
+          <Text variant="footnote" color="textSecondary">
+            Swap them for free on the saved card.
+          </Text>
+        </Section>
+      )}
       <Section title="Steps">
         <NumberedSteps steps={steps} />
       </Section>

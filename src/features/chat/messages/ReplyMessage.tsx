@@ -1,44 +1,84 @@
-import type { ReactElement } from 'react'
+import { Fragment, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text, Touchable } from '@/components/ui'
+import { Banner, Icon, Text, Touchable } from '@/components/ui'
+import { getRequestedCardCount } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
+import { formatCount } from '@/domain/text'
+import { useMessageStore } from '@/store/state/messageStore'
 import { sizes } from '@/theme'
 
+import { IdeaList } from '../ideas/IdeaList'
+import { RevisionCard } from '../revision/RevisionCard'
+import type { RunSendAction } from '../useSendFlow'
 import { Bubble } from './Bubble'
 import { PreviewCard } from './PreviewCard'
-import { PreviewCarousel } from './PreviewCarousel'
+import { PreviewStack } from './PreviewStack'
 
 interface ReplyMessageProps {
-  message: ChatMessage
-  onReport: (message: ChatMessage) => void
+  reply: ChatMessage
+  conversation: ChatMessage[]
+  runAction: RunSendAction
+  onReport: (reply: ChatMessage) => void
 }
 
-export function ReplyMessage({ message, onReport }: ReplyMessageProps): ReactElement {
+export function ReplyMessage({
+  reply,
+  conversation,
+  runAction,
+  onReport,
+}: ReplyMessageProps): ReactElement {
+  const { promptId, cards, ideas } = reply
+  const prompt = useMessageStore((messages) => (promptId ? messages.get(promptId) : undefined))
+  const requestedCount = prompt ? getRequestedCardCount(prompt) : 0
+
   return (
     <>
       <View style={styles.textRow}>
         <Bubble author="assistant">
-          <Text selectable>{message.text}</Text>
+          <Text selectable>{reply.text}</Text>
         </Bubble>
         <Touchable
           aria-label="Report this reply"
-          onPress={() => onReport(message)}
+          onPress={() => onReport(reply)}
           style={styles.reportButton}
         >
           <Icon name="flag" size={16} color="textSecondary" />
         </Touchable>
       </View>
-      {/* The keys reset the scroll offset and the sheet state when the list recycles this row. */}
-      {message.cards.length > 1 ? (
-        <PreviewCarousel key={message.id} message={message} />
-      ) : (
-        message.cards.map((preview) => (
-          <PreviewCard key={preview.id} messageId={message.id} preview={preview} />
-        ))
+      {/* The key resets ticks and open sheets when the list recycles this row. */}
+      <Fragment key={reply.id}>
+        {ideas && (
+          <IdeaList
+            brandId={reply.brandId}
+            ideas={ideas}
+            conversation={conversation}
+            runAction={runAction}
+          />
+        )}
+        <ReplyCards reply={reply} task={prompt?.task} />
+      </Fragment>
+      {cards.length > 0 && cards.length < requestedCount && (
+        <Banner
+          message={`You got ${cards.length} of the ${requestedCount} cards you asked for, so this used ${formatCount(cards.length, 'AI card')}.`}
+        />
       )}
     </>
   )
+}
+
+interface ReplyCardsProps {
+  reply: ChatMessage
+  task: ChatMessage['task']
+}
+
+function ReplyCards({ reply, task }: ReplyCardsProps): ReactElement | null {
+  const [preview] = reply.cards
+  if (preview === undefined) return null
+  if (reply.cards.length > 1) return <PreviewStack reply={reply} />
+  if (task?.type === 'revision')
+    return <RevisionCard reply={reply} original={task.card} revision={preview} />
+  return <PreviewCard reply={reply} preview={preview} />
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,10 @@
+import type { VideoCard } from './card'
+
+/** Makes `spareHook` the hook. The replaced hook takes its index, unless it is blank. */
+export function swapHook(card: VideoCard, spareHook: string): VideoCard {
+  if (!card.spareHooks.includes(spareHook)) return card
+  const spareHooks = card.spareHooks
+    .map((hook) => (hook === spareHook ? card.hook : hook))
+    .filter((hook) => hook.trim() !== '')
+  return { ...card, hook: spareHook, spareHooks: [...new Set(spareHooks)] }
+}
