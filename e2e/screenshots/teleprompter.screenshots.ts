@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { captureScreen, expect, pressButton } from '../support'
 import { openTeleprompter, SHOOT_CARD } from '../support/shoot'
+import { rotateToLandscape } from '../support/teleprompter'
 import { startTouchDrag } from '../support/touch'
 
 /** Moves the script and keeps the finger down, so that the picture is still. */
@@ -30,11 +31,35 @@ captureScreen('teleprompter-mirrored-large', async (page) => {
   await expect(page.getByText('72 pt')).toBeVisible()
 })
 
+captureScreen('teleprompter-long-words', (page) =>
+  openTeleprompter(page, {
+    card: { ...SHOOT_CARD, hook: 'Book an appointment. Welcome. Shampoo.' },
+    teleprompter: { fontSize: 72 },
+  }),
+)
+
+captureScreen('teleprompter-blanks', (page) =>
+  openTeleprompter(page, {
+    card: { ...SHOOT_CARD, hook: '{Number} hours ago, this was {the starting point}.' },
+  }),
+)
+
+captureScreen('teleprompter-edit', async (page) => {
+  await openTeleprompter(page)
+  await pressButton(page, 'Edit script')
+  await expect(page.getByRole('dialog').getByLabel('Hook')).toBeFocused()
+})
+
+captureScreen('teleprompter-landscape', async (page) => {
+  await openTeleprompter(page)
+  await rotateToLandscape(page)
+})
+
 captureScreen('teleprompter-right-to-left', (page) =>
   openTeleprompter(page, {
     card: {
       ...SHOOT_CARD,
-      hook: 'الماء الساخن يسرق لون شعرك.',
+      hook: 'Studio Luna يحمي لون شعرك.',
       script: 'انتظري يومين قبل الغسلة الأولى. [أظهري الأطراف] ثم اشطفي شعرك بالماء البارد.',
     },
   }),

@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated'
 
 import { Text } from '@/components/ui'
+import { getLengthBefore } from '@/domain/teleprompter/blockText'
 import { convertToOffset } from '@/domain/teleprompter/scrollPosition'
 import { radii, setOpacity, shootingColors, spacing } from '@/theme'
 
@@ -18,6 +19,7 @@ const TRANSPARENT = setOpacity(shootingColors.background, 0)
 /** `linesAbove` is the number of lines that fit above the reading line, up to `maxTop` points. */
 const VARIANTS = {
   fullScreen: { linesAbove: 2, maxTop: 120, fadeOpacity: 1, bottomFadeHeight: 120 },
+  landscape: { linesAbove: 1.2, maxTop: 56, fadeOpacity: 1, bottomFadeHeight: 48 },
   overlay: { linesAbove: 1.4, maxTop: 64, fadeOpacity: 0.85, bottomFadeHeight: 48 },
 } as const
 
@@ -32,6 +34,8 @@ interface ScrollingScriptProps {
   variant: keyof typeof VARIANTS
   fontSize: number
   isMirrored?: boolean
+  /** The speech before this position is dimmed. */
+  spokenPosition?: number
   onTap: () => void
 }
 
@@ -41,10 +45,12 @@ export function ScrollingScript({
   variant,
   fontSize,
   isMirrored = false,
+  spokenPosition = 0,
   onTap,
 }: ScrollingScriptProps): ReactElement {
   const { blocks, blockHeights, position, setBlockHeight, scrollToBlock } = scroll
   const { linesAbove, maxTop, fadeOpacity, bottomFadeHeight } = VARIANTS[variant]
+  const [lineWidth, setLineWidth] = useState(Infinity)
   const lineHeight = getLineHeight(fontSize)
   const readingLineTop = Math.min(maxTop, Math.round(lineHeight * linesAbove))
   const fadeColor = setOpacity(shootingColors.background, fadeOpacity)
@@ -77,13 +83,21 @@ export function ScrollingScript({
       >
         <View testID="script-mirror" style={[styles.viewport, isMirrored && styles.mirrored]}>
           <Animated.View style={[styles.text, { top: readingLineTop }, scrollStyle]}>
-            <View testID="script-text">
+            <View
+              testID="script-text"
+              onLayout={({ nativeEvent }) => setLineWidth(nativeEvent.layout.width)}
+            >
               {blocks.map((block, index) => (
                 <ScriptBlockText
                   key={index}
                   block={block}
+                  index={index}
                   fontSize={fontSize}
-                  onHeightChange={(height) => setBlockHeight(index, height)}
+                  lineWidth={lineWidth}
+                  spokenLength={
+                    block.isDirection ? 0 : getLengthBefore(spokenPosition, block, index)
+                  }
+                  onHeightChange={setBlockHeight}
                 />
               ))}
             </View>

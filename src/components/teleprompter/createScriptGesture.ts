@@ -1,7 +1,12 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler'
 import { cancelAnimation, withDecay } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
 
-import { convertToOffset, getTextHeight } from '@/domain/teleprompter/scrollPosition'
+import {
+  convertToOffset,
+  convertToPosition,
+  getTextHeight,
+} from '@/domain/teleprompter/scrollPosition'
 
 import type { ScriptScroll } from './useScriptScroll'
 
@@ -9,10 +14,15 @@ const DRAG_THRESHOLD = 8
 
 /** A tap calls `onTap`. A drag overrides the automatic scroll, and has momentum while paused. */
 export function createScriptGesture(
-  { position, dragOffset, isDragging, blockHeights, isScrolling }: ScriptScroll,
+  { position, dragOffset, isDragging, blockHeights, isScrolling, reportSeek }: ScriptScroll,
   onTap: () => void,
 ): ComposedGesture {
   const textHeight = getTextHeight(blockHeights)
+
+  const reportDragOffset = (): void => {
+    'worklet'
+    scheduleOnRN(reportSeek, convertToPosition(dragOffset.get(), blockHeights))
+  }
 
   const drag = Gesture.Pan()
     .withTestId('script-drag')
@@ -26,7 +36,13 @@ export function createScriptGesture(
       dragOffset.set(Math.min(textHeight, Math.max(0, dragOffset.get() - changeY)))
     })
     .onEnd(({ velocityY }) => {
-      if (!isScrolling) dragOffset.set(withDecay({ velocity: -velocityY, clamp: [0, textHeight] }))
+      reportDragOffset()
+      if (isScrolling) return
+      dragOffset.set(
+        withDecay({ velocity: -velocityY, clamp: [0, textHeight] }, (isFinished) => {
+          if (isFinished) reportDragOffset()
+        }),
+      )
     })
     .onFinalize(() => isDragging.set(false))
 

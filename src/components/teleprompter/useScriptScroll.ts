@@ -1,9 +1,11 @@
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import {
   cancelAnimation,
+  ReduceMotion,
   useAnimatedReaction,
   useFrameCallback,
   useSharedValue,
+  withSpring,
   type FrameInfo,
   type SharedValue,
 } from 'react-native-reanimated'
@@ -18,11 +20,22 @@ import { getBlockDurationsSec } from '@/domain/teleprompter/scrollTiming'
 export const SUSPENSION_GAP_MS = 5000
 /** Used until a block has been measured. */
 const ESTIMATED_BLOCK_HEIGHT = 100
+/** Text that jumps is harder to read than text that glides, also under Reduce Motion. */
+const TARGET_SPRING = {
+  duration: 450,
+  dampingRatio: 1,
+  overshootClamping: true,
+  reduceMotion: ReduceMotion.Never,
+}
 
 interface ScriptScrollOptions {
   spokenText: string
   durationSec: number
   isPlaying: boolean
+  /** The script glides to each new value. For use while `isPlaying` is false. */
+  targetPosition?: number
+  /** Called by `scrollToBlock`, and when a drag comes to rest. */
+  onSeek?: (position: number) => void
 }
 
 export interface ScriptScroll {
@@ -30,6 +43,7 @@ export interface ScriptScroll {
   blockHeights: number[]
   blockDurationsSec: number[]
   durationSec: number
+  /** Whether the script moves by itself, at a fixed speed or towards `targetPosition`. */
   isScrolling: boolean
   isAtEnd: boolean
   /** See `scrollPosition.ts` for the difference between a position and an offset. */
@@ -39,6 +53,7 @@ export interface ScriptScroll {
   isDragging: SharedValue<boolean>
   setBlockHeight: (index: number, height: number) => void
   scrollToBlock: (index: number) => void
+  reportSeek: (position: number) => void
 }
 
 /** Moves a `ScrollingScript` on the UI thread, each block in its share of `durationSec`. */
@@ -46,6 +61,8 @@ export function useScriptScroll({
   spokenText,
   durationSec,
   isPlaying,
+  targetPosition,
+  onSeek,
 }: ScriptScrollOptions): ScriptScroll {
   // The React Compiler would remove the `useCallback` below, so each render would restart the loop.
   'use no memo'
@@ -90,10 +107,17 @@ export function useScriptScroll({
     frameCallback.setActive(isScrolling)
   }, [dragOffset, frameCallback, isScrolling, previousTimestamp])
 
+  useEffect(() => {
+    if (targetPosition === undefined || isDragging.get()) return
+    cancelAnimation(dragOffset)
+    position.set(withSpring(targetPosition, TARGET_SPRING))
+  }, [dragOffset, isDragging, position, targetPosition])
+
   useAnimatedReaction(
     () => dragOffset.get(),
     (offset, previousOffset) => {
-      if (offset !== previousOffset) position.set(convertToPosition(offset, blockHeights))
+      if (offset !== (previousOffset ?? offset))
+        position.set(convertToPosition(offset, blockHeights))
     },
   )
 
@@ -105,14 +129,20 @@ export function useScriptScroll({
     },
   )
 
-  function setBlockHeight(index: number, height: number): void {
+  // Memoised, so that a recognised word renders only the block that holds it.
+  const setBlockHeight = useCallback((index: number, height: number) => {
     // The stack hides a covered screen, whose views then measure 0.
     if (height > 0) setMeasuredHeights((heights) => ({ ...heights, [index]: height }))
+  }, [])
+
+  function reportSeek(seekPosition: number): void {
+    onSeek?.(seekPosition)
   }
 
   function scrollToBlock(index: number): void {
     cancelAnimation(dragOffset)
     position.set(index)
+    reportSeek(index)
   }
 
   return {
@@ -120,12 +150,13 @@ export function useScriptScroll({
     blockHeights,
     blockDurationsSec,
     durationSec,
-    isScrolling,
+    isScrolling: isScrolling || targetPosition !== undefined,
     isAtEnd,
     position,
     dragOffset,
     isDragging,
     setBlockHeight,
     scrollToBlock,
+    reportSeek,
   }
 }

@@ -17,8 +17,6 @@ export interface TextFieldProps extends BaseTextInputProps {
   /** Shows a counter that warns past this number of characters. The text is never cut. */
   limit?: number
   error?: string
-  /** With `multiline`, the height past which the input scrolls instead of growing. */
-  maxHeight?: number
 }
 
 /** A labelled, bordered input. With `multiline` it grows with its text. */

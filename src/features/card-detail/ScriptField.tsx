@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { Text as NativeText, StyleSheet, View } from 'react-native'
 
+import { MARK_COLORS } from '@/components/cards'
 import { Text } from '@/components/ui'
 import { CARD_LIMITS } from '@/domain/cards/card'
 import { setScript } from '@/domain/cards/status'
-import { splitDirections } from '@/domain/script/directions'
+import { splitMarks } from '@/domain/script/blanks'
 import { updateCard } from '@/store/state/cardStore'
 import { setOpacity, spacing, useTheme } from '@/theme'
 
@@ -24,7 +25,7 @@ export function ScriptField(): ReactElement {
     <>
       <CardTextInput
         aria-label="Script"
-        placeholder="What you say after the hook. Put directions in [square brackets]; they take no time."
+        placeholder="What you say after the hook. Put directions in [square brackets]."
         value={script}
         color={isHighlighted ? setOpacity(colors.text, 0) : 'text'}
         onChangeText={(text) => updateCard(cardId, (card) => setScript(card, text))}
@@ -47,8 +48,8 @@ export function ScriptField(): ReactElement {
 function HighlightedScript({ script }: { script: string }): ReactElement[] {
   const { colors } = useTheme()
 
-  return splitDirections(script).map(({ text, isDirection }, index) => (
-    <NativeText key={index} style={isDirection && { color: colors.warning }}>
+  return splitMarks(script).map(({ text, kind }, index) => (
+    <NativeText key={index} style={{ color: colors[MARK_COLORS[kind]] }}>
       {text}
     </NativeText>
   ))

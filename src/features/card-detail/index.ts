@@ -1,1 +1,2 @@
 export { CardDetailScreen } from './CardDetailScreen'
+export { CardTextInput } from './CardTextInput'

@@ -21,6 +21,11 @@ export function ShootingScreen({ cardId, children }: ShootingScreenProps): React
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  }
   const card = useCard(cardId)
   const { notifications } = useServices()
 
@@ -33,7 +38,7 @@ export function ShootingScreen({ cardId, children }: ShootingScreenProps): React
 
   return (
     <ThemeProvider colorScheme="dark">
-      <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={[styles.screen, insetStyle]}>
         {isFocused && <SystemBars />}
         {isFocused && <KeepAwake />}
         {card ? (

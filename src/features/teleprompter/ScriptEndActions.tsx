@@ -5,9 +5,13 @@ import { StyleSheet, View } from 'react-native'
 import { Button, Text } from '@/components/ui'
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { markShot } from '@/domain/cards/status'
-import { MarkShotButton, type ShootBatch } from '@/features/shoot'
+import { MarkShotButton, type ScriptTiming, type ShootBatch } from '@/features/shoot'
 import { updateCard } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
+
+import { PanelSections } from './PanelSections'
+import type { Playback } from './usePlayback'
+import { MeasuredPace } from './voice/MeasuredPace'
 
 interface FinishButtonProps {
   card: VideoCard
@@ -15,12 +19,32 @@ interface FinishButtonProps {
 }
 
 interface ScriptEndActionsProps extends FinishButtonProps {
-  onRestart: () => void
+  playback: Playback
+  timing: ScriptTiming
+  isWide: boolean
 }
 
-export function ScriptEndActions({ card, batch, onRestart }: ScriptEndActionsProps): ReactElement {
+export function ScriptEndActions({
+  card,
+  batch,
+  playback,
+  timing,
+  isWide,
+}: ScriptEndActionsProps): ReactElement {
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label="Restart"
+        variant="secondary"
+        onPress={playback.restart}
+        style={styles.button}
+      />
+      <FinishButton card={card} batch={batch} />
+    </View>
+  )
+
   return (
-    <>
+    <PanelSections isWide={isWide} buttons={buttons}>
       <View style={styles.texts}>
         <Text role="heading" variant="headline" align="center">
           End of script
@@ -31,11 +55,10 @@ export function ScriptEndActions({ card, batch, onRestart }: ScriptEndActionsPro
           </Text>
         )}
       </View>
-      <View style={styles.buttons}>
-        <Button label="Restart" variant="secondary" onPress={onRestart} style={styles.button} />
-        <FinishButton card={card} batch={batch} />
-      </View>
-    </>
+      {playback.measuredDurationSec !== null && (
+        <MeasuredPace durationSec={playback.measuredDurationSec} timing={timing} />
+      )}
+    </PanelSections>
   )
 }
 
@@ -61,7 +84,7 @@ function FinishButton({ card, batch }: FinishButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  texts: { gap: 2, paddingVertical: 10 },
+  texts: { gap: 2, paddingBottom: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 })

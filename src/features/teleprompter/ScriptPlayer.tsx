@@ -3,21 +3,28 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Countdown, ScrollingScript } from '@/components/teleprompter'
-import { Divider, useBottomOffset } from '@/components/ui'
+import { Chip, Divider, useBottomOffset } from '@/components/ui'
 import { isUnshot, type VideoCard } from '@/domain/cards/card'
-import { getSpokenText } from '@/domain/script/spokenText'
+import { setScript } from '@/domain/cards/status'
+import { getSpokenText, type SpokenFields } from '@/domain/script/spokenText'
 import { getChecklist } from '@/domain/teleprompter/checklist'
+import { findBlockAfterEdit, findCaret, type Caret } from '@/domain/teleprompter/scriptEdit'
 import { ChecklistSheet, TimingSheet, useScriptTiming, type ShootBatch } from '@/features/shoot'
+import { updateCard } from '@/store/state/cardStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
-import { radii, setOpacity, shootingColors, spacing } from '@/theme'
+import { setOpacity, shootingColors, spacing } from '@/theme'
 
 import { BatchBar } from './BatchBar'
-import { FadingView } from './FadingView'
 import { PlaybackControls } from './PlaybackControls'
+import { PlayerPanel } from './PlayerPanel'
+import { ScriptEditSheet } from './ScriptEditSheet'
 import { ScriptEndActions } from './ScriptEndActions'
 import { TeleprompterHeader } from './TeleprompterHeader'
 import { useAutoHide } from './useAutoHide'
 import { usePlayback } from './usePlayback'
+import { useRotation } from './useRotation'
+import { useVoiceMode } from './voice/useVoiceMode'
+import { VoiceFailureBanner } from './voice/VoiceFailureBanner'
 
 /** Dims the script behind the countdown, and leaves its first lines readable. */
 const COUNTDOWN_SCRIM = {
@@ -25,7 +32,7 @@ const COUNTDOWN_SCRIM = {
   locations: [0.24, 0.4],
 } as const
 
-type SheetName = 'checklist' | 'timing'
+type OpenSheet = { name: 'checklist' | 'timing' } | { name: 'editor'; caret: Caret }
 
 interface ScriptPlayerProps {
   card: VideoCard
@@ -35,40 +42,79 @@ interface ScriptPlayerProps {
 export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
   const preferences = usePreferencesStore((state) => state.teleprompter)
   const { fontSize, mirror, countdownSec } = preferences
-  const spokenText = getSpokenText(card)
+  const rotation = useRotation()
   const timing = useScriptTiming(card)
-  const playback = usePlayback({ spokenText, durationSec: timing.durationSec, countdownSec })
-  const isCountingDown = playback.status === 'countdown'
-  const isAutoHidden = useAutoHide(isCountingDown || playback.status === 'playing', preferences)
+  const voiceMode = useVoiceMode(card.brandId)
+  const spokenText = getSpokenText(card)
+  const playback = usePlayback({
+    spokenText,
+    durationSec: timing.durationSec,
+    countdownSec,
+    voiceMode,
+  })
+  const { scroll, status } = playback
+  const isCountingDown = status === 'countdown'
+  const isRunning = isCountingDown || status === 'playing'
+  const isAutoHidden = useAutoHide(isRunning && voiceMode.failure === null, preferences)
   const areControlsHidden = isCountingDown || isAutoHidden
-  const [visibleSheet, setVisibleSheet] = useState<SheetName | null>(null)
+  const [sheet, setSheet] = useState<OpenSheet | null>(null)
+  const [isWide, setIsWide] = useState(false)
   const bottomOffset = useBottomOffset()
-  const hasEnded = playback.status === 'ended'
 
-  function openSheet(name: SheetName): void {
+  function openSheet(nextSheet: OpenSheet): void {
     playback.pause()
-    setVisibleSheet(name)
+    rotation.setIsTyping(nextSheet.name === 'editor')
+    setSheet(nextSheet)
   }
 
   function closeSheet(): void {
-    setVisibleSheet(null)
+    rotation.setIsTyping(false)
+    setSheet(null)
   }
+
+  function openEditor(): void {
+    openSheet({ name: 'editor', caret: findCaret(card, scroll.position.get()) })
+  }
+
+  function saveEdit({ hook, script }: SpokenFields): void {
+    if (hook === card.hook && script === card.script) return
+    updateCard(card.id, (storedCard) => ({ ...setScript(storedCard, script), hook }))
+    scroll.scrollToBlock(findBlockAfterEdit(card, { hook, script }, scroll.position.get()))
+  }
+
+  const tools = !isRunning && (
+    <View style={styles.tools}>
+      <Chip label="Edit" aria-label="Edit script" icon="edit-3" onPress={openEditor} />
+      {rotation.canRotate && (
+        <Chip label="Rotate" icon="smartphone" onPress={rotation.toggleLandscape} />
+      )}
+    </View>
+  )
+  const failureBanner = voiceMode.failure && (
+    <VoiceFailureBanner failure={voiceMode.failure} voiceMode={voiceMode} />
+  )
 
   return (
     <>
       <TeleprompterHeader
-        scroll={playback.scroll}
+        scroll={scroll}
         checklist={getChecklist(card)}
+        isListening={playback.isListening}
         areButtonsHidden={areControlsHidden}
-        onOpenChecklist={() => openSheet('checklist')}
+        tools={isWide && tools}
+        onOpenChecklist={() => openSheet({ name: 'checklist' })}
       />
-      <View style={[styles.body, { marginBottom: bottomOffset }]}>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => setIsWide(layout.width > layout.height)}
+        style={[styles.body, { marginBottom: bottomOffset }]}
+      >
         <View style={StyleSheet.absoluteFill}>
           <ScrollingScript
-            scroll={playback.scroll}
-            variant="fullScreen"
+            scroll={scroll}
+            variant={isWide ? 'landscape' : 'fullScreen'}
             fontSize={fontSize}
             isMirrored={mirror}
+            spokenPosition={playback.spokenPosition}
             onTap={playback.togglePlayback}
           />
           {isCountingDown && (
@@ -81,44 +127,47 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
             </LinearGradient>
           )}
         </View>
-        <FadingView testID="playback-panel" isHidden={areControlsHidden} style={styles.panel}>
-          {batch && (!hasEnded || isUnshot(card)) && (
+        <PlayerPanel isHidden={areControlsHidden} accessory={failureBanner ?? (!isWide && tools)}>
+          {batch && (status !== 'ended' || isUnshot(card)) && (
             <>
               <BatchBar batch={batch} card={card} />
               <Divider />
             </>
           )}
-          <View style={styles.panelContent}>
-            {hasEnded ? (
-              <ScriptEndActions card={card} batch={batch} onRestart={playback.restart} />
-            ) : (
-              <PlaybackControls
-                playback={playback}
-                timing={timing}
-                onOpenTiming={() => openSheet('timing')}
-              />
-            )}
-          </View>
-        </FadingView>
+          {status === 'ended' ? (
+            <ScriptEndActions
+              card={card}
+              batch={batch}
+              playback={playback}
+              timing={timing}
+              isWide={isWide}
+            />
+          ) : (
+            <PlaybackControls
+              playback={playback}
+              timing={timing}
+              voiceMode={voiceMode}
+              isWide={isWide}
+              onOpenTiming={() => openSheet({ name: 'timing' })}
+            />
+          )}
+        </PlayerPanel>
       </View>
-      {visibleSheet === 'checklist' && <ChecklistSheet card={card} onClose={closeSheet} />}
-      {visibleSheet === 'timing' && <TimingSheet timing={timing} onClose={closeSheet} />}
+      {sheet?.name === 'checklist' && <ChecklistSheet card={card} onClose={closeSheet} />}
+      {sheet?.name === 'timing' && <TimingSheet timing={timing} onClose={closeSheet} />}
+      {sheet?.name === 'editor' && (
+        <ScriptEditSheet
+          fields={card}
+          initialCaret={sheet.caret}
+          onSave={saveEdit}
+          onClose={closeSheet}
+        />
+      )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'flex-end' },
-  panel: {
-    marginHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    borderWidth: 1,
-    borderRadius: radii.sheet,
-    borderCurve: 'continuous',
-    borderColor: shootingColors.panelBorder,
-    backgroundColor: shootingColors.panel,
-    // Fades the script out before it passes behind the panel.
-    boxShadow: `0 0 36px 36px ${shootingColors.background}`,
-  },
-  panelContent: { gap: spacing.xs, paddingHorizontal: '4.5%', paddingBottom: spacing.lg },
+  tools: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
 })

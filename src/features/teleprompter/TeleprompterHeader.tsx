@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useRemainingSec, type ScriptScroll } from '@/components/teleprompter'
-import { Icon, IconButton, ProgressBar, Text, Touchable } from '@/components/ui'
+import { Badge, Icon, IconButton, ProgressBar, Text, Touchable } from '@/components/ui'
 import { formatDuration } from '@/domain/dates'
 import type { Checklist } from '@/domain/teleprompter/checklist'
 import { MAX_COMPACT_FONT_SCALE, radii, shootingColors, sizes, spacing } from '@/theme'
@@ -13,14 +13,18 @@ import { FadingView } from './FadingView'
 interface TeleprompterHeaderProps {
   scroll: ScriptScroll
   checklist: Checklist
+  isListening: boolean
   areButtonsHidden: boolean
+  tools: ReactNode
   onOpenChecklist: () => void
 }
 
 export function TeleprompterHeader({
   scroll,
   checklist: { steps, doneCount },
+  isListening,
   areButtonsHidden,
+  tools,
   onOpenChecklist,
 }: TeleprompterHeaderProps): ReactElement {
   const navigation = useNavigation()
@@ -40,17 +44,22 @@ export function TeleprompterHeader({
       <ProgressBar
         label="Script progress"
         progress={1 - remainingSec / Math.max(1, Math.round(scroll.durationSec))}
-        color="text"
+        color={isListening ? 'accent' : 'text'}
         height={4}
         style={styles.progress}
       />
-      <Text
-        variant="subheadStrong"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={styles.number}
-      >
-        {formatDuration(remainingSec)} left
-      </Text>
+      {isListening ? (
+        <Badge label="Listening" tone="success" icon="mic" style={styles.listening} />
+      ) : (
+        <Text
+          variant="subheadStrong"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.number}
+        >
+          {formatDuration(remainingSec)} left
+        </Text>
+      )}
+      {tools}
       <FadingView isHidden={areButtonsHidden}>
         <Touchable
           aria-label={hasSteps ? `Steps, ${doneCount} of ${steps.length} done` : 'Steps'}
@@ -78,6 +87,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   progress: { flex: 1, borderRadius: radii.capsule, backgroundColor: shootingColors.control },
+  listening: { paddingHorizontal: spacing.md, paddingVertical: 7 },
   number: { fontVariant: ['tabular-nums'] },
   checklistButton: {
     flexDirection: 'row',

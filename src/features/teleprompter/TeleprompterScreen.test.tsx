@@ -1,10 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 
-import type { VideoCard } from '@/domain/cards/card'
-import type { TeleprompterPrefs } from '@/domain/preferences'
 import { getCards } from '@/store/state/cardStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
-import { buildCard, buildScript, buildTeleprompterPreferences } from '@test/factories'
 import {
   advanceTime,
   navigateTo,
@@ -14,6 +11,13 @@ import {
   restartApp,
   user,
 } from '@test/renderApp'
+import {
+  TELEPROMPTER_CARD as card,
+  getScript,
+  playFor,
+  renderTeleprompter,
+  runScriptAction,
+} from '@test/teleprompterActions'
 
 import { AUTO_HIDE_DELAY_MS } from './useAutoHide'
 
@@ -23,41 +27,9 @@ jest.mock('expo-keep-awake', () => ({
   useKeepAwake: () => jest.requireActual('react').useEffect(() => mockReleaseWakeLock, []),
 }))
 
-/** Twenty words, which take eight seconds at the default speed. */
-const card = buildCard({ hook: '', script: buildScript(2) })
-
-// Reanimated unregisters an unmounted frame callback on a timer, and starts no other until then.
-afterEach(() => jest.advanceTimersByTimeAsync(0))
-
-async function renderTeleprompter(
-  cardFields: Partial<VideoCard> = {},
-  teleprompter: Partial<TeleprompterPrefs> = {},
-) {
-  const services = await renderApp({
-    cards: [{ ...card, ...cardFields }],
-    preferences: buildTeleprompterPreferences(teleprompter),
-  })
-  await navigateTo('Teleprompter', { cardId: card.id })
-  return services
-}
-
-function getScript() {
-  return screen.getByRole('region', { name: 'Script' })
-}
-
-async function runScriptAction(actionName: string) {
-  fireEvent(getScript(), 'accessibilityAction', { nativeEvent: { actionName } })
-  await advanceTime(50)
-}
-
 async function setSpeed(speed: number) {
   fireEvent(screen.getByLabelText('Speed'), 'valueChange', speed)
   await advanceTime(50)
-}
-
-async function playFor(durationMs: number) {
-  await pressButton('Play')
-  await advanceTime(durationMs)
 }
 
 async function tickSteps(stepCount: number) {
@@ -253,6 +225,25 @@ describe('speed', () => {
 
     expect(screen.getByText('0:30 left')).toBeOnTheScreen()
     expect(usePreferencesStore.getState().teleprompter.speed).toBe(5)
+  })
+
+  it('steps Fit to time by one second', async () => {
+    await renderTeleprompter()
+    await pressButton('Timing')
+
+    await pressButton('Longer')
+
+    expect(getCards().get(card.id)?.fitDurationSec).toBe(9)
+  })
+
+  it('keeps Fit to time after a restart', async () => {
+    const services = await renderTeleprompter()
+    await fitToThirtySeconds()
+
+    await restartApp(services)
+    await navigateTo('Teleprompter', { cardId: card.id })
+
+    expect(screen.getByText('0:30 left')).toBeOnTheScreen()
   })
 
   it('ends Fit to time when the slider moves', async () => {
