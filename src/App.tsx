@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { SystemBars } from '@/components/layout'
+import { FootageProvider } from '@/features/clips'
 import { Navigation } from '@/navigation/Navigation'
 import type { Services } from '@/services/services'
 import { ServicesContext } from '@/services/ServicesContext'
@@ -26,7 +27,9 @@ export function App({ services }: { services: Services }): ReactElement {
               <ThemeProvider colorScheme={colorScheme}>
                 <SystemBars />
                 <StartupLoader>
-                  <Navigation />
+                  <FootageProvider>
+                    <Navigation />
+                  </FootageProvider>
                 </StartupLoader>
               </ThemeProvider>
             </KeyboardProvider>

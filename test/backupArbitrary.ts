@@ -84,7 +84,12 @@ const message = fc.record<ChatMessage>({
 const clip = fc.record<Clip>({
   id,
   cardId: id,
+  stepId: fc.option(id),
+  state: fc.constant('saved'),
+  isStarred: fc.boolean(),
   assetId: text,
+  startBlockIndex: fc.nat(),
+  endBlockIndex: fc.nat(),
   durationSec: fc.double({ min: 0.1, max: 180, noNaN: true }),
   recordedAt: timestamp,
 })

@@ -1,4 +1,8 @@
+import type { VideoCard } from '@/domain/cards/card'
+import { sortClips, type Clip } from '@/domain/clips/clip'
+import { useClipStore } from '@/store/state/clipStore'
 import type { StoredData } from '@/store/storage/readStoredData'
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
 
 import {
   buildCard,
@@ -45,4 +49,19 @@ export async function recordClip(durationMs = 2000) {
   await startRecording(durationMs)
   await pressButton('Stop recording')
   await advanceTime(0)
+}
+
+/** Renders the app on Card detail, with a video for each clip and a photo library that fails. */
+export async function renderTakes(card: VideoCard, clips: Clip[]) {
+  const services = createCameraServices()
+  services.clipFiles.store.setState({ files: clips.map(buildFakeVideo) })
+  services.mediaLibrary.store.setState({ shouldFail: true })
+  await renderApp({ cards: [card], clips }, services)
+  await navigateTo('CardDetail', { cardId: card.id })
+  return services
+}
+
+/** Returns the stored clips from oldest to newest. */
+export function listClips() {
+  return sortClips(useClipStore.getState().values())
 }

@@ -43,13 +43,14 @@ export interface BrowserServices extends Services {
 
 /** The real API client and storage, with a fake for everything that a browser lacks. */
 export async function createBrowserServices(): Promise<BrowserServices> {
+  const clipFiles = createFakeClipFileService()
   const tokenStorage = createFakeTokenStorage()
   const services = {
     api: createDevApiClient(tokenStorage),
     appearance: { setAppearance: () => undefined },
     billing: createFakeBillingService(),
-    camera: createFakeCameraService(),
-    clipFiles: createFakeClipFileService(),
+    camera: createFakeCameraService(clipFiles),
+    clipFiles,
     documentPicker: createBrowserDocumentPickerService(),
     lifecycle: createFakeLifecycleService(),
     links: createDeviceLinkService(),

@@ -12,6 +12,8 @@ export function createBrowserSharingService(): SharingService {
     },
     shareFile: async (file) => downloadFile(file),
     sharePdf: printDocument,
+    shareVideo: async (uri) =>
+      showToast({ message: `A phone opens the share sheet with “${uri.split('/').at(-1)}”.` }),
     copyText: (text) => navigator.clipboard.writeText(text),
     deleteTemporaryFiles: async () => removePrintFrame(),
   }

@@ -8,7 +8,6 @@ import type { CameraFacing, PlayerViewProps } from '@/services/camera'
 import { radii, shootingColors, spacing } from '@/theme'
 
 import { CameraScene } from './CameraScene'
-import { FAKE_CLIP_DIRECTORY_URI } from './clipFiles'
 
 const FRAMES_PER_SECOND = 4
 
@@ -20,7 +19,7 @@ interface FakePlayerProps extends PlayerViewProps {
 export function FakePlayer({ uri, facing }: FakePlayerProps): ReactElement {
   const [isPlaying, setIsPlaying] = useState(true)
   const [frameIndex, setFrameIndex] = useState(0)
-  const clip = parseClipFileName(uri.replace(FAKE_CLIP_DIRECTORY_URI, ''))
+  const clip = parseClipFileName(uri.slice(uri.lastIndexOf('/') + 1))
   const durationSec = Math.max(1, clip?.durationSec ?? 0)
   const positionSec = (frameIndex / FRAMES_PER_SECOND) % durationSec
 

@@ -21,12 +21,15 @@ export interface SampleCard {
   shootTime?: string
   reminderOffsetMin?: number
   doneStepCount?: number
+  /** The takes of the whole video. */
   clipDurationsSec?: number[]
+  /** The takes of the first steps, by step. */
+  stepClipDurationsSec?: number[][]
   content: CardContent
 }
 
 export function createSampleCard(sample: SampleCard, brandId: string, now: Date): VideoCard {
-  const { idNumber, status, dayOffsets, content, doneStepCount = 0 } = sample
+  const { idNumber, status, dayOffsets, content, doneStepCount } = sample
   const isShot = status === 'shot' || status === 'published'
   const createdAt = createTimestamp(now, dayOffsets.created, '19:30')
   const scheduledAt = getScheduledAt(sample, now)
@@ -41,7 +44,7 @@ export function createSampleCard(sample: SampleCard, brandId: string, now: Date)
     steps: content.steps.map((text, order) => ({
       id: createSampleId('step', idNumber * 100 + order),
       text,
-      done: isShot || order < doneStepCount,
+      done: doneStepCount === undefined ? isShot : order < doneStepCount,
       order,
     })),
     spareHooks: [],
@@ -63,15 +66,28 @@ export function createSampleCard(sample: SampleCard, brandId: string, now: Date)
   }
 }
 
+/** The last take of each step, and of the whole video, is starred. */
 export function createSampleClips(sample: SampleCard, now: Date): Clip[] {
-  const { idNumber, dayOffsets, clipDurationsSec = [] } = sample
-  return clipDurationsSec.map((durationSec, index) => {
+  const { idNumber, dayOffsets, clipDurationsSec = [], stepClipDurationsSec = [] } = sample
+  const takes = [...stepClipDurationsSec, clipDurationsSec].flatMap((durationsSec, order) =>
+    durationsSec.map((durationSec, index) => ({
+      stepId:
+        order < stepClipDurationsSec.length ? createSampleId('step', idNumber * 100 + order) : null,
+      isStarred: index === durationsSec.length - 1,
+      durationSec,
+    })),
+  )
+
+  return takes.map((take, index) => {
     const id = createSampleId('clip', idNumber * 100 + index)
     return {
+      ...take,
       id,
       cardId: createSampleId('card', idNumber),
+      state: 'saved',
       assetId: `ph://${id}`,
-      durationSec,
+      startBlockIndex: 0,
+      endBlockIndex: 0,
       recordedAt: createTimestamp(now, dayOffsets.shoot ?? dayOffsets.created, `10:${index * 4}`),
     }
   })

@@ -71,12 +71,27 @@ captureScreen('camera-locked', async (page) => {
 captureScreen('camera-review', async (page) => {
   await openCamera(page)
   await recordClip(page)
-  await expect(page.getByText('Saved to Photos')).toBeVisible()
 })
 
-captureScreen('camera-review-not-saved', async (page) => {
+captureScreen('camera-steps', async (page) => {
+  await openCamera(page)
+  await recordClip(page)
+  await pressButton(page, 'Keep, next step')
+  await pressButton(page, 'Steps')
+  await expect(page.getByRole('dialog')).toBeVisible()
+})
+
+captureScreen('camera-discarded', async (page) => {
+  await openCamera(page)
+  await recordClip(page)
+  await pressButton(page, 'Discard')
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
+})
+
+captureScreen('camera-not-saved', async (page) => {
   await openCamera(page, { fakes: { mediaLibrary: { shouldFail: true } } })
   await recordClip(page)
+  await pressButton(page, 'Keep, next step')
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible()
 })
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test'
 import { set } from 'date-fns/set'
 
-import { buildCard, buildClip } from '@test/factories'
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
+import { buildCard, buildClipSequence } from '@test/factories'
 
 import { captureScreen, expect, openTab, pressButton } from '../support'
 import { openShootApp, openShootCard, recordClip, SHOOT_CARD } from '../support/shoot'
@@ -18,10 +19,21 @@ const BATCH_CARDS = [
   scheduledAt: set(NOON, { minutes: 15 * (index + 1) }).toISOString(),
 }))
 
-const CLIPS = [
-  buildClip(SHOOT_CARD.id),
-  buildClip(SHOOT_CARD.id, { assetId: null, durationSec: 28, recordedAt: NOON.toISOString() }),
-]
+const [FIRST_STEP_ID, SECOND_STEP_ID] = SHOOT_CARD.steps.map(({ id }) => id)
+
+const CLIPS = buildClipSequence(SHOOT_CARD.id, [
+  { stepId: FIRST_STEP_ID, durationSec: 6 },
+  { stepId: FIRST_STEP_ID, durationSec: 7, isStarred: true },
+  { stepId: SECOND_STEP_ID, durationSec: 11 },
+  { stepId: SECOND_STEP_ID, durationSec: 9, state: 'kept' },
+  { durationSec: 28 },
+])
+
+const TAKE_OPTIONS = {
+  card: { ...SHOOT_CARD, status: 'shot' as const },
+  clips: CLIPS,
+  fakes: { clipFiles: { files: CLIPS.map(buildFakeVideo) }, mediaLibrary: { shouldFail: true } },
+}
 
 async function startShootAll(page: Page, mode: RegExp) {
   await page.clock.install({ time: NOON })
@@ -29,35 +41,55 @@ async function startShootAll(page: Page, mode: RegExp) {
   await openTab(page, 'Calendar')
   await pressButton(page, 'Shoot all')
   await pressButton(page, mode)
-  await expect(page.getByRole('button', { name: 'Skip' })).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Skip video' })).toBeVisible()
 }
 
-captureScreen('shoot-all-teleprompter', (page) => startShootAll(page, /^Teleprompter/))
+captureScreen('shoot-all-teleprompter', async (page) => {
+  await startShootAll(page, /^Teleprompter/)
+  await pressButton(page, 'Skip video')
+})
 
-captureScreen('shoot-all-camera', (page) => startShootAll(page, /^Camera/))
+captureScreen('shoot-all-camera', async (page) => {
+  await startShootAll(page, /^Camera/)
+  await pressButton(page, 'Skip video')
+})
 
 captureScreen('shoot-summary', async (page) => {
   await startShootAll(page, /^Camera/)
   await recordClip(page)
-  await pressButton(page, 'Next video')
-  await pressButton(page, 'Skip')
+  await pressButton(page, 'Keep, that was the whole video')
+  await pressButton(page, 'Skip video')
   await recordClip(page)
+  await pressButton(page, 'Keep, next step')
   await pressButton(page, 'Finish')
-  await expect(page.getByText('2 of 3 videos shot')).toBeVisible()
+  await expect(page.getByText('2 of 3 videos filmed')).toBeVisible()
 })
 
 captureScreen('shoot-takes', async (page) => {
-  await openShootCard(page, { clips: CLIPS })
-  await page.getByRole('heading', { name: 'Takes' }).evaluate((title) => title.scrollIntoView())
+  await openShootCard(page, TAKE_OPTIONS)
+  await page.getByRole('heading', { name: 'Film', exact: true }).evaluate((title) => title.scrollIntoView())
 })
 
-captureScreen('shoot-takes-delete-unsaved', async (page) => {
-  await openShootCard(page, { clips: CLIPS.slice(1) })
-  await pressButton(page, 'Unlink take 1')
-  await expect(page.getByRole('dialog')).toBeVisible()
+captureScreen('shoot-take', async (page) => {
+  await openShootCard(page, TAKE_OPTIONS)
+  await pressButton(page, /^Step 1 · Take 2/)
+  await pressButton(page, 'Pause the take')
+})
+
+captureScreen('shoot-take-in-photos', async (page) => {
+  await openShootCard(page, { ...TAKE_OPTIONS, fakes: { clipFiles: { files: [] } } })
+  await pressButton(page, /^Step 1 · Take 1/)
+  await expect(page.getByText('This take is in Photos')).toBeVisible()
+})
+
+captureScreen('shoot-take-remove-last', async (page) => {
+  await openShootCard(page, { ...TAKE_OPTIONS, clips: CLIPS.slice(0, 1) })
+  await pressButton(page, /^Step 1 · Take 1/)
+  await pressButton(page, 'Remove from card')
+  await expect(page.getByRole('dialog', { name: 'Remove the last take?' })).toBeVisible()
 })
 
 captureScreen('shoot-takes-unsaved-home', async (page) => {
-  await openShootApp(page, { clips: CLIPS })
+  await openShootApp(page, TAKE_OPTIONS)
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible()
 })

@@ -16,6 +16,8 @@ export type TabParamList = {
 interface ShootParams {
   cardId: string
   batchCardIds?: string[]
+  /** Set when a run continues from another screen. */
+  batchStartedAt?: string
 }
 
 export type RootStackParamList = {
@@ -29,7 +31,11 @@ export type RootStackParamList = {
   CardDetail: { cardId: string; isNew?: boolean }
   Teleprompter: ShootParams
   Camera: ShootParams
-  ShootSummary: { batchCardIds: string[] }
+  ShootSummary: {
+    batchCardIds: string[]
+    batchStartedAt: string
+    screenName: 'Teleprompter' | 'Camera'
+  }
   Paywall: { reason: PaywallReason }
   Stats: undefined
   Settings: undefined

@@ -1,13 +1,30 @@
-import type { TemporaryFile } from '@/domain/clips/temporaryFile'
+/** docs/data.md describes each directory. The system never clears `unsaved` or `thumbnails`. */
+export type ClipDirectory = 'camera' | 'unsaved' | 'cache' | 'shared' | 'thumbnails'
 
-/** Video files in a directory that the system never clears. A `fileName` has no extension. */
+export interface ClipFile {
+  directory: ClipDirectory
+  /** Has no extension. */
+  name: string
+  uri: string
+}
+
+export interface ClipFileInfo {
+  sizeBytes: number
+  modifiedAtMs: number
+}
+
+/** The videos and thumbnails of clips. */
 export interface ClipFileService {
-  moveFile: (sourceUri: string, fileName: string) => void
+  /** The container that the camera writes, without a dot. */
+  videoExtension: string
+  listFiles: (directory: ClipDirectory) => ClipFile[]
   /** Returns `null` when the file does not exist. */
-  findUri: (fileName: string) => string | null
-  listFileNames: () => string[]
-  listTemporaryFiles: () => TemporaryFile[]
-  deleteFile: (fileName: string) => void
-  /** Also deletes the temporary files that failed recordings left behind. */
+  getFileInfo: (uri: string) => ClipFileInfo | null
+  moveVideo: (uri: string, directory: 'unsaved' | 'cache', name: string) => ClipFile
+  createThumbnail: (videoUri: string, name: string) => Promise<ClipFile>
+  /** Copies a video to `shared/<name>/<fileName>`, and resolves with the copy's URI. */
+  copyForSharing: (videoUri: string, name: string, fileName: string) => Promise<string>
+  /** Has no effect when the file does not exist. */
+  deleteFile: (file: Pick<ClipFile, 'directory' | 'uri'>) => void
   deleteAllFiles: () => void
 }

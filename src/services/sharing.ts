@@ -19,6 +19,7 @@ export interface SharingService {
   shareText: (text: string) => Promise<void>
   shareFile: (file: TextFile) => Promise<void>
   sharePdf: (document: PdfDocument) => Promise<void>
+  shareVideo: (uri: string) => Promise<void>
   copyText: (text: string) => Promise<void>
   /** Deletes the cached copies of exported files and of documents that the user picked. */
   deleteTemporaryFiles: () => Promise<void>

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { addMinutes } from 'date-fns/addMinutes'
+
 import type { Account } from '@/domain/account'
 import type { Entitlement } from '@/domain/billing/entitlement'
 import type { BrandProfile } from '@/domain/brands/brand'
@@ -75,15 +77,30 @@ export function buildCard(overrides: Partial<VideoCard> = {}): VideoCard {
   }
 }
 
+const CLIP_RECORDED_AT = '2027-01-08T15:30:00.000Z'
+
 export function buildClip(cardId: string, overrides: Partial<Clip> = {}): Clip {
+  const state = overrides.state ?? (overrides.assetId === null ? 'kept' : 'saved')
   return {
     id: randomUUID(),
     cardId,
-    assetId: 'ph://clip',
+    stepId: null,
+    state,
+    isStarred: false,
+    assetId: state === 'saved' ? 'ph://clip' : null,
     durationSec: 32,
-    recordedAt: '2027-01-08T15:30:00.000Z',
+    startBlockIndex: 0,
+    endBlockIndex: 0,
+    recordedAt: CLIP_RECORDED_AT,
     ...overrides,
   }
+}
+
+/** Returns one clip for each item of `overrides`, recorded a minute apart in that order. */
+export function buildClipSequence(cardId: string, overrides: Partial<Clip>[]): Clip[] {
+  return overrides.map((fields, index) =>
+    buildClip(cardId, { recordedAt: addMinutes(CLIP_RECORDED_AT, index).toISOString(), ...fields }),
+  )
 }
 
 export function buildProEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {

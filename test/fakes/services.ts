@@ -21,13 +21,14 @@ import { createFakeStorage } from './storage'
 export type FakeServices = ReturnType<typeof createFakeServices>
 
 export function createFakeServices() {
+  const clipFiles = createFakeClipFileService()
   const tokenStorage = createFakeTokenStorage()
   return {
     api: createFakeApiClient(tokenStorage),
     appearance: { setAppearance: jest.fn() },
     billing: createFakeBillingService(),
-    camera: createFakeCameraService(),
-    clipFiles: createFakeClipFileService(),
+    camera: createFakeCameraService(clipFiles),
+    clipFiles,
     documentPicker: createFakeDocumentPickerService(),
     lifecycle: createFakeLifecycleService(),
     links: createFakeLinkService(),

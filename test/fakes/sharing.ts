@@ -5,6 +5,7 @@ export function createFakeSharingService(): jest.Mocked<SharingService> {
     shareText: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
     sharePdf: jest.fn().mockResolvedValue(undefined),
+    shareVideo: jest.fn().mockResolvedValue(undefined),
     copyText: jest.fn().mockResolvedValue(undefined),
     deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
   }

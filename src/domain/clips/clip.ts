@@ -3,27 +3,57 @@ import * as z from 'zod'
 import { idSchema, timestampSchema } from '@/domain/fields'
 import { compareStrings } from '@/domain/text'
 
-export const clipSchema = z.object({
+/**
+ * In order: the camera is writing the file; the user may still discard it; it is waiting for the
+ * photo library; the photo library has it.
+ */
+const clipStateSchema = z.enum(['recording', 'review', 'kept', 'saved'])
+
+const blockIndexSchema = z.int().nonnegative()
+
+/** `state` and the fields with a default are absent from records of format version 1. */
+const storedClipSchema = z.object({
   id: idSchema,
   cardId: idSchema,
-  /** The photo library's id, or `null` while only the app's own file holds the video. */
+  /** `null` for a take of the whole video. */
+  stepId: idSchema.nullable().default(null),
+  state: clipStateSchema.optional(),
+  isStarred: z.boolean().default(false),
+  /** The photo library's id of a saved clip. */
   assetId: z.string().nullable(),
-  /** 0 until the recording has ended. */
   durationSec: z.number().nonnegative(),
+  /** The script's blocks on the reading line when the recording started and ended. */
+  startBlockIndex: blockIndexSchema.default(0),
+  endBlockIndex: blockIndexSchema.default(0),
   /** The start of the recording. */
   recordedAt: timestampSchema,
 })
 
-export type Clip = z.infer<typeof clipSchema>
+type ClipState = z.infer<typeof clipStateSchema>
+type StoredClip = z.infer<typeof storedClipSchema>
 
-/** Whether the photo library does not have the clip's video yet. */
-export function isUnsaved(clip: Clip): boolean {
-  return clip.assetId === null
+export interface Clip extends StoredClip {
+  state: ClipState
 }
 
-/** Whether the app has not received the end of the clip's recording. */
-export function isUnfinished(clip: Clip): boolean {
-  return isUnsaved(clip) && clip.durationSec === 0
+function migrateClip(clip: StoredClip): Clip {
+  return { ...clip, state: clip.state ?? inferVersion1State(clip) }
+}
+
+function inferVersion1State({ assetId, durationSec }: StoredClip): ClipState {
+  if (assetId !== null) return 'saved'
+  return durationSec === 0 ? 'recording' : 'kept'
+}
+
+export const clipSchema = storedClipSchema.transform(migrateClip)
+
+export function isUnsaved(clip: Clip): boolean {
+  return clip.state !== 'saved'
+}
+
+/** Whether the clip's recording has ended. Only then does the user see it, as a take. */
+export function isRecorded(clip: Clip): boolean {
+  return clip.state !== 'recording'
 }
 
 /** Returns the clips from oldest to newest. */

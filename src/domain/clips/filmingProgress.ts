@@ -2,14 +2,16 @@ import type { VideoCard } from '@/domain/cards/card'
 import { isBlankStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
 
-import type { Clip } from './clip'
+import { isRecorded, type Clip } from './clip'
 
 /** The number of takes by card id. A card without takes has no entry. */
 export type ClipCounts = ReadonlyMap<string, number>
 
 export function countClipsByCard(clips: Iterable<Clip>): ClipCounts {
   const clipCounts = new Map<string, number>()
-  for (const { cardId } of clips) clipCounts.set(cardId, (clipCounts.get(cardId) ?? 0) + 1)
+  for (const clip of clips) {
+    if (isRecorded(clip)) clipCounts.set(clip.cardId, (clipCounts.get(clip.cardId) ?? 0) + 1)
+  }
   return clipCounts
 }
 

@@ -1,8 +1,9 @@
+export const MIN_CLIP_DURATION_SEC = 1
 export const MAX_CLIP_DURATION_SEC = 180
 export const TIME_LIMIT_WARNING_SEC = 10
 
 export type StopReason = 'user' | 'timeLimit' | 'interruption'
-export type RecorderFailure = 'camera' | 'recording'
+export type RecorderFailure = 'camera' | 'recording' | 'stopTimeout'
 
 export type RecorderState =
   | { status: 'preparing' }
@@ -20,6 +21,8 @@ export type RecorderEvent =
   | { type: 'countdownEnded'; nowMs: number }
   | { type: 'stopRequested'; stopReason: StopReason; nowMs: number }
   | { type: 'completed'; clipId: string; nowMs: number }
+  | { type: 'discarded' }
+  | { type: 'reviewRequested'; clipId: string }
   | { type: 'failed'; failure: RecorderFailure }
   | { type: 'reset' }
 
@@ -56,8 +59,12 @@ export function reduceRecorder(state: RecorderState, event: RecorderEvent): Reco
         clipId: event.clipId,
         stopReason: getStopReason(state, event.nowMs),
       }
+    case 'discarded':
+      return isCapturing(state) ? INITIAL_RECORDER_STATE : state
+    case 'reviewRequested':
+      return isIdle(state) ? { status: 'review', clipId: event.clipId, stopReason: 'user' } : state
     case 'failed':
-      if (event.failure === 'recording' && !isCapturing(state)) return state
+      if (event.failure !== 'camera' && !isCapturing(state)) return state
       if (isFinished(state)) return state
       return { status: 'failed', failure: event.failure }
     case 'reset':
@@ -85,6 +92,7 @@ function isFinished({ status }: RecorderState): boolean {
 
 function getStopReason(state: RecorderState, nowMs: number): StopReason {
   if (state.status === 'stopping') return state.stopReason
+  if (state.status === 'failed' && state.failure === 'stopTimeout') return 'user'
   const isAtLimit =
     state.status === 'recording' &&
     getElapsedSec(state.startedAtMs, nowMs) === MAX_CLIP_DURATION_SEC

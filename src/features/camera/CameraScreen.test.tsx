@@ -4,6 +4,7 @@ import type { FakePermissionStates } from '@dev/fakes/permissions'
 import {
   CAMERA_CARD,
   createCameraServices,
+  listClips,
   renderCamera,
   startRecording,
 } from '@test/cameraActions'
@@ -72,13 +73,20 @@ describe('sound', () => {
     expect(getRecordings()).toEqual([{ facing: 'front', isMuted: false }])
   })
 
-  it('is off, with a label, after Record without sound', async () => {
+  it('is off after Record without sound', async () => {
     await answerPrompts({ microphone: 'willDeny' })
     await pressButton('Record without sound')
 
     await startRecording()
 
     expect(getRecordings()).toMatchObject([{ isMuted: true }])
+  })
+
+  it('is labelled as off after Record without sound', async () => {
+    await answerPrompts({ microphone: 'willDeny' })
+
+    await pressButton('Record without sound')
+
     expect(screen.getByText('No sound')).toBeOnTheScreen()
   })
 })
@@ -113,8 +121,13 @@ describe('before a recording', () => {
   it('shows the current step', async () => {
     await renderCamera(services)
 
-    expect(screen.getByText(/^Step 2 of 2 · Take 1/)).toBeOnTheScreen()
-    expect(screen.getByText('Hands')).toBeOnTheScreen()
+    expect(screen.getByText('Step 2 of 2 · Hands')).toBeOnTheScreen()
+  })
+
+  it('names the card', async () => {
+    await renderCamera(services)
+
+    expect(screen.getByText(CAMERA_CARD.title)).toBeOnTheScreen()
   })
 
   it('switches to the back camera', async () => {
@@ -129,6 +142,14 @@ describe('before a recording', () => {
     await renderCamera(services, { cards: [{ ...CAMERA_CARD, script: buildScript(50) }] })
 
     expect(screen.getByRole('alert')).toHaveTextContent('This 3:20 script won’t fit in 3:00.')
+  })
+
+  it('dismisses the notice about a long script', async () => {
+    await renderCamera(services, { cards: [{ ...CAMERA_CARD, script: buildScript(50) }] })
+
+    await pressButton('Dismiss')
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen()
   })
 
   it('fits a long script within the time limit', async () => {
@@ -169,14 +190,23 @@ describe('before a recording', () => {
 })
 
 describe('during a recording', () => {
-  it('starts the recording and the script together after the countdown', async () => {
+  it('starts the timer after the countdown', async () => {
     await renderCamera(services, WITH_COUNTDOWN)
     await startRecording(3000)
 
     await advanceTime(4100)
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:04 / 3:00')
-    expect(screen.getByRole('button', { name: 'Restart script' })).toBeOnTheScreen()
+  })
+
+  it('holds the script during the countdown', async () => {
+    await renderCamera(services, WITH_COUNTDOWN)
+    await startRecording(3000)
+    await advanceTime(2000)
+
+    await pressButton('Stop recording')
+
+    expect(listClips()).toMatchObject([{ state: 'review', endBlockIndex: 0 }])
   })
 
   it('pauses only the script when the script is activated', async () => {
@@ -187,9 +217,9 @@ describe('during a recording', () => {
       nativeEvent: { actionName: 'activate' },
     })
     await advanceTime(5000)
+    await pressButton('Stop recording')
 
-    expect(screen.getByRole('timer')).toHaveTextContent('0:05 / 3:00')
-    expect(screen.queryByRole('button', { name: 'Restart script' })).not.toBeOnTheScreen()
+    expect(listClips()).toMatchObject([{ durationSec: expect.closeTo(5.4, 0), endBlockIndex: 0 }])
   })
 
   it('keeps the take number', async () => {
@@ -200,12 +230,12 @@ describe('during a recording', () => {
     expect(screen.getByText(/Take 1$/)).toBeOnTheScreen()
   })
 
-  it('disables the camera switch', async () => {
+  it('leaves only Stop and the script’s Rewind', async () => {
     await renderCamera(services)
 
     await startRecording()
 
-    expect(screen.getByRole('button', { name: 'Switch camera' })).toBeDisabled()
+    expect(screen.getAllByRole('button')).toHaveLength(2)
   })
 
   it('warns ten seconds before the time limit', async () => {

@@ -9,12 +9,12 @@ import { PermissionExplainer } from './PermissionExplainer'
 import { useRecordingPermissions } from './useRecordingPermissions'
 
 export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): ReactElement {
-  const batch = useShootBatch(route.params)
+  const batch = useShootBatch(route)
   const permissions = useRecordingPermissions()
   const [facing, setFacing] = useState<CameraFacing>('front')
 
   function openTeleprompter(): void {
-    navigation.replace('Teleprompter', route.params)
+    navigation.replace('Teleprompter', { ...route.params, batchStartedAt: batch?.startedAt })
   }
 
   return (

@@ -1,61 +1,45 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { ScrollingScript, useScriptScroll } from '@/components/teleprompter'
+import { ScrollingScript, type ScriptScroll } from '@/components/teleprompter'
 import { Badge } from '@/components/ui'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 import { OverlayButton } from './OverlayButton'
-import { TEXT_BACKDROP_COLOR } from './textBackdrop'
 
 interface CameraScriptProps {
-  spokenText: string
-  durationSec: number
-  isRecording: boolean
-  height: number
+  scroll: ScriptScroll
+  /** Whether the script stands still while the recording continues. */
+  isPaused: boolean
+  onTap: () => void
 }
 
-/** The script in the top third of the preview. A tap pauses it while the recording continues. */
-export function CameraScript({
-  spokenText,
-  durationSec,
-  isRecording,
-  height,
-}: CameraScriptProps): ReactElement {
+export function CameraScript({ scroll, isPaused, onTap }: CameraScriptProps): ReactElement {
   const fontSize = usePreferencesStore((state) => state.teleprompter.cameraFontSize)
-  const [isPaused, setIsPaused] = useState(false)
-  const scroll = useScriptScroll({ spokenText, durationSec, isPlaying: isRecording && !isPaused })
 
   return (
-    <View style={[styles.overlay, { height }]}>
-      <ScrollingScript
-        scroll={scroll}
-        variant="overlay"
-        fontSize={fontSize}
-        onTap={() => setIsPaused(isRecording && !isPaused)}
-      />
+    <>
+      <ScrollingScript scroll={scroll} variant="overlay" fontSize={fontSize} onTap={onTap} />
       <View style={styles.corner}>
         {isPaused && <Badge icon="pause" label="Script paused" />}
-        {scroll.isAtEnd && (
-          <OverlayButton
-            icon="rotate-ccw"
-            label="Restart script"
-            onPress={() => scroll.scrollToBlock(0)}
-          />
-        )}
+        <OverlayButton
+          icon="rotate-ccw"
+          label="Rewind script"
+          onPress={() => scroll.scrollToBlock(0)}
+        />
       </View>
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  overlay: { backgroundColor: TEXT_BACKDROP_COLOR },
   corner: {
     position: 'absolute',
     right: spacing.md,
-    bottom: spacing.md,
-    alignItems: 'flex-end',
+    bottom: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
   },
 })

@@ -1,49 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Countdown } from '@/components/teleprompter'
-import { triggerHaptic } from '@/components/ui'
+import { ToastAnchor, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
-import { isIdle } from '@/domain/recording/recorder'
-import { ChecklistSheet, type ScriptTiming, type ShootBatch } from '@/features/shoot'
+import { isIdle, type RecorderEvent, type RecorderState } from '@/domain/recording/recorder'
+import type { ScriptTiming, ShootBatch } from '@/features/shoot'
 import { useAccess } from '@/hooks/useAccess'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
 import { CameraFooter } from './CameraFooter'
-import { CameraHeader } from './CameraHeader'
 import { OverlayButton } from './OverlayButton'
 import { RecordButton } from './RecordButton'
-import { RecordingNotice } from './RecordingNotice'
 import { ScriptToolbar } from './ScriptToolbar'
-import type { Recorder } from './useRecorder'
+import { StepSheet } from './StepSheet'
+import type { StepSequence } from './useStepSequence'
 
 interface CaptureControlsProps {
   card: VideoCard
   batch: ShootBatch | null
-  recorder: Recorder
+  state: RecorderState
+  dispatch: (event: RecorderEvent) => void
+  sequence: StepSequence
   timing: ScriptTiming
   isMuted: boolean
   /** The height of the preview beneath the script. The buttons stay within it. */
   previewHeight: number
+  onStop: () => void
   onSwitchCamera: () => void
   onOpenTeleprompter: () => void
 }
 
-/** The header, toolbar, buttons and footer beneath the script. */
+/** Everything beneath the script. Once a take starts, only Stop and the footer remain. */
 export function CaptureControls({
-  card,
-  batch,
-  recorder: { state, dispatch, requestStop },
-  timing,
-  isMuted,
+  dispatch,
+  sequence,
   previewHeight,
+  onStop,
   onSwitchCamera,
-  onOpenTeleprompter,
+  ...footerProps
 }: CaptureControlsProps): ReactElement {
+  const { card, state, timing } = footerProps
+  const navigation = useNavigation()
   const { isAllowed, openPaywall } = useAccess()
   const countdownSec = usePreferencesStore(({ teleprompter }) => teleprompter.countdownSec)
-  const [isChecklistVisible, setIsChecklistVisible] = useState(false)
+  const [isStepSheetOpen, setIsStepSheetOpen] = useState(false)
   const isLocked = !isAllowed({ feature: 'camera' })
 
   // Access is checked only here, so an expiry never interrupts a recording.
@@ -53,29 +56,29 @@ export function CaptureControls({
       return
     }
     triggerHaptic('impact')
+    sequence.prepareScript()
     dispatch({ type: 'startRequested', hasCountdown: countdownSec > 0, nowMs: Date.now() })
   }
 
   function stopRecording(): void {
     triggerHaptic('impact')
-    requestStop('user')
+    onStop()
   }
 
   return (
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
-        <CameraHeader state={state} card={card} batch={batch} />
         <View style={styles.center}>
           {isIdle(state) && (
-            <ScrollView alwaysBounceVertical={false} style={styles.notice}>
-              <RecordingNotice
-                timing={timing}
-                isLocked={isLocked}
-                onOpenTeleprompter={onOpenTeleprompter}
-              />
-            </ScrollView>
+            <>
+              <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
+              <View>
+                <ToastAnchor />
+                <ScriptToolbar timing={timing} />
+              </View>
+            </>
           )}
-          {state.status === 'countdown' ? (
+          {state.status === 'countdown' && (
             <Countdown
               durationSec={countdownSec}
               // iOS records in the phone's physical orientation, although the app is portrait only.
@@ -83,33 +86,27 @@ export function CaptureControls({
               onEnd={() => dispatch({ type: 'countdownEnded', nowMs: Date.now() })}
               onCancel={stopRecording}
             />
-          ) : (
-            <ScriptToolbar timing={timing} isIdle={isIdle(state)} />
           )}
         </View>
         <View style={styles.buttons}>
-          <OverlayButton
-            icon="check-square"
-            label="Steps"
-            onPress={() => setIsChecklistVisible(true)}
-          />
+          <ToastAnchor />
+          {isIdle(state) && (
+            <OverlayButton icon="list" label="Steps" onPress={() => setIsStepSheetOpen(true)} />
+          )}
           <RecordButton
             status={state.status}
             isLocked={isLocked}
             onRecord={startRecording}
             onStop={stopRecording}
           />
-          <OverlayButton
-            icon="refresh-cw"
-            label="Switch camera"
-            disabled={!isIdle(state)}
-            onPress={onSwitchCamera}
-          />
+          {isIdle(state) && (
+            <OverlayButton icon="refresh-cw" label="Switch camera" onPress={onSwitchCamera} />
+          )}
         </View>
       </View>
-      <CameraFooter card={card} batch={batch} isMuted={isMuted} />
-      {isChecklistVisible && (
-        <ChecklistSheet card={card} onClose={() => setIsChecklistVisible(false)} />
+      <CameraFooter {...footerProps} takeNumber={sequence.takeNumber} isLocked={isLocked} />
+      {isStepSheetOpen && isIdle(state) && (
+        <StepSheet card={card} sequence={sequence} onClose={() => setIsStepSheetOpen(false)} />
       )}
     </>
   )
@@ -117,7 +114,6 @@ export function CaptureControls({
 
 const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
-  center: { flex: 1, justifyContent: 'flex-end', gap: spacing.xs },
-  notice: { flexGrow: 0 },
+  center: { flex: 1, justifyContent: 'space-between' },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 })

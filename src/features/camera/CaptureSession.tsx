@@ -1,19 +1,24 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useRef, useState, type ReactElement } from 'react'
+import { useReducer, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useScriptScroll } from '@/components/teleprompter'
 import type { VideoCard } from '@/domain/cards/card'
-import { isCapturing } from '@/domain/recording/recorder'
+import { INITIAL_RECORDER_STATE, reduceRecorder } from '@/domain/recording/recorder'
 import { getSpokenText } from '@/domain/script/spokenText'
+import { findSentenceStart } from '@/domain/teleprompter/scriptBlocks'
 import { useScriptTiming, type ShootBatch } from '@/features/shoot'
 import type { CameraFacing, RecorderHandle } from '@/services/camera'
-import { useServices } from '@/services/ServicesContext'
 
+import { CameraPreview } from './CameraPreview'
 import { CameraScript } from './CameraScript'
 import { CaptureControls } from './CaptureControls'
 import { ClipReview } from './ClipReview'
 import { RecorderFailureView } from './RecorderFailureView'
+import { StepLabel } from './StepLabel'
+import { TEXT_BACKDROP_COLOR } from './textBackdrop'
 import { useRecorder } from './useRecorder'
+import { useReviewedTake } from './useReviewedTake'
+import { useStepSequence } from './useStepSequence'
 import { VideoFrame } from './VideoFrame'
 
 interface CaptureSessionProps {
@@ -25,41 +30,44 @@ interface CaptureSessionProps {
   onOpenTeleprompter: () => void
 }
 
-/** Records and reviews the clips of one card. */
+/** Records and reviews the takes of one card, step by step. */
 export function CaptureSession({ facing, ...props }: CaptureSessionProps): ReactElement {
   const { card, batch, isMuted, onOpenTeleprompter } = props
-  const { camera, reportError } = useServices()
-  const isFocused = useIsFocused()
-  const handleRef = useRef<RecorderHandle>(null)
-  const recorder = useRecorder(card.id, handleRef)
-  const { state, dispatch } = recorder
+  const [state, dispatch] = useReducer(reduceRecorder, INITIAL_RECORDER_STATE)
+  const isRecording = state.status === 'recording'
+  const [isScriptPaused, setIsScriptPaused] = useState(false)
+  if (isScriptPaused && !isRecording) setIsScriptPaused(false)
+
   const spokenText = getSpokenText(card)
   const timing = useScriptTiming(card)
+  const scroll = useScriptScroll({
+    spokenText,
+    durationSec: timing.durationSec,
+    isPlaying: isRecording && !isScriptPaused,
+  })
+  const sequence = useStepSequence(card, scroll)
+  const handleRef = useRef<RecorderHandle>(null)
+  const { viewKey, requestStop, resetRecorder } = useRecorder({
+    state,
+    dispatch,
+    handleRef,
+    cardId: card.id,
+    stepId: sequence.stepId,
+    getBlockIndex: () => findSentenceStart(scroll.blocks, scroll.position.get()),
+  })
+  const reviewedTake = useReviewedTake(card.id, state, dispatch)
   const [frameHeight, setFrameHeight] = useState(0)
-  const scriptHeight = spokenText === '' ? 0 : frameHeight / 3
-  // On iOS a view whose recording never finished cannot start another, so a reset replaces it.
-  const [resetCount, setResetCount] = useState(0)
+  const [panelHeight, setPanelHeight] = useState(0)
 
-  function resetRecorder(): void {
-    setResetCount(resetCount + 1)
-    dispatch({ type: 'reset' })
-  }
-
-  function handleCameraError(error: Error): void {
-    reportError(error)
-    // Closes the file of a running recording, which Retry would otherwise discard.
-    handleRef.current?.stopRecording()
-    dispatch({ type: 'failed', failure: 'camera' })
-  }
-
-  if (state.status === 'review') {
+  if (state.status === 'review' && reviewedTake) {
     return (
       <ClipReview
         card={card}
-        clipId={state.clipId}
+        take={reviewedTake}
         stopReason={state.stopReason}
+        sequence={sequence}
         batch={batch}
-        onRetake={resetRecorder}
+        onResume={resetRecorder}
       />
     )
   }
@@ -67,24 +75,29 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
   return (
     <View style={styles.fill}>
       <View aria-hidden={state.status === 'failed'} style={StyleSheet.absoluteFill}>
-        <VideoFrame key={resetCount} onHeightChange={setFrameHeight}>
-          {(isFocused || isCapturing(state)) && (
-            <camera.RecorderView
-              ref={handleRef}
-              facing={facing}
-              isMuted={isMuted}
-              onReady={() => dispatch({ type: 'cameraReady' })}
-              onError={handleCameraError}
-            />
-          )}
-          {spokenText !== '' && (
-            <CameraScript
-              spokenText={spokenText}
-              durationSec={timing.durationSec}
-              isRecording={state.status === 'recording'}
-              height={scriptHeight}
-            />
-          )}
+        <VideoFrame onHeightChange={setFrameHeight}>
+          <CameraPreview
+            key={viewKey}
+            ref={handleRef}
+            state={state}
+            dispatch={dispatch}
+            facing={facing}
+            isMuted={isMuted}
+          />
+          <View
+            testID="script-panel"
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+            style={[styles.panel, spokenText !== '' && { height: frameHeight / 3 }]}
+          >
+            <StepLabel card={card} stepId={sequence.stepId} />
+            {spokenText !== '' && (
+              <CameraScript
+                scroll={scroll}
+                isPaused={isScriptPaused}
+                onTap={() => setIsScriptPaused(!isScriptPaused)}
+              />
+            )}
+          </View>
         </VideoFrame>
       </View>
       {state.status === 'failed' ? (
@@ -94,12 +107,15 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
           onOpenTeleprompter={onOpenTeleprompter}
         />
       ) : (
-        <View style={[styles.fill, { marginTop: scriptHeight }]}>
+        <View style={[styles.fill, { marginTop: panelHeight }]}>
           <CaptureControls
             {...props}
-            recorder={recorder}
+            state={state}
+            dispatch={dispatch}
+            sequence={sequence}
             timing={timing}
-            previewHeight={frameHeight - scriptHeight}
+            previewHeight={frameHeight - panelHeight}
+            onStop={() => requestStop('user')}
           />
         </View>
       )}
@@ -109,4 +125,5 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  panel: { backgroundColor: TEXT_BACKDROP_COLOR },
 })

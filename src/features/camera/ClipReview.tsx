@@ -3,19 +3,19 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { StickyFooter } from '@/components/layout'
-import { Badge, Banner, Button, Text } from '@/components/ui'
+import { Banner, Button, IconButton, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
-import { getCardClips, isUnsaved } from '@/domain/clips/clip'
+import type { Take } from '@/domain/clips/takes'
 import { formatDuration } from '@/domain/dates'
 import { MAX_CLIP_DURATION_SEC, type StopReason } from '@/domain/recording/recorder'
-import { SaveRetryBanner } from '@/features/clips'
+import { useVideoUri } from '@/features/clips'
 import type { ShootBatch } from '@/features/shoot'
 import { useServices } from '@/services/ServicesContext'
-import { findClipUri, useIsSavingClips } from '@/store/state/clipSaveStore'
-import { useClipStore } from '@/store/state/clipStore'
-import { spacing } from '@/theme'
+import { acceptTake, discardTake, keepClip } from '@/store/use-cases/chooseTake'
+import { sizes, spacing, useIsNarrowWindow } from '@/theme'
 
-import { NextStepButton } from './NextStepButton'
+import { ReviewHeading } from './ReviewHeading'
+import type { StepSequence } from './useStepSequence'
 import { VideoFrame } from './VideoFrame'
 
 const STOP_MESSAGES = {
@@ -25,56 +25,91 @@ const STOP_MESSAGES = {
 
 interface ClipReviewProps {
   card: VideoCard
-  clipId: string
+  take: Take
   stopReason: StopReason
+  sequence: StepSequence
   batch: ShootBatch | null
-  onRetake: () => void
+  /** Returns to the preview. */
+  onResume: () => void
 }
 
-/** Plays the clip that was just recorded, and shows whether the photo library has it. */
+/** Plays the take that was just recorded, with Keep, Retake and Discard. */
 export function ClipReview({
   card,
-  clipId,
+  take,
   stopReason,
+  sequence,
   batch,
-  onRetake,
+  onResume,
 }: ClipReviewProps): ReactElement {
+  const { clip, stepId } = take
   const navigation = useNavigation()
   const isFocused = useIsFocused()
-  const services = useServices()
-  const { PlayerView } = services.camera
-  const clips = getCardClips(useClipStore().values(), card.id)
-  const isSaving = useIsSavingClips(clips)
-  // Undefined when the clip was unlinked in a screen opened above this one.
-  const clip = clips.find(({ id }) => id === clipId)
-  const uri = clip ? findClipUri(services, clip) : null
+  const { camera } = useServices()
+  const uri = useVideoUri(clip.id)
+  const isNarrow = useIsNarrowWindow()
+  const buttonSize = isNarrow ? 'small' : 'large'
+  const nextStep = sequence.findNextStep(stepId)
+
+  function finishCard(): void {
+    if (batch) batch.openNext()
+    else navigation.goBack()
+  }
+
+  function keepTake(filmedStepId: string | null): void {
+    triggerHaptic('success')
+    acceptTake(clip, filmedStepId)
+    if (filmedStepId !== null && nextStep) {
+      sequence.openStep(nextStep.id)
+      onResume()
+    } else {
+      finishCard()
+    }
+  }
+
+  function filmAgain(endReview: (clipId: string) => void): void {
+    endReview(clip.id)
+    sequence.repeatTake(clip)
+    onResume()
+  }
 
   return (
     <View style={styles.review}>
-      <VideoFrame>{isFocused && uri !== null && <PlayerView uri={uri} />}</VideoFrame>
+      <VideoFrame>{isFocused && uri !== null && <camera.PlayerView uri={uri} />}</VideoFrame>
       <StickyFooter>
-        {clip && (
-          <View style={[styles.row, styles.titleRow]}>
-            <Text role="heading" variant="headline">
-              Take {clips.indexOf(clip) + 1} · {formatDuration(clip.durationSec)}
-            </Text>
-            {isSaving && <Badge icon="download" label="Saving…" />}
-            {!isSaving && !isUnsaved(clip) && (
-              <Badge tone="success" icon="check" label="Saved to Photos" />
-            )}
-          </View>
-        )}
         {stopReason !== 'user' && <Banner message={STOP_MESSAGES[stopReason]} />}
-        {!isSaving && <SaveRetryBanner clips={clips} />}
-        <NextStepButton card={card} onStepDone={onRetake} />
-        <View style={styles.row}>
-          <Button label="Retake" variant="secondary" onPress={onRetake} style={styles.button} />
+        <ReviewHeading card={card} take={take} nextStep={nextStep} nextCard={batch?.nextCard} />
+        <View style={styles.buttons}>
+          {clip.state === 'review' && (
+            <IconButton
+              icon="trash-2"
+              label="Discard"
+              variant="translucent"
+              size={isNarrow ? sizes.touchTarget : sizes.button}
+              onPress={() => filmAgain(discardTake)}
+            />
+          )}
           <Button
-            label={batch?.nextLabel ?? 'Done'}
-            onPress={batch?.openNext ?? (() => navigation.goBack())}
-            style={styles.button}
+            label="Retake"
+            variant="secondary"
+            size={buttonSize}
+            onPress={() => filmAgain(keepClip)}
+          />
+          <Button
+            label={nextStep ? 'Keep, next step' : 'Keep, finish'}
+            size={buttonSize}
+            onPress={() => keepTake(stepId)}
+            style={styles.mainButton}
           />
         </View>
+        {stepId !== null && card.steps.length > 1 && (
+          <Button
+            label="Keep, that was the whole video"
+            variant="plain"
+            size="small"
+            onPress={() => keepTake(null)}
+          />
+        )}
       </StickyFooter>
     </View>
   )
@@ -82,7 +117,6 @@ export function ClipReview({
 
 const styles = StyleSheet.create({
   review: { flex: 1, justifyContent: 'space-between' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  titleRow: { justifyContent: 'space-between', padding: spacing.xs },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  mainButton: { flexGrow: 1 },
 })

@@ -13,7 +13,11 @@ const FAILURE_TEXT = {
   },
   recording: {
     title: 'That take wasn’t recorded',
-    message: 'It may have been too short or interrupted, or your phone may be out of space.',
+    message: 'It may have been interrupted, or your phone may be out of space.',
+  },
+  stopTimeout: {
+    title: 'Still finishing that take',
+    message: 'You can wait or film it again. If the video arrives, it will be added to this card.',
   },
 }
 

@@ -12,14 +12,8 @@ import {
 import { updateTeleprompterPrefs, usePreferencesStore } from '@/store/state/preferencesStore'
 import { radii, shootingColors, spacing } from '@/theme'
 
-interface ScriptToolbarProps {
-  timing: ScriptTiming
-  /** Whether the recorder is waiting. A sheet would hide the stop button during a recording. */
-  isIdle: boolean
-}
-
 /** The script's speed, size and timing. A slider opens in place, so the script stays in view. */
-export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElement {
+export function ScriptToolbar({ timing }: { timing: ScriptTiming }): ReactElement {
   const { cameraFontSize, countdownSec } = usePreferencesStore((state) => state.teleprompter)
   const [visibleControl, setVisibleControl] = useState<'speed' | 'fontSize' | 'timing' | null>(null)
 
@@ -76,14 +70,12 @@ export function ScriptToolbar({ timing, isIdle }: ScriptToolbarProps): ReactElem
           />
         </>
       )}
-      {isIdle && (
-        <Chip
-          icon="clock"
-          label={formatCountdown(countdownSec)}
-          aria-label={`Timing, countdown ${formatCountdown(countdownSec)}`}
-          onPress={() => setVisibleControl('timing')}
-        />
-      )}
+      <Chip
+        icon="clock"
+        label={formatCountdown(countdownSec)}
+        aria-label={`Timing, countdown ${formatCountdown(countdownSec)}`}
+        onPress={() => setVisibleControl('timing')}
+      />
       {visibleControl === 'timing' && <TimingSheet timing={timing} onClose={closeControl} />}
     </ScrollView>
   )

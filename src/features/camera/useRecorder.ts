@@ -1,15 +1,13 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useEffect, useEffectEvent, useReducer, useRef, type RefObject } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react'
 
-import { triggerHaptic } from '@/components/ui'
+import { showToast } from '@/components/ui'
 import type { Clip } from '@/domain/clips/clip'
-import { findTemporaryFile } from '@/domain/clips/temporaryFile'
 import {
   getElapsedSec,
-  INITIAL_RECORDER_STATE,
   isCapturing,
   MAX_CLIP_DURATION_SEC,
-  reduceRecorder,
+  MIN_CLIP_DURATION_SEC,
   type RecorderEvent,
   type RecorderState,
   type StopReason,
@@ -17,74 +15,116 @@ import {
 import { useInterruption } from '@/features/shoot'
 import type { RecorderHandle } from '@/services/camera'
 import { useServices } from '@/services/ServicesContext'
-import { finishClip, saveClip, startClip } from '@/store/state/clipSaveStore'
-import { removeClip } from '@/store/state/clipStore'
+import { useClipStore } from '@/store/state/clipStore'
+import { finishClip, startClip, type RecordingEnd } from '@/store/use-cases/recordClip'
+import { recoverClip } from '@/store/use-cases/recoverClip'
 
 export const STOP_TIMEOUT_MS = 10_000
 const STOP_RETRY_INTERVAL_MS = 250
 
-export interface Recorder {
+interface RecorderOptions extends Pick<Clip, 'cardId' | 'stepId'> {
   state: RecorderState
   dispatch: (event: RecorderEvent) => void
+  handleRef: RefObject<RecorderHandle | null>
+  /** Returns the first block of the sentence on the reading line. */
+  getBlockIndex: () => number
+}
+
+interface Recorder {
+  /** The camera view's key. On iOS a view whose recording never finished cannot start another. */
+  viewKey: number
   /** Stops a recording or cancels its countdown. */
   requestStop: (stopReason: StopReason) => void
+  /** Returns to the preview, and abandons a recording whose file has not arrived. */
+  resetRecorder: () => void
+}
+
+interface Recording {
+  clip: Clip
+  /** Set at the stop request, because the file may arrive much later. */
+  end?: RecordingEnd
 }
 
 /** Runs the recorder's state machine: each effect makes the camera calls of one state. */
-export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle | null>): Recorder {
+export function useRecorder({
+  state,
+  dispatch,
+  handleRef,
+  cardId,
+  stepId,
+  getBlockIndex,
+}: RecorderOptions): Recorder {
   const navigation = useNavigation()
   const services = useServices()
-  const [state, dispatch] = useReducer(reduceRecorder, INITIAL_RECORDER_STATE)
-  const unfinishedClipRef = useRef<Clip>(null)
+  const [viewKey, setViewKey] = useState(0)
+  const recordingRef = useRef<Recording>(null)
 
   function requestStop(stopReason: StopReason): void {
     dispatch({ type: 'stopRequested', stopReason, nowMs: Date.now() })
   }
 
-  /** The one completion path, whatever ended the recording. */
-  const completeRecording = useEffectEvent(async (uri: string, unfinishedClip: Clip) => {
-    unfinishedClipRef.current = null
-    const nowMs = Date.now()
-    const startedAtMs = Date.parse(unfinishedClip.recordedAt)
-    const durationSec =
-      state.status === 'stopping' ? state.durationSec : getElapsedSec(startedAtMs, nowMs)
-    const clip = finishClip(services, unfinishedClip, { uri, durationSec })
-    dispatch({ type: 'completed', clipId: clip.id, nowMs })
-    const result = await saveClip(services, clip)
-    triggerHaptic(result === 'saved' ? 'success' : 'error')
+  function replaceView(): void {
+    recordingRef.current = null
+    setViewKey((key) => key + 1)
+  }
+
+  function resetRecorder(): void {
+    replaceView()
+    dispatch({ type: 'reset' })
+  }
+
+  const measureEnd = useEffectEvent(({ clip, end }: Recording): RecordingEnd => {
+    const durationSec = getElapsedSec(Date.parse(clip.recordedAt), Date.now())
+    return end ?? { durationSec, endBlockIndex: getBlockIndex() }
   })
 
-  /** Android rejects when storage runs out, although its file holds the video up to then. */
-  const recoverUri = useEffectEvent((error: unknown, unfinishedClip: Clip) => {
-    const file = findTemporaryFile(unfinishedClip, services.clipFiles.listTemporaryFiles())
-    if (file === undefined) throw error
-    services.reportError(error)
-    return file.uri
+  const showResult = useEffectEvent((recording: Recording) => {
+    // An abandoned recording must not change the state of the next one.
+    if (recording !== recordingRef.current) return
+
+    if (measureEnd(recording).durationSec < MIN_CLIP_DURATION_SEC) {
+      showToast({ message: 'That was under a second, so it wasn’t kept.' })
+      replaceView()
+      dispatch({ type: 'discarded' })
+    } else if (useClipStore.getState().has(recording.clip.id)) {
+      dispatch({ type: 'completed', clipId: recording.clip.id, nowMs: Date.now() })
+    } else {
+      dispatch({ type: 'failed', failure: 'recording' })
+    }
   })
 
-  const failRecording = useEffectEvent((error: unknown) => {
-    services.reportError(error)
-    if (unfinishedClipRef.current) removeClip(unfinishedClipRef.current)
-    dispatch({ type: 'failed', failure: 'recording' })
+  const startRecording = useEffectEvent(() => {
+    const clip = startClip({ cardId, stepId, startBlockIndex: getBlockIndex() })
+    const recording = { clip }
+    recordingRef.current = recording
+    handleRef.current
+      ?.startRecording(MAX_CLIP_DURATION_SEC)
+      .then((uri) => finishClip(services, clip.id, uri, measureEnd(recording)))
+      .catch((error: unknown) => {
+        services.reportError(error)
+        // Android rejects when storage runs out, although its file holds the video up to then.
+        recoverClip(services, clip)
+      })
+      .then(() => showResult(recording), services.reportError)
   })
 
   const stopAtTimeLimit = useEffectEvent(() => requestStop('timeLimit'))
 
+  const reportStopTimeout = useEffectEvent(() => {
+    services.reportError(new Error(`Recording did not stop within ${STOP_TIMEOUT_MS} ms`))
+    dispatch({ type: 'failed', failure: 'stopTimeout' })
+  })
+
   useEffect(() => {
     if (state.status !== 'recording') return undefined
-    const clip = startClip(cardId)
-    unfinishedClipRef.current = clip
-    handleRef.current
-      ?.startRecording(MAX_CLIP_DURATION_SEC)
-      .catch((error: unknown) => recoverUri(error, clip))
-      .then((uri) => completeRecording(uri, clip))
-      .catch((error: unknown) => failRecording(error))
+    startRecording()
     const timer = setTimeout(() => stopAtTimeLimit(), MAX_CLIP_DURATION_SEC * 1000)
     return () => clearTimeout(timer)
-  }, [cardId, handleRef, state])
+  }, [state])
 
   useEffect(() => {
     if (state.status !== 'stopping') return undefined
+    if (recordingRef.current) recordingRef.current.end = measureEnd(recordingRef.current)
     handleRef.current?.stopRecording()
     // iOS ignores a stop that precedes its asynchronous start, so the stop is repeated. The timeout
     // sums the intervals, because the clock also advances while the app is suspended.
@@ -92,7 +132,7 @@ export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle 
     const timer = setInterval(() => {
       elapsedMs += STOP_RETRY_INTERVAL_MS
       if (elapsedMs < STOP_TIMEOUT_MS) handleRef.current?.stopRecording()
-      else failRecording(new Error(`Recording did not stop within ${STOP_TIMEOUT_MS} ms`))
+      else reportStopTimeout()
     }, STOP_RETRY_INTERVAL_MS)
     return () => clearInterval(timer)
   }, [handleRef, state])
@@ -103,8 +143,8 @@ export function useRecorder(cardId: string, handleRef: RefObject<RecorderHandle 
   // The camera view unmounts while another screen covers it, and must report that it is ready again.
   useEffect(
     () => navigation.addListener('blur', () => dispatch({ type: 'cameraReleased' })),
-    [navigation],
+    [dispatch, navigation],
   )
 
-  return { state, dispatch, requestStop }
+  return { viewKey, requestStop, resetRecorder }
 }

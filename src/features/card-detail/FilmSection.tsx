@@ -6,7 +6,7 @@ import Sortable from 'react-native-sortables'
 import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
 import { isBlankStep, moveStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
-import { ClipList } from '@/features/clips'
+import { useTakes, WholeVideoTakes } from '@/features/clips'
 import { updateCard } from '@/store/state/cardStore'
 
 import { useCardField } from './CardContext'
@@ -27,6 +27,11 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
   const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
   const writtenSteps = steps.filter((step) => !isBlankStep(step))
   const doneCount = writtenSteps.filter((step) => step.done).length
+  const takeCount = useTakes(cardId).length
+  const totals = [
+    writtenSteps.length > 0 && `${doneCount} of ${formatCount(writtenSteps.length, 'step')}`,
+    takeCount > 0 && formatCount(takeCount, 'take'),
+  ].filter(Boolean)
 
   function addStep(index: number): void {
     setSelectedStepId(addBlankStep(cardId, index))
@@ -36,9 +41,9 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
     <EditorSection
       title="Film"
       detail={
-        writtenSteps.length > 0 && (
+        totals.length > 0 && (
           <Text variant="subhead" color="textSecondary">
-            {`${doneCount} of ${formatCount(writtenSteps.length, 'step')}`}
+            {totals.join(' · ')}
           </Text>
         )
       }
@@ -60,6 +65,7 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
               <StepItem
                 step={step}
                 isSelected={step.id === selectedStepId}
+                hasTakes={takeCount > 0}
                 onSelect={setSelectedStepId}
                 onAddStep={addStep}
               />
@@ -77,7 +83,7 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
           />
         )}
       </Surface>
-      <ClipList cardId={cardId} />
+      {takeCount > 0 && <WholeVideoTakes cardId={cardId} />}
     </EditorSection>
   )
 }

@@ -12,6 +12,7 @@ import {
 import type { Step } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { isBlankStep, moveStep, removeStep, toggleStep } from '@/domain/cards/steps'
+import { StepTakes } from '@/features/clips'
 import { updateCard } from '@/store/state/cardStore'
 import { runUndoable } from '@/store/state/undoStore'
 import { radii, sizes, spacing, useTheme } from '@/theme'
@@ -25,6 +26,8 @@ interface StepItemProps {
   step: Step
   /** Whether this step was added or focused last. It then has a Remove button. */
   isSelected: boolean
+  /** Whether the card has any take. */
+  hasTakes: boolean
   onSelect: (stepId: string) => void
   onAddStep: (index: number) => void
 }
@@ -32,6 +35,7 @@ interface StepItemProps {
 export function StepItem({
   step: listedStep,
   isSelected,
+  hasTakes,
   onSelect,
   onAddStep,
 }: StepItemProps): ReactElement {
@@ -111,6 +115,7 @@ export function StepItem({
           onMove={(offset) => updateCard(cardId, (card) => moveStep(card, id, step.order + offset))}
         />
       </View>
+      {hasTakes && <StepTakes cardId={cardId} stepId={id} style={styles.takes} />}
     </View>
   )
 }
@@ -124,6 +129,7 @@ const styles = StyleSheet.create({
     width: sizes.listItem,
     height: sizes.listItem,
   },
+  takes: { marginLeft: sizes.listItem + 2, marginRight: spacing.lg, marginBottom: spacing.md },
   inputContainer: { flex: 1 },
   input: { paddingVertical: spacing.lg },
 })

@@ -1,3 +1,7 @@
-export { ClipList } from './ClipList'
+export { FootageProvider } from './FootageProvider'
 export { SaveRetryBanner } from './SaveRetryBanner'
+export { StepTakes } from './StepTakes'
 export { UnsavedClipBanner } from './UnsavedClipBanner'
+export { useTakes } from './useTakes'
+export { useVideoUri } from './useVideoUri'
+export { WholeVideoTakes } from './WholeVideoTakes'

@@ -3,23 +3,23 @@ import type { Clip } from '@/domain/clips/clip'
 import { formatCount } from '@/domain/text'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
-import { saveClip, useIsSavingClips } from '@/store/state/clipSaveStore'
-import { unlinkClip } from '@/store/state/clipStore'
+import { saveClip, useClipSaveStore } from '@/store/state/clipSaveStore'
+import { removeClip } from '@/store/state/clipStore'
 
 interface RetrySave {
   isSaving: boolean
   retrySave: () => void
 }
 
-/** Saves `unsavedClips` to the photo library on request, and shows the result. */
-export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
+/** Saves `keptClips` to the photo library on request, and shows the result. */
+export function useRetrySave(keptClips: readonly Clip[]): RetrySave {
   const services = useServices()
   const openSettings = useOpenSettings()
-  const isSaving = useIsSavingClips(unsavedClips)
+  const isSaving = useClipSaveStore((saves) => keptClips.some(({ id }) => saves[id] !== undefined))
 
   async function saveClips(): Promise<void> {
-    const results = await Promise.all(unsavedClips.map((clip) => saveClip(services, clip)))
-    const missingClips = unsavedClips.filter((_clip, index) => results[index] === 'fileMissing')
+    const results = await Promise.all(keptClips.map((clip) => saveClip(services, clip)))
+    const missingClips = keptClips.filter((_clip, index) => results[index] === 'fileMissing')
 
     if (results.includes('permissionDenied')) {
       showToast({
@@ -35,7 +35,7 @@ export function useRetrySave(unsavedClips: readonly Clip[]): RetrySave {
         message: `This phone has no video for ${formatCount(missingClips.length, 'take')}.`,
         action: {
           label: 'Remove',
-          onPress: () => missingClips.forEach((clip) => unlinkClip(services, clip)),
+          onPress: () => missingClips.forEach(({ id }) => removeClip(id)),
         },
       })
     } else {

@@ -1,13 +1,14 @@
 import { act, screen, within } from '@testing-library/react-native'
 
 import { deleteCards, getCards } from '@/store/state/cardStore'
+import type { StoredData } from '@/store/storage/readStoredData'
+import { createCameraServices, recordClip } from '@test/cameraActions'
 import {
   buildCard,
+  buildClip,
   buildProEntitlement,
   buildTeleprompterPreferences,
-  GRANTED_PERMISSIONS,
 } from '@test/factories'
-import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
 const firstCard = buildCard({ title: 'First', hook: '', script: 'Rinse cool.' })
@@ -16,14 +17,17 @@ const secondCard = buildCard({ title: 'Second', hook: '', script: 'Wait two days
 // Reanimated unregisters an unmounted frame callback on a timer, and starts no other until then.
 afterEach(() => jest.advanceTimersByTimeAsync(0))
 
-async function startShootAll(screenName: 'Teleprompter' | 'Camera') {
-  const services = createFakeServices()
-  services.permissions.store.setState(GRANTED_PERMISSIONS)
+async function startShootAll(
+  screenName: 'Teleprompter' | 'Camera',
+  data: Partial<StoredData> = {},
+) {
+  const services = createCameraServices()
   await renderApp(
     {
       cards: [firstCard, secondCard],
       entitlement: buildProEntitlement(),
       preferences: buildTeleprompterPreferences(),
+      ...data,
     },
     services,
   )
@@ -31,15 +35,33 @@ async function startShootAll(screenName: 'Teleprompter' | 'Camera') {
     cardId: firstCard.id,
     batchCardIds: [firstCard.id, secondCard.id],
   })
+  return services
 }
 
 describe.each(['Teleprompter', 'Camera'] as const)('Shoot all in the %s', (screenName) => {
   it('opens the next card on Skip', async () => {
     await startShootAll(screenName)
 
-    await pressButton('Skip')
+    await pressButton('Skip video')
 
-    expect(screen.getByText('2 of 2')).toBeOnTheScreen()
+    expect(screen.getByText(secondCard.script)).toBeOnTheScreen()
+  })
+
+  it('returns to a skipped card', async () => {
+    await startShootAll(screenName)
+    await pressButton('Skip video')
+
+    await pressButton('Previous video')
+
+    expect(screen.getByText(/^Video 1 of 2/)).toBeOnTheScreen()
+  })
+
+  it('continues after the current card was deleted', async () => {
+    await startShootAll(screenName)
+    await act(async () => deleteCards((card) => card.id === firstCard.id))
+
+    await pressButton('Next video')
+
     expect(screen.getByText(secondCard.script)).toBeOnTheScreen()
   })
 })
@@ -55,19 +77,27 @@ describe('Shoot all', () => {
     expect(getCards().get(firstCard.id)?.status).toBe('shot')
   })
 
+  it('marks a card without a script or steps as shot', async () => {
+    await startShootAll('Teleprompter', { cards: [{ ...firstCard, script: '', steps: [] }] })
+
+    await pressButton('Mark as shot')
+
+    expect(getCards().get(firstCard.id)?.status).toBe('shot')
+  })
+
   it('hides Skip during a recording', async () => {
     await startShootAll('Camera')
 
     await pressButton('Start recording')
 
-    expect(screen.queryByRole('button', { name: 'Skip' })).not.toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: 'Skip video' })).not.toBeOnTheScreen()
   })
 
   it('keeps the chosen camera for the next card', async () => {
     await startShootAll('Camera')
     await pressButton('Switch camera')
 
-    await pressButton('Skip')
+    await pressButton('Skip video')
 
     expect(screen.getByLabelText('Picture from the back camera')).toBeOnTheScreen()
   })
@@ -77,26 +107,66 @@ describe('Shoot all', () => {
 
     await act(async () => deleteCards((card) => card.id === secondCard.id))
 
-    expect(screen.getByText('1 of 1')).toBeOnTheScreen()
+    expect(screen.getByText('Video 1 of 1')).toBeOnTheScreen()
   })
 })
 
-describe('the summary after one recorded and one skipped card', () => {
-  beforeEach(async () => {
+describe('the summary', () => {
+  async function filmFirstAndSkipSecond() {
+    await recordClip()
+    await pressButton('Keep, that was the whole video')
+    await pressButton('Skip video')
+  }
+
+  function getRow(sectionTitle: string) {
+    return within(screen.getByLabelText(sectionTitle)).getByRole('button')
+  }
+
+  it('counts only the takes of this run', async () => {
+    await startShootAll('Camera', { clips: [buildClip(firstCard.id)] })
+
+    await filmFirstAndSkipSecond()
+
+    expect(screen.getByText('1 of 2 videos filmed · 1 take')).toBeOnTheScreen()
+  })
+
+  it('lists a skipped card as still to shoot', async () => {
     await startShootAll('Camera')
-    await pressButton('Start recording')
-    await pressButton('Stop recording')
+
+    await filmFirstAndSkipSecond()
+
+    expect(getRow('Still to shoot')).toHaveAccessibleName(/^Second/)
+  })
+
+  it.each([
+    ['slow', () => new Promise<string>(() => undefined)],
+    ['failing', () => Promise.reject(new Error('No space left on device'))],
+  ])('lists a card as filmed while its save is %s', async (_description, saveVideo) => {
+    const { mediaLibrary } = await startShootAll('Camera')
+    jest.spyOn(mediaLibrary, 'saveVideo').mockImplementation(saveVideo)
+
+    await filmFirstAndSkipSecond()
+
+    expect(getRow('Filmed, not saved yet')).toHaveAccessibleName(/^First/)
+  })
+
+  it('lists a partly filmed card under Finish filming', async () => {
+    await startShootAll('Camera')
+    await recordClip()
+    await pressButton('Keep, next step')
+
     await pressButton('Next video')
-    await pressButton('Skip')
+    await pressButton('Skip video')
+
+    expect(getRow('Finish filming')).toHaveAccessibleName(/^First/)
   })
 
-  it('shows the totals', () => {
-    expect(screen.getByText('1 of 2 videos shot · 1 take')).toBeOnTheScreen()
-  })
+  it('opens the skipped cards on Shoot the rest', async () => {
+    await startShootAll('Camera')
+    await filmFirstAndSkipSecond()
 
-  it('lists the skipped card as still to shoot', () => {
-    const section = within(screen.getByLabelText('Still to shoot'))
+    await pressButton('Shoot the rest')
 
-    expect(section.getByRole('button', { name: /^Second/ })).toBeOnTheScreen()
+    expect(screen.getByText(secondCard.script)).toBeOnTheScreen()
   })
 })

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { CardListItem, CoverFan } from '@/components/cards'
 import { Screen, ScreenScrollView, StickyFooter } from '@/components/layout'
 import { Button, SectionTitle, Text } from '@/components/ui'
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
-import { formatCount } from '@/domain/text'
+import type { VideoCard } from '@/domain/cards/card'
+import { summarizeShoot } from '@/domain/recording/shootSummary'
 import { SaveRetryBanner } from '@/features/clips'
-import { useClipCounts } from '@/hooks/useClipCounts'
 import { useNow } from '@/hooks/useNow'
 import type { RootScreenProps } from '@/navigation/routes'
 import { useCardStore } from '@/store/state/cardStore'
@@ -19,34 +18,46 @@ export function ShootSummaryScreen({
   navigation,
   route,
 }: RootScreenProps<'ShootSummary'>): ReactElement {
-  const { batchCardIds } = route.params
+  const { batchCardIds, batchStartedAt, screenName } = route.params
   const cardsById = useCardStore()
-  const clips = [...useClipStore().values()].filter((clip) => batchCardIds.includes(clip.cardId))
+  const clipsById = useClipStore()
+  const clips = [...clipsById.values()].filter((clip) => batchCardIds.includes(clip.cardId))
   const cards = batchCardIds.flatMap((cardId) => cardsById.get(cardId) ?? [])
-  const shotCards = cards.filter((card) => card.status === 'shot' || card.status === 'published')
-  const totals = [
-    `${shotCards.length} of ${formatCount(cards.length, 'video')} shot`,
-    clips.length > 0 && formatCount(clips.length, 'take'),
-  ]
+  const summary = summarizeShoot(cards, clips, batchStartedAt)
+  const remainingCardIds = [...summary.partlyFilmed, ...summary.unshot].map(({ id }) => id)
+  const [firstRemainingId] = remainingCardIds
+
+  function shootRemainingCards(cardId: string): void {
+    navigation.replace(screenName, { cardId, batchCardIds: remainingCardIds, batchStartedAt })
+  }
 
   return (
     <Screen>
       <ScreenScrollView bottomInset="none">
         <View style={styles.header}>
-          <CoverFan icons={['video', shotCards.length > 0 ? 'check' : 'clock', 'film']} />
+          <CoverFan icons={['video', summary.hasFilmedCards ? 'check' : 'clock', 'film']} />
           <Text role="heading" variant="title" align="center" style={styles.title}>
-            {shotCards.length > 0 ? 'That’s a wrap' : 'Nothing shot this time'}
+            {summary.hasFilmedCards ? 'That’s a wrap' : 'Nothing shot this time'}
           </Text>
           <Text color="textSecondary" align="center">
-            {totals.filter(Boolean).join(' · ')}
+            {summary.totals}
           </Text>
         </View>
         <SaveRetryBanner clips={clips} />
-        <SummarySection title="Ready to post" cards={shotCards} />
-        <SummarySection title="Still to shoot" cards={cards.filter(isUnshot)} />
+        <SummarySection title="Filmed, not saved yet" cards={summary.unsaved} />
+        <SummarySection title="Ready to post" cards={summary.shot} />
+        <SummarySection title="Finish filming" cards={summary.partlyFilmed} />
+        <SummarySection title="Still to shoot" cards={summary.unshot} />
       </ScreenScrollView>
       <StickyFooter>
         <Button label="Done" onPress={() => navigation.goBack()} />
+        {firstRemainingId !== undefined && (
+          <Button
+            label="Shoot the rest"
+            variant="plain"
+            onPress={() => shootRemainingCards(firstRemainingId)}
+          />
+        )}
       </StickyFooter>
     </Screen>
   )
@@ -60,7 +71,6 @@ function SummarySection({
   cards: VideoCard[]
 }): ReactElement | null {
   const navigation = useNavigation()
-  const clipCounts = useClipCounts()
   const now = useNow()
 
   if (cards.length === 0) return null
@@ -72,7 +82,6 @@ function SummarySection({
           key={card.id}
           card={card}
           now={now}
-          clipCount={clipCounts.get(card.id)}
           onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
           style={styles.card}
         />

@@ -1,3 +1,4 @@
+export { BatchButtons } from './BatchButtons'
 export { ChecklistSheet } from './ChecklistSheet'
 export { MarkShotButton } from './MarkShotButton'
 export { FontSizeSlider, SpeedSlider } from './ScriptSliders'

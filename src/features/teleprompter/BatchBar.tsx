@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Badge, Button, Text } from '@/components/ui'
-import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
-import type { ShootBatch } from '@/features/shoot'
+import { Text } from '@/components/ui'
+import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { BatchButtons, type ShootBatch } from '@/features/shoot'
 import { spacing } from '@/theme'
 
 interface BatchBarProps {
@@ -11,20 +11,19 @@ interface BatchBarProps {
   card: VideoCard
 }
 
-/** The position in a Shoot all run, with Skip until the card is shot and Next video afterwards. */
+/** The card's title and position in a Shoot all run. */
 export function BatchBar({ batch, card }: BatchBarProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <Badge label={batch.positionLabel} />
-      <Text variant="subheadMedium" numberOfLines={1} style={styles.title}>
-        {getCardTitle(card)}
-      </Text>
-      <Button
-        label={isUnshot(card) ? 'Skip' : batch.nextLabel}
-        variant="plain"
-        size="small"
-        onPress={batch.openNext}
-      />
+      <View style={styles.titles}>
+        <Text variant="subheadMedium" numberOfLines={1}>
+          {getCardTitle(card)}
+        </Text>
+        <Text variant="footnote" color="textSecondary">
+          {batch.positionLabel}
+        </Text>
+      </View>
+      <BatchButtons batch={batch} card={card} />
     </View>
   )
 }
@@ -36,5 +35,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  title: { flex: 1 },
+  titles: { flex: 1, paddingVertical: 6, paddingLeft: spacing.xs },
 })

@@ -18,7 +18,7 @@ interface NoScriptViewProps {
 /** The Teleprompter for a card with nothing to scroll: its hook, its steps and a way to write. */
 export function NoScriptView({ card, batch }: NoScriptViewProps): ReactElement {
   const navigation = useNavigation()
-  const { steps, doneCount, isComplete } = getChecklist(card)
+  const { steps, doneCount } = getChecklist(card)
   const openingText = getSpokenText(card)
   const hasSteps = steps.length > 0
 
@@ -53,9 +53,7 @@ export function NoScriptView({ card, batch }: NoScriptViewProps): ReactElement {
           </>
         )}
       </ScreenScrollView>
-      <StickyFooter>
-        {isComplete && isUnshot(card) && <MarkShotButton cardId={card.id} />}
-      </StickyFooter>
+      <StickyFooter>{isUnshot(card) && <MarkShotButton cardId={card.id} />}</StickyFooter>
     </>
   )
 }

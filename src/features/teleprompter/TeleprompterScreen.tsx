@@ -8,7 +8,7 @@ import { NoScriptView } from './NoScriptView'
 import { ScriptPlayer } from './ScriptPlayer'
 
 export function TeleprompterScreen({ route }: RootScreenProps<'Teleprompter'>): ReactElement {
-  const batch = useShootBatch(route.params)
+  const batch = useShootBatch(route)
 
   return (
     <ShootingScreen cardId={route.params.cardId}>

@@ -1,79 +1,89 @@
 import { File, Paths } from 'expo-file-system'
+import { getThumbnailAsync } from 'expo-video-thumbnails'
 import { Platform } from 'react-native'
 
 import { createDeviceClipFileService } from './clipFiles'
 
-function moveRecording() {
-  const recording = new File(Paths.cache, 'recording')
-  recording.create({ overwrite: true })
-  const clipFiles = createDeviceClipFileService()
-  clipFiles.moveFile(recording.uri, 'clip')
-  return clipFiles
+jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }))
+
+const clipFiles = createDeviceClipFileService()
+const extension = Platform.select({ ios: 'mov', android: 'mp4' })
+
+function writeCacheFile(path = 'Camera/recording.mov') {
+  const file = new File(Paths.cache, path)
+  file.create({ intermediates: true })
+  file.write('video')
+  return file.uri
 }
 
-function writeTemporaryFile(content: string) {
-  const recording = new File(Paths.cache, 'Camera', 'recording.mov')
-  recording.create({ intermediates: true })
-  recording.write(content)
-  return recording
-}
-
-afterEach(() => createDeviceClipFileService().deleteAllFiles())
+afterEach(clipFiles.deleteAllFiles)
 
 describe('createDeviceClipFileService', () => {
-  it('moves a recording to the document directory with the platform’s extension', () => {
-    const extension = Platform.select({ ios: 'mov', android: 'mp4' })
+  it.each([
+    ['unsaved', `${Paths.document.uri}clips`],
+    ['cache', `${Paths.cache.uri}Takes`],
+  ] as const)('lists a video that was moved to %s', (directory, directoryUri) => {
+    clipFiles.moveVideo(writeCacheFile(), directory, 'clip')
 
-    expect(moveRecording().findUri('clip')).toBe(`${Paths.document.uri}clips/clip.${extension}`)
-  })
-
-  it('lists file names without their extension', () => {
-    expect(moveRecording().listFileNames()).toEqual(['clip'])
-  })
-
-  it('lists nothing before the directory exists', () => {
-    expect(createDeviceClipFileService().listFileNames()).toEqual([])
-  })
-
-  it('finds no URI for a deleted file', () => {
-    const clipFiles = moveRecording()
-
-    clipFiles.deleteFile('clip')
-
-    expect(clipFiles.findUri('clip')).toBeNull()
-  })
-})
-
-describe('listTemporaryFiles', () => {
-  it('lists a recording that was never moved', () => {
-    const recording = writeTemporaryFile('video')
-
-    expect(createDeviceClipFileService().listTemporaryFiles()).toEqual([
-      { uri: recording.uri, modifiedAtMs: recording.lastModified },
+    expect(clipFiles.listFiles(directory)).toEqual([
+      { directory, name: 'clip', uri: `${directoryUri}/clip.${extension}` },
     ])
   })
 
-  it('omits an empty file', () => {
-    writeTemporaryFile('')
+  it('lists nothing before a directory exists', () => {
+    expect(clipFiles.listFiles('unsaved')).toEqual([])
+  })
 
-    expect(createDeviceClipFileService().listTemporaryFiles()).toEqual([])
+  it('reads the size of a file', () => {
+    expect(clipFiles.getFileInfo(writeCacheFile())?.sizeBytes).toBe(5)
+  })
+
+  it('has no information about a deleted file', () => {
+    const uri = writeCacheFile()
+
+    clipFiles.deleteFile({ directory: 'camera', uri })
+
+    expect(clipFiles.getFileInfo(uri)).toBeNull()
+  })
+
+  it('moves a thumbnail out of the cache', async () => {
+    const uri = writeCacheFile('VideoThumbnails/random.jpg')
+    jest.mocked(getThumbnailAsync).mockResolvedValue({ uri, width: 1080, height: 1920 })
+
+    await clipFiles.createThumbnail(writeCacheFile(), 'clip')
+
+    expect(new File(Paths.document, 'thumbnails/clip.jpg').exists).toBe(true)
+  })
+
+  it('copies a video under the name that the recipient sees', async () => {
+    await clipFiles.copyForSharing(writeCacheFile(), 'clip', 'Fringe.mov')
+
+    expect(new File(Paths.cache, 'SharedTakes/clip/Fringe.mov').exists).toBe(true)
+  })
+
+  it('deletes a shared copy with its directory', async () => {
+    await clipFiles.copyForSharing(writeCacheFile(), 'clip', 'Fringe.mov')
+
+    clipFiles.listFiles('shared').forEach(clipFiles.deleteFile)
+
+    expect(clipFiles.listFiles('shared')).toEqual([])
   })
 })
 
 describe('deleteAllFiles', () => {
-  it('deletes the clip files', () => {
-    const clipFiles = moveRecording()
+  it.each(['Camera', 'Takes', 'SharedTakes', 'VideoThumbnails'])('empties cache/%s', (name) => {
+    const uri = writeCacheFile(`${name}/file`)
 
     clipFiles.deleteAllFiles()
 
-    expect(clipFiles.listFileNames()).toEqual([])
+    expect(clipFiles.getFileInfo(uri)).toBeNull()
   })
 
-  it('deletes a recording that was never moved', () => {
-    const recording = writeTemporaryFile('video')
+  it('deletes the unsaved videos', () => {
+    clipFiles.moveVideo(writeCacheFile(), 'unsaved', 'clip')
 
-    createDeviceClipFileService().deleteAllFiles()
+    clipFiles.deleteAllFiles()
 
-    expect(recording.exists).toBe(false)
+    expect(clipFiles.listFiles('unsaved')).toEqual([])
   })
 })

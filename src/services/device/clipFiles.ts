@@ -1,41 +1,70 @@
 import { Directory, File, Paths } from 'expo-file-system'
+import { getThumbnailAsync } from 'expo-video-thumbnails'
 import { Platform } from 'react-native'
 
-import type { ClipFileService } from '@/services/clipFiles'
+import type { ClipDirectory, ClipFile, ClipFileService } from '@/services/clipFiles'
 
-/** The container that expo-camera writes. The photo library derives the media type from it. */
-const FILE_EXTENSION = Platform.OS === 'ios' ? '.mov' : '.mp4'
+/** The photo library and the share sheet derive the media type from it. */
+const VIDEO_EXTENSION = Platform.OS === 'ios' ? 'mov' : 'mp4'
+
+/** `time` is in ms: within the shortest clip, and after the exposure has settled. */
+const THUMBNAIL_OPTIONS = { time: 500, quality: 0.4 }
 
 export function createDeviceClipFileService(): ClipFileService {
-  const directory = new Directory(Paths.document, 'clips')
-  // expo-camera records into this directory on both platforms.
-  const recordingDirectory = new Directory(Paths.cache, 'Camera')
+  const directories: Record<ClipDirectory, Directory> = {
+    // expo-camera records into this directory on both platforms.
+    camera: new Directory(Paths.cache, 'Camera'),
+    unsaved: new Directory(Paths.document, 'clips'),
+    cache: new Directory(Paths.cache, 'Takes'),
+    shared: new Directory(Paths.cache, 'SharedTakes'),
+    thumbnails: new Directory(Paths.document, 'thumbnails'),
+  }
+  const thumbnailOutputDirectory = new Directory(Paths.cache, 'VideoThumbnails')
 
-  function getFile(fileName: string): File {
-    return new File(directory, fileName + FILE_EXTENSION)
+  function moveFile(
+    uri: string,
+    directory: ClipDirectory,
+    name: string,
+    extension: string,
+  ): ClipFile {
+    directories[directory].create({ idempotent: true })
+    const destination = new File(directories[directory], `${name}.${extension}`)
+    // The directories are on one volume, so this is a rename whatever the file's size.
+    new File(uri).moveSync(destination, { overwrite: true })
+    return { directory, name, uri: destination.uri }
   }
 
   return {
-    moveFile: (sourceUri, fileName) => {
-      directory.create({ idempotent: true })
-      // The cache is on the same volume, so this is a rename whatever the file's size.
-      new File(sourceUri).moveSync(getFile(fileName))
+    videoExtension: VIDEO_EXTENSION,
+    listFiles: (directory) =>
+      (directories[directory].exists ? directories[directory].list() : []).map(({ name, uri }) => ({
+        directory,
+        name: name.replace(/\.\w+$/, ''),
+        uri,
+      })),
+    getFileInfo: (uri) => {
+      const file = new File(uri)
+      return file.exists ? { sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 } : null
     },
-    findUri: (fileName) => {
-      const file = getFile(fileName)
-      return file.exists ? file.uri : null
+    moveVideo: (uri, directory, name) => moveFile(uri, directory, name, VIDEO_EXTENSION),
+    createThumbnail: async (videoUri, name) => {
+      const { uri } = await getThumbnailAsync(videoUri, THUMBNAIL_OPTIONS)
+      return moveFile(uri, 'thumbnails', name, 'jpg')
     },
-    listFileNames: () =>
-      directory.exists ? directory.list().map(({ name }) => name.replace(FILE_EXTENSION, '')) : [],
-    listTemporaryFiles: () =>
-      (recordingDirectory.exists ? recordingDirectory.list() : [])
-        .filter((entry) => entry instanceof File)
-        .filter((file) => file.size > 0)
-        .map((file) => ({ uri: file.uri, modifiedAtMs: file.lastModified ?? 0 })),
-    deleteFile: (fileName) => getFile(fileName).delete(),
-    deleteAllFiles: () => {
-      if (directory.exists) directory.delete()
-      if (recordingDirectory.exists) recordingDirectory.delete()
+    copyForSharing: async (videoUri, name, fileName) => {
+      const directory = new Directory(directories.shared, name)
+      directory.create({ idempotent: true, intermediates: true })
+      const copy = new File(directory, fileName)
+      await new File(videoUri).copy(copy, { overwrite: true })
+      return copy.uri
     },
+    deleteFile: ({ directory, uri }) =>
+      deleteEntry(directory === 'shared' ? new Directory(uri) : new File(uri)),
+    deleteAllFiles: () =>
+      [...Object.values(directories), thumbnailOutputDirectory].forEach(deleteEntry),
   }
+}
+
+function deleteEntry(entry: File | Directory): void {
+  if (entry.exists) entry.delete()
 }

@@ -13,7 +13,7 @@ const EXPORT_DIRECTORY_NAME = 'Exports'
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker']
 
 export function createDeviceSharingService(): SharingService {
-  return { shareText, shareFile, sharePdf, copyText, deleteTemporaryFiles }
+  return { shareText, shareFile, sharePdf, shareVideo, copyText, deleteTemporaryFiles }
 }
 
 async function shareText(text: string): Promise<void> {
@@ -37,6 +37,11 @@ async function sharePdf({ fileName, html }: PdfDocument): Promise<void> {
   const file = prepareExportFile(fileName)
   await new File(uri).move(file, { overwrite: true })
   await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName })
+}
+
+async function shareVideo(uri: string): Promise<void> {
+  // Only Android reads `mimeType`, and it records MP4.
+  await shareAsync(uri, { mimeType: 'video/mp4' })
 }
 
 async function copyText(text: string): Promise<void> {

@@ -1,8 +1,6 @@
 import { create } from 'zustand'
 
-import { isUnsaved, type Clip } from '@/domain/clips/clip'
-import { getClipFileName } from '@/domain/clips/clipFileName'
-import type { Services } from '@/services/services'
+import { isRecorded, isUnsaved, type Clip } from '@/domain/clips/clip'
 
 import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
 
@@ -12,21 +10,19 @@ export function putClip(clip: Clip): void {
   putRecords(useClipStore, [clip])
 }
 
-export function removeClip(clip: Clip): void {
-  removeRecords(useClipStore, ({ id }) => id === clip.id)
+/** A deleted clip is ignored. */
+export function updateClip(clipId: string, fields: Partial<Clip>): void {
+  const clip = useClipStore.getState().get(clipId)
+  if (clip !== undefined) putClip({ ...clip, ...fields })
 }
 
-/** Removes the clip from its card. The photo library keeps its copy of the video. */
-export function unlinkClip({ clipFiles }: Pick<Services, 'clipFiles'>, clip: Clip): void {
-  // Deleted now, because the next launch would link a remaining file to the card again.
-  const fileName = getClipFileName(clip)
-  if (clipFiles.findUri(fileName) !== null) clipFiles.deleteFile(fileName)
-  removeClip(clip)
+export function removeClip(clipId: string): void {
+  removeRecords(useClipStore, ({ id }) => id === clipId)
 }
 
-/** Counts the clips that deleting these cards, or all cards by default, would destroy. */
+/** Counts the takes that deleting these cards, or all cards by default, would destroy. */
 export function countUnsavedClips(cardIds?: readonly string[]): number {
   return listRecords(useClipStore)
-    .filter(isUnsaved)
+    .filter((clip) => isRecorded(clip) && isUnsaved(clip))
     .filter((clip) => cardIds?.includes(clip.cardId) ?? true).length
 }

@@ -1,102 +1,118 @@
-import { isUnfinished, isUnsaved, sortClips, type Clip } from '@/domain/clips/clip'
-import { getClipFileName, parseClipFileName } from '@/domain/clips/clipFileName'
-import { findTemporaryFile } from '@/domain/clips/temporaryFile'
-import { getElapsedSec } from '@/domain/recording/recorder'
-import type { ClipFileService } from '@/services/clipFiles'
+import type { Clip } from '@/domain/clips/clip'
+import { getClipFileName } from '@/domain/clips/clipFileName'
+import { selectEvictions } from '@/domain/clips/eviction'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { getCards } from '@/store/state/cardStore'
-import { putClip, removeClip, useClipStore } from '@/store/state/clipStore'
+import {
+  deleteClipFiles,
+  findVideoUri,
+  setClipFile,
+  useClipFileStore,
+  type ClipFileLocation,
+} from '@/store/state/clipFileStore'
+import { useClipSaveStore } from '@/store/state/clipSaveStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
 import { listRestorableClips, useUndoStore } from '@/store/state/undoStore'
-import { KEY_PREFIXES } from '@/store/storage/storageKeys'
-import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
+import { loadClipFiles } from '@/store/use-cases/loadClipFiles'
 
-export const FILE_CLEANUP_DELAY_MS = 10_000
+import { startDebouncedSync } from './debouncedSync'
 
-/** Keeps a video file for each unsaved clip, and deletes the files that are no longer needed. */
-export function startClipFileSync({
-  clipFiles,
-  reportError,
-}: Pick<Services, 'clipFiles' | 'reportError'>): Unsubscribe {
-  let cleanupTimer: ReturnType<typeof setTimeout> | undefined
+type FileServices = Pick<Services, 'clipFiles' | 'lifecycle' | 'reportError'>
 
-  function cleanUpAfterChange(): void {
-    // The Camera may still be playing the newest clip from its file.
-    const newestClip = sortClips(listRecords(useClipStore)).at(-1)
-    try {
-      deleteUnusedFiles(clipFiles, newestClip?.id)
-    } catch (error) {
-      reportError(error)
-    }
-  }
-
-  function scheduleCleanup(): void {
-    clearTimeout(cleanupTimer)
-    cleanupTimer = setTimeout(cleanUpAfterChange, FILE_CLEANUP_DELAY_MS)
-  }
+/** Keeps each video in the directory of its clip's state, and no file longer than its clip. */
+export function startClipFileSync(services: FileServices): Unsubscribe {
+  const attemptedThumbnailIds = new Set<string>()
 
   try {
-    recoverClips(clipFiles)
-    deleteUnusedFiles(clipFiles)
-    recoverTemporaryFiles(clipFiles)
+    loadClipFiles(services)
   } catch (error) {
-    reportError(error)
+    services.reportError(error)
   }
+  moveVideos(services)
 
   return combineUnsubscribes([
-    useClipStore.subscribe(scheduleCleanup),
-    useUndoStore.subscribe(scheduleCleanup),
-    () => clearTimeout(cleanupTimer),
+    // Not debounced: the next launch relies on a video's directory.
+    useClipStore.subscribe(() => moveVideos(services)),
+    useClipSaveStore.subscribe(() => moveVideos(services)),
+    startDebouncedSync(services, {
+      subscribeFunctions: [
+        useClipStore.subscribe,
+        useClipFileStore.subscribe,
+        useUndoStore.subscribe,
+      ],
+      applyChanges: async () => {
+        deleteOrphanedFiles(services)
+        await createThumbnails(services, attemptedThumbnailIds)
+        evictVideos(services)
+      },
+      clearCache: () => attemptedThumbnailIds.clear(),
+    }),
   ])
 }
 
-/** Links each file whose finished clip was not written to storage before the process ended. */
-function recoverClips(clipFiles: ClipFileService): void {
-  for (const fileClip of listFileClips(clipFiles)) {
-    const clip = useClipStore.getState().get(fileClip.id)
-    const isStored = clip !== undefined && !isUnfinished(clip)
-    if (!isStored && getCards().has(fileClip.cardId)) putClip(fileClip)
-  }
-}
-
-/** Moves each video that a failed move or the end of the process left in the camera's cache. */
-function recoverTemporaryFiles(clipFiles: ClipFileService): void {
-  const clipsWithoutFile = listRecords(useClipStore)
-    .filter(isUnsaved)
-    .filter((clip) => clipFiles.findUri(getClipFileName(clip)) === null)
-
-  // Newest first, so that a clip without a video cannot take the file of a later one.
-  for (const clip of sortClips(clipsWithoutFile).reverse()) {
-    const file = findTemporaryFile(clip, clipFiles.listTemporaryFiles())
-    if (file !== undefined) {
-      const durationSec = getElapsedSec(Date.parse(clip.recordedAt), file.modifiedAtMs)
-      const recoveredClip = isUnfinished(clip) ? { ...clip, durationSec } : clip
-      clipFiles.moveFile(file.uri, getClipFileName(recoveredClip))
-      putClip(recoveredClip)
-    } else if (isUnfinished(clip)) {
-      removeClip(clip)
+function moveVideos(services: FileServices): void {
+  for (const [clipId, video] of useClipFileStore.getState().videos) {
+    const clip = useClipStore.getState().get(clipId)
+    const directory = findDestination(video, clip)
+    const isSaving = useClipSaveStore.getState()[clipId] !== undefined
+    if (directory === null || isSaving || findVideoUri(services, video) === null) continue
+    try {
+      const name = clip === undefined ? clipId : getClipFileName(clip)
+      setClipFile('videos', clipId, services.clipFiles.moveVideo(video.uri, directory, name))
+    } catch (error) {
+      services.reportError(error)
     }
   }
 }
 
-function deleteUnusedFiles(clipFiles: ClipFileService, retainedClipId?: string): void {
-  const restorableClipIds = new Set(listRestorableClips().map((clip) => clip.id))
-  for (const fileClip of listFileClips(clipFiles)) {
-    const clip = useClipStore.getState().get(fileClip.id)
-    const isNeeded = clip !== undefined && (isUnsaved(clip) || clip.id === retainedClipId)
-    if (!isNeeded && !restorableClipIds.has(fileClip.id))
-      clipFiles.deleteFile(getClipFileName(fileClip))
+/** Returns `null` when the video stays where it is. */
+function findDestination(
+  video: ClipFileLocation,
+  clip: Clip | undefined,
+): 'unsaved' | 'cache' | null {
+  // A launch would restore a deleted clip from a video in `unsaved`.
+  if (clip === undefined) return video.directory === 'unsaved' ? 'cache' : null
+  if (clip.state === 'recording') return null
+  const directory = clip.state === 'saved' ? 'cache' : 'unsaved'
+  return directory === video.directory ? null : directory
+}
+
+function deleteOrphanedFiles(services: FileServices): void {
+  const clips = [...listRecords(useClipStore), ...listRestorableClips()]
+  const clipIds = new Set(clips.map(({ id }) => id))
+
+  for (const kind of ['videos', 'thumbnails'] as const) {
+    const orphanIds = [...useClipFileStore.getState()[kind].keys()].filter((id) => !clipIds.has(id))
+    deleteClipFiles(services, kind, orphanIds)
+  }
+  for (const copy of services.clipFiles.listFiles('shared')) {
+    if (!clipIds.has(copy.name)) services.clipFiles.deleteFile(copy)
   }
 }
 
-/** Returns the clips that the file names describe, but none whose stored records are unreadable. */
-function listFileClips(clipFiles: ClipFileService): Clip[] {
-  const { unreadableKeys } = useStorageStatusStore.getState()
-  return clipFiles
-    .listFileNames()
-    .map(parseClipFileName)
-    .filter((clip) => clip !== null)
-    .filter((clip) => !unreadableKeys.includes(KEY_PREFIXES.clips + clip.id))
-    .filter((clip) => !unreadableKeys.includes(KEY_PREFIXES.cards + clip.cardId))
+async function createThumbnails(services: FileServices, attemptedIds: Set<string>): Promise<void> {
+  for (const clipId of useClipFileStore.getState().videos.keys()) {
+    // Read again for each clip, because a video may have moved during the previous `await`.
+    const { videos, thumbnails } = useClipFileStore.getState()
+    const video = videos.get(clipId)
+    if (video === undefined || thumbnails.has(clipId) || attemptedIds.has(clipId)) continue
+    attemptedIds.add(clipId)
+    try {
+      setClipFile('thumbnails', clipId, await services.clipFiles.createThumbnail(video.uri, clipId))
+    } catch (error) {
+      services.reportError(error)
+    }
+  }
+}
+
+function evictVideos(services: FileServices): void {
+  const savedVideos = [...useClipFileStore.getState().videos].flatMap(([clipId, { uri }]) => {
+    const clip = useClipStore.getState().get(clipId)
+    if (clip?.state !== 'saved') return []
+    return { clip, sizeBytes: services.clipFiles.getFileInfo(uri)?.sizeBytes ?? 0 }
+  })
+  const clipIds = selectEvictions(savedVideos, getCards()).map(({ clip }) => clip.id)
+  deleteClipFiles(services, 'videos', clipIds)
 }

@@ -7,6 +7,7 @@ import { startPersistence } from '@/store/storage/persistence'
 
 import { startAppearanceSync } from './appearanceSync'
 import { startClipFileSync } from './clipFileSync'
+import { startClipSaveSync } from './clipSaveSync'
 import { startEntitlementSync } from './entitlementSync'
 import { startPermissionSync } from './permissionSync'
 import { startQuotaSync } from './quotaSync'
@@ -26,6 +27,8 @@ export function startSyncJobs(services: Services): Unsubscribe {
     startReminderSync(services),
     startWidgetSync(services),
     startClipFileSync(services),
+    // Follows the file sync, so that a video has been moved before its save reads it.
+    startClipSaveSync(services),
   ]
   failInterruptedMessages()
   // A step is still blank when the process ended while it was being added.

@@ -1,9 +1,9 @@
-import { getClipFileName } from '@/domain/clips/clipFileName'
 import { DEFAULT_PREFERENCES } from '@/domain/preferences'
 import { useBrandStore } from '@/store/state/brandStore'
 import { deleteCards } from '@/store/state/cardStore'
 import { getDraft, setDraftText } from '@/store/state/draftStore'
 import { runUndoable, useUndoStore } from '@/store/state/undoStore'
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import {
   buildAccount,
   buildClip,
@@ -98,11 +98,11 @@ describe('deleteAllData', () => {
 
   it('deletes the clip files before it resolves', async () => {
     const services = await startWithData()
-    services.clipFiles.store.setState({ fileNames: [getClipFileName(buildClip(card.id))] })
+    services.clipFiles.writeFile(buildFakeVideo(buildClip(card.id)))
 
     await deleteAllData(services)
 
-    expect(services.clipFiles.listFileNames()).toEqual([])
+    expect(services.clipFiles.store.getState().files).toEqual([])
   })
 
   it('removes the records while the sign-out request is pending', async () => {

@@ -1,0 +1,77 @@
+import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { createFileName } from '@/domain/export/fileName'
+import { truncateText } from '@/domain/text'
+
+import { getCardClips, isRecorded, sortClips, type Clip } from './clip'
+
+/** Leaves room for the step and the take in a name that `createFileName` truncates. */
+const MAX_FILE_TITLE_LENGTH = 42
+
+/** A recorded clip as its card shows it. */
+export interface Take {
+  clip: Clip
+  /** `null` under the whole video, which includes the takes of a removed step. */
+  stepId: string | null
+  stepNumber: number | null
+  /** Counts from 1 among the takes with the same `stepId`. */
+  takeNumber: number
+  /** True for at most one of the takes with the same `stepId`. */
+  isStarred: boolean
+}
+
+/** `cardClips` are the clips of one card from oldest to newest, and the result keeps that order. */
+export function getTakes(cardClips: readonly Clip[], stepIds: readonly string[]): Take[] {
+  const clips = cardClips.filter(isRecorded)
+
+  function getStepId(clip: Clip): string | null {
+    return stepIds.find((stepId) => stepId === clip.stepId) ?? null
+  }
+
+  return clips.map((clip) => {
+    const stepId = getStepId(clip)
+    const stepClips = clips.filter((otherClip) => getStepId(otherClip) === stepId)
+    return {
+      clip,
+      stepId,
+      stepNumber: stepId === null ? null : stepIds.indexOf(stepId) + 1,
+      takeNumber: stepClips.indexOf(clip) + 1,
+      isStarred: clip === stepClips.findLast(({ isStarred }) => isStarred),
+    }
+  })
+}
+
+export function getCardTakes(card: VideoCard, clips: Iterable<Clip>): Take[] {
+  const stepIds = card.steps.map(({ id }) => id)
+  return getTakes(getCardClips(clips, card.id), stepIds)
+}
+
+export function getStepTakes(takes: readonly Take[], stepId: string | null): Take[] {
+  return takes.filter((take) => take.stepId === stepId)
+}
+
+/** Returns "Step 2 · Take 3", or "Take 3" under the whole video. */
+export function formatTakeName({ stepNumber, takeNumber }: Take): string {
+  return stepNumber === null ? `Take ${takeNumber}` : `Step ${stepNumber} · Take ${takeNumber}`
+}
+
+/** Returns "Why your colour fades Step 2 Take 3.mov". */
+export function createTakeFileName(card: VideoCard, take: Take, extension: string): string {
+  const title = truncateText(getCardTitle(card), MAX_FILE_TITLE_LENGTH)
+  return createFileName(`${title} ${formatTakeName(take)}`, extension)
+}
+
+/** Returns, by card id, the thumbnail of the card's first starred clip or else of its newest. */
+export function selectFrameUris(
+  clips: Iterable<Clip>,
+  thumbnails: ReadonlyMap<string, { uri: string }>,
+): Map<string, string> {
+  const frameUris = new Map<string, string>()
+  const starredCardIds = new Set<string>()
+  for (const { id, cardId, isStarred } of sortClips(clips)) {
+    const thumbnail = thumbnails.get(id)
+    if (thumbnail === undefined || starredCardIds.has(cardId)) continue
+    frameUris.set(cardId, thumbnail.uri)
+    if (isStarred) starredCardIds.add(cardId)
+  }
+  return frameUris
+}
