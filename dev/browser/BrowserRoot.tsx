@@ -4,7 +4,10 @@ import { useStore } from 'zustand'
 
 import { App } from '@/App'
 import { Text } from '@/components/ui'
+import type { Clip } from '@/domain/clips/clip'
+import { setClipFile } from '@/store/state/clipFileStore'
 import { darkColors, radii, spacing, ThemeProvider } from '@/theme'
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import { DeveloperMenu } from '@dev/menu/DeveloperMenu'
 import { DeviceControls } from '@dev/menu/DeviceControls'
 import { MenuModal } from '@dev/menu/MenuModal'
@@ -34,8 +37,12 @@ export default function BrowserRoot(): ReactElement {
   const { orientation } = useStore(services.orientation.store)
   const isLandscape = IS_DESKTOP && orientation === 'landscape'
 
+  function addSampleVideo(clip: Clip): void {
+    setClipFile('videos', clip.id, services.clipFiles.writeFile(buildFakeVideo(clip)))
+  }
+
   const menu = (
-    <DeveloperMenu billing={services.billing}>
+    <DeveloperMenu billing={services.billing} addSampleVideo={addSampleVideo}>
       <VoiceControls service={services.speechRecognition} />
       <DeviceControls services={services} />
     </DeveloperMenu>

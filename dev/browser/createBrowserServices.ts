@@ -6,7 +6,7 @@ import type { Services } from '@/services/services'
 import { createDevApiClient, failureModeStore } from '@dev/devApiClient'
 import { createFakeBillingService, type FakeBillingService } from '@dev/fakes/billing'
 import { createFakeCameraService, type FakeCameraService } from '@dev/fakes/camera'
-import { createFakeClipFileService } from '@dev/fakes/clipFiles'
+import { createFakeClipFileService, type FakeClipFileService } from '@dev/fakes/clipFiles'
 import { FakeTimePicker } from '@dev/fakes/FakeTimePicker'
 import { createFakeLifecycleService, type FakeLifecycleService } from '@dev/fakes/lifecycle'
 import {
@@ -33,6 +33,7 @@ import { createBrowserSharingService } from './sharing'
 export interface BrowserServices extends Services {
   billing: FakeBillingService
   camera: FakeCameraService
+  clipFiles: FakeClipFileService
   lifecycle: FakeLifecycleService
   mediaLibrary: FakeMediaLibraryService
   network: FakeNetworkService

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 
 import { Button, showToast, Text, type ChipOption } from '@/components/ui'
+import type { Clip } from '@/domain/clips/clip'
 import { updatePreferences } from '@/store/state/preferencesStore'
 import { putCollections } from '@/store/use-cases/backup'
 import { darkColors, spacing } from '@/theme'
@@ -28,9 +29,15 @@ interface DeveloperMenuProps {
   billing: FakeBillingService
   /** Controls for the fakes that only the browser preview has. */
   children?: ReactNode
+  /** Gives a sample take a video, which only a fake file system can. */
+  addSampleVideo?: (clip: Clip) => void
 }
 
-export function DeveloperMenu({ billing, children }: DeveloperMenuProps): ReactElement {
+export function DeveloperMenu({
+  billing,
+  children,
+  addSampleVideo,
+}: DeveloperMenuProps): ReactElement {
   const { failureMode } = useStore(failureModeStore)
 
   return (
@@ -46,7 +53,7 @@ export function DeveloperMenu({ billing, children }: DeveloperMenuProps): ReactE
         variant="secondary"
         size="small"
         icon="database"
-        onPress={loadSampleData}
+        onPress={() => loadSampleData(addSampleVideo)}
         style={styles.button}
       />
       <BillingControls billing={billing} />
@@ -61,8 +68,10 @@ export function DeveloperMenu({ billing, children }: DeveloperMenuProps): ReactE
   )
 }
 
-function loadSampleData(): void {
-  putCollections(createSampleData(new Date()))
+function loadSampleData(addSampleVideo: DeveloperMenuProps['addSampleVideo']): void {
+  const sampleData = createSampleData(new Date())
+  putCollections(sampleData)
+  for (const clip of sampleData.clips) addSampleVideo?.(clip)
   updatePreferences({ isOnboardingComplete: true })
   setMenuOpen(false)
   showToast({ message: 'Sample data loaded', tone: 'success' })

@@ -31,6 +31,7 @@ const CAMERA_FAILURE_OPTIONS = [
   { value: 'none', label: 'None' },
   { value: 'mount', label: 'On start' },
   { value: 'record', label: 'On record' },
+  { value: 'storage', label: 'Storage full' },
   { value: 'stop', label: 'On stop' },
 ] as const
 

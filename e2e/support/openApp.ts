@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 
 import type { StoredData } from '@/store/storage/readStoredData'
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import { createSampleData } from '@dev/sampleData'
 import { SERVER_PORT } from '@dev/serverPort'
 import { buildPreferences } from '@test/factories'
@@ -34,6 +35,7 @@ export async function openApp(page: Page, options: AppOptions = {}): Promise<voi
     ...overrides,
   }
   const fakeStates = {
+    clipFiles: { files: data.clips.filter(({ state }) => state === 'saved').map(buildFakeVideo) },
     ...fakes,
     billing: { entitlement: data.entitlement, ...fakes?.billing },
     tokenStorage: { token: session?.token },

@@ -1,5 +1,6 @@
 import type { VideoCard } from '@/domain/cards/card'
 import { getPublicationTime } from '@/domain/cards/stage'
+import { formatTakeName, type Take } from '@/domain/clips/takes'
 import { formatDuration, type DateFormatter } from '@/domain/dates'
 import { isPendingPost } from '@/domain/planning/postingDates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
@@ -8,6 +9,7 @@ import { estimateCardDurationSec } from '@/domain/script/speechDuration'
 export interface CardDocument {
   card: VideoCard
   brandName: string
+  takes?: readonly Take[]
   formatAbsoluteDateTime: DateFormatter['formatAbsoluteDateTime']
 }
 
@@ -39,4 +41,16 @@ export function getPosting(card: VideoCard): { label: string; time: string } | n
   const publishedAt = getPublicationTime(card)
   if (publishedAt !== null) return { label: 'Published on', time: publishedAt }
   return isPendingPost(card) ? { label: 'Post on', time: card.postAt } : null
+}
+
+/** Returns a line such as "Step 2 · Take 3 · 0:09" for each starred take, in the steps' order. */
+export function formatStarredTakes({ takes = [] }: CardDocument): string {
+  return takes
+    .filter((take) => take.isStarred)
+    .sort((a, b) => (a.stepNumber ?? 0) - (b.stepNumber ?? 0))
+    .map((take) => {
+      const line = `${formatTakeName(take)} · ${formatDuration(take.clip.durationSec)}`
+      return take.stepId === null ? `Whole video · ${line}` : line
+    })
+    .join('\n')
 }

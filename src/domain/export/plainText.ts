@@ -1,7 +1,7 @@
 import { getCardTitle, type Step } from '@/domain/cards/card'
 import { isBlankStep } from '@/domain/cards/steps'
 
-import { getDocumentDetails, type CardDocument } from './cardDocument'
+import { formatStarredTakes, getDocumentDetails, type CardDocument } from './cardDocument'
 import { getContentPlanRows, type ContentPlan } from './contentPlan'
 
 const CARD_SEPARATOR = '\n\n---\n\n'
@@ -14,6 +14,7 @@ export function buildPlainText(cardDocument: CardDocument): string {
     [getCardTitle(card), brandName, ...details].join('\n'),
     formatSection('HOOK', card.hook),
     formatSection('STEPS', formatSteps(card.steps)),
+    formatSection('STARRED TAKES', formatStarredTakes(cardDocument)),
     formatSection('SCRIPT', card.script),
     formatSection('CAPTION', card.caption),
     formatSection('HASHTAGS', card.hashtags.join(' ')),

@@ -18,7 +18,7 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
   }
 
   return (
-    <ShootingScreen cardId={route.params.cardId}>
+    <ShootingScreen cardId={route.params.cardId} batch={batch}>
       {(card) =>
         permissions.canRecord ? (
           <CaptureSession

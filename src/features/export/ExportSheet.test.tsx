@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { buildCard } from '@test/factories'
+import { renderTakes } from '@test/cameraActions'
+import { buildCard, buildClipSequence } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
@@ -62,6 +63,22 @@ describe('sharing', () => {
       mimeType: 'text/plain',
       content: expect.stringContaining('Before/after\nStudio Luna'),
     })
+  })
+
+  it.each([
+    ['PDF', 'sharePdf'],
+    ['Plain text', 'shareFile'],
+  ] as const)('lists a step’s starred take in "%s"', async (buttonName, methodName) => {
+    const card = buildCard()
+    const stepId = card.steps[1]?.id
+    const clips = buildClipSequence(card.id, [{ stepId }, { stepId, isStarred: true }])
+    const { sharing } = await renderTakes(card, clips)
+    await pressButton('Export')
+
+    await pressButton(buttonName)
+
+    const sharedText = JSON.stringify(sharing[methodName].mock.lastCall)
+    expect(sharedText.match(/Step \d · Take \d/g)).toEqual(['Step 2 · Take 2'])
   })
 
   it('includes the shoot date in the text for notes or reminders', async () => {

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { getCardTakes } from '@/domain/clips/takes'
 import type { CardDocument } from '@/domain/export/cardDocument'
 import { listBrandNames, sortForContentPlan } from '@/domain/export/contentPlan'
 import { createFileName } from '@/domain/export/fileName'
@@ -9,6 +10,7 @@ import { useShowError } from '@/hooks/useShowError'
 import { formatAbsoluteDateTime, formatShortAbsoluteDateTime } from '@/services/locale'
 import { useServices } from '@/services/ServicesContext'
 import { useBrandStore } from '@/store/state/brandStore'
+import { useClipStore } from '@/store/state/clipStore'
 
 import { buildCardHtml } from './pdf/buildCardHtml'
 import { buildContentPlanHtml } from './pdf/buildContentPlanHtml'
@@ -85,5 +87,6 @@ function prepareDocument(source: ExportSource): PreparedDocument {
 
 function createCardDocument(card: VideoCard): CardDocument {
   const brandName = useBrandStore.getState().get(card.brandId)?.name ?? ''
-  return { card, brandName, formatAbsoluteDateTime }
+  const takes = getCardTakes(card, useClipStore.getState().values())
+  return { card, brandName, takes, formatAbsoluteDateTime }
 }

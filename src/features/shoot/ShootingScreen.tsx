@@ -11,13 +11,16 @@ import { useCard } from '@/hooks/useCards'
 import { useServices } from '@/services/ServicesContext'
 import { shootingColors, ThemeProvider } from '@/theme'
 
+import type { ShootBatch } from './useShootBatch'
+
 interface ShootingScreenProps {
   cardId: string
+  batch: ShootBatch | null
   children: (card: VideoCard) => ReactNode
 }
 
 /** The black root of the Teleprompter and the Camera. The display stays on while it is focused. */
-export function ShootingScreen({ cardId, children }: ShootingScreenProps): ReactElement {
+export function ShootingScreen({ cardId, batch, children }: ShootingScreenProps): ReactElement {
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const insets = useSafeAreaInsets()
@@ -47,7 +50,11 @@ export function ShootingScreen({ cardId, children }: ShootingScreenProps): React
           <EmptyState
             icon="trash-2"
             title="This card was deleted"
-            primaryAction={{ label: 'Close', onPress: () => navigation.goBack() }}
+            primaryAction={
+              batch
+                ? { label: batch.nextLabel, onPress: batch.openNext }
+                : { label: 'Close', onPress: () => navigation.goBack() }
+            }
           />
         )}
       </View>

@@ -11,7 +11,7 @@ export function TeleprompterScreen({ route }: RootScreenProps<'Teleprompter'>): 
   const batch = useShootBatch(route)
 
   return (
-    <ShootingScreen cardId={route.params.cardId}>
+    <ShootingScreen cardId={route.params.cardId} batch={batch}>
       {(card) =>
         countSpokenWords(card.script) === 0 ? (
           <NoScriptView key={card.id} card={card} batch={batch} />

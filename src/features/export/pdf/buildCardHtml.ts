@@ -1,7 +1,11 @@
 import { CARD_LIMITS, getCardTitle, type Step, type VideoCard } from '@/domain/cards/card'
 import { isBlankStep } from '@/domain/cards/steps'
 import { formatDuration } from '@/domain/dates'
-import { getDocumentDetails, type CardDocument } from '@/domain/export/cardDocument'
+import {
+  formatStarredTakes,
+  getDocumentDetails,
+  type CardDocument,
+} from '@/domain/export/cardDocument'
 import { splitDirections } from '@/domain/script/directions'
 import { getScriptLines } from '@/domain/script/scriptLines'
 import { getCoverGradient } from '@/theme/covers'
@@ -20,6 +24,7 @@ export function renderCard(cardDocument: CardDocument): string {
     renderHeader(cardDocument),
     renderHook(card.hook.trim()),
     renderSection('Steps', renderSteps(card.steps)),
+    renderSection('Starred takes', renderParagraphs(formatStarredTakes(cardDocument))),
     renderSection('Script', renderScript(card)),
     renderSection('Caption', renderParagraphs(card.caption.trim())),
     renderSection('Hashtags', renderHashtags(card.hashtags)),
