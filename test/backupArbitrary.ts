@@ -2,7 +2,7 @@ import fc from 'fast-check'
 
 import type { BackupData } from '@/domain/backup/backup'
 import { SECTORS, type BrandProfile } from '@/domain/brands/brand'
-import { CARD_STATUSES, type VideoCard } from '@/domain/cards/card'
+import { CARD_STAGES, CARD_STATUSES, type VideoCard } from '@/domain/cards/card'
 import { CARD_COUNT_OPTIONS, DURATION_OPTIONS_SEC, type ChatMessage } from '@/domain/chat/message'
 import type { Clip } from '@/domain/clips/clip'
 import {
@@ -50,6 +50,7 @@ const card = fc.record<VideoCard>({
   notes: text,
   fitDurationSec: fc.option(fc.integer({ min: 1, max: 180 })),
   status: fc.constantFrom(...CARD_STATUSES),
+  archivedStage: fc.constantFrom(undefined, ...CARD_STAGES),
   favourite: fc.boolean(),
   scheduledAt: fc.option(timestamp),
   reminderOffsetMin: reminderOffset,

@@ -23,7 +23,7 @@ export function ExportSelectionSheet({ cards, onClose }: ExportSelectionSheetPro
       ) : (
         <>
           <Text variant="subhead" color="textSecondary">
-            One document: a table of the dates, then each card.
+            A table of the dates, then each card.
           </Text>
           <FormatList source={{ cards }} />
         </>
