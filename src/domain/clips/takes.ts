@@ -2,7 +2,7 @@ import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { createFileName } from '@/domain/export/fileName'
 import { truncateText } from '@/domain/text'
 
-import { getCardClips, isRecorded, sortClips, type Clip } from './clip'
+import { getCardClips, isRecorded, type Clip } from './clip'
 
 /** Leaves room for the step and the take in a name that `createFileName` truncates. */
 const MAX_FILE_TITLE_LENGTH = 42
@@ -65,13 +65,20 @@ export function selectFrameUris(
   clips: Iterable<Clip>,
   thumbnails: ReadonlyMap<string, { uri: string }>,
 ): Map<string, string> {
+  const coverClips = new Map<string, Clip>()
   const frameUris = new Map<string, string>()
-  const starredCardIds = new Set<string>()
-  for (const { id, cardId, isStarred } of sortClips(clips)) {
-    const thumbnail = thumbnails.get(id)
-    if (thumbnail === undefined || starredCardIds.has(cardId)) continue
-    frameUris.set(cardId, thumbnail.uri)
-    if (isStarred) starredCardIds.add(cardId)
+  for (const clip of clips) {
+    const thumbnail = thumbnails.get(clip.id)
+    if (thumbnail === undefined || !isBetterCover(clip, coverClips.get(clip.cardId))) continue
+    coverClips.set(clip.cardId, clip)
+    frameUris.set(clip.cardId, thumbnail.uri)
   }
   return frameUris
+}
+
+function isBetterCover(clip: Clip, coverClip: Clip | undefined): boolean {
+  if (coverClip === undefined) return true
+  if (clip.isStarred !== coverClip.isStarred) return clip.isStarred
+  const isNewer = clip.recordedAt > coverClip.recordedAt
+  return clip.isStarred ? !isNewer : isNewer
 }

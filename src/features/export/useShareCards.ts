@@ -10,7 +10,7 @@ import { useShowError } from '@/hooks/useShowError'
 import { formatAbsoluteDateTime, formatShortAbsoluteDateTime } from '@/services/locale'
 import { useServices } from '@/services/ServicesContext'
 import { useBrandStore } from '@/store/state/brandStore'
-import { useClipStore } from '@/store/state/clipStore'
+import { selectCardClips, useClipStore } from '@/store/state/clipStore'
 
 import { buildCardHtml } from './pdf/buildCardHtml'
 import { buildContentPlanHtml } from './pdf/buildContentPlanHtml'
@@ -87,6 +87,6 @@ function prepareDocument(source: ExportSource): PreparedDocument {
 
 function createCardDocument(card: VideoCard): CardDocument {
   const brandName = useBrandStore.getState().get(card.brandId)?.name ?? ''
-  const takes = getCardTakes(card, useClipStore.getState().values())
+  const takes = getCardTakes(card, selectCardClips(useClipStore.getState(), card.id))
   return { card, brandName, takes, formatAbsoluteDateTime }
 }

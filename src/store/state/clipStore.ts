@@ -6,6 +6,15 @@ import { listRecords, putRecords, removeRecords, type RecordMap } from './record
 
 export const useClipStore = create<RecordMap<Clip>>(() => new Map())
 
+const cardIndexes = new WeakMap<RecordMap<Clip>, Map<string, Clip[]>>()
+
+/** Returns one card's clips. The index by card is built once for each state of the store. */
+export function selectCardClips(clips: RecordMap<Clip>, cardId: string): readonly Clip[] {
+  const clipsByCard = cardIndexes.get(clips) ?? groupByCard(clips.values())
+  cardIndexes.set(clips, clipsByCard)
+  return clipsByCard.get(cardId) ?? []
+}
+
 export function putClip(clip: Clip): void {
   putRecords(useClipStore, [clip])
 }
@@ -25,4 +34,12 @@ export function countUnsavedClips(cardIds?: readonly string[]): number {
   return listRecords(useClipStore)
     .filter((clip) => isRecorded(clip) && isUnsaved(clip))
     .filter((clip) => cardIds?.includes(clip.cardId) ?? true).length
+}
+
+function groupByCard(clips: Iterable<Clip>): Map<string, Clip[]> {
+  const clipsByCard = new Map<string, Clip[]>()
+  for (const clip of clips) {
+    clipsByCard.set(clip.cardId, [...(clipsByCard.get(clip.cardId) ?? []), clip])
+  }
+  return clipsByCard
 }
