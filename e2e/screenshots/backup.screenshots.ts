@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { createSampleData } from '@dev/sampleData'
-import { buildBackupText } from '@test/factories'
+import { buildBackupText, buildCard, buildPreferences } from '@test/factories'
 
 import { captureScreen, openApp, pressButton } from '../support'
 import { pickBackupFile } from '../support/backup'
@@ -16,6 +16,17 @@ async function pickInSettings(page: Page, content: string, localData = sampleDat
   await page.getByRole('dialog').waitFor()
 }
 
+/** Since the export, one script was extended and its caption erased, and one hook was rewritten. */
+function pickWithConflicts(page: Page) {
+  const [firstCard, secondCard, ...otherCards] = sampleData.cards
+  const cards = [
+    { ...firstCard, script: `${firstCard.script} Book a gloss to keep it that way.`, caption: '' },
+    { ...secondCard, hook: 'Nobody tells you this before you book.' },
+    ...otherCards,
+  ]
+  return pickInSettings(page, backupText, { ...sampleData, cards })
+}
+
 captureScreen('backup-onboarding', async (page) => {
   await page.goto('/')
   await pickBackupFile(page, backupText)
@@ -25,6 +36,24 @@ captureScreen('backup-onboarding', async (page) => {
 captureScreen('backup-merge', (page) =>
   pickInSettings(page, backupText, { ...sampleData, cards: sampleData.cards.slice(5) }),
 )
+
+captureScreen('backup-conflicts', pickWithConflicts)
+
+captureScreen('backup-conflict-versions', async (page) => {
+  await pickWithConflicts(page)
+  await pressButton(page, /Script · Caption/)
+  await page.getByText('Empty').waitFor()
+})
+
+captureScreen('backup-skipped-card', (page) => {
+  const cards = [
+    ...sampleData.cards,
+    buildCard({ title: 'Salon tour', script: 'a'.repeat(3_000_000) }),
+  ]
+  const preferences = buildPreferences({ defaultReminderOffsetMin: 15 })
+  const content = buildBackupText({ ...sampleData, cards, preferences })
+  return pickInSettings(page, content, { ...sampleData, cards: [] })
+})
 
 captureScreen('backup-part', (page) => {
   const partText = JSON.stringify({ ...JSON.parse(backupText), part: { number: 1, count: 2 } })

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 
+import { createSampleData } from '@dev/sampleData'
+
 import { captureScreen, expect, openApp, pressButton } from '../support'
 
 async function reloadWithStoredValue(page: Page, key: string, value: string) {
@@ -11,6 +13,18 @@ async function reloadWithStoredValue(page: Page, key: string, value: string) {
 captureScreen('startup-unreadable-record', async (page) => {
   await reloadWithStoredValue(page, 'card:corrupt', '{"id":')
   await expect(page.getByText('1 saved item couldn’t be opened')).toBeVisible()
+})
+
+captureScreen('startup-unreadable-brand', async (page) => {
+  const [brand] = createSampleData(new Date()).brands
+  await reloadWithStoredValue(page, `brand:${brand.id}`, '{"id":')
+  await expect(page.getByText(/its cards are under “Recovered brand”/)).toBeVisible()
+})
+
+captureScreen('startup-incomplete-restore', async (page) => {
+  const restores = [{ exportedAt: '2027-01-02T09:00:00.000Z' }]
+  await reloadWithStoredValue(page, 'incomplete-restores', JSON.stringify(restores))
+  await expect(page.getByText('Your restore didn’t finish')).toBeVisible()
 })
 
 captureScreen('startup-newer-format', async (page) => {

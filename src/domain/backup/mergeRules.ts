@@ -20,7 +20,7 @@ export interface MergeRules<T> {
 export const cardMergeRules: MergeRules<VideoCard> = {
   getTitle: getCardTitle,
   getTextFields: getCardTextFields,
-  getTextSortKey: (card) => card.updatedAt,
+  getTextSortKey: (card) => `${card.textEditedAt ?? ''} ${card.updatedAt}`,
   replaceText: replaceCardText,
   createArchivedCopy: (card, createId) => ({
     ...replaceCardText(createArchivedCard(card.brandId, card, createId), card),

@@ -26,6 +26,7 @@ describe('parseRecords', () => {
     ['status', 'filmed'],
     ['scheduledAt', '9999-12-31T23:59:59-05:00'],
     ['postAt', '+275760-09-13T00:00:00.000Z'],
+    ['reminderOffsetMin', Number.MAX_SAFE_INTEGER],
   ])('skips a card whose %s is %s', (fieldName, value) => {
     const { skippedRecords } = parseRecords(
       buildCollections({ cards: [buildCard({ [fieldName]: value })] }),

@@ -63,6 +63,23 @@ describe('a card whose text differs', () => {
   const backup = { cards: [starredCard] }
   const local = { cards: [rewrittenCard] }
 
+  it('is a conflict that names the field', () => {
+    expect(createPlan(backup, local).conflicts).toEqual([
+      {
+        id: card.id,
+        title: card.title,
+        newerSide: 'local',
+        differences: [{ label: 'Script', local: 'Rewrite', backup: 'Original' }],
+      },
+    ])
+  })
+
+  it('gets the later text and the later favourite', () => {
+    expect(createPlan(backup, local).changes.cards).toMatchObject([
+      { script: 'Rewrite', favourite: true },
+    ])
+  })
+
   it('keeps the older text in an archived copy without dates', () => {
     const dates = { scheduledAt: MONDAY, shotAt: MONDAY, postAt: MONDAY, publishedAt: MONDAY }
 

@@ -31,8 +31,10 @@ export const CARD_LIMITS = {
   hashtagCount: 30,
 } as const
 
+const MAX_REMINDER_OFFSET_MIN = 366 * 24 * 60
+
 /** Minutes before `scheduledAt`. `null` means no reminder. */
-export const reminderOffsetSchema = z.int().nonnegative().nullable()
+export const reminderOffsetSchema = z.int().nonnegative().max(MAX_REMINDER_OFFSET_MIN).nullable()
 
 const stepSchema = z.object({
   id: idSchema,
@@ -78,6 +80,8 @@ export const cardSchema = z.object({
   source: z.enum(['ai', 'manual', 'duplicate']),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** The last change to the text, by which a restore orders versions. Absent until the first. */
+  textEditedAt: timestampSchema.optional(),
 })
 
 /** The text fields of a card, as a generated reply, a template or a duplicate supplies them. */

@@ -1,4 +1,5 @@
 import type { VideoCard } from './card'
+import { isBlankStep } from './steps'
 
 /** Everything that the user or the model wrote in a record, by the label of its field. */
 export type TextFields = Record<string, string>
@@ -9,7 +10,10 @@ export function getCardTextFields(card: VideoCard): TextFields {
     Hook: card.hook,
     'Spare hooks': card.spareHooks.join('\n'),
     Script: card.script,
-    Steps: card.steps.map((step) => step.text).join('\n'),
+    Steps: card.steps
+      .filter((step) => !isBlankStep(step))
+      .map((step) => step.text)
+      .join('\n'),
     Caption: card.caption,
     Hashtags: card.hashtags.join(' '),
     Notes: card.notes,
@@ -25,9 +29,9 @@ export function hasSameText(card: VideoCard, otherCard: VideoCard): boolean {
 
 /** Returns `card` with the text of `source`. */
 export function replaceCardText(card: VideoCard, source: VideoCard): VideoCard {
-  const { title, hook, spareHooks, script, caption, hashtags, notes } = source
+  const { title, hook, spareHooks, script, caption, hashtags, notes, textEditedAt } = source
   // Steps with the same text keep their `done` state.
   const hasSameSteps = getCardTextFields(card).Steps === getCardTextFields(source).Steps
   const steps = hasSameSteps ? card.steps : source.steps
-  return { ...card, title, hook, spareHooks, script, steps, caption, hashtags, notes }
+  return { ...card, title, hook, spareHooks, script, steps, caption, hashtags, notes, textEditedAt }
 }

@@ -1,6 +1,6 @@
 import { toggleFavourite } from '@/domain/cards/editing'
 import { NOW } from '@test/clock'
-import { BRAND_ID, buildCard, buildClip } from '@test/factories'
+import { BRAND_ID, buildCard, buildClip, buildSecondBrand } from '@test/factories'
 
 import {
   addCard,
@@ -24,6 +24,24 @@ describe('setCardFields', () => {
     setCardFields(card.id, { title: 'Box dye' })
 
     expect(getCards().get(card.id)?.updatedAt).toBe(NOW.toISOString())
+  })
+
+  it('sets textEditedAt when the text changes', () => {
+    const card = buildCard()
+    putRecords(useCardStore, [card])
+
+    setCardFields(card.id, { title: 'Box dye' })
+
+    expect(getCards().get(card.id)?.textEditedAt).toBe(NOW.toISOString())
+  })
+
+  it('keeps textEditedAt when another field changes', () => {
+    const card = buildCard({ textEditedAt: '2027-01-04T09:00:00.000Z' })
+    putRecords(useCardStore, [card])
+
+    setCardFields(card.id, { brandId: buildSecondBrand().id })
+
+    expect(getCards().get(card.id)?.textEditedAt).toBe(card.textEditedAt)
   })
 
   it('ignores a deleted card', () => {

@@ -4,6 +4,7 @@ import { create } from 'zustand'
 import type { VideoCard } from '@/domain/cards/card'
 import { createCard, createDuplicate, type NewCard } from '@/domain/cards/createCard'
 import { isCardEmpty } from '@/domain/cards/editing'
+import { hasSameText } from '@/domain/cards/textFields'
 
 import { useClipStore } from './clipStore'
 import { listRecords, putRecords, removeRecords, type RecordMap } from './records'
@@ -44,7 +45,9 @@ export function updateCards(cardIds: Iterable<string>, applyChange: CardChange):
     const card = getCards().get(cardId)
     if (card === undefined) return []
     const changedCard = applyChange(card, now)
-    return changedCard === card ? [] : [{ ...changedCard, updatedAt }]
+    if (changedCard === card) return []
+    const textEditedAt = hasSameText(changedCard, card) ? card.textEditedAt : updatedAt
+    return [{ ...changedCard, textEditedAt, updatedAt }]
   })
   putRecords(useCardStore, changedCards)
 }

@@ -100,7 +100,8 @@ describe('Undo after any sequence of actions', () => {
 
         for (const card of cards) {
           const notes = expectedNotes.get(card.id) ?? ''
-          expect(getCards().get(card.id)).toEqual({ ...card, notes, updatedAt: expect.any(String) })
+          const { textEditedAt, updatedAt } = getCards().get(card.id)
+          expect(getCards().get(card.id)).toEqual({ ...card, notes, textEditedAt, updatedAt })
         }
       }),
     )

@@ -20,7 +20,7 @@ import {
 import { createFakeServices, type FakeServices } from '@test/fakes/services'
 import { startStores, stopStores } from '@test/startStores'
 
-import { createBackupFiles } from './backup'
+import { createBackupFiles, getCollections } from './backup'
 import { deleteAllData } from './deleteAllData'
 import { restoreBackup } from './restoreBackup'
 
@@ -60,6 +60,8 @@ describe('restoreBackup', () => {
         ...data,
         preferences: buildPreferences(data.preferences),
       })
+      // Startup removes blank steps and empty cards, so the stores can differ from `data`.
+      const expectedCollections = getCollections()
       const backupText = createBackupFiles()[0].content
       await deleteAllData(services)
 
@@ -67,7 +69,7 @@ describe('restoreBackup', () => {
 
       expect(await readStorage(services)).toEqual(
         expect.objectContaining({
-          ...data,
+          ...expectedCollections,
           preferences: expect.objectContaining(data.preferences),
         }),
       )
