@@ -31,8 +31,9 @@ export async function deleteAllData(services: Services): Promise<void> {
   services.clipFiles.deleteAllFiles()
   await services.notifications.clearAll()
   await clearWidget(services)
+  await signOut(services)
 
-  await Promise.all([signOut(services), clearStores()])
+  await clearStores()
 }
 
 async function deleteStoredKeys({ storage }: Pick<Services, 'storage'>): Promise<void> {
