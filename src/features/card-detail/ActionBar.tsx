@@ -4,8 +4,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import { FloatingBar } from '@/components/layout'
 import { Button, IconButton } from '@/components/ui'
+import { isPartlyFilmed } from '@/domain/clips/filmingProgress'
 import { CopyCaptionButton } from '@/features/export'
 import { useCameraAccess } from '@/features/shoot'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { sizes, useTheme } from '@/theme'
 
 import { useCardField, useCardSelector } from './CardContext'
@@ -18,7 +20,11 @@ export function ActionBar(): ReactElement {
   const navigation = useNavigation()
   const { colors } = useTheme()
   const cardId = useCardField('id')
-  const isShot = useCardSelector(({ status }) => status === 'shot' || status === 'published')
+  const clipCounts = useClipCounts()
+  const isShot = useCardSelector(
+    (card) =>
+      (card.status === 'shot' && !isPartlyFilmed(card, clipCounts)) || card.status === 'published',
+  )
   const { isCameraLocked, openCamera } = useCameraAccess()
   const { width, fontScale } = useWindowDimensions()
   const scaledWidth = width / fontScale
