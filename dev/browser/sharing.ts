@@ -15,6 +15,7 @@ export function createBrowserSharingService(): SharingService {
     shareVideo: async (uri) =>
       showToast({ message: `A phone opens the share sheet with “${uri.split('/').at(-1)}”.` }),
     copyText: (text) => navigator.clipboard.writeText(text),
+    readClipboardText: () => navigator.clipboard.readText(),
     deleteTemporaryFiles: async () => removePrintFrame(),
   }
 }

@@ -12,6 +12,7 @@ import { BrandEditorScreen, BrandsScreen, CreateBrandScreen } from '@/features/b
 import { CameraScreen } from '@/features/camera'
 import { CardDetailScreen } from '@/features/card-detail'
 import { OnboardingScreen } from '@/features/onboarding'
+import { PasteScreen } from '@/features/paste'
 import { PaywallScreen } from '@/features/paywall'
 import { PrivacyScreen, SettingsScreen, WidgetHelpScreen } from '@/features/settings'
 import { ShootSummaryScreen } from '@/features/shoot'
@@ -62,6 +63,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
           <Stack.Group screenOptions={FULL_SCREEN_OPTIONS}>
             <Stack.Screen name="Templates" component={TemplatesScreen} />
+            <Stack.Screen name="Paste" component={PasteScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="Teleprompter" component={TeleprompterScreen} />
             <Stack.Screen name="Camera" component={CameraScreen} />

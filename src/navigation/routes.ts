@@ -20,6 +20,12 @@ interface ShootParams {
   batchStartedAt?: string
 }
 
+/** A card whose script contains `pastedText`, which is to be converted in place. */
+export interface PasteTarget {
+  cardId: string
+  pastedText: string
+}
+
 export type RootStackParamList = {
   Onboarding: undefined
   CreateBrand: undefined
@@ -28,6 +34,7 @@ export type RootStackParamList = {
   BrandEditor: { brandId: string } | undefined
   SignIn: undefined
   Templates: undefined
+  Paste: { brandId?: string | null; target?: PasteTarget } | undefined
   CardDetail: { cardId: string; isNew?: boolean }
   Teleprompter: ShootParams
   Camera: ShootParams

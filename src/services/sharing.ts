@@ -21,6 +21,8 @@ export interface SharingService {
   sharePdf: (document: PdfDocument) => Promise<void>
   shareVideo: (uri: string) => Promise<void>
   copyText: (text: string) => Promise<void>
+  /** iOS asks the user first, and returns an empty string when they refuse. */
+  readClipboardText: () => Promise<string>
   /** Deletes the cached copies of exported files and of documents that the user picked. */
   deleteTemporaryFiles: () => Promise<void>
 }

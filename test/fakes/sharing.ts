@@ -7,6 +7,7 @@ export function createFakeSharingService(): jest.Mocked<SharingService> {
     sharePdf: jest.fn().mockResolvedValue(undefined),
     shareVideo: jest.fn().mockResolvedValue(undefined),
     copyText: jest.fn().mockResolvedValue(undefined),
+    readClipboardText: jest.fn().mockResolvedValue(''),
     deleteTemporaryFiles: jest.fn().mockResolvedValue(undefined),
   }
 }

@@ -17,6 +17,7 @@ interface EmptyStateProps {
   iconColor?: CoverName
   primaryAction?: ButtonAction
   secondaryAction?: ButtonAction
+  tertiaryAction?: ButtonAction
   style?: StyleProp<ViewStyle>
 }
 
@@ -29,6 +30,7 @@ export function EmptyState({
   iconColor,
   primaryAction,
   secondaryAction,
+  tertiaryAction,
   style,
 }: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText()
@@ -51,6 +53,7 @@ export function EmptyState({
         <View style={styles.actions}>
           {primaryAction && <Button {...primaryAction} style={styles.primaryAction} />}
           {secondaryAction && <Button variant="plain" size="small" {...secondaryAction} />}
+          {tertiaryAction && <Button variant="plain" size="small" {...tertiaryAction} />}
         </View>
       )}
     </View>

@@ -4,13 +4,13 @@ import { useFormState } from 'react-hook-form'
 import { Screen, StackHeader } from '@/components/layout'
 import { ConfirmSheet, showToast } from '@/components/ui'
 import type { BrandFields } from '@/domain/brands/brand'
+import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation'
 import type { RootScreenProps } from '@/navigation/routes'
 import { addBrand, deleteBrand, updateBrand, useBrandStore } from '@/store/state/brandStore'
 
 import { BrandForm } from './BrandForm'
 import { DeleteBrandItem } from './DeleteBrandItem'
 import { useBrandForm } from './useBrandForm'
-import { useLeaveConfirmation } from './useLeaveConfirmation'
 
 /** Edits the brand of `route.params.brandId`, or adds a brand when there are no params. */
 export function BrandEditorScreen({

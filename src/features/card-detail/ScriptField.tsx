@@ -5,12 +5,14 @@ import { MARK_COLORS } from '@/components/cards'
 import { Text } from '@/components/ui'
 import { CARD_LIMITS } from '@/domain/cards/card'
 import { setScript } from '@/domain/cards/status'
+import { findStructuredPaste } from '@/domain/import/pasteIntoCard'
 import { splitMarks } from '@/domain/script/blanks'
 import { updateCard } from '@/store/state/cardStore'
 import { setOpacity, spacing, useTheme } from '@/theme'
 
 import { useCardField } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { PasteOffer } from './PasteOffer'
 
 /** The script's input. While it is not focused, a highlighted copy is drawn over it. */
 export function ScriptField(): ReactElement {
@@ -18,8 +20,14 @@ export function ScriptField(): ReactElement {
   const cardId = useCardField('id')
   const script = useCardField('script')
   const [isFocused, setIsFocused] = useState(false)
+  const [pastedText, setPastedText] = useState<string | null>(null)
   // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
   const isHighlighted = !isFocused && script.length <= CARD_LIMITS.script
+
+  function changeScript(text: string): void {
+    updateCard(cardId, (card) => setScript(card, text))
+    setPastedText(findStructuredPaste(script, text) ?? pastedText)
+  }
 
   return (
     <>
@@ -28,7 +36,7 @@ export function ScriptField(): ReactElement {
         placeholder="What you say after the hook. Put directions in [square brackets]."
         value={script}
         color={isHighlighted ? setOpacity(colors.text, 0) : 'text'}
-        onChangeText={(text) => updateCard(cardId, (card) => setScript(card, text))}
+        onChangeText={changeScript}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.text}
@@ -39,6 +47,9 @@ export function ScriptField(): ReactElement {
             <HighlightedScript script={script} />
           </Text>
         </View>
+      )}
+      {pastedText !== null && script.includes(pastedText) && (
+        <PasteOffer pastedText={pastedText} onDismiss={() => setPastedText(null)} />
       )}
     </>
   )

@@ -5,7 +5,12 @@ import { CoverFan } from '@/components/cards'
 import { ScreenScrollView } from '@/components/layout'
 import { EmptyState } from '@/components/ui'
 
-export function EmptyLibrary({ onCreateCard }: { onCreateCard: () => void }): ReactElement {
+interface EmptyLibraryProps {
+  onCreateCard: () => void
+  onPasteScript: () => void
+}
+
+export function EmptyLibrary({ onCreateCard, onPasteScript }: EmptyLibraryProps): ReactElement {
   const navigation = useNavigation()
 
   function openChat(): void {
@@ -19,6 +24,7 @@ export function EmptyLibrary({ onCreateCard }: { onCreateCard: () => void }): Re
         title="No cards yet — ask the chat for ideas"
         primaryAction={{ label: 'Ask for ideas', icon: 'message-circle', onPress: openChat }}
         secondaryAction={{ label: 'Write one myself', onPress: onCreateCard }}
+        tertiaryAction={{ label: 'Paste a script', onPress: onPasteScript }}
       />
     </ScreenScrollView>
   )

@@ -121,6 +121,14 @@ describe('search and filters', () => {
     expect(getRowTitles()).toEqual(['Summer offer'])
   })
 
+  it('says when the archive has more matches', async () => {
+    await renderLibrary({ cards: [archivedCard, buildCard({ title: 'Summer hair' })] })
+
+    await enterQuery('summer')
+
+    expect(screen.getByText('1 more in your archive')).toBeOnTheScreen()
+  })
+
   it('combines a status with favourites', async () => {
     await renderLibrary()
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
@@ -6,6 +7,7 @@ import { DEFAULT_FILTERS } from '@/domain/cards/filters'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import type { TabScreenProps } from '@/navigation/routes'
 
+import { ArchiveHint } from './ArchiveHint'
 import { CardList } from './CardList'
 import { EmptyLibrary } from './EmptyLibrary'
 import { FilterBar } from './FilterBar'
@@ -20,10 +22,11 @@ import { useLibraryFilters } from './useLibraryFilters'
 import { useSelection } from './useSelection'
 
 export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElement {
+  const navigation = useNavigation()
   const createCard = useCreateCard()
   const [filters, changeFilters] = useLibraryFilters(route.params?.filters)
   const [isFilterSheetVisible, setIsFilterSheetVisible] = useState(false)
-  const { cards, matches } = useLibraryCards(filters)
+  const { cards, matches, archivedMatchCount } = useLibraryCards(filters)
   const { selectedIds, selectedCards, selectCards, toggleCard, endSelection } =
     useSelection(matches)
   const isSelecting = selectedIds !== null
@@ -33,6 +36,12 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
     // Any other filter could hide the new card on return.
     changeFilters({ ...DEFAULT_FILTERS, brandId })
     createCard({ brandId })
+  }
+
+  function openPasteScreen(): void {
+    const { brandId } = filters
+    changeFilters({ ...DEFAULT_FILTERS, brandId })
+    navigation.navigate('Paste', { brandId })
   }
 
   const newCardButton = <IconButton icon="plus" label="New card" onPress={openNewCard} />
@@ -45,7 +54,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
           subtitle="Your videos, from idea to posted"
           actions={newCardButton}
         />
-        <EmptyLibrary onCreateCard={openNewCard} />
+        <EmptyLibrary onCreateCard={openNewCard} onPasteScript={openPasteScreen} />
       </Screen>
     )
   }
@@ -66,11 +75,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
           actions={
             <>
               {matches.length > 1 && <SelectButton onPress={() => selectCards([])} />}
-              <IconButton
-                icon="sliders"
-                label="Filters"
-                onPress={() => setIsFilterSheetVisible(true)}
-              />
+              <IconButton icon="clipboard" label="Paste a script" onPress={openPasteScreen} />
               {newCardButton}
             </>
           }
@@ -80,7 +85,14 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
         filters={filters}
         isSearchVisible={!isSelecting || filters.query !== ''}
         onChange={changeFilters}
+        onOpenSheet={() => setIsFilterSheetVisible(true)}
       />
+      {matches.length > 0 && archivedMatchCount > 0 && filters.query.trim() !== '' && (
+        <ArchiveHint
+          matchCount={archivedMatchCount}
+          onShow={() => changeFilters({ status: 'archived' })}
+        />
+      )}
       {matches.length > 0 ? (
         <CardList
           cards={matches}
@@ -89,7 +101,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
           onToggleCard={toggleCard}
         />
       ) : (
-        <NoMatches cards={cards} filters={filters} onChange={changeFilters} />
+        <NoMatches archivedCount={archivedMatchCount} filters={filters} onChange={changeFilters} />
       )}
       {isSelecting && <SelectionBar cards={selectedCards} onDone={endSelection} />}
       {isFilterSheetVisible && (

@@ -2,21 +2,18 @@ import type { ReactElement } from 'react'
 
 import { ScreenScrollView } from '@/components/layout'
 import { EmptyState } from '@/components/ui'
-import type { VideoCard } from '@/domain/cards/card'
-import { DEFAULT_FILTERS, filterCards, hasActiveFilters } from '@/domain/cards/filters'
+import { DEFAULT_FILTERS, hasActiveFilters } from '@/domain/cards/filters'
 import { formatCount } from '@/domain/text'
 
 import type { FilterProps } from './useLibraryFilters'
 
 interface NoMatchesProps extends FilterProps {
-  cards: readonly VideoCard[]
+  /** The number of archived cards that pass the other filters. */
+  archivedCount: number
 }
 
 /** The state of a library that has cards, none of which passes the filters. */
-export function NoMatches({ cards, filters, onChange }: NoMatchesProps): ReactElement {
-  const archivedCount =
-    filters.status === null ? filterCards(cards, { ...filters, status: 'archived' }).length : 0
-
+export function NoMatches({ archivedCount, filters, onChange }: NoMatchesProps): ReactElement {
   return (
     <ScreenScrollView bottomInset="floatingBar">
       {archivedCount > 0 ? (

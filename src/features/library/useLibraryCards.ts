@@ -9,6 +9,8 @@ interface LibraryCards {
   cards: VideoCard[]
   /** The cards that pass the filters, in display order. */
   matches: VideoCard[]
+  /** Without a status filter, the number of archived cards that pass the other filters. */
+  archivedMatchCount: number
 }
 
 /** Sorts before filtering, so that a keystroke in the search field does not sort every card again. */
@@ -17,5 +19,10 @@ export function useLibraryCards(filters: CardFilters): LibraryCards {
   const cards = sortNewestFirst(unsortedCards)
   useSearchIndexing(cards)
 
-  return { cards, matches: sortByStatusDate(filterCards(cards, filters), filters.status) }
+  return {
+    cards,
+    matches: sortByStatusDate(filterCards(cards, filters), filters.status),
+    archivedMatchCount:
+      filters.status === null ? filterCards(cards, { ...filters, status: 'archived' }).length : 0,
+  }
 }

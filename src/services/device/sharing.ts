@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard'
+import { getStringAsync, setStringAsync } from 'expo-clipboard'
 import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
@@ -13,7 +13,15 @@ const EXPORT_DIRECTORY_NAME = 'Exports'
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker']
 
 export function createDeviceSharingService(): SharingService {
-  return { shareText, shareFile, sharePdf, shareVideo, copyText, deleteTemporaryFiles }
+  return {
+    shareText,
+    shareFile,
+    sharePdf,
+    shareVideo,
+    copyText,
+    readClipboardText: getStringAsync,
+    deleteTemporaryFiles,
+  }
 }
 
 async function shareText(text: string): Promise<void> {

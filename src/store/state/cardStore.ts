@@ -28,6 +28,13 @@ export function addCard(newCard: NewCard): VideoCard {
   return card
 }
 
+/** Adds the cards in one store update, with the same `createdAt`. */
+export function addCards(newCards: readonly NewCard[]): void {
+  const now = new Date()
+  const cards = newCards.map((newCard) => createCard(newCard, now, randomUUID))
+  putRecords(useCardStore, cards)
+}
+
 export function duplicateCard(card: VideoCard): VideoCard {
   const duplicate = createDuplicate(card, new Date(), randomUUID)
   putRecords(useCardStore, [duplicate])
