@@ -36,6 +36,15 @@ describe('useScriptScroll', () => {
     expect(result.current.position.get()).toBeCloseTo(0.3)
   })
 
+  it('keeps its frame callback across a render, so the frame loop does not restart', () => {
+    const { rerender } = renderScroll()
+    const [firstCallback] = jest.mocked(useFrameCallback).mock.lastCall
+
+    rerender({ ...OPTIONS })
+
+    expect(jest.mocked(useFrameCallback).mock.lastCall[0]).toBe(firstCallback)
+  })
+
   it('loses no time when the text height changes', () => {
     const { result } = renderScroll()
     runFrames([0, 1000])

@@ -149,7 +149,19 @@ describe('ConfirmSheet', () => {
 })
 
 describe('OptionSheet', () => {
-  it('closes and reports the pressed option', async () => {
+  it('reports the pressed option', async () => {
+    const onChange = jest.fn()
+    const options = [15, 30].map((value) => ({ value, label: `${value} seconds` }))
+    renderWithOverlays(
+      <OptionSheet {...sheetProps} options={options} value={15} onChange={onChange} />,
+    )
+
+    await userEvent.press(screen.getByRole('radio', { checked: false }))
+
+    expect(onChange).toHaveBeenCalledWith(30)
+  })
+
+  it('closes when an option is pressed', async () => {
     const onChange = jest.fn()
     const options = [15, 30].map((value) => ({ value, label: `${value} seconds` }))
     renderWithOverlays(
@@ -159,7 +171,6 @@ describe('OptionSheet', () => {
     await userEvent.press(screen.getByRole('radio', { checked: false }))
 
     expect(onClose).toHaveBeenCalledTimes(1)
-    expect(onChange).toHaveBeenCalledWith(30)
   })
 })
 

@@ -48,13 +48,22 @@ describe('pending prompt', () => {
 })
 
 describe('401 response', () => {
-  it('signs out and asks for sign-in', async () => {
+  it('asks for sign-in', async () => {
     const { tokenStorage } = await renderChat()
     await tokenStorage.setToken('revoked-token')
 
     await submitPrompt()
 
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen()
+  })
+
+  it('deletes the session token', async () => {
+    const { tokenStorage } = await renderChat()
+    await tokenStorage.setToken('revoked-token')
+
+    await submitPrompt()
+
+    await screen.findByLabelText('Email')
     expect(await tokenStorage.getToken()).toBeNull()
   })
 
@@ -172,12 +181,20 @@ describe('code step', () => {
     expect([...services.storage.values.values()].join()).not.toContain(SESSION_TOKEN)
   })
 
-  it('clears a wrong code and shows the error', async () => {
+  it('shows an error for a wrong code', async () => {
     await renderCodeStep()
 
     await enterLoginCode('000000')
 
     expect(await screen.findByRole('alert', { name: /isn’t right/ })).toBeOnTheScreen()
+  })
+
+  it('clears a wrong code', async () => {
+    await renderCodeStep()
+
+    await enterLoginCode('000000')
+
+    await screen.findByRole('alert')
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('')
   })
 
@@ -191,14 +208,22 @@ describe('code step', () => {
     expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled()
   })
 
-  it('resends after 30 seconds and restarts the countdown', async () => {
+  it('resends the code after 30 seconds', async () => {
+    const { api } = await renderCodeStep()
+    await advanceTime(30_000)
+
+    await pressButton('Resend code')
+
+    expect(api.requestCode).toHaveBeenCalledTimes(2)
+  })
+
+  it('restarts the countdown after a resend', async () => {
     const { api } = await renderCodeStep()
     await advanceTime(30_000)
 
     await pressButton('Resend code')
 
     expect(await screen.findByText('Resend in 0:30')).toBeOnTheScreen()
-    expect(api.requestCode).toHaveBeenCalledTimes(2)
   })
 
   it('retries the same code after a network error', async () => {

@@ -112,13 +112,22 @@ describe('sharing', () => {
     ).toBeOnTheScreen()
   })
 
-  it('shows an error and allows a retry when the PDF fails', async () => {
+  it('shows an error when the PDF fails', async () => {
     const sharing = await renderExportSheet()
     sharing.sharePdf.mockRejectedValue(new Error('ENOSPC'))
 
     await pressButton('PDF')
 
     expect(await screen.findByText('Couldn’t share the PDF. Try again.')).toBeOnTheScreen()
+  })
+
+  it('allows a retry when the PDF fails', async () => {
+    const sharing = await renderExportSheet()
+    sharing.sharePdf.mockRejectedValue(new Error('ENOSPC'))
+
+    await pressButton('PDF')
+
+    await screen.findByText(/^Couldn’t share/)
     expect(await screen.findByRole('button', { name: 'PDF', disabled: false })).toBeOnTheScreen()
   })
 })

@@ -12,11 +12,16 @@ function renderMeter() {
 }
 
 describe('remaining cards', () => {
-  it('shows the free quota and its reset date before sign-in, without a request', async () => {
-    const { api } = await renderApp()
+  it('shows the free quota before sign-in', async () => {
+    await renderApp()
 
     expect(screen.getByText('3 of 3 AI cards left this month')).toBeOnTheScreen()
     expect(screen.getByText('Resets 1 Feb')).toBeOnTheScreen()
+  })
+
+  it('sends no request before sign-in', async () => {
+    const { api } = await renderApp()
+
     expect(api.getQuota).not.toHaveBeenCalled()
   })
 

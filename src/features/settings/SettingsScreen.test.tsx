@@ -86,21 +86,36 @@ describe('account', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
   })
 
-  it('says that local data stays and billing continues before a deletion', async () => {
+  it('says before a deletion that local data stays', async () => {
     await renderSettings({ account })
 
     await pressButton('Delete account')
 
     expect(await screen.findByText(/cards and chats stay on this phone/)).toBeOnTheScreen()
-    expect(screen.getByText(/billing continues until you cancel/)).toBeOnTheScreen()
   })
 
-  it('signs out and keeps the cards when the account is deleted', async () => {
+  it('says before a deletion that billing continues', async () => {
+    await renderSettings({ account })
+
+    await pressButton('Delete account')
+
+    expect(await screen.findByText(/billing continues until you cancel/)).toBeOnTheScreen()
+  })
+
+  it('signs out when the account is deleted', async () => {
     await renderSettings({ account })
 
     await confirmAccountDeletion()
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen()
+  })
+
+  it('keeps the cards when the account is deleted', async () => {
+    await renderSettings({ account })
+
+    await confirmAccountDeletion()
+
+    await screen.findByText('Account deleted')
     expect(getCards().has(card.id)).toBe(true)
   })
 
