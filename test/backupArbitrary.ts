@@ -61,6 +61,7 @@ const card = fc.record<VideoCard>({
   publishedAt: fc.option(timestamp),
   templateId: fc.option(text),
   source: fc.constantFrom('ai', 'manual', 'duplicate'),
+  textEditedAt: timestamp,
   createdAt: timestamp,
   updatedAt: timestamp,
 })
