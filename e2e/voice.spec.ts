@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test'
+
+import { expect, pressButton, test } from './support'
+import { openTeleprompter, SHOOT_CARD } from './support/shoot'
+import { dragByTouch } from './support/touch'
+
+const SPOKEN_COLOR = 'rgb(138, 134, 128)'
+const CARD = { ...SHOOT_CARD, hook: 'Stop scrolling.' }
+
+async function startListening(page: Page, speechRecognition = {}) {
+  await openTeleprompter(page, {
+    card: CARD,
+    teleprompter: { scrollMode: 'voice' },
+    fakes: { speechRecognition },
+  })
+  await pressButton(page, 'Play')
+}
+
+function getHook(page: Page) {
+  return page.getByTestId('script-text').getByText(CARD.hook)
+}
+
+test('the script scrolls with the speaker under Reduce Motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+
+  await startListening(page)
+
+  await expect(getHook(page)).toHaveCSS('color', SPOKEN_COLOR)
+  await expect(getHook(page)).not.toBeInViewport({ timeout: 20_000 })
+})
+
+test('a drag moves the point that the script follows from', async ({ page }) => {
+  await startListening(page, { isSpeakerPaused: true })
+
+  await dragByTouch(page.getByRole('region', { name: 'Script' }), { x: 0, y: -200 })
+
+  await expect(getHook(page)).toHaveCSS('color', SPOKEN_COLOR)
+})
