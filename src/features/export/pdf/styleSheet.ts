@@ -33,6 +33,8 @@ export const STYLE_SHEET = `
   }
   p, li { white-space: pre-wrap; orphans: 3; widows: 3; }
   article + article { break-before: page; }
+  /* The only card of a content plan shares the page with its table. */
+  article:nth-child(2):last-child { break-before: auto; margin-top: 24pt; }
 
   header { padding-bottom: 18pt; }
   .brand { font-weight: 700; color: var(--accent); }
