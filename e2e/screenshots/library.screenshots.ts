@@ -65,7 +65,7 @@ captureScreen('library-undo', async (page) => {
 
 captureScreen('library-unsaved-take', async (page) => {
   const card = buildCard({ status: 'shot' })
-  const clips = [buildClip(card.id, { assetId: null })]
+  const clips = [buildClip(card.id, { state: 'kept' })]
   await openLibrary(page, { brands: [buildBrand()], cards: [card], clips })
   await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
   await expect(page.getByRole('dialog')).toBeVisible()

@@ -80,7 +80,7 @@ export function buildCard(overrides: Partial<VideoCard> = {}): VideoCard {
 const CLIP_RECORDED_AT = '2027-01-08T15:30:00.000Z'
 
 export function buildClip(cardId: string, overrides: Partial<Clip> = {}): Clip {
-  const state = overrides.state ?? (overrides.assetId === null ? 'kept' : 'saved')
+  const state = overrides.state ?? 'saved'
   return {
     id: randomUUID(),
     cardId,

@@ -183,7 +183,7 @@ describe('a message', () => {
 describe('a clip', () => {
   it('is skipped when its video is not in the photo library', () => {
     const savedClip = buildClip(card.id)
-    const clips = [savedClip, buildClip(card.id, { assetId: null })]
+    const clips = [savedClip, buildClip(card.id, { state: 'kept' })]
 
     expect(createPlan({ cards: [card], clips }).changes.clips).toEqual([savedClip])
   })

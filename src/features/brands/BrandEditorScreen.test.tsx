@@ -164,7 +164,7 @@ describe('deleting a brand', () => {
 
   it('warns about clips that are not in the photo library', async () => {
     const card = buildCard()
-    await renderEditor({ cards: [card], clips: [buildClip(card.id, { assetId: null })] })
+    await renderEditor({ cards: [card], clips: [buildClip(card.id, { state: 'kept' })] })
 
     await pressButton('Delete brand')
 

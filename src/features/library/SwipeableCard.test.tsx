@@ -64,7 +64,7 @@ describe('row actions', () => {
   })
 
   it('keeps a card with an unsaved clip when the warning is declined', async () => {
-    await renderRows([buildClip(salonCard.id, { assetId: null })])
+    await renderRows([buildClip(salonCard.id, { state: 'kept' })])
     await runRowAction('Salon tour', 'delete')
 
     await pressButton('Keep card')
@@ -73,7 +73,7 @@ describe('row actions', () => {
   })
 
   it('deletes a card with an unsaved clip when the warning is confirmed', async () => {
-    await renderRows([buildClip(salonCard.id, { assetId: null })])
+    await renderRows([buildClip(salonCard.id, { state: 'kept' })])
     await runRowAction('Salon tour', 'delete')
 
     await pressButton('Delete card and 1 take')

@@ -143,7 +143,7 @@ describe('the actions', () => {
   })
 
   it('ask before deleting an unsaved clip', async () => {
-    await renderLibrary({ clips: [buildClip(shotCard.id, { assetId: null })] })
+    await renderLibrary({ clips: [buildClip(shotCard.id, { state: 'kept' })] })
     await selectAll()
 
     await pressButton('Delete')

@@ -160,7 +160,7 @@ describe('Delete all data', () => {
   })
 
   it('warns about a clip that is not in the photo library', async () => {
-    await renderSettings({ clips: [buildClip(card.id, { assetId: null })] })
+    await renderSettings({ clips: [buildClip(card.id, { state: 'kept' })] })
 
     await pressButton('Delete all data')
 
