@@ -1,7 +1,7 @@
 import { buildCard, buildScheduledCard } from '@test/factories'
 
 import { expect, openTab, pressButton, test } from './support'
-import { openAppAtFixedTime, selectDay } from './support/planning'
+import { createBacklog, openAppAtFixedTime, openPlanSheet, selectDay } from './support/planning'
 
 test('a due reminder appears as a toast that opens its card', async ({ page }) => {
   await openAppAtFixedTime(page, { cards: [buildCard()], clips: [] })
@@ -26,6 +26,16 @@ test('a swipe to the left on the grid shows the next month', async ({ page }) =>
   await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible()
 })
 
+test('dragging a card in the Plan sheet changes its posting date', async ({ page }) => {
+  await openAppAtFixedTime(page, { cards: createBacklog(2), clips: [] })
+  await openPlanSheet(page)
+  const handles = page.getByRole('button', { name: /^Reorder/ })
+
+  await handles.last().dragTo(handles.first(), { steps: 30 })
+
+  await expect(page.getByRole('dialog')).toContainText('Box dye to balayagePost Mon 11 Jan')
+})
+
 test.describe('in a time zone behind UTC', () => {
   test.use({ timezoneId: 'America/Los_Angeles' })
 
@@ -36,8 +46,7 @@ test.describe('in a time zone behind UTC', () => {
 
     await selectDay(page, '31 January')
 
-    await expect(
-      page.getByRole('button', { name: `${card.title}, Scheduled, 23:30` }),
-    ).toBeVisible()
+    await expect(page.getByText('Shoot at 23:30')).toBeVisible()
+    await expect(page.getByRole('radio', { name: '31 January, 1 to film' })).toBeChecked()
   })
 })

@@ -17,8 +17,9 @@ export interface SampleCard {
   source?: VideoCard['source']
   templateId?: string
   favourite?: boolean
-  dayOffsets: { created: number; shoot?: number; published?: number }
+  dayOffsets: { created: number; shoot?: number; post?: number; published?: number }
   shootTime?: string
+  shootOrder?: number
   reminderOffsetMin?: number
   doneStepCount?: number
   /** The takes of the whole video. */
@@ -55,9 +56,9 @@ export function createSampleCard(sample: SampleCard, brandId: string, now: Date)
     scheduledAt,
     reminderOffsetMin: sample.reminderOffsetMin ?? null,
     reminderSetAt: null,
-    shootOrder: 0,
+    shootOrder: sample.shootOrder ?? 0,
     shotAt,
-    postAt: null,
+    postAt: dayOffsets.post === undefined ? null : createTimestamp(now, dayOffsets.post, '18:00'),
     publishedAt,
     templateId: sample.templateId ?? null,
     source: sample.source ?? 'ai',

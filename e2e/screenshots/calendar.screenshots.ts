@@ -34,10 +34,19 @@ async function openCalendar(page: Page, options?: AppOptions) {
 
 captureScreen('calendar-agenda', async (page) => {
   await openCalendar(page)
-  await page
-    .getByRole('radio', { name: /\d shoots/ })
-    .last()
-    .click()
+  await selectDay(page, '12 January')
+})
+
+captureScreen('calendar-week', async (page) => {
+  await openCalendar(page)
+  await selectDay(page, '12 January')
+  await pressButton(page, 'Week view')
+})
+
+captureScreen('calendar-missed-shoot', async (page) => {
+  await openCalendar(page)
+  await selectDay(page, '7 January')
+  await pressButton(page, 'Week view')
 })
 
 captureScreen('calendar-empty-day', async (page) => {
@@ -58,13 +67,16 @@ captureScreen('calendar-reminders-off', async (page) => {
 })
 
 captureScreen('calendar-shoot-all', async (page) => {
-  await openCalendar(page, TWO_BRAND_DATA)
+  await openCalendar(page)
+  await selectDay(page, '12 January')
   await pressButton(page, 'Shoot all')
 })
 
 captureScreen('calendar-add-shoot', async (page) => {
   await openCalendar(page)
   await pressButton(page, 'Add a shoot')
+  await page.getByRole('checkbox').nth(1).click()
+  await page.getByRole('checkbox').nth(2).click()
 })
 
 captureScreen('calendar-add-shoot-empty', async (page) => {

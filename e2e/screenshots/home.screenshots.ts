@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { createSampleData } from '@dev/sampleData'
 import { NOW } from '@test/clock'
-import { buildCard, buildScheduledCard } from '@test/factories'
+import { buildBrand, buildCard, buildScheduledCard, buildSecondBrand } from '@test/factories'
 
 import { captureScreen, expect, pressButton, PRO_ENTITLEMENT } from '../support'
 import { openAppAtFixedTime } from '../support/planning'
@@ -25,13 +25,29 @@ captureScreen('home-sections', async (page) => {
     .evaluate((heading) => heading.scrollIntoView())
 })
 
+captureScreen('home-due-posts', async (page) => {
+  const cards = [
+    buildCard({ id: CARD_ID, postAt: NOW.toISOString() }),
+    buildCard({ status: 'shot', postAt: '2027-01-07T17:00:00.000Z' }),
+    buildScheduledCard('2027-01-07T16:30', { brandId: buildSecondBrand().id }),
+  ]
+  const brands = [buildBrand(), buildSecondBrand()]
+  await openAppAtFixedTime(page, { brands, cards, clips: [], messages: [] })
+  await waitForText(page, /Post today/)
+})
+
 captureScreen('home-first-video', async (page) => {
   await openAppAtFixedTime(page, { cards: [], clips: [] })
   await waitForText(page, 'Plan your first video')
 })
 
 captureScreen('home-caught-up', async (page) => {
-  await openAppAtFixedTime(page, { cards: [buildCard({ id: CARD_ID, status: 'shot' })], clips: [] })
+  await openAppAtFixedTime(page, {
+    brands: [buildBrand()],
+    messages: [],
+    cards: [buildCard({ id: CARD_ID, status: 'shot' })],
+    clips: [],
+  })
   await waitForText(page, 'You’re all caught up')
 })
 

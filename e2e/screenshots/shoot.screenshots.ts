@@ -16,7 +16,8 @@ const BATCH_CARDS = [
 ].map((card, index) => ({
   ...card,
   status: 'scheduled' as const,
-  scheduledAt: set(NOON, { minutes: 15 * (index + 1) }).toISOString(),
+  scheduledAt: set(NOON, { minutes: 15 }).toISOString(),
+  shootOrder: index,
 }))
 
 const [FIRST_STEP_ID, SECOND_STEP_ID] = SHOOT_CARD.steps.map(({ id }) => id)
@@ -67,7 +68,9 @@ captureScreen('shoot-summary', async (page) => {
 
 captureScreen('shoot-takes', async (page) => {
   await openShootCard(page, TAKE_OPTIONS)
-  await page.getByRole('heading', { name: 'Film', exact: true }).evaluate((title) => title.scrollIntoView())
+  await page
+    .getByRole('heading', { name: 'Film', exact: true })
+    .evaluate((title) => title.scrollIntoView())
 })
 
 captureScreen('shoot-take', async (page) => {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 
-import type { CardContent } from '@/domain/cards/card'
-import { scheduleCard } from '@/domain/cards/status'
-import { resolveReminderOffset } from '@/domain/planning/reminders'
+import type { CardContent, VideoCard } from '@/domain/cards/card'
+import { scheduleShoot } from '@/domain/planning/shoots'
 import { useServices } from '@/services/ServicesContext'
-import { addCard, updateCard } from '@/store/state/cardStore'
+import { addCard, useCardStore } from '@/store/state/cardStore'
 import { requestPermission } from '@/store/state/permissionStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
+import { listRecords, putRecords } from '@/store/state/records'
 
 import { useActiveBrand } from './useBrands'
 import { useOncePerFocus } from './useOncePerFocus'
@@ -25,12 +25,14 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
   const services = useServices()
   const brand = useActiveBrand()
   const runOnce = useOncePerFocus()
-  const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
+  const reminderOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
 
-  function scheduleWithDefaultReminder(cardId: string, scheduledAt: Date): void {
-    const offsetMin = resolveReminderOffset(defaultOffsetMin, scheduledAt, new Date())
-    updateCard(cardId, (card) => scheduleCard(card, scheduledAt, offsetMin))
-    if (offsetMin !== null) requestPermission(services, 'notifications').catch(services.reportError)
+  function scheduleWithDefaultReminder(card: VideoCard, scheduledAt: Date): void {
+    const settings = { scheduledAt, reminderOffsetMin }
+    putRecords(useCardStore, scheduleShoot([card], settings, listRecords(useCardStore), new Date()))
+    if (reminderOffsetMin !== null) {
+      requestPermission(services, 'notifications').catch(services.reportError)
+    }
   }
 
   function openNewCard({
@@ -41,7 +43,7 @@ export function useCreateCard(): (options?: CreateCardOptions) => void {
   }: CreateCardOptions = {}): void {
     if (brand === undefined) throw new Error('A card cannot be created before the first brand')
     const card = addCard({ brandId: brandId ?? brand.id, source: 'manual', content, templateId })
-    if (scheduledAt) scheduleWithDefaultReminder(card.id, scheduledAt)
+    if (scheduledAt) scheduleWithDefaultReminder(card, scheduledAt)
     navigation.navigate('CardDetail', { cardId: card.id, isNew: true })
   }
 

@@ -9,7 +9,8 @@ export type TabParamList = {
   Chat: { templateId?: string; shouldFocusInput?: boolean } | undefined
   /** `filters` replaces the current filters. Those that it omits are turned off. */
   Library: { filters?: Partial<CardFilters> } | undefined
-  Calendar: undefined
+  /** Without `dayKey` the current day is selected, and without `brandId` every brand shows. */
+  Calendar: { dayKey?: string; brandId?: string } | undefined
 }
 
 /** `batchCardIds` lists every card of a Shoot all run, in order. */
@@ -35,7 +36,8 @@ export type RootStackParamList = {
   SignIn: undefined
   Templates: undefined
   Paste: { brandId?: string | null; target?: PasteTarget } | undefined
-  CardDetail: { cardId: string; isNew?: boolean }
+  /** `isPosting` opens the card at Copy caption and Mark published. */
+  CardDetail: { cardId: string; isNew?: boolean; isPosting?: boolean }
   Teleprompter: ShootParams
   Camera: ShootParams
   ShootSummary: {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { CALENDAR_URL, parseCardUrl, WIDGET_PAYWALL_URL } from '@/domain/deepLinks'
+import { parseDeepLink } from '@/domain/deepLinks'
 import { useServices } from '@/services/ServicesContext'
 import { combineUnsubscribes } from '@/services/unsubscribe'
 import { useBrandStore } from '@/store/state/brandStore'
@@ -28,12 +28,14 @@ function openDeepLink(url: string | null): void {
   // Without a brand the navigator holds only the onboarding screens.
   if (useBrandStore.getState().size === 0) return
 
-  const cardId = parseCardUrl(url)
-  if (cardId !== null) {
-    navigationRef.navigate('CardDetail', { cardId }, { pop: true })
-  } else if (url === CALENDAR_URL) {
-    navigationRef.navigate('Tabs', { screen: 'Calendar' }, { pop: true })
-  } else if (url === WIDGET_PAYWALL_URL) {
+  const link = parseDeepLink(url)
+  if (link?.kind === 'card' || link?.kind === 'post') {
+    const params = { cardId: link.cardId, isPosting: link.kind === 'post' }
+    navigationRef.navigate('CardDetail', params, { pop: true })
+  } else if (link?.kind === 'calendar') {
+    const params = { dayKey: link.dayKey }
+    navigationRef.navigate('Tabs', { screen: 'Calendar', params }, { pop: true })
+  } else if (link?.kind === 'paywall') {
     navigationRef.navigate('Paywall', { reason: 'widget' })
   }
 }

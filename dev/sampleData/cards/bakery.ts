@@ -22,7 +22,7 @@ export const BAKERY_CARDS: SampleCard[] = [
     idNumber: 34,
     status: 'scheduled',
     templateId: 'food-service-morning-prep',
-    dayOffsets: { created: -4, shoot: 5 },
+    dayOffsets: { created: -4, shoot: 5, post: 7 },
     shootTime: '06:00',
     reminderOffsetMin: 1440,
     content: {

@@ -5,7 +5,7 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     idNumber: 6,
     status: 'shot',
     templateId: 'hairdresser-three-mistakes',
-    dayOffsets: { created: -8, shoot: -2 },
+    dayOffsets: { created: -8, shoot: -2, post: 0 },
     clipDurationsSec: [47, 42],
     content: {
       title: 'Three fringe mistakes',
@@ -27,6 +27,7 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     status: 'shot',
     templateId: 'hairdresser-one-minute-style',
     dayOffsets: { created: -13, shoot: -6 },
+    doneStepCount: 2,
     clipDurationsSec: [24, 21, 22],
     content: {
       title: 'Waves while you sleep',

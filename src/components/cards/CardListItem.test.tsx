@@ -30,12 +30,18 @@ describe('CardListItem', () => {
     expect(screen.getByText('12 Jan, 09:00')).toBeOnTheScreen()
   })
 
-  it('omits the date when timeOnly is set', () => {
+  it('shows customDetail instead of the date', () => {
     render(
-      <CardListItem card={buildCard({ status: 'scheduled', scheduledAt })} now={now} timeOnly />,
+      <CardListItem
+        card={buildCard({ status: 'scheduled', scheduledAt })}
+        now={now}
+        customDetail="Post at 18:00"
+      />,
     )
 
-    expect(screen.getByText('16:30')).toBeOnTheScreen()
+    expect(screen.getByRole('button')).toHaveAccessibleName(
+      'Why your colour fades, Scheduled, Post at 18:00',
+    )
   })
 
   it('shows the clip count of a shot card', () => {

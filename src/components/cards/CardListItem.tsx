@@ -9,8 +9,7 @@ import {
   useSurfaceStyle,
   type TouchableProps,
 } from '@/components/ui'
-import { CARD_STATUS_LABELS, getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
-import { formatTime } from '@/services/locale'
+import { CARD_STATUS_LABELS, getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { radii, spacing, useIsLargeText, type HexColor } from '@/theme'
 
 import { BrandDot } from './BrandDot'
@@ -30,8 +29,8 @@ interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   brandColor?: HexColor
   /** Makes the row a `checkbox` with a selection mark. */
   selected?: boolean
-  /** For a list of one day: shows the shoot's time without its date, and a bell for a reminder. */
-  timeOnly?: boolean
+  /** Replaces the fact beside the status. */
+  customDetail?: string
 }
 
 /** A card's row: a button labelled "title, status, detail, brand, Favourite". */
@@ -42,7 +41,7 @@ export function CardListItem({
   brandName,
   brandColor,
   selected,
-  timeOnly = false,
+  customDetail,
   style,
   ...props
 }: CardListItemProps): ReactElement {
@@ -50,15 +49,11 @@ export function CardListItem({
   const titleLineCount = useIsLargeText() ? 3 : 1
   const title = getCardTitle(card)
   const detail =
-    timeOnly && card.scheduledAt
-      ? formatTime(new Date(card.scheduledAt))
-      : formatStatusDetail(card, { clipCount, now, isCompact: brandName !== undefined })
-  const hasReminderIcon = timeOnly && isUnshot(card) && card.reminderOffsetMin !== null
+    customDetail ?? formatStatusDetail(card, { clipCount, now, isCompact: brandName !== undefined })
   const labelParts = [
     title,
     CARD_STATUS_LABELS[card.status],
     detail,
-    hasReminderIcon && 'Reminder set',
     brandName,
     card.favourite && 'Favourite',
   ]
@@ -92,7 +87,6 @@ export function CardListItem({
                 {detail}
               </Text>
             ) : null}
-            {hasReminderIcon && <Icon name="bell" size={14} color="textSecondary" />}
             {brandName ? (
               <View style={styles.brand}>
                 <BrandDot color={brandColor} />

@@ -8,6 +8,7 @@ import type { ClipCounts } from '@/domain/clips/filmingProgress'
 
 import { getOverdueCutoff } from './agenda'
 import {
+  DEFAULT_POSTING_TIME,
   findPostingTime,
   getNextDayStart,
   getOccupiedDays,
@@ -19,8 +20,8 @@ import type { ReminderOffset } from './reminders'
 import { groupShoots, needsFilming, scheduleShoot } from './shoots'
 import { getDefaultShootTime } from './shootTime'
 
-/** Monday, Wednesday and Friday at 18:00. */
-const DEFAULT_POSTING_SCHEDULE: PostingSchedule = { weekdays: [1, 3, 5], hours: 18, minutes: 0 }
+/** Monday, Wednesday and Friday. */
+const DEFAULT_POSTING_SCHEDULE: PostingSchedule = { ...DEFAULT_POSTING_TIME, weekdays: [1, 3, 5] }
 
 /** The unsaved choices of the Plan sheet for the selected cards of one brand. */
 export interface BrandPlan {

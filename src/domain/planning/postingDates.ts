@@ -1,11 +1,15 @@
 import { addDays } from 'date-fns/addDays'
+import { max } from 'date-fns/max'
 import { set } from 'date-fns/set'
 import { startOfDay } from 'date-fns/startOfDay'
 
 import type { BrandProfile } from '@/domain/brands/brand'
-import type { VideoCard } from '@/domain/cards/card'
+import { isUnshot, type VideoCard } from '@/domain/cards/card'
 import { toDayKey } from '@/domain/dates'
 import { compareStrings } from '@/domain/text'
+
+export const DEFAULT_POSTING_TIME = { hours: 18, minutes: 0 }
+const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
 
 export type PostingSchedule = NonNullable<BrandProfile['postingSchedule']>
 
@@ -32,6 +36,10 @@ export function getPendingPosts(cards: readonly VideoCard[]): PendingPost[] {
 /** A post is late from the day after its posting date. */
 export function isPostLate({ postAt }: PendingPost, now: Date): boolean {
   return new Date(postAt) < startOfDay(now)
+}
+
+export function isPostBeforeShoot(post: PendingPost): boolean {
+  return isUnshot(post) && post.scheduledAt !== null && post.postAt <= post.scheduledAt
 }
 
 /** Returns when the card was published or is to be posted. An archived card has no such time. */
@@ -72,4 +80,21 @@ export function findPostingTime(
     const time = set(day, { hours, minutes })
     if (time >= earliestTime) return time
   }
+}
+
+/** Returns the brand's first free posting time after the card's shoot. */
+export function suggestPostingTime(
+  card: VideoCard,
+  postingSchedule: PostingSchedule | null,
+  allCards: readonly VideoCard[],
+  now: Date,
+): Date {
+  const schedule = postingSchedule?.weekdays.length
+    ? postingSchedule
+    : { ...DEFAULT_POSTING_TIME, weekdays: ALL_WEEKDAYS }
+  const earliestTime =
+    isUnshot(card) && card.scheduledAt !== null
+      ? max([now, getNextDayStart(card.scheduledAt)])
+      : now
+  return findPostingTime(earliestTime, schedule, getOccupiedDays(card.brandId, allCards, [card]))
 }

@@ -6,12 +6,18 @@ import {
   getNextDayStart,
   getOccupiedDays,
   getPendingPosts,
+  isPendingPost,
   type PendingPost,
 } from './postingDates'
 
 interface PostponeSource {
   brands: readonly BrandProfile[]
   allCards: readonly VideoCard[]
+}
+
+/** Whether a shoot at `scheduledAt` would come too late for a posting date of `cards`. */
+export function hasPostBefore(cards: readonly VideoCard[], scheduledAt: Date): boolean {
+  return cards.some((card) => isPendingPost(card) && new Date(card.postAt) <= scheduledAt)
 }
 
 /**
@@ -25,8 +31,9 @@ export function postponePosts(
 ): PendingPost[] {
   const postponedPosts = brands.flatMap((brand) => {
     const posts = getPendingPosts(cards.filter((card) => card.brandId === brand.id))
-    const isAnyPassed = posts.some((post) => new Date(post.postAt) <= scheduledAt)
-    return isAnyPassed ? postponeBrandPosts(posts, scheduledAt, brand, allCards) : []
+    return hasPostBefore(posts, scheduledAt)
+      ? postponeBrandPosts(posts, scheduledAt, brand, allCards)
+      : []
   })
   return getPendingPosts(postponedPosts)
 }

@@ -2,22 +2,17 @@ import { minutesInDay, minutesInHour } from 'date-fns/constants'
 import { subDays } from 'date-fns/subDays'
 import { subMinutes } from 'date-fns/subMinutes'
 
-import type { BrandProfile } from '@/domain/brands/brand'
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
-import type { DateFormatter } from '@/domain/dates'
-import { getCardUrl } from '@/domain/deepLinks'
+import type { VideoCard } from '@/domain/cards/card'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
 import { formatCount } from '@/domain/text'
 
-import { getUpcomingCards } from './agenda'
-import { getCardText } from './cardText'
+import { isPendingPost } from './postingDates'
+import { getShootId, hasShootDate, needsFilming } from './shoots'
 
 /** Minutes before the shoot. `null` means no reminder. */
 export type ReminderOffset = VideoCard['reminderOffsetMin']
 
 export const REMINDER_OFFSETS_MIN = [null, 0, minutesInHour, minutesInDay] as const
-
-/** iOS keeps at most 64 pending notifications. */
-export const MAX_SCHEDULED_REMINDERS = 60
 
 /** A notification that the system has scheduled and not yet delivered. */
 export interface PendingNotification {
@@ -40,10 +35,6 @@ export function formatReminderOffset(offsetMin: ReminderOffset): string {
   }
   if (offsetMin % minutesInHour === 0) return `${offsetMin / minutesInHour} h before`
   return `${offsetMin} min before`
-}
-
-export function getNotificationId(cardId: string): string {
-  return `reminder-${cardId}`
 }
 
 /** Whole days are calendar days, so "1 day before" keeps the time of day across a clock change. */
@@ -72,50 +63,41 @@ export function resolveReminderOffset(
   )
 }
 
-/** Returns when the card's reminder triggers, or `null` when the card needs none. */
-function getCardTriggerTime(card: VideoCard): Date | null {
-  if (!isUnshot(card) || card.scheduledAt === null || card.reminderOffsetMin === null) return null
-  return getTriggerTime(card.scheduledAt, card.reminderOffsetMin)
+/**
+ * Returns the card's chosen offset, shortened if it had passed when the date was saved. Resolving
+ * it against the current time would follow each delivered reminder with a shorter one.
+ */
+export function getEffectiveOffset({
+  scheduledAt,
+  reminderOffsetMin,
+  reminderSetAt,
+}: VideoCard): ReminderOffset {
+  if (scheduledAt === null || reminderSetAt === null) return reminderOffsetMin
+  return resolveReminderOffset(reminderOffsetMin, new Date(scheduledAt), new Date(reminderSetAt))
 }
 
-export function hasFutureReminder(card: VideoCard, now: Date): boolean {
-  const triggerAt = getCardTriggerTime(card)
-  return triggerAt !== null && triggerAt > now
+/** The cards of a shoot that have the same reminder time share one notification. */
+export function getShootTrigger(
+  card: VideoCard,
+  clipCounts: ClipCounts,
+): PendingNotification | null {
+  if (!hasShootDate(card) || !needsFilming(card, clipCounts)) return null
+  const offsetMin = getEffectiveOffset(card)
+  if (offsetMin === null) return null
+
+  return {
+    notificationId: `shoot-${getShootId(card)}-${offsetMin}`,
+    triggerAt: getTriggerTime(card.scheduledAt, offsetMin),
+  }
 }
 
-/** Whether `triggerAt` has passed and still matches its card. Android delays inexact alarms. */
-export function isDeliveryLate(
-  { notificationId, triggerAt }: PendingNotification,
-  cards: readonly VideoCard[],
-  now: Date,
-): boolean {
-  if (triggerAt > now) return false
-  const card = cards.find(({ id }) => getNotificationId(id) === notificationId)
-  return card !== undefined && getCardTriggerTime(card)?.getTime() === triggerAt.getTime()
+export function getPostTrigger(card: VideoCard): PendingNotification | null {
+  if (!isPendingPost(card)) return null
+  return { notificationId: `post-${card.id}`, triggerAt: new Date(card.postAt) }
 }
 
-/** Returns the notifications that should be scheduled at `now`, earliest first. */
-export function getExpectedReminders(
-  { cards, brands }: { cards: readonly VideoCard[]; brands: readonly BrandProfile[] },
-  now: Date,
-  formatDateTime: DateFormatter['formatDateTime'],
-): Reminder[] {
-  return getUpcomingCards(cards, now)
-    .flatMap((card) => {
-      const triggerAt = getCardTriggerTime(card)
-      return triggerAt !== null && triggerAt > now ? [{ card, triggerAt }] : []
-    })
-    .sort((a, b) => a.triggerAt.getTime() - b.triggerAt.getTime())
-    .slice(0, MAX_SCHEDULED_REMINDERS)
-    .map(({ card, triggerAt }) => {
-      const { title, brandName } = getCardText(card, brands)
-      const shootTime = formatDateTime(new Date(card.scheduledAt), triggerAt)
-      return {
-        notificationId: getNotificationId(card.id),
-        title: `Shoot “${title}”`,
-        body: `${shootTime} · ${brandName}`,
-        triggerAt,
-        url: getCardUrl(card.id),
-      }
-    })
+export function hasFutureReminder(card: VideoCard, clipCounts: ClipCounts, now: Date): boolean {
+  return [getShootTrigger(card, clipCounts), getPostTrigger(card)].some(
+    (trigger) => trigger !== null && trigger.triggerAt > now,
+  )
 }

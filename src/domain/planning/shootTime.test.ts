@@ -1,5 +1,5 @@
 import { NOW } from '@test/clock'
-import { buildCard, buildScheduledCard } from '@test/factories'
+import { toTimestamp } from '@test/factories'
 
 import { getQuickDays, moveToDay, suggestShootTime } from './shootTime'
 
@@ -46,17 +46,17 @@ describe('moveToDay', () => {
 
 describe('suggestShootTime', () => {
   it('suggests tomorrow at 10:00 for a card without a date', () => {
-    expect(suggestShootTime(buildCard(), NOW)).toEqual(new Date('2027-01-10T10:00'))
+    expect(suggestShootTime(null, NOW)).toEqual(new Date('2027-01-10T10:00'))
   })
 
-  it('suggests tomorrow at the same time for an overdue card', () => {
-    expect(suggestShootTime(buildScheduledCard('2027-01-05T16:30'), NOW)).toEqual(
+  it('suggests tomorrow at the same time for a shoot on an earlier day', () => {
+    expect(suggestShootTime(toTimestamp('2027-01-05T16:30'), NOW)).toEqual(
       new Date('2027-01-10T16:30'),
     )
   })
 
   it('keeps the date of an upcoming card', () => {
-    expect(suggestShootTime(buildScheduledCard('2027-01-20T16:30'), NOW)).toEqual(
+    expect(suggestShootTime(toTimestamp('2027-01-20T16:30'), NOW)).toEqual(
       new Date('2027-01-20T16:30'),
     )
   })

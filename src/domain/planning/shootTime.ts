@@ -10,8 +10,6 @@ import { set } from 'date-fns/set'
 import { startOfDay } from 'date-fns/startOfDay'
 import { startOfMinute } from 'date-fns/startOfMinute'
 
-import type { VideoCard } from '@/domain/cards/card'
-
 const DEFAULT_SHOOT_HOUR = 10
 const MIN_LEAD_TIME_MIN = 15
 
@@ -72,10 +70,10 @@ export function getDefaultShootTime(day: Date, now: Date): Date {
   return moveToDay(set(startOfDay(day), { hours: DEFAULT_SHOOT_HOUR }), day, now)
 }
 
-/** Returns the time that the schedule sheet opens with: tomorrow for an undated or overdue card. */
-export function suggestShootTime(card: VideoCard, now: Date): Date {
-  if (card.scheduledAt === null) return getDefaultShootTime(addDays(now, 1), now)
+/** Returns the time that the schedule sheet opens with: tomorrow for no date or an earlier day. */
+export function suggestShootTime(scheduledAt: string | null, now: Date): Date {
+  if (scheduledAt === null) return getDefaultShootTime(addDays(now, 1), now)
 
-  const scheduledAt = new Date(card.scheduledAt)
-  return scheduledAt <= now ? moveToTomorrow(scheduledAt, now) : scheduledAt
+  const time = new Date(scheduledAt)
+  return time < startOfDay(now) ? moveToTomorrow(time, now) : time
 }

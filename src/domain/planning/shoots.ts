@@ -1,7 +1,7 @@
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
 import { scheduleCard } from '@/domain/cards/status'
 import { isPartlyFilmed, type ClipCounts } from '@/domain/clips/filmingProgress'
-import { compareStrings } from '@/domain/text'
+import { compareStrings, formatNumber } from '@/domain/text'
 
 export interface DatedCard extends VideoCard {
   scheduledAt: string
@@ -32,6 +32,12 @@ export function needsFilming(card: VideoCard, clipCounts: ClipCounts): boolean {
 
 export function getShootId({ brandId, scheduledAt }: DatedCard): string {
   return `${brandId}-${scheduledAt}`
+}
+
+/** Returns the first card's title, as in "Box dye and 3 more". */
+export function formatShootTitle({ cards }: Shoot): string {
+  const title = getCardTitle(cards[0])
+  return cards.length === 1 ? title : `${title} and ${formatNumber(cards.length - 1)} more`
 }
 
 /** A total order, so that every screen and the widget select the same next card. */

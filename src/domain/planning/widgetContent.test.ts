@@ -22,7 +22,7 @@ import {
   MAX_TIMELINE_CARDS,
 } from './widgetContent'
 
-function buildSource(cards: VideoCard[], entitlement = buildProEntitlement()) {
+function buildSource(cards: VideoCard[], entitlement = buildProEntitlement({ expiresAt: null })) {
   return { cards, brands: [buildBrand()], entitlement }
 }
 
@@ -38,6 +38,14 @@ describe('getWidgetContent', () => {
     expect(getWidgetContent(buildSource(cards), NOW)).toEqual(
       buildWidgetCardContent('2027-01-12T09:00'),
     )
+  })
+
+  it('returns the first card of a shoot in the planned order', () => {
+    const cards = [3, 2, 1, 0].map((shootOrder) =>
+      buildScheduledCard('2027-01-12T09:00', { shootOrder, title: `Video ${shootOrder + 1}` }),
+    )
+
+    expect(getWidgetContent(buildSource(cards), NOW)).toMatchObject({ title: 'Video 1' })
   })
 
   it('returns the empty state when no card is scheduled', () => {
@@ -75,7 +83,11 @@ describe('buildWidgetTimeline', () => {
     )
   })
 
-  it('keeps showing cards past expiresAt when the subscription renews', () => {
+  it.each([
+    ['2027-01-19T09:59', 'card'],
+    ['2027-01-19T10:00', 'stale'],
+    ['2027-02-19T10:00', 'stale'],
+  ])('at %s has the kind %s when a renewal was due on 16 January', (localTime, kind) => {
     const source = buildSource(
       [buildScheduledCard('2027-02-20T09:00')],
       buildProEntitlement({ willRenew: true }),
@@ -83,7 +95,7 @@ describe('buildWidgetTimeline', () => {
 
     const timeline = buildWidgetTimeline(source, NOW)
 
-    expect(findTimelineContent(timeline, new Date('2027-02-15T09:00')).kind).toBe('card')
+    expect(findTimelineContent(timeline, new Date(localTime)).kind).toBe(kind)
   })
 
   it('has an entry at each local midnight that changes the relative day', () => {

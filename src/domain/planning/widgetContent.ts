@@ -3,13 +3,14 @@ import { subDays } from 'date-fns/subDays'
 import * as z from 'zod'
 
 import { hasAccess } from '@/domain/billing/access'
-import type { Entitlement } from '@/domain/billing/entitlement'
+import { getProEndDate, type Entitlement } from '@/domain/billing/entitlement'
 import type { BrandProfile } from '@/domain/brands/brand'
 import type { VideoCard } from '@/domain/cards/card'
 import { idSchema, timestampSchema } from '@/domain/fields'
 
-import { getUpcomingCards, type DatedCard } from './agenda'
+import { getUpcomingCards } from './agenda'
 import { getCardText } from './cardText'
+import type { DatedCard } from './shoots'
 
 /** WidgetKit renders every entry in advance, in a process with a small memory limit. */
 export const MAX_TIMELINE_CARDS = 30
@@ -55,11 +56,13 @@ export function buildWidgetTimeline(source: WidgetSource, now: Date): WidgetTime
   if (currentEntry.content.kind === 'upgrade') return [currentEntry]
 
   const timeline = [currentEntry, ...buildFutureEntries(source, now)]
-  const { expiresAt, willRenew } = source.entitlement
-  if (expiresAt === null || willRenew) return timeline
+  const accessEnd = getProEndDate(source.entitlement)?.toISOString()
+  if (accessEnd === undefined) return timeline
+  // Only the app can learn whether the subscription has renewed.
+  const kind = source.entitlement.willRenew ? 'stale' : 'upgrade'
   return [
-    ...timeline.filter(({ startsAt }) => startsAt < expiresAt),
-    { startsAt: expiresAt, content: { kind: 'upgrade' } },
+    ...timeline.filter(({ startsAt }) => startsAt < accessEnd),
+    { startsAt: accessEnd, content: { kind } },
   ]
 }
 

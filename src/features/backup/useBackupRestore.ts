@@ -2,6 +2,7 @@ import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/re
 
 import { showToast } from '@/components/ui'
 import type { Backup } from '@/domain/backup/backup'
+import { countClipsByCard } from '@/domain/clips/filmingProgress'
 import { hasFutureReminder } from '@/domain/planning/reminders'
 import { useReminderPermission } from '@/features/schedule'
 import {
@@ -37,7 +38,10 @@ export function useBackupRestore(
     showToast({ tone: 'success', message: 'Backup restored' })
     // A new phone has not granted the permission yet, and schedules no reminder without it.
     const now = new Date()
-    if (backup.cards.some((card) => hasFutureReminder(card, now))) requestReminderPermission()
+    const clipCounts = countClipsByCard(backup.clips)
+    if (backup.cards.some((card) => hasFutureReminder(card, clipCounts, now))) {
+      requestReminderPermission()
+    }
   }
 
   return useMutation({

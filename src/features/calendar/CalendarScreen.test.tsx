@@ -1,22 +1,22 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { navigationRef } from '@/navigation/navigationRef'
-import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
-import type { FakePermissionState } from '@dev/fakes/permissions'
 import {
   buildBrand,
   buildCard,
   buildProEntitlement,
   buildScheduledCard,
   buildSecondBrand,
+  toTimestamp,
 } from '@test/factories'
-import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, openTab, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
+import { openTab, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
 const TUESDAY_CARD = buildScheduledCard('2027-01-12T09:00', {
   title: 'Box dye',
   reminderOffsetMin: 60,
 })
+
+const PLANNED_CARD = { ...TUESDAY_CARD, postAt: toTimestamp('2027-01-15T18:00') }
 
 async function renderCalendar(...options: Parameters<typeof renderApp>) {
   const services = await renderApp(...options)
@@ -51,12 +51,18 @@ describe('month grid', () => {
     expect(screen.getByRole('radio', { name: 'Sunday 10 January, today' })).toBeChecked()
   })
 
-  it('counts the shoots of the visible month', async () => {
+  it('counts the videos of the visible month', async () => {
     await renderCalendar({ cards: [TUESDAY_CARD, buildScheduledCard('2027-02-03T09:00')] })
 
     await pressButton('Next month')
 
-    expect(screen.getByText('1 shoot left in February')).toBeOnTheScreen()
+    expect(screen.getByText('February: 1 to film')).toBeOnTheScreen()
+  })
+
+  it('marks the day of a missed shoot', async () => {
+    await renderCalendar({ cards: [buildScheduledCard('2027-01-07T15:00')] })
+
+    expect(screen.getByRole('radio', { name: 'Thursday 7 January, 1 missed' })).toBeOnTheScreen()
   })
 
   it('returns from another month with Today', async () => {
@@ -73,8 +79,8 @@ describe('agenda', () => {
   it('opens a card of the selected day', async () => {
     await renderCalendar({ cards: [TUESDAY_CARD] })
 
-    await pressRadio(/Tuesday 12 January, 1 shoot/)
-    await pressButton('Box dye, Scheduled, 09:00, Reminder set')
+    await pressRadio(/Tuesday 12 January, 1 to film/)
+    await pressButton(/^Box dye, Scheduled/)
 
     expect(await screen.findByDisplayValue('Box dye')).toBeOnTheScreen()
   })
@@ -83,29 +89,84 @@ describe('agenda', () => {
     await renderCalendar({ cards: [TUESDAY_CARD] })
 
     expect(screen.getByText('Nothing planned')).toBeOnTheScreen()
-    expect(screen.getByLabelText('Box dye, Scheduled, Tue 12 Jan, 09:00')).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Tuesday 12 January' })).toBeOnTheScreen()
   })
 
-  it('names the brand in each row when there are several brands', async () => {
-    const brand = buildSecondBrand()
-    const card = buildScheduledCard('2027-01-09T16:30', { brandId: brand.id })
+  it('lists a post on its posting day', async () => {
+    await renderCalendar({ cards: [PLANNED_CARD] })
 
-    await renderCalendar({ brands: [buildBrand(), brand], cards: [card] })
+    await pressRadio('Friday 15 January, 1 to post')
 
-    expect(screen.getByText('· Corner Bakery')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Box dye, Scheduled, Post at 18:00')).toBeOnTheScreen()
+  })
+})
+
+describe('week view', () => {
+  async function renderNextWeek() {
+    await renderCalendar({ cards: [PLANNED_CARD] })
+    await pressRadio('Monday 4 January')
+    await pressButton('Week view')
+    await pressButton('Next week')
+  }
+
+  it('shows only the seven days of the week', async () => {
+    await renderNextWeek()
+
+    expect(screen.getByRole('heading', { name: '11 – 17 Jan' })).toBeOnTheScreen()
+    expect(screen.getAllByRole('radio')).toHaveLength(7)
+  })
+
+  it('lists the rest of the week after the selected day', async () => {
+    await renderNextWeek()
+
+    await pressRadio(/^Tuesday 12 January/)
+
+    expect(screen.getByRole('heading', { name: 'Friday 15 January' })).toBeOnTheScreen()
+  })
+})
+
+describe('several brands', () => {
+  const brands = [buildBrand(), buildSecondBrand()]
+  const cards = [
+    TUESDAY_CARD,
+    buildScheduledCard('2027-01-09T16:30', { brandId: buildSecondBrand().id }),
+  ]
+
+  it('names the brand of each shoot', async () => {
+    await renderCalendar({ brands, cards })
+
+    expect(screen.getByText('Corner Bakery · 1 video')).toBeOnTheScreen()
+  })
+
+  it('shows one brand when its chip is selected', async () => {
+    await renderCalendar({ brands, cards })
+
+    await pressRadio('Corner Bakery')
+
+    expect(screen.getByText('January: 1 to film')).toBeOnTheScreen()
+  })
+
+  it('has no chips for a single brand', async () => {
+    await renderCalendar()
+
+    expect(screen.queryByRole('radio', { name: 'All' })).not.toBeOnTheScreen()
   })
 })
 
 describe('adding a shoot', () => {
-  it('schedules an unscheduled card on the selected day', async () => {
-    await renderCalendar({ cards: [buildCard({ title: 'Fringe mistakes' })] })
+  it('schedules several cards on the selected day', async () => {
+    await renderCalendar({
+      cards: [buildCard({ title: 'Fringe mistakes' }), buildCard({ title: 'Box dye' })],
+    })
     await pressRadio(/Thursday 14 January/)
 
     await pressButton('Add a shoot')
-    await pressButton(/^Fringe mistakes/)
+    await user.press(screen.getByRole('checkbox', { name: /^Fringe mistakes/ }))
+    await user.press(screen.getByRole('checkbox', { name: /^Box dye/ }))
+    await pressButton('Add 2 cards')
     await pressButton('Save')
 
-    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 1 shoot' })).toBeChecked()
+    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 2 to film' })).toBeChecked()
   })
 
   it('opens a new card that is scheduled on the selected day', async () => {
@@ -116,6 +177,16 @@ describe('adding a shoot', () => {
     await pressButton('New card')
 
     expect(await screen.findByLabelText(/^Shoot on, Thu 14 Jan, 10:00/)).toBeOnTheScreen()
+  })
+
+  it('joins the shoot that the brand already has on that day', async () => {
+    await renderCalendar({ cards: [TUESDAY_CARD] })
+    await pressRadio(/Tuesday 12 January/)
+
+    await pressButton('Add a shoot')
+    await pressButton('New card')
+
+    expect(await screen.findByLabelText(/^Shoot on, Tue 12 Jan, 09:00/)).toBeOnTheScreen()
   })
 
   it('adds to today when a past day is selected', async () => {
@@ -143,12 +214,12 @@ describe('adding a shoot', () => {
 
 describe('Shoot all', () => {
   const firstCard = buildScheduledCard('2027-01-09T12:00')
-  const secondCard = buildScheduledCard('2027-01-09T16:30')
-  const cards = [secondCard, buildScheduledCard('2027-01-09T08:00', { status: 'shot' }), firstCard]
+  const secondCard = buildScheduledCard('2027-01-09T12:00', { shootOrder: 1 })
+  const cards = [secondCard, buildScheduledCard('2027-01-09T12:00', { status: 'shot' }), firstCard]
   const params = { cardId: firstCard.id, batchCardIds: [firstCard.id, secondCard.id] }
 
   it.each(['Teleprompter', 'Camera'])(
-    'opens the %s with the unshot cards of the day in order',
+    'opens the %s with the unshot cards of the shoot in the planned order',
     async (name) => {
       await renderCalendar({ cards, entitlement: buildProEntitlement() })
 
@@ -159,6 +230,22 @@ describe('Shoot all', () => {
     },
   )
 
+  it('is offered separately for each brand', async () => {
+    const otherCards = cards.map((card) =>
+      buildScheduledCard('2027-01-09T12:00', {
+        brandId: buildSecondBrand().id,
+        status: card.status,
+      }),
+    )
+
+    await renderCalendar({
+      brands: [buildBrand(), buildSecondBrand()],
+      cards: [...cards, ...otherCards],
+    })
+
+    expect(screen.getAllByRole('button', { name: 'Shoot all' })).toHaveLength(2)
+  })
+
   it('opens the Paywall when a free user chooses the Camera', async () => {
     await renderCalendar({ cards })
 
@@ -166,67 +253,5 @@ describe('Shoot all', () => {
     await pressButton(/^Camera,/)
 
     expect(await screen.findByRole('heading', { name: 'Hookline Pro' })).toBeOnTheScreen()
-  })
-})
-
-describe('reminder warnings', () => {
-  function createServices(permissionState: FakePermissionState) {
-    const services = createFakeServices()
-    services.permissions.store.setState({ notifications: permissionState })
-    return services
-  }
-
-  it('offers Open Settings when notifications are blocked', async () => {
-    const { permissions } = await renderCalendar(
-      { cards: [TUESDAY_CARD] },
-      createServices('blocked'),
-    )
-
-    await pressButton('Open Settings')
-
-    expect(permissions.openSettings).toHaveBeenCalled()
-  })
-
-  it('schedules the reminders on return from granting the permission in Settings', async () => {
-    const services = await renderCalendar({ cards: [TUESDAY_CARD] }, createServices('blocked'))
-
-    services.permissions.store.setState({ notifications: 'granted' })
-    await act(async () => services.lifecycle.simulateForeground())
-    await advanceTime(SYNC_DELAY_MS)
-
-    expect(services.notifications.getReminders()).toHaveLength(1)
-    expect(screen.queryByText('Reminders are off')).not.toBeOnTheScreen()
-  })
-
-  it('requests the permission when the system can still ask', async () => {
-    const { permissions } = await renderCalendar(
-      { cards: [TUESDAY_CARD] },
-      createServices('willGrant'),
-    )
-
-    await pressButton('Turn on')
-
-    expect(await permissions.getStatus('notifications')).toBe('granted')
-  })
-
-  it('does not warn when no card has a reminder', async () => {
-    await renderCalendar(
-      { cards: [buildScheduledCard('2027-01-12T09:00')] },
-      createServices('blocked'),
-    )
-
-    expect(screen.queryByText('Reminders are off')).not.toBeOnTheScreen()
-  })
-
-  it('offers the exact alarm setting on a phone that has it', async () => {
-    const services = createServices('granted')
-    services.notifications.hasExactAlarmSetting = true
-    const openSetting = jest.spyOn(services.notifications, 'openExactAlarmSetting')
-    await renderCalendar({}, services)
-
-    await pressButton('On-time reminders')
-    await pressButton('Open Settings')
-
-    expect(openSetting).toHaveBeenCalled()
   })
 })

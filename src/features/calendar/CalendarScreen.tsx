@@ -1,118 +1,115 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native'
+import { useNavigation, useScrollToTop, type NavigationProp } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { endOfDay } from 'date-fns/endOfDay'
+import { endOfWeek } from 'date-fns/endOfWeek'
 import { isSameDay } from 'date-fns/isSameDay'
-import { isSameMonth } from 'date-fns/isSameMonth'
 import { max } from 'date-fns/max'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CardListItem } from '@/components/cards'
 import { Screen, TabHeader } from '@/components/layout'
-import { IconButton, SectionTitle, useFloatingBarInset } from '@/components/ui'
-import { isUnshot } from '@/domain/cards/card'
+import { IconButton, SectionTitle, useFloatingBarInset, useToastInset } from '@/components/ui'
 import { parseDayKey, toDayKey } from '@/domain/dates'
-import { getUpcomingCards, groupCardsByDay, type DatedCard } from '@/domain/planning/agenda'
-import { formatMonthSummary } from '@/domain/planning/monthSummary'
-import { MonthGrid } from '@/features/schedule'
+import { getAgendaRows, type AgendaRow } from '@/domain/planning/agendaRows'
+import type { Shoot } from '@/domain/planning/shoots'
+import { formatMonthSummary } from '@/domain/planning/videoCounts'
+import { ShootMenu } from '@/features/plan'
 import { useAllCards } from '@/hooks/useCards'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { useNow } from '@/hooks/useNow'
-import { formatWeekdayDate } from '@/services/locale'
+import type { TabParamList, TabScreenProps } from '@/navigation/routes'
+import { dateSettings, formatWeekdayDate } from '@/services/locale'
 import { useBrandStore } from '@/store/state/brandStore'
 import { spacing } from '@/theme'
 
 import { AddShootSheet } from './AddShootSheet'
+import { AgendaItem } from './AgendaItem'
+import { BrandFilter } from './BrandFilter'
+import { CalendarGrid } from './CalendarGrid'
 import { EmptyDay } from './EmptyDay'
 import { ExactAlarmButton } from './ExactAlarmButton'
 import { RemindersOffBanner } from './RemindersOffBanner'
-import { ShootAllButton } from './ShootAllButton'
 
-export function CalendarScreen(): ReactElement {
-  const navigation = useNavigation()
+/** The selected day and brand are route parameters, so that another screen can replace them. */
+export function CalendarScreen({ route: { params } }: TabScreenProps<'Calendar'>): ReactElement {
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Calendar'>>()
   const now = useNow()
-  const cards = useAllCards()
-  const brands = useBrandStore()
-  const paddingBottom = useFloatingBarInset() + spacing.sm
-  const listRef = useRef<FlashListRef<DatedCard>>(null)
+  const allCards = useAllCards()
+  const clipCounts = useClipCounts()
+  const brandId = useBrandStore((brands) => brands.get(params?.brandId ?? '')?.id)
+  const paddingBottom = useFloatingBarInset() + useToastInset() + spacing.sm
+  const listRef = useRef<FlashListRef<AgendaRow>>(null)
   useScrollToTop(listRef)
-  // `null` means the current day, so the selection advances at midnight.
-  const [selectedDayKey, setSelectedDayKey] = useState<string | null>(null)
+  const [isWeek, setIsWeek] = useState(false)
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false)
+  const [menuShoot, setMenuShoot] = useState<Shoot | null>(null)
 
-  const dayKey = selectedDayKey ?? toDayKey(now)
-  const day = parseDayKey(dayKey)
-  const cardsByDay = groupCardsByDay(cards, day)
-  const dayCards = cardsByDay.get(dayKey) ?? []
+  const cards = allCards.filter((card) => brandId === undefined || card.brandId === brandId)
+  const day = parseDayKey(params?.dayKey ?? toDayKey(now))
+  const agendaEnd = isWeek
+    ? endOfWeek(day, { weekStartsOn: dateSettings.firstWeekday })
+    : endOfDay(day)
+  const { dayRows, laterRows } = getAgendaRows(cards, day, agendaEnd)
 
   function selectDay(date: Date): void {
-    setSelectedDayKey(isSameDay(date, now) ? null : toDayKey(date))
+    navigation.setParams({ dayKey: isSameDay(date, now) ? undefined : toDayKey(date) })
   }
 
-  function renderCard(card: DatedCard): ReactElement {
-    return (
-      <CardListItem
-        card={card}
-        now={now}
-        timeOnly={dayCards.length > 0}
-        brandName={brands.size > 1 ? brands.get(card.brandId)?.name : undefined}
-        onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
-        style={styles.card}
-      />
-    )
+  function openAddSheet(): void {
+    setIsAddSheetVisible(true)
   }
 
   const header = (
-    <View style={styles.header}>
-      <RemindersOffBanner cards={cards} now={now} />
-      <MonthGrid
-        month={day}
-        selectedDay={day}
-        now={now}
-        cardsByDay={cardsByDay}
-        onSelectDay={selectDay}
-        onChangeMonth={(month) => selectDay(isSameMonth(month, now) ? now : month)}
-        onSelectToday={() => selectDay(now)}
-      />
+    <>
+      <View style={styles.controls}>
+        <RemindersOffBanner cards={allCards} now={now} />
+        <BrandFilter
+          value={brandId}
+          onChange={(value) => navigation.setParams({ brandId: value })}
+        />
+        <CalendarGrid
+          isWeek={isWeek}
+          cards={cards}
+          selectedDay={day}
+          now={now}
+          onSelectDay={selectDay}
+          onToggleView={() => setIsWeek(!isWeek)}
+        />
+      </View>
       <SectionTitle
         variant="headline"
         title={formatWeekdayDate(day, now)}
-        trailing={<ShootAllButton cards={dayCards.filter(isUnshot)} />}
+        action={isSameDay(day, now) ? undefined : { label: 'Today', onPress: () => selectDay(now) }}
       />
-    </View>
-  )
-
-  const emptyAgenda = (
-    <EmptyDay
-      isPast={endOfDay(day) < now}
-      upcomingCards={getUpcomingCards(cards, max([endOfDay(day), now]))}
-      renderCard={renderCard}
-      onAdd={() => setIsAddSheetVisible(true)}
-    />
+      {dayRows.length === 0 && (
+        <EmptyDay
+          isPast={endOfDay(day) < now}
+          isCompact={laterRows.length > 0}
+          onAdd={openAddSheet}
+        />
+      )}
+    </>
   )
 
   return (
     <Screen>
       <TabHeader
         title="Calendar"
-        subtitle={formatMonthSummary([...cardsByDay.values()].flat(), day)}
+        subtitle={formatMonthSummary(cards, day, clipCounts, now)}
         actions={
           <>
             <ExactAlarmButton />
-            <IconButton
-              icon="plus"
-              label="Add a shoot"
-              onPress={() => setIsAddSheetVisible(true)}
-            />
+            <IconButton icon="plus" label="Add a shoot" onPress={openAddSheet} />
           </>
         }
       />
       <FlashList
         ref={listRef}
-        data={dayCards}
-        keyExtractor={(card) => card.id}
-        renderItem={({ item }) => renderCard(item)}
+        data={[...dayRows, ...laterRows]}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => <AgendaItem row={item} now={now} onOpenMenu={setMenuShoot} />}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyAgenda}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
@@ -120,16 +117,20 @@ export function CalendarScreen(): ReactElement {
       {isAddSheetVisible && (
         <AddShootSheet
           day={max([day, now])}
+          cards={cards}
+          brandId={brandId}
           now={now}
           onClose={() => setIsAddSheetVisible(false)}
           onScheduled={selectDay}
         />
+      )}
+      {menuShoot && (
+        <ShootMenu shoot={menuShoot} onClose={() => setMenuShoot(null)} onMoved={selectDay} />
       )}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingBottom: spacing.sm },
-  card: { marginBottom: spacing.sm },
+  controls: { gap: spacing.sm, paddingBottom: spacing.sm },
 })

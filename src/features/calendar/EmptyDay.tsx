@@ -1,30 +1,21 @@
-import { Fragment, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Button, EmptyState, ListGroup, ListItem, SectionTitle, Surface } from '@/components/ui'
-import type { DatedCard } from '@/domain/planning/agenda'
+import { Button, EmptyState, ListGroup, ListItem, Surface } from '@/components/ui'
 import { spacing } from '@/theme'
-
-const MAX_ROW_COUNT = 3
 
 interface EmptyDayProps {
   isPast: boolean
-  /** The shoots after this day, earliest first. */
-  upcomingCards: readonly DatedCard[]
-  renderCard: (card: DatedCard) => ReactElement
+  /** One row, for when later days follow it. */
+  isCompact: boolean
   onAdd: () => void
 }
 
-/** The agenda of a day without cards. */
-export function EmptyDay({
-  isPast,
-  upcomingCards,
-  renderCard,
-  onAdd,
-}: EmptyDayProps): ReactElement {
+/** The agenda of a day without a shoot or a post. */
+export function EmptyDay({ isPast, isCompact, onAdd }: EmptyDayProps): ReactElement {
   const title = isPast ? 'Nothing was planned' : 'Nothing planned'
 
-  if (upcomingCards.length === 0) {
+  if (!isCompact) {
     return (
       <Surface padding={spacing.md}>
         <EmptyState
@@ -47,15 +38,9 @@ export function EmptyDay({
     />
   )
   return (
-    <>
-      <ListGroup style={styles.notice}>
-        <ListItem title={title} trailing={!isPast && addButton} />
-      </ListGroup>
-      <SectionTitle title="Coming up" />
-      {upcomingCards.slice(0, MAX_ROW_COUNT).map((card) => (
-        <Fragment key={card.id}>{renderCard(card)}</Fragment>
-      ))}
-    </>
+    <ListGroup style={styles.notice}>
+      <ListItem title={title} trailing={!isPast && addButton} />
+    </ListGroup>
   )
 }
 

@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { hasFutureReminder } from '@/domain/planning/reminders'
 import { useReminderPermission } from '@/features/schedule'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 
 interface RemindersOffBannerProps {
@@ -15,9 +16,10 @@ interface RemindersOffBannerProps {
 export function RemindersOffBanner({ cards, now }: RemindersOffBannerProps): ReactElement | null {
   const { status, requestReminderPermission } = useReminderPermission()
   const openSettings = useOpenSettings()
+  const clipCounts = useClipCounts()
 
   if (status === undefined || status === 'granted') return null
-  if (!cards.some((card) => hasFutureReminder(card, now))) return null
+  if (!cards.some((card) => hasFutureReminder(card, clipCounts, now))) return null
   return (
     <Banner
       tone="warning"

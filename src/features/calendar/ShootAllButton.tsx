@@ -34,8 +34,6 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
     <>
       <Button
         label={isBatch ? 'Shoot all' : 'Shoot'}
-        icon="play-filled"
-        variant="secondary"
         size="small"
         onPress={() => setIsSheetVisible(true)}
       />

@@ -10,14 +10,18 @@ import { CardTextInput } from './CardTextInput'
 import { EditorSection } from './EditorSection'
 import { HashtagField } from './HashtagField'
 import { LengthWarning } from './LengthWarning'
+import { PostingDateItem } from './PostingDateItem'
+import { PostingSheet } from './PostingSheet'
 
 export function PostSection(): ReactElement {
   return (
     <EditorSection title="Post">
       <ListGroup>
+        <PostingDateItem />
         <CaptionField />
         <HashtagField />
       </ListGroup>
+      <PostingSheet />
     </EditorSection>
   )
 }

@@ -1,27 +1,30 @@
 import { useState, type ReactElement } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
-import { ScheduleSheet } from '@/features/schedule'
+import { DateItem, ScheduleSheet, useDateNotes } from '@/features/schedule'
+import { useNow } from '@/hooks/useNow'
+import { formatDateTime } from '@/services/locale'
 
-import { useCardField, useSheetCard } from './CardContext'
-import { ScheduleItem } from './ScheduleItem'
+import { useCardField, useCardSelector } from './CardContext'
 
 /** The "Shoot on" row with its sheet. */
 export function ShootDateItem(): ReactElement {
-  const status = useCardField('status')
+  const now = useNow()
+  const cardId = useCardField('id')
   const scheduledAt = useCardField('scheduledAt')
-  const reminderOffsetMin = useCardField('reminderOffsetMin')
+  const { getShootNote } = useDateNotes(now)
+  const note = useCardSelector(useShallow(getShootNote))
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const card = useSheetCard(isSheetOpen)
 
   return (
     <>
-      <ScheduleItem
-        status={status}
-        scheduledAt={scheduledAt}
-        reminderOffsetMin={reminderOffsetMin}
+      <DateItem
+        title="Shoot on"
+        value={scheduledAt === null ? 'Add a date' : formatDateTime(new Date(scheduledAt), now)}
+        note={note}
         onPress={() => setIsSheetOpen(true)}
       />
-      {card && <ScheduleSheet card={card} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && <ScheduleSheet cardIds={[cardId]} onClose={() => setIsSheetOpen(false)} />}
     </>
   )
 }

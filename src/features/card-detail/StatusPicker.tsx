@@ -14,7 +14,7 @@ export function StatusPicker(): ReactElement {
   const cardId = useCardField('id')
   const status = useCardField('status')
   const [openSheet, setOpenSheet] = useState<'status' | 'schedule' | null>(null)
-  const card = useSheetCard(openSheet !== null)
+  const card = useSheetCard(openSheet === 'status')
 
   function closeSheet(): void {
     setOpenSheet(null)
@@ -37,8 +37,8 @@ export function StatusPicker(): ReactElement {
       {card && openSheet === 'status' && (
         <StatusSheet cards={[card]} onSelect={selectStatus} onClose={closeSheet} />
       )}
-      {card && openSheet === 'schedule' && (
-        <ScheduleSheet isReshoot card={card} onClose={closeSheet} />
+      {openSheet === 'schedule' && (
+        <ScheduleSheet isReshoot cardIds={[cardId]} onClose={closeSheet} />
       )}
     </>
   )

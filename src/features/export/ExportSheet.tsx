@@ -10,6 +10,7 @@ import {
   SOCIAL_PLATFORMS,
   type SocialPlatformId,
 } from '@/domain/export/caption'
+import { isPendingPost } from '@/domain/planning/postingDates'
 import { updateCard } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
@@ -42,7 +43,7 @@ export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
     showToast({ message: 'Marked as published', tone: 'success' })
   }
 
-  const footer = card.status === 'shot' && (
+  const footer = (card.status === 'shot' || isPendingPost(card)) && (
     <Button label="Mark published" icon="check" variant="secondary" onPress={markPublished} />
   )
 

@@ -5,12 +5,15 @@ import { StyleSheet, View } from 'react-native'
 import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Badge, Text, type IconName } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { formatNumber } from '@/domain/text'
 import { spacing, useIsLargeText } from '@/theme'
 
 import { CoverActions, type CoverActionsProps } from './CoverActions'
 
-interface CardCoverProps extends CoverActionsProps {
+export interface CardCoverContent {
   card: VideoCard
+  /** The number of cards that follow `card` in its shoot. */
+  laterCardCount?: number
   badgeIcon: IconName
   /** Not drawn with large text, so that `badgeDetail` fits the badge's one line. */
   badgeTitle: string
@@ -20,11 +23,12 @@ interface CardCoverProps extends CoverActionsProps {
 /** A card's cover with two actions. A tap elsewhere opens the card. */
 export function CardCover({
   card,
+  laterCardCount = 0,
   badgeIcon,
   badgeTitle,
   badgeDetail,
   ...actions
-}: CardCoverProps): ReactElement {
+}: CardCoverContent & CoverActionsProps): ReactElement {
   const navigation = useNavigation()
   const isLargeText = useIsLargeText()
   const badgeLabel = `${badgeTitle} · ${badgeDetail}`
@@ -32,7 +36,10 @@ export function CardCover({
   const hook = card.hook.trim()
   // Without a hook, the title is already the cover's large text.
   const subtitle = hook === '' ? '' : card.title.trim()
-  const details = formatCardSummary({ ...card, title: '' })
+  const details =
+    laterCardCount > 0
+      ? `and ${formatNumber(laterCardCount)} more`
+      : formatCardSummary({ ...card, title: '' })
 
   // Separate texts, so that `details` wraps as a unit and a long title cannot truncate it.
   const summary = (subtitle !== '' || details !== '') && (

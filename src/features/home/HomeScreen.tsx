@@ -1,21 +1,28 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native'
-import { useRef, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import { Screen, ScreenScrollView, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
 import { getHomeAgenda } from '@/domain/planning/homeAgenda'
+import type { Shoot } from '@/domain/planning/shoots'
 import { BrandSwitcher } from '@/features/brands'
 import { UnsavedClipBanner } from '@/features/clips'
+import { ShootMenu } from '@/features/plan'
 import { QuotaMeter } from '@/features/quota'
+import { ScheduleSheet, type ScheduleRequest } from '@/features/schedule'
 import { useActiveBrand } from '@/hooks/useBrands'
 import { useAllCards } from '@/hooks/useCards'
+import { useClipCounts } from '@/hooks/useClipCounts'
+import { useCreateCard } from '@/hooks/useCreateCard'
 import { useNow } from '@/hooks/useNow'
 import { radii, spacing, useTheme } from '@/theme'
 
-import { CardSection } from './CardSection'
+import { CardSections } from './CardSections'
+import { DuePosts } from './DuePosts'
 import { NextStepCover } from './NextStepCover'
+import { OtherBrandBanners } from './OtherBrandBanners'
 import { OverdueSection } from './OverdueSection'
 import { QuickActions } from './QuickActions'
 import { TemplateSection } from './TemplateSection'
@@ -26,11 +33,16 @@ export function HomeScreen(): ReactElement {
   const now = useNow()
   const brand = useActiveBrand()
   const cards = useAllCards()
+  const clipCounts = useClipCounts()
+  const createCard = useCreateCard()
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
   useScrollToTop(scrollViewRef)
+  // The screen owns the sheets, because the row that opened one can leave its list at any minute.
+  const [scheduleRequest, setScheduleRequest] = useState<ScheduleRequest | null>(null)
+  const [menuShoot, setMenuShoot] = useState<Shoot | null>(null)
 
   const brandCards = cards.filter((card) => card.brandId === brand?.id)
-  const agenda = getHomeAgenda(brandCards, now)
+  const agenda = getHomeAgenda(brandCards, clipCounts, now)
   const hasBacklog = agenda.upcomingCards.length + agenda.unscheduledCards.length > 0
 
   return (
@@ -40,6 +52,7 @@ export function HomeScreen(): ReactElement {
         subtitle={<BrandSwitcher />}
         actions={
           <>
+            <IconButton icon="plus" label="New card" onPress={() => createCard()} />
             <IconButton
               icon="bar-chart-2"
               label="Stats"
@@ -59,34 +72,26 @@ export function HomeScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <UnsavedClipBanner />
+        <DuePosts posts={agenda.duePosts} clipCounts={clipCounts} now={now} />
         <View style={[styles.cover, { boxShadow: shadows.floating }]}>
-          <NextStepCover step={agenda.nextStep} now={now} />
+          <NextStepCover step={agenda.nextStep} now={now} onSchedule={setScheduleRequest} />
         </View>
-        <QuotaMeter />
         <QuickActions />
-        <OverdueSection cards={agenda.overdueCards} now={now} />
-        <CardSection
-          title="Ready to post"
-          cards={agenda.readyToPostCards}
+        <QuotaMeter />
+        <OtherBrandBanners activeBrandId={brand?.id} cards={cards} now={now} />
+        <OverdueSection
+          shoots={agenda.overdueShoots}
           now={now}
-          onSeeAll={() =>
-            navigation.navigate('Tabs', { screen: 'Library', params: { status: 'shot' } })
-          }
+          onSchedule={setScheduleRequest}
+          onOpenMenu={setMenuShoot}
         />
-        <CardSection
-          title="Coming up"
-          cards={agenda.upcomingCards}
-          now={now}
-          onSeeAll={() => navigation.navigate('Tabs', { screen: 'Calendar' })}
-        />
-        <CardSection
-          title="No date yet"
-          cards={agenda.unscheduledCards}
-          now={now}
-          onSeeAll={() => navigation.navigate('Tabs', { screen: 'Library' })}
-        />
+        {brand && <CardSections agenda={agenda} brandId={brand.id} now={now} />}
         {brand && !hasBacklog && <TemplateSection sector={brand.sector} />}
       </ScreenScrollView>
+      {scheduleRequest && (
+        <ScheduleSheet {...scheduleRequest} onClose={() => setScheduleRequest(null)} />
+      )}
+      {menuShoot && <ShootMenu shoot={menuShoot} onClose={() => setMenuShoot(null)} />}
     </Screen>
   )
 }

@@ -1,20 +1,57 @@
 import type { ReactElement } from 'react'
 
+import { formatFilmingProgress } from '@/domain/clips/filmingProgress'
 import type { NextStep } from '@/domain/planning/homeAgenda'
+import type { ScheduleRequest } from '@/features/schedule'
+import { formatDateTime } from '@/services/locale'
+import { useBrandStore } from '@/store/state/brandStore'
 
+import { FilmingCover } from './FilmingCover'
 import { IdeasCover } from './IdeasCover'
-import { ScheduledCover } from './ScheduledCover'
 import { UnscheduledCover } from './UnscheduledCover'
 
-export function NextStepCover({ step, now }: { step: NextStep; now: Date }): ReactElement {
+const TIMING_LABELS = { upcoming: 'Next video', due: 'Due now', overdue: 'Overdue' }
+
+interface NextStepCoverProps {
+  step: NextStep
+  now: Date
+  onSchedule: (request: ScheduleRequest) => void
+}
+
+export function NextStepCover({ step, now, onSchedule }: NextStepCoverProps): ReactElement {
+  const hasSeveralBrands = useBrandStore((brands) => brands.size > 1)
+
   switch (step.kind) {
     case 'upcoming':
     case 'due':
     case 'overdue':
-      return <ScheduledCover card={step.card} timing={step.kind} now={now} />
+      return (
+        <FilmingCover
+          card={step.card}
+          laterCardCount={step.laterCardCount}
+          badgeIcon={step.kind === 'overdue' ? 'alert-circle' : 'clock'}
+          badgeTitle={TIMING_LABELS[step.kind]}
+          badgeDetail={formatDateTime(new Date(step.card.scheduledAt), now)}
+        />
+      )
+    case 'finish':
+      return (
+        <FilmingCover
+          card={step.card}
+          badgeIcon="video"
+          badgeTitle="Finish filming"
+          badgeDetail={formatFilmingProgress(step.card)}
+        />
+      )
     case 'schedule':
     case 'write':
-      return <UnscheduledCover card={step.card} hasScript={step.kind === 'schedule'} />
+      return (
+        <UnscheduledCover
+          card={step.card}
+          hasScript={step.kind === 'schedule'}
+          onPickDate={() => onSchedule({ cardIds: [step.card.id] })}
+        />
+      )
     case 'createFirst':
       return (
         <IdeasCover
@@ -23,7 +60,12 @@ export function NextStepCover({ step, now }: { step: NextStep; now: Date }): Rea
         />
       )
     case 'createMore':
-      return (
+      return hasSeveralBrands ? (
+        <IdeasCover
+          title="Plan your next video"
+          message="This brand’s videos are all shot. What would you like to talk about next?"
+        />
+      ) : (
         <IdeasCover
           title={'You’re all\ncaught up'}
           message="Nothing is left to shoot. What would you like to talk about next?"

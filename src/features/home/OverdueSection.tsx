@@ -1,36 +1,35 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { Button } from '@/components/ui'
-import type { DatedCard } from '@/domain/planning/agenda'
+import type { Shoot } from '@/domain/planning/shoots'
+import { formatNumber } from '@/domain/text'
+import { usePagination } from '@/hooks/usePagination'
 
 import { HomeSection } from './HomeSection'
-import { OverdueItem } from './OverdueItem'
+import { OverdueItem, type OverdueItemProps } from './OverdueItem'
 
 const INITIAL_ROW_COUNT = 2
-const PAGE_SIZE = 10
 
-export function OverdueSection({
-  cards,
-  now,
-}: {
-  cards: readonly DatedCard[]
-  now: Date
-}): ReactElement | null {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT)
-  const nextPageSize = Math.min(cards.length - rowCount, PAGE_SIZE)
+interface OverdueSectionProps extends Omit<OverdueItemProps, 'shoot'> {
+  shoots: readonly Shoot[]
+}
 
-  if (cards.length === 0) return null
+export function OverdueSection({ shoots, ...itemProps }: OverdueSectionProps): ReactElement | null {
+  const { visibleItems, hiddenCount, showNextPage } = usePagination(shoots, INITIAL_ROW_COUNT)
+
+  if (shoots.length === 0) return null
   return (
     <HomeSection title="Overdue">
-      {cards.slice(0, rowCount).map((card) => (
-        <OverdueItem key={card.id} card={card} now={now} />
+      {visibleItems.map((shoot) => (
+        <OverdueItem key={shoot.id} shoot={shoot} {...itemProps} />
       ))}
-      {nextPageSize > 0 && (
+      {hiddenCount > 0 && (
         <Button
-          label={`Show ${nextPageSize} more`}
+          label={`${formatNumber(hiddenCount)} more`}
+          icon="chevron-down"
           variant="plain"
           size="small"
-          onPress={() => setRowCount(rowCount + nextPageSize)}
+          onPress={showNextPage}
         />
       )}
     </HomeSection>

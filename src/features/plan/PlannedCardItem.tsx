@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { CompactCardContent } from '@/components/cards'
 import { Divider, ReorderHandle } from '@/components/ui'
-import { getCardTitle, isUnshot, type VideoCard } from '@/domain/cards/card'
+import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { isPendingPost, isPostBeforeShoot } from '@/domain/planning/postingDates'
 import { formatDay } from '@/services/locale'
 import { radii, spacing, useTheme } from '@/theme'
 
@@ -32,12 +33,13 @@ export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemPro
 }
 
 function formatPlannedDate(card: VideoCard, now: Date): string {
-  const { postAt, scheduledAt } = card
-  if (postAt === null) {
-    return scheduledAt === null ? 'No date' : `Film ${formatDay(new Date(scheduledAt), now)}`
+  if (isPendingPost(card)) {
+    const label = `Post ${formatDay(new Date(card.postAt), now)}`
+    return isPostBeforeShoot(card) ? `${label}, before its shoot` : label
   }
-  const isBeforeShoot = isUnshot(card) && scheduledAt !== null && postAt <= scheduledAt
-  return `Post ${formatDay(new Date(postAt), now)}${isBeforeShoot ? ', before its shoot' : ''}`
+  return card.scheduledAt === null
+    ? 'No date'
+    : `Film ${formatDay(new Date(card.scheduledAt), now)}`
 }
 
 const styles = StyleSheet.create({

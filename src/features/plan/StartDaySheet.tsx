@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react'
 
 import { Button, Sheet, Text } from '@/components/ui'
-import { groupCardsByDay } from '@/domain/planning/agenda'
 import type { BrandPlan } from '@/domain/planning/brandPlan'
 import { getNextDayStart } from '@/domain/planning/postingDates'
 import { MonthGrid, useOtherCards } from '@/features/schedule'
@@ -40,7 +39,7 @@ export function StartDaySheet({
         month={month}
         selectedDay={selectedDay}
         now={now}
-        cardsByDay={groupCardsByDay(otherCards, month)}
+        cards={otherCards}
         onSelectDay={onSelect}
         onChangeMonth={setMonth}
       />

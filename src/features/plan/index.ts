@@ -1,1 +1,2 @@
 export { PlanSheet } from './PlanSheet'
+export { ShootMenu } from './ShootMenu'

@@ -3,7 +3,6 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { ChipGroup, ListGroup } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { parseDayKey, toDayKey } from '@/domain/dates'
-import { groupCardsByDay } from '@/domain/planning/agenda'
 import { getQuickDays, getRecentDays, moveToDay, moveToPastDay } from '@/domain/planning/shootTime'
 
 import { MonthGrid } from './MonthGrid'
@@ -63,7 +62,7 @@ export function DateTimeFields({
         month={month}
         selectedDay={value}
         now={now}
-        cardsByDay={groupCardsByDay(otherCards, month)}
+        cards={otherCards}
         onSelectDay={selectDay}
         onChangeMonth={setMonth}
       />

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute'
 import { useState, type ReactElement } from 'react'
 
 import { Banner, Sheet } from '@/components/ui'
@@ -31,7 +32,7 @@ export function DateTimeSheet({
   const now = useNow()
   const otherCards = useOtherCards(cardIds)
   const [value, setValue] = useState(initialValue)
-  const isInvalid = isPast && value > now
+  const isInvalid = isPast && startOfMinute(value) > now
 
   return (
     <Sheet

@@ -1,29 +1,41 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import type { MarkingProps } from 'react-native-calendars/src/calendar/day/marking'
-import type { DateData } from 'react-native-calendars/src/types'
 
-import { Text, Touchable } from '@/components/ui'
-import { MAX_COMPACT_FONT_SCALE, radii, useTheme, type ColorName } from '@/theme'
+import { Text, Touchable, triggerHaptic } from '@/components/ui'
+import { MAX_COMPACT_FONT_SCALE, useTheme, type ColorName } from '@/theme'
 
-export const DAY_CELL_HEIGHT = 46
+import { DayMarks } from './DayMarks'
+import type { DayMarking } from './useDayMarkings'
+
+export const DAY_CELL_HEIGHT = 48
 
 interface DayCellProps {
-  date?: DateData
-  marking?: MarkingProps
-  onPress?: (date?: DateData) => void
+  dayOfMonth?: number
+  marking: DayMarking
+  /** Shows the number of videos beside each mark. */
+  hasNumbers?: boolean
+  onPress: () => void
 }
 
-/** One day of `MonthGrid`. The calendar library passes the props. */
-export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactElement {
+export function DayCell({
+  dayOfMonth,
+  marking,
+  hasNumbers = false,
+  onPress,
+}: DayCellProps): ReactElement {
   const { colors } = useTheme()
+
+  function selectDay(): void {
+    triggerHaptic('selection')
+    onPress()
+  }
 
   return (
     <Touchable
       role="radio"
       aria-label={marking.accessibilityLabel}
       aria-checked={marking.selected}
-      onPress={() => onPress?.(date)}
+      onPress={selectDay}
       style={styles.cell}
     >
       <View
@@ -39,19 +51,15 @@ export function DayCell({ date, marking = {}, onPress }: DayCellProps): ReactEle
           color={getTextColor(marking)}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {date?.day}
+          {dayOfMonth}
         </Text>
       </View>
-      <View style={styles.dots}>
-        {marking.dots?.map((dot) => (
-          <View key={dot.key} style={[styles.dot, { backgroundColor: dot.color }]} />
-        ))}
-      </View>
+      {marking.counts && <DayMarks counts={marking.counts} hasNumbers={hasNumbers} />}
     </Touchable>
   )
 }
 
-function getTextColor({ selected, today, inactive }: MarkingProps): ColorName {
+function getTextColor({ selected, today, inactive }: DayMarking): ColorName {
   if (selected) return 'onFill'
   if (today) return 'accent'
   return inactive ? 'textSecondary' : 'text'
@@ -61,8 +69,8 @@ const styles = StyleSheet.create({
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    gap: 2,
-    height: DAY_CELL_HEIGHT,
+    gap: 1,
+    minHeight: DAY_CELL_HEIGHT,
     paddingTop: 2,
   },
   circle: {
@@ -72,6 +80,4 @@ const styles = StyleSheet.create({
     height: 34,
     borderRadius: 17,
   },
-  dots: { flexDirection: 'row', gap: 3 },
-  dot: { width: 5, height: 5, borderRadius: radii.capsule },
 })

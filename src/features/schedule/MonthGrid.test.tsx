@@ -18,7 +18,7 @@ function renderGrid() {
         month={NOW}
         selectedDay={NOW}
         now={NOW}
-        cardsByDay={new Map()}
+        cards={[]}
         onSelectDay={jest.fn()}
         onChangeMonth={jest.fn()}
       />

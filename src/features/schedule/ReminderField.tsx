@@ -10,8 +10,11 @@ import {
 } from '@/domain/planning/reminders'
 
 interface ReminderFieldProps {
-  /** The preferred offset. The row shows a shorter one when this one would be in the past. */
-  value: ReminderOffset
+  /**
+   * The chosen offset, or undefined for cards with different ones. The row shows a shorter offset
+   * when this one would be in the past.
+   */
+  value: ReminderOffset | undefined
   scheduledAt: Date
   now: Date
   onChange: (offsetMin: ReminderOffset) => void
@@ -24,7 +27,8 @@ export function ReminderField({
   onChange,
 }: ReminderFieldProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false)
-  const resolvedValue = resolveReminderOffset(value, scheduledAt, now)
+  const resolvedValue =
+    value === undefined ? undefined : resolveReminderOffset(value, scheduledAt, now)
   const options = REMINDER_OFFSETS_MIN.map((offsetMin) => {
     const disabled = !isOffsetAvailable(offsetMin, scheduledAt, now)
     const description = disabled ? 'Already passed' : undefined
@@ -33,7 +37,8 @@ export function ReminderField({
 
   function getSubtitle(): string | undefined {
     if (scheduledAt <= now) return 'The shoot time has already passed'
-    return resolvedValue === value ? undefined : `Too late for ${formatReminderOffset(value)}`
+    if (value === undefined || value === resolvedValue) return undefined
+    return `Too late for ${formatReminderOffset(value)}`
   }
 
   return (
@@ -41,7 +46,7 @@ export function ReminderField({
       <ListItem
         title="Reminder"
         subtitle={getSubtitle()}
-        value={formatReminderOffset(resolvedValue)}
+        value={resolvedValue === undefined ? 'Varies' : formatReminderOffset(resolvedValue)}
         chevron
         onPress={() => setIsSheetVisible(true)}
       />

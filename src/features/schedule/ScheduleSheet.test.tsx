@@ -56,11 +56,9 @@ describe('acceptance check 6: scheduling', () => {
 
     await pressButton('Back')
     await openTab('Calendar')
-    await pressRadio('Sunday 10 January, 1 shoot')
+    await pressRadio('Sunday 10 January, 1 to film')
 
-    expect(
-      screen.getByLabelText(`${IDEA_CARD.title}, Scheduled, 10:00, Reminder set`),
-    ).toBeOnTheScreen()
+    expect(screen.getByLabelText(new RegExp(`^${IDEA_CARD.title}, Scheduled`))).toBeOnTheScreen()
   })
 
   it('schedules a notification for one hour before the shoot', async () => {
@@ -114,6 +112,27 @@ describe('date and time', () => {
     await saveSheet()
 
     expect(screen.getByLabelText(/^Shoot on, Tomorrow, 16:00/)).toBeOnTheScreen()
+  })
+
+  it('stays on today when only the time of a shoot that has begun changes', async () => {
+    jest.setSystemTime(new Date('2027-01-09T10:05'))
+    await renderSheet(buildScheduledCard('2027-01-09T10:00'))
+
+    await pressButton('Time, 10:00')
+    await pressRadio('Hour 15')
+    await pressButton('Done')
+    await saveSheet()
+
+    expect(screen.getByLabelText(/^Shoot on, Today, 15:00/)).toBeOnTheScreen()
+  })
+
+  it('restores the chosen time after Today has replaced it', async () => {
+    await renderSheet(buildScheduledCard('2027-01-13T08:30'))
+
+    await pressRadio('Today')
+    await pressRadio('Wednesday 13 January')
+
+    expect(screen.getByRole('button', { name: 'Time, 08:30' })).toBeOnTheScreen()
   })
 
   it('names another shoot on the selected day', async () => {

@@ -1,142 +1,126 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { Button, ChipGroup, ListGroup, Sheet } from '@/components/ui'
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import { Sheet } from '@/components/ui'
 import { clearSchedule, setStatus } from '@/domain/cards/status'
-import { parseDayKey, toDayKey } from '@/domain/dates'
-import { groupCardsByDay } from '@/domain/planning/agenda'
-import { resolveReminderOffset } from '@/domain/planning/reminders'
-import { getQuickDays, moveToDay, suggestShootTime } from '@/domain/planning/shootTime'
-import { useAllCards } from '@/hooks/useCards'
+import { postponePosts } from '@/domain/planning/postponePosts'
+import type { ReminderOffset } from '@/domain/planning/reminders'
+import { needsFilming, scheduleShoot } from '@/domain/planning/shoots'
+import { suggestShootTime } from '@/domain/planning/shootTime'
+import { useBrands } from '@/hooks/useBrands'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { useNow } from '@/hooks/useNow'
-import { updateCard } from '@/store/state/cardStore'
+import { formatDateTime } from '@/services/locale'
+import { updateCards, useCardStore } from '@/store/state/cardStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
-import { spacing } from '@/theme'
+import { indexById } from '@/store/state/records'
+import { runUndoable } from '@/store/state/undoStore'
 
-import { MonthGrid } from './MonthGrid'
+import { DateSheetFooter } from './DateSheetFooter'
+import { DateTimeFields } from './DateTimeFields'
+import { PostponePostsItem } from './PostponePostsItem'
 import { ReminderField } from './ReminderField'
-import { TimeField } from './TimeField'
-import { useScheduleCard } from './useScheduleCard'
+import { useOtherCards } from './useOtherCards'
+import { useSaveDates } from './useSaveDates'
 
-interface ScheduleSheetProps {
-  card: VideoCard
+export interface ScheduleRequest {
+  /** The cards join the shoot in this order. */
+  cardIds: readonly string[]
+  title?: string
+  /** The time that the sheet opens with, instead of the first card's or tomorrow. */
+  initialTime?: Date
+}
+
+interface ScheduleSheetProps extends ScheduleRequest {
   /** Saving sets the status back to scheduled, whatever it is now. */
   isReshoot?: boolean
-  /** The day that is selected when the sheet opens, instead of the card's own or tomorrow. */
-  initialDay?: Date
   onClose: () => void
   /** Called after a date is saved. */
   onScheduled?: (scheduledAt: Date) => void
 }
 
-/** Sets or clears a card's date and reminder. */
+/** Sets or clears the shoot date and the reminder of one or more cards. */
 export function ScheduleSheet({
-  card,
+  cardIds,
+  title = 'Schedule shoot',
+  initialTime,
   isReshoot = false,
-  initialDay,
   onClose,
   onScheduled,
 }: ScheduleSheetProps): ReactElement {
   const now = useNow()
-  const saveSchedule = useScheduleCard()
-  const otherCards = useOtherCards(card.id)
+  const saveDates = useSaveDates()
+  const cardsById = useCardStore()
+  const otherCards = useOtherCards(cardIds)
+  const brands = useBrands()
+  const clipCounts = useClipCounts()
   const defaultOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
-  const hasDate = card.scheduledAt !== null
-  const canHaveReminder = isReshoot || isUnshot(card)
+
+  const cards = cardIds.flatMap((cardId) => cardsById.get(cardId) ?? [])
+  const hasDates = cards.every((card) => card.scheduledAt !== null)
+  const isFilmed = !isReshoot && !cards.some((card) => needsFilming(card, clipCounts))
 
   const [scheduledAt, setScheduledAt] = useState(() => {
-    const suggestedTime =
-      canHaveReminder || card.scheduledAt === null
-        ? suggestShootTime(card, now)
-        : new Date(card.scheduledAt)
-    return initialDay ? moveToDay(suggestedTime, initialDay, now) : suggestedTime
+    const savedTime = cards[0]?.scheduledAt ?? null
+    if (isFilmed && savedTime !== null) return new Date(savedTime)
+    return initialTime ?? suggestShootTime(savedTime, now)
   })
-  const [month, setMonth] = useState(scheduledAt)
-  // The preference is kept while it is unavailable, so choosing a later day restores it.
-  const [preferredOffsetMin, setPreferredOffsetMin] = useState(
-    hasDate ? card.reminderOffsetMin : defaultOffsetMin,
-  )
-
-  function selectDay(day: Date): void {
-    setScheduledAt(moveToDay(scheduledAt, day, now))
-    setMonth(day)
-  }
+  // Undefined while the cards have different reminders and the user has chosen none for all.
+  const [reminderOffsetMin, setReminderOffsetMin] = useState<ReminderOffset | undefined>(() => {
+    if (!hasDates) return defaultOffsetMin
+    const [offsetMin, ...otherOffsetsMin] = new Set(cards.map((card) => card.reminderOffsetMin))
+    return otherOffsetsMin.length === 0 ? offsetMin : undefined
+  })
+  const [shouldPostpone, setShouldPostpone] = useState(true)
+  const postponedPosts = postponePosts(cards, scheduledAt, { brands, allCards: otherCards })
 
   function saveDate(): void {
-    const offsetMin = resolveReminderOffset(preferredOffsetMin, scheduledAt, now)
-    saveSchedule(card, scheduledAt, canHaveReminder ? offsetMin : null)
-    if (isReshoot) updateCard(card.id, (savedCard) => setStatus(savedCard, 'scheduled', now))
+    const postsById = indexById(shouldPostpone ? postponedPosts : [])
+    const scheduledCards = scheduleShoot(
+      cards.map((card) => postsById.get(card.id) ?? card),
+      { scheduledAt, reminderOffsetMin },
+      otherCards,
+      now,
+    ).map((card) => (isReshoot ? setStatus(card, 'scheduled', now) : card))
+
+    runUndoable(`Shoot set: ${formatDateTime(scheduledAt, now)}`, () => saveDates(scheduledCards))
     onScheduled?.(scheduledAt)
     onClose()
   }
 
   function clearDate(): void {
-    updateCard(card.id, clearSchedule)
+    runUndoable('Shoot date cleared', () => updateCards(cardIds, clearSchedule))
     onClose()
   }
 
+  const footer = (
+    <>
+      <PostponePostsItem
+        posts={postponedPosts}
+        checked={shouldPostpone}
+        now={now}
+        onChange={setShouldPostpone}
+      />
+      <DateSheetFooter onSave={saveDate} onClear={hasDates ? clearDate : undefined} />
+    </>
+  )
+
   return (
-    <Sheet
-      title="Schedule shoot"
-      onClose={onClose}
-      footer={
-        <View style={styles.buttons}>
-          {hasDate && (
-            <Button
-              label="Clear date"
-              variant="secondary"
-              onPress={clearDate}
-              style={styles.button}
-            />
-          )}
-          <Button label="Save" onPress={saveDate} style={styles.button} />
-        </View>
-      }
-    >
-      <ListGroup>
-        <TimeField
-          value={scheduledAt}
-          otherCards={otherCards}
-          now={now}
-          onChange={setScheduledAt}
-        />
-        {canHaveReminder && (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <DateTimeFields
+        value={scheduledAt}
+        otherCards={otherCards}
+        now={now}
+        onChange={setScheduledAt}
+      >
+        {!isFilmed && (
           <ReminderField
-            value={preferredOffsetMin}
+            value={reminderOffsetMin}
             scheduledAt={scheduledAt}
             now={now}
-            onChange={setPreferredOffsetMin}
+            onChange={setReminderOffsetMin}
           />
         )}
-      </ListGroup>
-      <ChipGroup
-        label="Quick choices"
-        layout="scroll"
-        options={getQuickDays(now).map(({ label, day }) => ({ label, value: toDayKey(day) }))}
-        value={toDayKey(scheduledAt)}
-        onChange={(dayKey) => selectDay(parseDayKey(dayKey))}
-      />
-      <MonthGrid
-        fixedHeight
-        month={month}
-        selectedDay={scheduledAt}
-        now={now}
-        cardsByDay={groupCardsByDay(otherCards, month)}
-        onSelectDay={selectDay}
-        onChangeMonth={setMonth}
-      />
+      </DateTimeFields>
     </Sheet>
   )
 }
-
-/** A separate hook, so that the React Compiler memoises the result independently of the form. */
-function useOtherCards(cardId: string): VideoCard[] {
-  const cards = useAllCards()
-  return cards.filter((card) => card.id !== cardId)
-}
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-})

@@ -1,10 +1,12 @@
+import { endOfDay } from 'date-fns/endOfDay'
+import { startOfDay } from 'date-fns/startOfDay'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui'
-import { getCardTitle, type VideoCard } from '@/domain/cards/card'
-import { toDayKey } from '@/domain/dates'
-import { groupCardsByDay } from '@/domain/planning/agenda'
+import type { VideoCard } from '@/domain/cards/card'
+import { getCalendarDays } from '@/domain/planning/calendarDays'
+import { formatShootTitle } from '@/domain/planning/shoots'
 import { combineDayAndTime } from '@/domain/planning/shootTime'
 import { formatTime, formatWeekdayDate } from '@/services/locale'
 import { spacing, useIsLargeText } from '@/theme'
@@ -27,7 +29,7 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
       <View style={styles.texts}>
         <Text variant="headline">{formatWeekdayDate(value, now)}</Text>
         <Text variant="footnote" color="textSecondary" numberOfLines={detailLineCount}>
-          {formatOtherShoots(otherCards, value)}
+          {formatOtherEvents(otherCards, value)}
         </Text>
       </View>
       <TimeButton value={value} onChange={(time) => onChange(combineDayAndTime(value, time))} />
@@ -35,15 +37,22 @@ export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps):
   )
 }
 
-function formatOtherShoots(cards: readonly VideoCard[], day: Date): string {
-  const dayCards = groupCardsByDay(cards, day).get(toDayKey(day)) ?? []
-  const [firstCard] = dayCards
-  if (firstCard === undefined) return 'No other shoots that day'
+function formatOtherEvents(cards: readonly VideoCard[], date: Date): string {
+  const [day] = getCalendarDays(cards, startOfDay(date), endOfDay(date))
+  if (day === undefined) return 'Nothing else that day'
 
-  const times = dayCards.map((card) => formatTime(new Date(card.scheduledAt))).join(', ')
-  return dayCards.length === 1
-    ? `Also at ${times}: ${getCardTitle(firstCard)}`
+  const [firstShoot] = day.shoots
+  if (firstShoot === undefined) {
+    return `Also posting at ${formatTimes(day.posts.map((post) => post.time))}`
+  }
+  const times = formatTimes(day.shoots.map((shoot) => shoot.scheduledAt))
+  return day.shoots.length === 1
+    ? `Also at ${times}: ${formatShootTitle(firstShoot)}`
     : `Other shoots at ${times}`
+}
+
+function formatTimes(timestamps: readonly string[]): string {
+  return timestamps.map((timestamp) => formatTime(new Date(timestamp))).join(', ')
 }
 
 const styles = StyleSheet.create({

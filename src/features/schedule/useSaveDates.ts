@@ -1,6 +1,7 @@
 import { triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { hasFutureReminder } from '@/domain/planning/reminders'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { updateCards } from '@/store/state/cardStore'
 import { indexById } from '@/store/state/records'
 
@@ -12,12 +13,13 @@ import { useReminderPermission } from './useReminderPermission'
  */
 export function useSaveDates(): (cards: readonly VideoCard[]) => void {
   const { requestReminderPermission } = useReminderPermission()
+  const clipCounts = useClipCounts()
 
   return (cards) => {
     const cardsById = indexById(cards)
     const now = new Date()
     updateCards(cardsById.keys(), (card) => cardsById.get(card.id) ?? card)
     triggerHaptic('success')
-    if (cards.some((card) => hasFutureReminder(card, now))) requestReminderPermission()
+    if (cards.some((card) => hasFutureReminder(card, clipCounts, now))) requestReminderPermission()
   }
 }

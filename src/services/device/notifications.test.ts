@@ -140,7 +140,7 @@ describe('on Android', () => {
     await createDeviceNotificationService().schedule(REMINDER)
 
     expect(library.setNotificationChannelAsync).toHaveBeenCalledWith('reminders', {
-      name: 'Shoot reminders',
+      name: 'Reminders',
       importance: Notifications.AndroidImportance.HIGH,
     })
   })

@@ -93,7 +93,7 @@ async function scheduleReminder({
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Shoot reminders',
+    name: 'Reminders',
     importance: Notifications.AndroidImportance.HIGH,
   })
 }

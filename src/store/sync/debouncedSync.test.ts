@@ -1,7 +1,7 @@
 import { updatePreferences, usePreferencesStore } from '@/store/state/preferencesStore'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 
-import { startDebouncedSync, SYNC_DELAY_MS } from './debouncedSync'
+import { RETRY_DELAY_MS, startDebouncedSync, SYNC_DELAY_MS } from './debouncedSync'
 
 function startSync(applyChanges: () => Promise<void>) {
   return startDebouncedSync(
@@ -19,6 +19,15 @@ describe('startDebouncedSync', () => {
     await jest.advanceTimersByTimeAsync(SYNC_DELAY_MS)
 
     expect(applyChanges).toHaveBeenCalledTimes(1)
+  })
+
+  it('repeats a failed run until one succeeds', async () => {
+    const applyChanges = jest.fn().mockRejectedValueOnce(new Error('applyChanges failed'))
+    startSync(applyChanges)
+
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS * 3)
+
+    expect(applyChanges).toHaveBeenCalledTimes(2)
   })
 
   it('cancels a scheduled run when it is stopped', async () => {

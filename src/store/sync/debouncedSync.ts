@@ -2,6 +2,7 @@ import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 
 export const SYNC_DELAY_MS = 500
+export const RETRY_DELAY_MS = 30_000
 
 interface DebouncedSyncOptions {
   /** Each reports the changes of one store that `applyChanges` reads. */
@@ -15,6 +16,7 @@ interface DebouncedSyncOptions {
 /**
  * Keeps state outside the app equal to what the stores imply. It applies changes at once, after
  * the stores have been idle for `SYNC_DELAY_MS`, and when the app enters or leaves the foreground.
+ * A failed run is repeated after `RETRY_DELAY_MS`.
  */
 export function startDebouncedSync(
   { lifecycle, reportError }: Pick<Services, 'lifecycle' | 'reportError'>,
@@ -23,12 +25,20 @@ export function startDebouncedSync(
   // Runs are sequential, so an older one never overwrites a newer one.
   let lastRun = Promise.resolve()
   let timer: ReturnType<typeof setTimeout> | undefined
+  let retryTimer: ReturnType<typeof setTimeout> | undefined
+
+  function clearTimers(): void {
+    clearTimeout(timer)
+    clearTimeout(retryTimer)
+  }
 
   function enqueueRun(): void {
-    clearTimeout(timer)
+    clearTimers()
     lastRun = lastRun.then(applyChanges).catch((error: unknown) => {
       clearCache()
       reportError(error)
+      clearTimeout(retryTimer)
+      retryTimer = setTimeout(enqueueRun, RETRY_DELAY_MS)
     })
   }
 
@@ -45,6 +55,6 @@ export function startDebouncedSync(
       if (isActive) lastRun = lastRun.then(clearCache)
       enqueueRun()
     }),
-    () => clearTimeout(timer),
+    clearTimers,
   ])
 }

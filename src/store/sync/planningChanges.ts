@@ -6,9 +6,13 @@ import { useCardStore } from '@/store/state/cardStore'
 const PLANNING_FIELDS = [
   'brandId',
   'hook',
+  'postAt',
   'reminderOffsetMin',
+  'reminderSetAt',
   'scheduledAt',
+  'shootOrder',
   'status',
+  'steps',
   'title',
 ] as const
 

@@ -6,7 +6,7 @@ import { usePermissionStore } from '@/store/state/permissionStore'
 import { indexById } from '@/store/state/records'
 import { createFakeLifecycleService } from '@dev/fakes/lifecycle'
 import { createFakeNotificationService } from '@dev/fakes/notifications'
-import { buildBrand, buildScheduledCard } from '@test/factories'
+import { buildBrand, buildCard, buildScheduledCard, toTimestamp } from '@test/factories'
 
 import { SYNC_DELAY_MS } from './debouncedSync'
 import { startReminderSync } from './reminderSync'
@@ -101,7 +101,7 @@ describe('startReminderSync', () => {
 
   it('schedules the 61st reminder on the first foreground after an earlier one is delivered', async () => {
     const laterCards = Array.from({ length: 60 }, () =>
-      buildScheduledCard('2027-01-20T09:00', { reminderOffsetMin: 0 }),
+      buildCard({ postAt: toTimestamp('2027-01-20T09:00') }),
     )
     const { notifications, lifecycle } = await startSync([CARD, ...laterCards])
     jest.setSystemTime(new Date('2027-01-11T09:00'))

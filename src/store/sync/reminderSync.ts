@@ -1,16 +1,16 @@
-import {
-  getExpectedReminders,
-  isDeliveryLate,
-  type PendingNotification,
-} from '@/domain/planning/reminders'
+import { countClipsByCard } from '@/domain/clips/filmingProgress'
+import { getExpectedReminders, getLateNotifications } from '@/domain/planning/expectedReminders'
+import type { PendingNotification, Reminder } from '@/domain/planning/reminders'
 import { formatDateTime } from '@/services/locale'
 import type { NotificationService } from '@/services/notifications'
 import type { Services } from '@/services/services'
 import type { Unsubscribe } from '@/services/unsubscribe'
 import { useBrandStore } from '@/store/state/brandStore'
 import { useCardStore } from '@/store/state/cardStore'
+import { useClipStore } from '@/store/state/clipStore'
 import { usePermissionStore } from '@/store/state/permissionStore'
 import { listRecords } from '@/store/state/records'
+import { useReminderStore } from '@/store/state/reminderStore'
 
 import { startDebouncedSync } from './debouncedSync'
 import { subscribeToPlanningChanges } from './planningChanges'
@@ -30,6 +30,7 @@ export function startReminderSync(
     subscribeFunctions: [
       subscribeToPlanningChanges,
       useBrandStore.subscribe,
+      useClipStore.subscribe,
       usePermissionStore.subscribe,
     ],
     applyChanges: async () => {
@@ -50,13 +51,14 @@ async function reconcileReminders(
 ): Promise<PendingNotification[]> {
   const now = new Date()
   const isGranted = usePermissionStore.getState().notifications === 'granted'
-  const cards = isGranted ? listRecords(useCardStore) : []
-  const brands = listRecords(useBrandStore)
-  const expectedReminders = getExpectedReminders({ cards, brands }, now, formatDateTime)
+  const source = {
+    cards: isGranted ? listRecords(useCardStore) : [],
+    brands: listRecords(useBrandStore),
+    clipCounts: countClipsByCard(listRecords(useClipStore)),
+  }
+  const expectedReminders = getExpectedReminders(source, now, formatDateTime)
+  const lateNotifications = getLateNotifications(pendingNotifications, source, now)
 
-  const lateNotifications = pendingNotifications.filter((pending) =>
-    isDeliveryLate(pending, cards, now),
-  )
   const keptNotifications = [...expectedReminders, ...lateNotifications]
   const keptIds = new Set(keptNotifications.map(({ notificationId }) => notificationId))
   const serializedPending = new Set(pendingNotifications.map((pending) => JSON.stringify(pending)))
@@ -67,10 +69,26 @@ async function reconcileReminders(
       .filter(({ notificationId }) => !keptIds.has(notificationId))
       .map(({ notificationId }) => notifications.cancel(notificationId)),
   )
-  await Promise.all(
-    expectedReminders
-      .filter((reminder) => !serializedPending.has(JSON.stringify(reminder)))
-      .map((reminder) => notifications.schedule(reminder)),
+  await scheduleReminders(
+    notifications,
+    expectedReminders.filter((reminder) => !serializedPending.has(JSON.stringify(reminder))),
   )
   return keptNotifications
+}
+
+/** Attempts every reminder, records those that failed, and rethrows the first error. */
+async function scheduleReminders(
+  notifications: NotificationService,
+  reminders: readonly Reminder[],
+): Promise<void> {
+  const results = await Promise.allSettled(
+    reminders.map((reminder) => notifications.schedule(reminder)),
+  )
+  const failedNotificationIds = reminders
+    .filter((_reminder, index) => results[index]?.status === 'rejected')
+    .map(({ notificationId }) => notificationId)
+  useReminderStore.setState({ failedNotificationIds })
+
+  const failure = results.find((result) => result.status === 'rejected')
+  if (failure) throw failure.reason
 }

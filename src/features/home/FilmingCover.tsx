@@ -2,22 +2,13 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
 import type { ButtonAction } from '@/components/ui'
-import type { DatedCard } from '@/domain/planning/agenda'
 import { getSpokenText } from '@/domain/script/spokenText'
 import { useCameraAccess } from '@/features/shoot'
-import { formatDateTime } from '@/services/locale'
 
-import { CardCover } from './CardCover'
+import { CardCover, type CardCoverContent } from './CardCover'
 
-const TIMING_LABELS = { upcoming: 'Next video', due: 'Due now', overdue: 'Overdue' }
-
-interface ScheduledCoverProps {
-  card: DatedCard
-  timing: keyof typeof TIMING_LABELS
-  now: Date
-}
-
-export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): ReactElement {
+/** The cover of a card that is ready to be filmed. */
+export function FilmingCover({ card, ...content }: CardCoverContent): ReactElement {
   const navigation = useNavigation()
   const { isCameraLocked, openCamera } = useCameraAccess()
   const params = { cardId: card.id }
@@ -36,9 +27,7 @@ export function ScheduledCover({ card, timing, now }: ScheduledCoverProps): Reac
   return (
     <CardCover
       card={card}
-      badgeIcon={timing === 'overdue' ? 'alert-circle' : 'clock'}
-      badgeTitle={TIMING_LABELS[timing]}
-      badgeDetail={formatDateTime(new Date(card.scheduledAt), now)}
+      {...content}
       primaryAction={getSpokenText(card) === '' ? writeAction : teleprompterAction}
       secondaryAction={{
         label: 'Record',

@@ -4,25 +4,32 @@ import { CardListItem } from '@/components/cards'
 import { SearchField, Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { DEFAULT_FILTERS, filterCards } from '@/domain/cards/filters'
-import { getUnscheduledCards } from '@/domain/planning/agenda'
 import { formatNumber } from '@/domain/text'
-import { useAllCards } from '@/hooks/useCards'
+import { useBrandColors } from '@/hooks/useBrands'
 import { useBrandStore } from '@/store/state/brandStore'
 
 /** A sheet's content is not virtualised, so a longer list is searched instead of scrolled. */
 const MAX_ROW_COUNT = 12
 
-interface UnscheduledCardListProps {
+interface CardPickerProps {
+  cards: readonly VideoCard[]
+  /** In the order of selection. */
+  selectedIds: readonly string[]
   now: Date
-  onSelect: (card: VideoCard) => void
+  onChange: (selectedIds: string[]) => void
 }
 
-export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps): ReactElement {
-  const cards = useUnscheduledCards()
+export function CardPicker({ cards, selectedIds, now, onChange }: CardPickerProps): ReactElement {
   const brands = useBrandStore()
+  const brandColors = useBrandColors()
   const [query, setQuery] = useState('')
   const matchingCards = filterCards(cards, { ...DEFAULT_FILTERS, query })
   const hiddenCount = matchingCards.length - MAX_ROW_COUNT
+
+  function toggleCard(cardId: string): void {
+    const isSelected = selectedIds.includes(cardId)
+    onChange(isSelected ? selectedIds.filter((id) => id !== cardId) : [...selectedIds, cardId])
+  }
 
   if (cards.length === 0) {
     return <Text color="textSecondary">No cards are waiting for a date.</Text>
@@ -33,7 +40,7 @@ export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps)
         <SearchField label="Search unscheduled cards" value={query} onChangeText={setQuery} />
       ) : (
         <Text variant="subhead" color="textSecondary">
-          Pick a card that has no date yet.
+          Pick the cards to film, in order.
         </Text>
       )}
       {matchingCards.slice(0, MAX_ROW_COUNT).map((card) => (
@@ -42,7 +49,9 @@ export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps)
           card={card}
           now={now}
           brandName={brands.size > 1 ? brands.get(card.brandId)?.name : undefined}
-          onPress={() => onSelect(card)}
+          brandColor={brandColors.get(card.brandId)}
+          selected={selectedIds.includes(card.id)}
+          onPress={() => toggleCard(card.id)}
         />
       ))}
       {matchingCards.length === 0 && (
@@ -57,10 +66,4 @@ export function UnscheduledCardList({ now, onSelect }: UnscheduledCardListProps)
       )}
     </>
   )
-}
-
-/** A separate hook, so that the React Compiler memoises the sort independently of the query. */
-function useUnscheduledCards(): VideoCard[] {
-  const cards = useAllCards()
-  return getUnscheduledCards(cards)
 }

@@ -1,0 +1,68 @@
+import { endOfMonth } from 'date-fns/endOfMonth'
+import { format } from 'date-fns/format'
+import { startOfMonth } from 'date-fns/startOfMonth'
+
+import type { VideoCard } from '@/domain/cards/card'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
+import { formatNumber } from '@/domain/text'
+
+import { isOverdue } from './agenda'
+import { getCalendarDays, type CalendarDay } from './calendarDays'
+import { needsFilming } from './shoots'
+
+const COUNT_LABELS = {
+  missed: 'missed',
+  toFilm: 'to film',
+  filmed: 'filmed',
+  toPost: 'to post',
+  published: 'published',
+}
+
+type CountName = keyof typeof COUNT_LABELS
+
+/** A card counts once for its shoot and once for its post. */
+export type VideoCounts = Record<CountName, number>
+
+export function countVideos(
+  days: readonly CalendarDay[],
+  clipCounts: ClipCounts,
+  now: Date,
+): VideoCounts {
+  const counts = { missed: 0, toFilm: 0, filmed: 0, toPost: 0, published: 0 }
+  for (const { shoots, posts } of days) {
+    for (const card of shoots.flatMap((shoot) => shoot.cards)) {
+      if (isOverdue(card, now)) counts.missed += 1
+      else if (needsFilming(card, clipCounts)) counts.toFilm += 1
+      else counts.filmed += 1
+    }
+    for (const { card } of posts) counts[card.status === 'published' ? 'published' : 'toPost'] += 1
+  }
+  return counts
+}
+
+/** Returns "4 to film, 1 to post", without the counts that are zero. */
+export function formatVideoCounts(
+  counts: VideoCounts,
+  names: readonly CountName[] = ['missed', 'toFilm', 'filmed', 'toPost', 'published'],
+): string {
+  return names
+    .filter((name) => counts[name] > 0)
+    .map((name) => `${formatNumber(counts[name])} ${COUNT_LABELS[name]}`)
+    .join(', ')
+}
+
+/** Returns what is left, as "January: 6 to film, 9 to post", or else what was done. */
+export function formatMonthSummary(
+  cards: readonly VideoCard[],
+  month: Date,
+  clipCounts: ClipCounts,
+  now: Date,
+): string {
+  const days = getCalendarDays(cards, startOfMonth(month), endOfMonth(month))
+  const counts = countVideos(days, clipCounts, now)
+  const summary =
+    formatVideoCounts({ ...counts, toFilm: counts.toFilm + counts.missed }, ['toFilm', 'toPost']) ||
+    formatVideoCounts(counts, ['filmed', 'published']) ||
+    'nothing planned'
+  return `${format(month, 'MMMM')}: ${summary}`
+}

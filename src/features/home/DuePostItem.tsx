@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+
+import { Button, IconButton, triggerHaptic } from '@/components/ui'
+import { getCardTitle, isUnshot } from '@/domain/cards/card'
+import { setStatus } from '@/domain/cards/status'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
+import { isPostLate, type PendingPost } from '@/domain/planning/postingDates'
+import { needsFilming } from '@/domain/planning/shoots'
+import { CopyCaptionButton } from '@/features/export'
+import { formatDay, formatTime } from '@/services/locale'
+import { updateCard } from '@/store/state/cardStore'
+import { runUndoable } from '@/store/state/undoStore'
+
+import { TASK_BUTTON_PROPS, TaskItem } from './TaskItem'
+
+interface DuePostItemProps {
+  post: PendingPost
+  clipCounts: ClipCounts
+  now: Date
+}
+
+export function DuePostItem({ post, clipCounts, now }: DuePostItemProps): ReactElement {
+  const navigation = useNavigation()
+  const title = getCardTitle(post)
+  const postAt = new Date(post.postAt)
+  const isLate = isPostLate(post, now)
+
+  function markPublished(): void {
+    triggerHaptic('success')
+    runUndoable('Marked as published', () =>
+      updateCard(post.id, (card, currentTime) => setStatus(card, 'published', currentTime)),
+    )
+  }
+
+  return (
+    <TaskItem
+      card={post}
+      title={title}
+      badge={{
+        icon: 'send',
+        tone: isLate ? 'danger' : 'success',
+        label: isLate
+          ? `Late post · ${formatDay(postAt, now)}`
+          : `Post today, ${formatTime(postAt)}`,
+      }}
+      onPress={() => navigation.navigate('CardDetail', { cardId: post.id })}
+    >
+      {needsFilming(post, clipCounts) ? (
+        <Button
+          {...TASK_BUTTON_PROPS}
+          label={isUnshot(post) ? 'Shoot it first' : 'Finish filming'}
+          icon="play-filled"
+          onPress={() => navigation.navigate('Teleprompter', { cardId: post.id })}
+        />
+      ) : (
+        <CopyCaptionButton {...TASK_BUTTON_PROPS} card={post} />
+      )}
+      <IconButton
+        icon="check-circle"
+        label={`Mark published: ${title}`}
+        variant="plain"
+        color="accent"
+        onPress={markPublished}
+      />
+    </TaskItem>
+  )
+}

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native'
+
+import { navigationRef } from '@/navigation/navigationRef'
+import { buildCard, toTimestamp } from '@test/factories'
+import { pressButton, renderApp } from '@test/renderApp'
+
+const CARD = buildCard({
+  title: 'Box dye',
+  status: 'shot',
+  postAt: toTimestamp('2027-01-09T18:00'),
+})
+
+describe('DuePosts', () => {
+  it.each([
+    ['2027-01-09T18:00', 'Box dye, Post today, 18:00'],
+    ['2027-01-08T18:00', 'Box dye, Late post · Yesterday'],
+  ])('shows a post at %s as "%s"', async (localTime, name) => {
+    await renderApp({ cards: [{ ...CARD, postAt: toTimestamp(localTime) }] })
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen()
+  })
+
+  it('copies the caption with one tap', async () => {
+    const { sharing } = await renderApp({ cards: [CARD] })
+
+    await pressButton('Copy caption')
+
+    expect(await screen.findByRole('button', { name: 'Copied' })).toBeOnTheScreen()
+    expect(sharing.copyText).toHaveBeenCalledWith(expect.stringContaining(CARD.caption))
+  })
+
+  it('removes a post that is marked as published', async () => {
+    await renderApp({ cards: [CARD] })
+
+    await pressButton('Mark published: Box dye')
+
+    expect(screen.queryByText('Box dye')).not.toBeOnTheScreen()
+  })
+
+  it('offers the Teleprompter for a post that is not shot yet', async () => {
+    await renderApp({ cards: [{ ...CARD, status: 'scripted' }] })
+
+    await pressButton('Shoot it first')
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Teleprompter')
+  })
+})
