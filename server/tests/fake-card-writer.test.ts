@@ -78,6 +78,16 @@ describe('fakeCardWriter', () => {
     expect(ideas.filter((idea) => !titles.includes(idea.title))).toHaveLength(12)
   })
 
+  it.for([
+    ['Ideas for my next videos', 'Winter static, solved'],
+    ['Ideas for January', 'Three things to know about January'],
+    ['curly hair', 'Three things to know about curly hair'],
+  ])('starts the ideas of "%s" with "%s"', async ([prompt, expected]) => {
+    const { ideas } = await writeFakeReply({ ideaCount: 12, messages: [buildUserMessage(prompt)] })
+
+    expect(ideas[0].title).toBe(expected)
+  })
+
   it('writes a card for each unknown topic of one format', async () => {
     const topics = ['a', 'b', 'c'].map((letter) => ({ title: letter.repeat(120), format: '' }))
 

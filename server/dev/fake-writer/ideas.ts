@@ -2,8 +2,13 @@ import type { Idea } from '../../src/generation/card-schemas.js'
 import type { IdeasInput } from '../../src/generation/card-writer.js'
 import TOPICS_BY_SECTOR from './topics.json' with { type: 'json' }
 
-/** Captures "January" in "Ideas for January". */
-const THEME_PATTERN = /ideas(?: for| about| on|:) (.{1,60}?)[.!?]?$/i
+const MAX_THEME_LENGTH = 30
+
+/** Returns "January" for that prompt or for "Ideas for January", and none for a general request. */
+function findTheme(prompt = ''): string | undefined {
+  const theme = prompt.replace(/^.*ideas(?: for| about| on|:) /i, '').replace(/[.!?]$/, '')
+  return theme.length > MAX_THEME_LENGTH || /idea|video/i.test(theme) ? undefined : theme
+}
 
 function buildThemeIdeas(theme: string): Idea[] {
   return [
@@ -15,7 +20,7 @@ function buildThemeIdeas(theme: string): Idea[] {
 
 /** Returns the ideas that `messages` does not name first. */
 export function selectIdeas({ brand, messages, ideaCount }: IdeasInput): Idea[] {
-  const theme = messages.at(-1)?.text.match(THEME_PATTERN)?.[1]
+  const theme = findTheme(messages.at(-1)?.text)
   const topics = new Set([...TOPICS_BY_SECTOR[brand.sector], ...TOPICS_BY_SECTOR.other])
   const offeredTitles = new Set(messages.flatMap((message) => message.titles ?? []))
 

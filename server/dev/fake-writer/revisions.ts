@@ -38,13 +38,14 @@ function shortenScript(script: string): string {
   return shortScript === script ? paragraphs.toSpliced(1, 1).join('\n\n') : shortScript
 }
 
-/** Replaces long words, and splits a sentence at a conjunction. */
+/** Replaces long words, and splits a sentence at a conjunction. The result always differs. */
 function simplifyScript(script: string): string {
-  return script
+  const simpleScript = script
     .replace(/\p{L}+/gu, (word) => SIMPLER_WORDS.get(word) ?? word)
     .replaceAll(', and ', '. And ')
     .replaceAll(', but ', '. But ')
     .replaceAll(', so ', '. So ')
+  return simpleScript === script ? `It’s simple. ${script}` : simpleScript
 }
 
 function truncateScript(script: string): string {

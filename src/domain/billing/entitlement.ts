@@ -10,6 +10,7 @@ export const entitlementSchema = z.object({
   tier: z.enum(['free', 'pro']),
   plan: z.enum(['none', 'monthly', 'annual']),
   inTrial: z.boolean(),
+  /** Unchanged by a renewal or a trial's conversion, because a new value restarts the quota. */
   purchasedAt: timestampSchema.nullable(),
   expiresAt: timestampSchema.nullable(),
   willRenew: z.boolean(),
