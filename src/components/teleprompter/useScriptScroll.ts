@@ -13,8 +13,10 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { splitScriptBlocks, type ScriptBlock } from '@/domain/teleprompter/scriptBlocks'
 import { advancePosition } from '@/domain/teleprompter/scrollMotion'
-import { convertToPosition } from '@/domain/teleprompter/scrollPosition'
+import { alignWithLine, convertToPosition } from '@/domain/teleprompter/scrollPosition'
 import { getBlockDurationsSec } from '@/domain/teleprompter/scrollTiming'
+
+import { getLineHeight } from './ScriptBlockText'
 
 /** A gap this long is a suspension of the process. Any shorter gap counts in full as reading time. */
 export const SUSPENSION_GAP_MS = 5000
@@ -34,6 +36,8 @@ interface ScriptScrollOptions {
   isPlaying: boolean
   /** The script glides to each new value. For use while `isPlaying` is false. */
   targetPosition?: number
+  /** Needed to put the line that holds `targetPosition` on the reading line. */
+  fontSize?: number
   /** Called by `scrollToBlock`, and when a drag comes to rest. */
   onSeek?: (position: number) => void
 }
@@ -62,6 +66,7 @@ export function useScriptScroll({
   durationSec,
   isPlaying,
   targetPosition,
+  fontSize = 0,
   onSeek,
 }: ScriptScrollOptions): ScriptScroll {
   // The React Compiler would remove the `useCallback` below, so each render would restart the loop.
@@ -110,8 +115,9 @@ export function useScriptScroll({
   useEffect(() => {
     if (targetPosition === undefined || isDragging.get()) return
     cancelAnimation(dragOffset)
-    position.set(withSpring(targetPosition, TARGET_SPRING))
-  }, [dragOffset, isDragging, position, targetPosition])
+    const linePosition = alignWithLine(targetPosition, blockHeights, getLineHeight(fontSize))
+    position.set(withSpring(linePosition, TARGET_SPRING))
+  }, [blockHeights, dragOffset, fontSize, isDragging, position, targetPosition])
 
   useAnimatedReaction(
     () => dragOffset.get(),

@@ -1,4 +1,4 @@
-import { convertToOffset, convertToPosition, getProgress } from './scrollPosition'
+import { alignWithLine, convertToOffset, convertToPosition } from './scrollPosition'
 
 const BLOCK_HEIGHTS = [100, 40, 60]
 
@@ -26,12 +26,12 @@ describe('convertToPosition', () => {
   })
 })
 
-describe('getProgress', () => {
-  it('measures by height, not by block count', () => {
-    expect(getProgress(1, BLOCK_HEIGHTS)).toBe(0.5)
-  })
-
-  it('returns 0 for no blocks', () => {
-    expect(getProgress(0, [])).toBe(0)
+describe('alignWithLine', () => {
+  it.each([
+    ['the middle of five lines', 0.5, 0.4],
+    ['the start of a block', 2, 2],
+    ['the end of the script', 3, 3],
+  ])('returns the top of the line at %s', (_description, textPosition, expectedPosition) => {
+    expect(alignWithLine(textPosition, BLOCK_HEIGHTS, 20)).toBe(expectedPosition)
   })
 })

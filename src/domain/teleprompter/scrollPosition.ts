@@ -29,9 +29,16 @@ export function getTextHeight(blockHeights: readonly number[]): number {
   return convertToOffset(blockHeights.length, blockHeights)
 }
 
-/** Returns the fraction of the text's height that is above the reading line. */
-export function getProgress(position: number, blockHeights: readonly number[]): number {
-  'worklet'
-  const textHeight = getTextHeight(blockHeights)
-  return textHeight === 0 ? 0 : convertToOffset(position, blockHeights) / textHeight
+/**
+ * Converts a position whose fraction is a share of the block's text into the position of the top of
+ * that text's line. The end of the text is on the last line, not below it.
+ */
+export function alignWithLine(
+  textPosition: number,
+  blockHeights: readonly number[],
+  lineHeight: number,
+): number {
+  const index = Math.floor(textPosition)
+  const lastLineFraction = Math.max(0, 1 - lineHeight / (blockHeights[index] ?? Infinity))
+  return index + (textPosition - index) * lastLineFraction
 }

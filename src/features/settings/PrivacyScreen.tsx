@@ -18,8 +18,8 @@ export function PrivacyScreen(): ReactElement {
             What leaves your phone
           </Text>
           <Text color="textSecondary">
-            Your brands, cards, chats and videos are stored only on this phone. Hookline has no
-            adverts and no tracking.
+            Your brands, cards, chats and videos are stored only on this phone. Follow my voice
+            listens on this phone too, and keeps nothing. Hookline has no adverts and no tracking.
           </Text>
         </View>
         <SettingsSection title="Sent to our server">

@@ -22,7 +22,7 @@ import { ScriptEndActions } from './ScriptEndActions'
 import { TeleprompterHeader } from './TeleprompterHeader'
 import { useAutoHide } from './useAutoHide'
 import { usePlayback } from './usePlayback'
-import { useRotation } from './useRotation'
+import type { Rotation } from './useRotation'
 import { useVoiceMode } from './voice/useVoiceMode'
 import { VoiceFailureBanner } from './voice/VoiceFailureBanner'
 
@@ -32,17 +32,20 @@ const COUNTDOWN_SCRIM = {
   locations: [0.24, 0.4],
 } as const
 
+/** Above the keyboard, a portrait phone can also be wider than it is tall. */
+const MAX_PORTRAIT_WIDTH = 500
+
 type OpenSheet = { name: 'checklist' | 'timing' } | { name: 'editor'; caret: Caret }
 
 interface ScriptPlayerProps {
   card: VideoCard
   batch: ShootBatch | null
+  rotation: Rotation
 }
 
-export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
+export function ScriptPlayer({ card, batch, rotation }: ScriptPlayerProps): ReactElement {
   const preferences = usePreferencesStore((state) => state.teleprompter)
   const { fontSize, mirror, countdownSec } = preferences
-  const rotation = useRotation()
   const timing = useScriptTiming(card)
   const voiceMode = useVoiceMode(card.brandId)
   const spokenText = getSpokenText(card)
@@ -50,6 +53,7 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
     spokenText,
     durationSec: timing.durationSec,
     countdownSec,
+    fontSize,
     voiceMode,
   })
   const { scroll, status } = playback
@@ -105,7 +109,9 @@ export function ScriptPlayer({ card, batch }: ScriptPlayerProps): ReactElement {
         onOpenChecklist={() => openSheet({ name: 'checklist' })}
       />
       <View
-        onLayout={({ nativeEvent: { layout } }) => setIsWide(layout.width > layout.height)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setIsWide(layout.width > Math.max(layout.height, MAX_PORTRAIT_WIDTH))
+        }
         style={[styles.body, { marginBottom: bottomOffset }]}
       >
         <View style={StyleSheet.absoluteFill}>

@@ -11,6 +11,7 @@ interface PlaybackOptions {
   spokenText: string
   durationSec: number
   countdownSec: number
+  fontSize: number
   voiceMode: VoiceMode
 }
 
@@ -36,6 +37,7 @@ export function usePlayback({
   spokenText,
   durationSec,
   countdownSec,
+  fontSize,
   voiceMode,
 }: PlaybackOptions): Playback {
   const [status, setStatus] = useState<'paused' | 'countdown' | 'playing'>('paused')
@@ -58,6 +60,7 @@ export function usePlayback({
     durationSec,
     isPlaying: status === 'playing' && !isVoiceMode,
     targetPosition: locale === null ? undefined : voice.spokenPosition,
+    fontSize,
     onSeek: voice.moveTo,
   })
 

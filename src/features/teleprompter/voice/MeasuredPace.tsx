@@ -25,7 +25,7 @@ export function MeasuredPace({ durationSec, timing }: MeasuredPaceProps): ReactE
       <View style={styles.texts}>
         <Text variant="headline">Your time: {formatDuration(durationSec)}</Text>
         <Text variant="footnote" color="textSecondary">
-          {isSaved ? 'Saved as this card’s Fit to time.' : 'Keep it for when you record.'}
+          {isSaved ? 'Saved as this card’s Fit to time.' : 'Keep it for recording.'}
         </Text>
       </View>
       {isSaved ? (

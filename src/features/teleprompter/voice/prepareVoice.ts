@@ -25,6 +25,8 @@ export async function prepareVoice(
     return { failure: { reason: 'downloadNeeded', locale: missingLocale } }
   }
 
+  // On Android, a request can pause the activity even without a prompt.
+  if ((await services.permissions.getStatus('microphone')) === 'granted') return { locale }
   const status = await requestPermission(services, 'microphone')
   return status === 'granted' ? { locale } : { failure: { reason: 'microphoneDenied' } }
 }
