@@ -6,4 +6,5 @@ export function readDeclaration(code: string): string {
     .replace(/<[^>]*>|&#\w+;/g, '')
     .replace(/\n\s+/g, '\n')
     .trim()
+    .normalize()
 }

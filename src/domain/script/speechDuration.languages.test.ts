@@ -10,8 +10,27 @@ const DECLARATION_CODES = (
   'spa swh swe tam tha tur ukr urd vie cym'
 ).split(' ')
 
+/** The languages for which the server's prompt states a separate length. */
+const PROMPT_LANGUAGE_NAMES = {
+  arb: 'Arabic',
+  cmn_hans: 'Chinese',
+  heb: 'Hebrew',
+  jpn: 'Japanese',
+  kor: 'Korean',
+  pes_1: 'Persian',
+  tam: 'Tamil',
+  tha: 'Thai',
+  urd: 'Urdu',
+}
+
 function estimateDeclarationSec(code: string) {
   return estimateSpeechDurationSec(readDeclaration(code))
+}
+
+function getRequestedCharacterCount(code: string, durationSec: number) {
+  const languageName = PROMPT_LANGUAGE_NAMES[code]
+  const pattern = languageName ? `(\\d+) in [^;]*${languageName}` : 'about (\\d+) characters'
+  return Number(describeSpokenLength(durationSec).match(pattern)[1])
 }
 
 describe('the Universal Declaration of Human Rights', () => {
@@ -22,5 +41,16 @@ describe('the Universal Declaration of Human Rights', () => {
 
     expect(ratio).toBeGreaterThanOrEqual(0.8)
     expect(ratio).toBeLessThanOrEqual(1.3)
+  })
+})
+
+describe('the number of characters that the server requests for 90 s', () => {
+  it.each([...DECLARATION_CODES, 'cmn_hans', 'eng'])('takes 81 to 99 s in %s', (code) => {
+    const secondsPerCharacter = estimateDeclarationSec(code) / readDeclaration(code).length
+
+    const durationSec = getRequestedCharacterCount(code, 90) * secondsPerCharacter
+
+    expect(durationSec).toBeGreaterThanOrEqual(81)
+    expect(durationSec).toBeLessThanOrEqual(99)
   })
 })
