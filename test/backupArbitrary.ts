@@ -66,6 +66,9 @@ const card = fc.record<VideoCard>({
   updatedAt: timestamp,
 })
 
+const preview = fc.record({ ...contentFields, id, steps: texts, spareHooks: texts })
+const ideas = fc.array(fc.record({ id, title: text, format: text }), { maxLength: 3 })
+
 const message = fc.record<ChatMessage>({
   id,
   brandId: id,
@@ -73,13 +76,20 @@ const message = fc.record<ChatMessage>({
   text,
   templateId: fc.option(text),
   cardIds: fc.array(id, { maxLength: 3 }),
-  cards: fc.array(fc.record({ ...contentFields, id, steps: texts }), { maxLength: 3 }),
+  cards: fc.array(preview, { maxLength: 3 }),
+  ideas,
+  promptId: id,
+  task: fc.oneof(
+    fc.constantFrom(undefined, { type: 'ideas' }),
+    fc.record({ type: fc.constant('revision'), card: preview }),
+    fc.record({ type: fc.constant('topics'), ideas }),
+  ),
   status: fc.constantFrom('sent', 'failed'),
   options: fc.record({
     cardCount: fc.constantFrom(...CARD_COUNT_OPTIONS),
     targetDurationSec: fc.constantFrom(...DURATION_OPTIONS_SEC),
   }),
-  failure: fc.constantFrom(undefined, { reason: 'timeout' }),
+  failure: fc.constantFrom(undefined, { reason: 'timeout', isChargePossible: true }),
   createdAt: timestamp,
 })
 

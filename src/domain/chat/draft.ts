@@ -14,8 +14,6 @@ import {
 } from './message'
 import { extractTypedText } from './typedText'
 
-const DEFAULT_IDEAS_PROMPT = 'Ideas for my next videos'
-
 /** What a brand's chat has not sent yet. */
 export const draftSchema = generationOptionsSchema.extend({
   /** The id of the brand. */
@@ -56,9 +54,14 @@ export function applyPrefill(draft: Draft, { text, templateId = null, task }: Pr
 
 export function createDraftPrompt(draft: Draft, id: string, remainingCount: number): Prompt {
   const { templateId, task, targetDurationSec } = draft
-  const text = draft.text.trim() || DEFAULT_IDEAS_PROMPT
+  const text = task?.type === 'ideas' ? formatIdeasPrompt(draft.text.trim()) : draft.text
   const options = { cardCount: clampCardCount(draft.cardCount, remainingCount), targetDurationSec }
   return { id, brandId: draft.id, text, templateId, task, options }
+}
+
+function formatIdeasPrompt(theme: string): string {
+  if (theme === '') return 'Ideas for my next videos'
+  return /\bideas\b/i.test(theme) ? theme : `Ideas: ${theme}`
 }
 
 /** A card stays attached for the next instruction. A kept `cardCount` would spend quota unnoticed. */

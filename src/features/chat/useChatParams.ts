@@ -32,7 +32,9 @@ export function useChatParams(
     if (!shouldFocusInput) return undefined
     // The input cannot take focus until the tab's native view is attached, one frame later.
     const frame = requestAnimationFrame(() => {
-      if (getDraft(brandId).text === '') prefillDraft(brandId, { text: '' })
+      // A new chat drops an attached card, and the template that an unanswered question left.
+      const { task, text } = getDraft(brandId)
+      if (task !== undefined || text === '') prefillDraft(brandId, { text: '' })
       setNewChatMessageCount(messageCount)
       inputRef.current?.focus()
       navigation.setParams({ shouldFocusInput: undefined })

@@ -46,7 +46,7 @@ describe('Ideas', () => {
     await submitPrompt('January')
 
     expect(getGenerateRequests(api)).toMatchObject([
-      { ideaCount: 12, messages: [{ text: 'January' }] },
+      { ideaCount: 12, messages: [{ text: 'Ideas: January' }] },
     ])
   })
 
