@@ -6,7 +6,7 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     status: 'shot',
     templateId: 'hairdresser-three-mistakes',
     dayOffsets: { created: -8, shoot: -2, post: 0 },
-    clipDurationsSec: [47, 42],
+    stepClipDurationsSec: [[7, 6], [14], [12, 11], [13]],
     content: {
       title: 'Three fringe mistakes',
       hook: 'Put the kitchen scissors down.',
@@ -28,7 +28,8 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     templateId: 'hairdresser-one-minute-style',
     dayOffsets: { created: -13, shoot: -6 },
     doneStepCount: 2,
-    clipDurationsSec: [24, 21, 22],
+    doneStepCount: 2,
+    stepClipDurationsSec: [[5, 4], [11]],
     content: {
       title: 'Waves while you sleep',
       hook: 'I did these waves with a dressing-gown belt.',

@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native'
 import { buildCard } from '@test/factories'
 
 import { CardListItem } from './CardListItem'
+import { FootageContext } from './FootageContext'
 
 const now = new Date(2027, 0, 9, 10)
 const scheduledAt = new Date(2027, 0, 9, 16, 30).toISOString()
@@ -45,8 +46,12 @@ describe('CardListItem', () => {
   })
 
   it('shows the clip count of a shot card', () => {
+    const card = buildCard({ status: 'shot', scheduledAt })
+
     render(
-      <CardListItem card={buildCard({ status: 'shot', scheduledAt })} now={now} clipCount={2} />,
+      <FootageContext value={{ clipCounts: new Map([[card.id, 2]]), frameUris: new Map() }}>
+        <CardListItem card={card} now={now} />
+      </FootageContext>,
     )
 
     expect(screen.getByText('2 takes')).toBeOnTheScreen()

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { use, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import {
@@ -10,11 +10,13 @@ import {
   type TouchableProps,
 } from '@/components/ui'
 import { CARD_STATUS_LABELS, getCardTitle, type VideoCard } from '@/domain/cards/card'
+import { formatFilmingProgress, isPartlyFilmed } from '@/domain/clips/filmingProgress'
 import { radii, spacing, useIsLargeText, type HexColor } from '@/theme'
 
 import { BrandDot } from './BrandDot'
 import { formatStatusDetail, getExcerpt } from './cardLabels'
 import { CardThumbnail } from './CardThumbnail'
+import { FootageContext } from './FootageContext'
 import { StatusBadge } from './StatusBadge'
 
 const MIN_BRAND_WIDTH = 60
@@ -22,8 +24,6 @@ const MIN_BRAND_WIDTH = 60
 interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   card: VideoCard
   now: Date
-  /** Shown as "2 takes" on a shot card. */
-  clipCount?: number
   /** Pass it when the list mixes brands. */
   brandName?: string
   brandColor?: HexColor
@@ -37,7 +37,6 @@ interface CardListItemProps extends Omit<TouchableProps, 'children'> {
 export function CardListItem({
   card,
   now,
-  clipCount = 0,
   brandName,
   brandColor,
   selected,
@@ -47,16 +46,15 @@ export function CardListItem({
 }: CardListItemProps): ReactElement {
   const surfaceStyle = useSurfaceStyle('control')
   const titleLineCount = useIsLargeText() ? 3 : 1
+  const { clipCounts } = use(FootageContext)
+  const clipCount = clipCounts.get(card.id) ?? 0
   const title = getCardTitle(card)
+  const statusLabel = isPartlyFilmed(card, clipCounts)
+    ? formatFilmingProgress(card)
+    : CARD_STATUS_LABELS[card.status]
   const detail =
     customDetail ?? formatStatusDetail(card, { clipCount, now, isCompact: brandName !== undefined })
-  const labelParts = [
-    title,
-    CARD_STATUS_LABELS[card.status],
-    detail,
-    brandName,
-    card.favourite && 'Favourite',
-  ]
+  const labelParts = [title, statusLabel, detail, brandName, card.favourite && 'Favourite']
 
   return (
     <Touchable
@@ -80,7 +78,7 @@ export function CardListItem({
           {getExcerpt(card)}
         </Text>
         <View style={[styles.row, styles.statusRow]}>
-          <StatusBadge status={card.status} />
+          <StatusBadge status={card.status} label={statusLabel} />
           <View style={styles.details}>
             {detail ? (
               <Text variant="footnote" color="textSecondary" style={styles.detail}>

@@ -4,9 +4,17 @@ import { Badge } from '@/components/ui'
 import { CARD_STATUS_LABELS, type CardStatus } from '@/domain/cards/card'
 import { useTheme } from '@/theme'
 
+interface StatusBadgeProps {
+  status: CardStatus
+  label?: string
+}
+
 /** A card's status in that status's colours. */
-export function StatusBadge({ status }: { status: CardStatus }): ReactElement {
+export function StatusBadge({
+  status,
+  label = CARD_STATUS_LABELS[status],
+}: StatusBadgeProps): ReactElement {
   const { colors } = useTheme()
 
-  return <Badge label={CARD_STATUS_LABELS[status]} colors={colors.status[status]} />
+  return <Badge label={label} colors={colors.status[status]} />
 }

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react'
 
 import { CardListItem } from '@/components/cards'
 import type { VideoCard } from '@/domain/cards/card'
-import { useClipCounts } from '@/hooks/useClipCounts'
 
 import { HomeSection } from './HomeSection'
 
@@ -23,7 +22,6 @@ export function CardSection({
   onSeeAll,
 }: CardSectionProps): ReactElement | null {
   const navigation = useNavigation()
-  const clipCounts = useClipCounts()
 
   if (cards.length === 0) return null
   return (
@@ -33,7 +31,6 @@ export function CardSection({
           key={card.id}
           card={card}
           now={now}
-          clipCount={clipCounts.get(card.id)}
           onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
         />
       ))}

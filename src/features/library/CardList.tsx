@@ -5,7 +5,6 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { ConfirmSheet, useFloatingBarInset, useToastInset } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import type { CardFilters } from '@/domain/cards/filters'
-import { useClipCounts } from '@/hooks/useClipCounts'
 import { useBrandColors } from '@/hooks/useBrands'
 import { useDeleteCards } from '@/hooks/useDeleteCards'
 import { useNow } from '@/hooks/useNow'
@@ -31,7 +30,6 @@ export function CardList({
   const listRef = useRef<FlashListRef<VideoCard>>(null)
   const now = useNow()
   const brands = useBrandStore()
-  const clipCounts = useClipCounts()
   const brandColors = useBrandColors()
   const floatingBarInset = useFloatingBarInset()
   const toastInset = useToastInset()
@@ -53,7 +51,6 @@ export function CardList({
           <SwipeableCard
             card={card}
             now={now}
-            clipCount={clipCounts.get(card.id)}
             brandName={hasMixedBrands ? brands.get(card.brandId)?.name : undefined}
             brandColor={brandColors.get(card.brandId)}
             selected={selectedIds?.has(card.id)}

@@ -19,7 +19,6 @@ const DELETE_THRESHOLD = 120
 interface SwipeableCardProps {
   card: VideoCard
   now: Date
-  clipCount?: number
   brandName?: string
   brandColor?: HexColor
   /** Undefined while the user is not selecting. */
