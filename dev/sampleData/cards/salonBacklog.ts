@@ -28,7 +28,6 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     templateId: 'hairdresser-one-minute-style',
     dayOffsets: { created: -13, shoot: -6 },
     doneStepCount: 2,
-    doneStepCount: 2,
     stepClipDurationsSec: [[5, 4], [11]],
     content: {
       title: 'Waves while you sleep',
