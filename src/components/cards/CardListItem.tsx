@@ -19,7 +19,7 @@ import { CardThumbnail } from './CardThumbnail'
 import { FootageContext } from './FootageContext'
 import { StatusBadge } from './StatusBadge'
 
-const MIN_BRAND_WIDTH = 60
+const MIN_BRAND_WIDTH = 50
 
 interface CardListItemProps extends Omit<TouchableProps, 'children'> {
   card: VideoCard

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ChipGroup, Sheet, showToast, Text, triggerHaptic } from '@/components/ui'
+import { Button, ChipGroup, Sheet, Text, triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { setStatus } from '@/domain/cards/status'
 import {
@@ -12,6 +12,7 @@ import {
 } from '@/domain/export/caption'
 import { isPendingPost } from '@/domain/planning/postingDates'
 import { updateCard } from '@/store/state/cardStore'
+import { runUndoable } from '@/store/state/undoStore'
 import { spacing } from '@/theme'
 
 import { CaptionPreview } from './CaptionPreview'
@@ -37,10 +38,11 @@ export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
   }
 
   function markPublished(): void {
-    updateCard(card.id, (currentCard, now) => setStatus(currentCard, 'published', now))
+    runUndoable('Marked as published', () =>
+      updateCard(card.id, (currentCard, now) => setStatus(currentCard, 'published', now)),
+    )
     onClose()
     triggerHaptic('success')
-    showToast({ message: 'Marked as published', tone: 'success' })
   }
 
   const footer = (card.status === 'shot' || isPendingPost(card)) && (

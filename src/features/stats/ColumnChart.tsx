@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/ui'
 import { formatNumber } from '@/domain/text'
-import { MAX_COMPACT_FONT_SCALE, setOpacity, spacing, useTheme, type HexColor } from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, spacing, useTheme, type HexColor } from '@/theme'
 
 const MAX_COLUMN_HEIGHT = 92
 const MIN_COLUMN_HEIGHT = 4
-const PAST_COLUMN_OPACITY = 0.65
 
 interface Column {
   count: number
@@ -17,7 +16,7 @@ interface Column {
 }
 
 interface ColumnChartProps {
-  /** The last column is the current period, and is emphasised. */
+  /** The last column is the current period, and has a bold label. */
   columns: Column[]
   color: HexColor
 }
@@ -30,8 +29,7 @@ export function ColumnChart({ columns, color }: ColumnChartProps): ReactElement 
     <View style={styles.chart}>
       {columns.map(({ count, label, description }, index) => {
         const isCurrent = index === columns.length - 1
-        const fill = isCurrent ? color : setOpacity(color, PAST_COLUMN_OPACITY)
-        const backgroundColor = count === 0 ? colors.divider : fill
+        const backgroundColor = count === 0 ? colors.divider : color
         const height = Math.max(MIN_COLUMN_HEIGHT, (count / maxCount) * MAX_COLUMN_HEIGHT)
 
         return (
