@@ -93,11 +93,13 @@ function readBeat(block: Block, next: Block | undefined, layout: ScriptLayout): 
   if (isSceneName && layout.hasFieldLabels) return readNote(block)
 
   const isSpeechMarked = layout.isSpeechQuoted || layout.hasFieldLabels || hasRole(next, 'speech')
-  if (block.role === 'time' || block.text === '') return readSpokenBlock(block, isSpeechMarked)
-  return [
-    ...readScriptLine(block, true),
-    ...readSpokenBlock({ ...block, text: '' }, isSpeechMarked),
-  ]
+  const lines = readSpokenBlock({ ...block, text: '' }, isSpeechMarked)
+  if (block.text === '') return lines
+  if (block.role === 'scene') return [...readScriptLine(block, true), ...lines]
+
+  // A heading such as "0:10-0:20 – The result" names its beat.
+  const isName = block.headingDepth > 0 && block.lines.length > 0 && !isQuotation(block.text)
+  return isName ? [createDirection(block.text), ...lines] : readSpokenBlock(block, isSpeechMarked)
 }
 
 function readSpokenBlock(block: Block, isSpeechMarked: boolean): Fragment[] {

@@ -43,50 +43,49 @@ export function hasUnknownLabel({ role, text }: Entry): boolean {
 function belongsTo(block: Block, entry: Entry): boolean {
   const isFirstValue = block.text === '' && block.lines.length === 0
 
-  if (hasRole(block, 'shot', 'overlay', 'note', 'hashtags')) {
-    // A label on its own line heads one paragraph or one list, whose items can have timestamps.
-    const isItem = hasRole(entry, 'text', 'time', 'scene') && entry.text !== ''
-    const isSpeech = block.role === 'shot' && isQuotation(entry.text)
-    const isInList = !entry.startsParagraph || removeListMarker(entry.text) !== entry.text
-    return (
-      block.text === '' && block.source !== '' && isItem && !isSpeech && (isFirstValue || isInList)
-    )
-  }
+  if (hasRole(block, 'shot', 'overlay', 'note', 'hashtags')) return isListItemOf(block, entry)
   if (entry.role !== 'text') return false
-  if (block.role === 'title')
-    return isFirstValue && canBeTitle(entry.text) && readDirection(entry.text) === null
+  if (block.role === 'title') return isFirstValue && isTitleLine(entry)
   if (block.role === 'caption') return true
-  if (
-    block.role === 'closing' &&
-    entry.startsParagraph &&
-    isQuotation((block.lines.at(-1) ?? block).text)
-  )
-    return false
-  return isScriptLabel(block) && (isFirstValue || !hasUnknownLabel(entry))
+  if (!isScriptLabel(block) || isAfterQuotedClosing(block, entry)) return false
+  return isFirstValue || !hasUnknownLabel(entry)
 }
 
-/** Without a title label, the title is a heading or a short line above the first label. */
+/** A label on its own line heads one paragraph or one list, whose items can have timestamps. */
+function isListItemOf(block: Block, entry: Entry): boolean {
+  if (block.text !== '' || entry.text === '' || !hasRole(entry, 'text', 'time', 'scene')) {
+    return false
+  }
+  if (block.role === 'shot' && isQuotation(entry.text)) return false
+  const hasListMarker = removeListMarker(entry.text) !== entry.text
+  return block.lines.length === 0 || !entry.startsParagraph || hasListMarker
+}
+
+function isAfterQuotedClosing(block: Block, entry: Entry): boolean {
+  const lastLine = block.lines.at(-1) ?? block
+  return block.role === 'closing' && entry.startsParagraph && isQuotation(lastLine.text)
+}
+
+/** Without a title label, the title is a heading or a short line above the script. */
 function findUnlabelledTitle(entries: Entry[]): Entry | undefined {
   if (entries.some(({ role, text }) => role === 'title' && text !== '')) return undefined
 
-  const labelIndex = entries.findIndex((entry) => isScriptLabel(entry) || entry.role === 'shot')
-  const textIndex = entries.findIndex((entry) => entry.role === 'text')
-  const header = entries.slice(
-    0,
-    [labelIndex, textIndex].find((index) => index !== -1),
-  )
+  const firstLabel = entries.find(isScriptLabel)
+  const scriptStart = firstLabel ?? entries.find((entry) => entry.role === 'text')
+  const headerLength = entries.findIndex((entry) => entry === scriptStart || entry.role === 'shot')
+  const header = headerLength === -1 ? entries : entries.slice(0, headerLength)
   const headings = header.filter((entry) => entry.role === 'heading')
-  const heading =
-    headings.findLast((entry) => entry.headingDepth !== BOLD_HEADING_DEPTH) ?? headings[0]
-  if (heading !== undefined || hasRole(entries[labelIndex], 'closing')) return heading
+  if (headings.length > 0) {
+    return headings.findLast((entry) => entry.headingDepth !== BOLD_HEADING_DEPTH) ?? headings[0]
+  }
 
-  return header.find(
-    (entry) =>
-      entry.role === 'text' &&
-      canBeTitle(entry.text) &&
-      !hasUnknownLabel(entry) &&
-      readDirection(entry.text) === null,
-  )
+  // The lines above a lone closing are speech.
+  if (hasRole(firstLabel, 'closing')) return undefined
+  return header.find((entry) => isTitleLine(entry) && !hasUnknownLabel(entry))
+}
+
+function isTitleLine({ role, text }: Entry): boolean {
+  return role === 'text' && canBeTitle(text) && readDirection(text) === null
 }
 
 /** A caption between two spoken parts is on-screen text, unless it is the only one. */

@@ -46,7 +46,7 @@ const LABELS = {
   scene: ['scene, clip', 'escena', 'scena', 'cena', 'szene', '镜号, 镜头, 场景'],
   shot: [
     'visual, visuals, visual cue, visual cues, B-roll, shot, shots, shot list, steps, action',
-    'footage, camera, image, what to film, what to show',
+    'footage, camera, image, picture, what to film, what to show',
     'acción visual, elementos visuales, notas visuales, plano, toma, imagen',
     'inquadratura, immagine',
     'imagem',

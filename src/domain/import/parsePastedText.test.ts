@@ -70,6 +70,12 @@ describe('script', () => {
     expect(card).toMatchObject({ steps: [], script: '[Pause for 2 seconds]\n\nRinse.' })
   })
 
+  it('keeps the name of a timed heading as a direction', () => {
+    const card = parseCard('Hook: Stop.', '## 0:03-0:10 – The result', 'It shines.')
+
+    expect(card?.script).toBe('[The result]\n\nIt shines.')
+  })
+
   it('keeps a duration that starts a sentence', () => {
     expect(parseCard('Hook: Stop.', '10-15 seconds is enough.')?.script).toBe(
       '10-15 seconds is enough.',

@@ -1,6 +1,7 @@
 import type { VideoCard } from '@/domain/cards/card'
+import { getCardTakes } from '@/domain/clips/takes'
 import { buildContentPlanText, buildPlainText } from '@/domain/export/plainText'
-import { buildCard, buildScheduledCard, buildSteps } from '@test/factories'
+import { buildCard, buildClip, buildScheduledCard, buildSteps } from '@test/factories'
 
 import { parsePastedText } from './parsePastedText'
 
@@ -33,6 +34,15 @@ it.each(Object.entries(CARDS))('reads back the export of a card with %s', (_name
 it('reads back an export that was saved with CRLF', () => {
   const card = buildCard()
   const text = `${buildPlainText(buildDocument(card))}\n`.replaceAll('\n', '\r\n')
+
+  expect(parsePastedText(text)).toEqual([getContent(card)])
+})
+
+it('does not read the list of starred takes as content', () => {
+  const card = buildCard()
+  const takes = getCardTakes(card, [buildClip(card.id, { isStarred: true })])
+
+  const text = buildPlainText({ ...buildDocument(card), takes })
 
   expect(parsePastedText(text)).toEqual([getContent(card)])
 })

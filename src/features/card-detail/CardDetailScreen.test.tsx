@@ -1,22 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
-import type { VideoCard } from '@/domain/cards/card'
 import { getCards } from '@/store/state/cardStore'
-import type { StoredData } from '@/store/storage/readStoredData'
+import { CARD_ID, renderCard } from '@test/cardActions'
 import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
 import { navigateTo, pressButton, pressRadio, pressTwice, renderApp, user } from '@test/renderApp'
 
-const CARD_ID = '00000000-0000-4000-8000-0000000000c1'
 const EXPIRED_ENTITLEMENT = buildProEntitlement({
   expiresAt: '2027-01-01T09:00:00.000Z',
   willRenew: false,
 })
-
-async function renderCard(fields: Partial<VideoCard> = {}, data: Partial<StoredData> = {}) {
-  const services = await renderApp({ cards: [buildCard({ id: CARD_ID, ...fields })], ...data })
-  await navigateTo('CardDetail', { cardId: CARD_ID })
-  return services
-}
 
 async function chooseStatus(name: RegExp) {
   await pressButton(/^Status,/)

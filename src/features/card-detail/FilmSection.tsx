@@ -2,14 +2,16 @@ import { useState, type ReactElement } from 'react'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import type { AnimatedRef } from 'react-native-reanimated'
 import Sortable from 'react-native-sortables'
+import { useShallow } from 'zustand/react/shallow'
 
 import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
+import type { VideoCard } from '@/domain/cards/card'
 import { isBlankStep, moveStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
 import { useTakes, WholeVideoTakes } from '@/features/clips'
 import { updateCard } from '@/store/state/cardStore'
 
-import { useCardField } from './CardContext'
+import { useCardField, useCardSelector } from './CardContext'
 import { EditorSection } from './EditorSection'
 import { ShootDateItem } from './ShootDateItem'
 import { addBlankStep } from './stepActions'
@@ -23,15 +25,9 @@ interface FilmSectionProps {
 /** The shoot date, the steps and the takes. */
 export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
   const cardId = useCardField('id')
-  const steps = useCardField('steps')
-  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
-  const writtenSteps = steps.filter((step) => !isBlankStep(step))
-  const doneCount = writtenSteps.filter((step) => step.done).length
+  const stepIds = useCardSelector(useShallow((card) => card.steps.map((step) => step.id)))
   const takeCount = useTakes(cardId).length
-  const totals = [
-    writtenSteps.length > 0 && `${doneCount} of ${formatCount(writtenSteps.length, 'step')}`,
-    takeCount > 0 && formatCount(takeCount, 'take'),
-  ].filter(Boolean)
+  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
 
   function addStep(index: number): void {
     setSelectedStepId(addBlankStep(cardId, index))
@@ -40,31 +36,25 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
   return (
     <EditorSection
       title="Film"
-      detail={
-        totals.length > 0 && (
-          <Text variant="subhead" color="textSecondary">
-            {totals.join(' · ')}
-          </Text>
-        )
-      }
+      detail={<FilmTotals takeCount={takeCount} />}
       action={
         <Button
           label="Add step"
           variant="plain"
           size="small"
-          onPress={() => addStep(steps.length)}
+          onPress={() => addStep(stepIds.length)}
         />
       }
     >
       <Surface padding={0}>
         <ShootDateItem />
-        {steps.length > 0 && (
+        {stepIds.length > 0 && (
           <Sortable.Grid
-            data={steps}
-            renderItem={({ item: step }) => (
+            data={stepIds}
+            renderItem={({ item: stepId }) => (
               <StepItem
-                step={step}
-                isSelected={step.id === selectedStepId}
+                stepId={stepId}
+                isSelected={stepId === selectedStepId}
                 hasTakes={takeCount > 0}
                 onSelect={setSelectedStepId}
                 onAddStep={addStep}
@@ -86,4 +76,22 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
       {takeCount > 0 && <WholeVideoTakes cardId={cardId} />}
     </EditorSection>
   )
+}
+
+function FilmTotals({ takeCount }: { takeCount: number }): ReactElement {
+  const stepTotal = useCardSelector(formatStepTotal)
+  const totals = [stepTotal, takeCount > 0 && formatCount(takeCount, 'take')]
+
+  return (
+    <Text variant="subhead" color="textSecondary">
+      {totals.filter(Boolean).join(' · ')}
+    </Text>
+  )
+}
+
+/** Returns "1 of 3 steps", without counting a step that is still blank. */
+function formatStepTotal(card: VideoCard): string | null {
+  const steps = card.steps.filter((step) => !isBlankStep(step))
+  if (steps.length === 0) return null
+  return `${steps.filter((step) => step.done).length} of ${formatCount(steps.length, 'step')}`
 }

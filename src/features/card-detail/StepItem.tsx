@@ -9,7 +9,6 @@ import {
   Touchable,
   triggerHaptic,
 } from '@/components/ui'
-import type { Step } from '@/domain/cards/card'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { isBlankStep, moveStep, removeStep, toggleStep } from '@/domain/cards/steps'
 import { StepTakes } from '@/features/clips'
@@ -23,7 +22,7 @@ import { changeStepText } from './stepActions'
 import { useFocusWhenPositioned } from './useFocusWhenPositioned'
 
 interface StepItemProps {
-  step: Step
+  stepId: string
   /** Whether this step was added or focused last. It then has a Remove button. */
   isSelected: boolean
   /** Whether the card has any take. */
@@ -33,7 +32,7 @@ interface StepItemProps {
 }
 
 export function StepItem({
-  step: listedStep,
+  stepId: id,
   isSelected,
   hasTakes,
   onSelect,
@@ -41,13 +40,14 @@ export function StepItem({
 }: StepItemProps): ReactElement {
   const { colors } = useTheme()
   const cardId = useCardField('id')
-  const { id } = listedStep
-  // Sortable passes props one render late, and a late `value` moves the cursor to the end.
-  const step = useCardSelector(
-    (card) => card.steps.find((storedStep) => storedStep.id === id) ?? listedStep,
-  )
-  const stepNumber = step.order + 1
-  const inputRef = useFocusWhenPositioned(id, isSelected && isBlankStep(step))
+  const step = useCardSelector((card) => card.steps.find((cardStep) => cardStep.id === id))
+  const isBlank = step !== undefined && isBlankStep(step)
+  const inputRef = useFocusWhenPositioned(id, isSelected && isBlank)
+
+  // Sortable unmounts an item one render after its step is removed.
+  if (step === undefined) return null
+  const { order } = step
+  const stepNumber = order + 1
 
   function toggleDone(): void {
     triggerHaptic('selection')
@@ -59,17 +59,17 @@ export function StepItem({
   }
 
   function removeWithUndo(): void {
-    if (isBlankStep(step)) deleteStep()
+    if (isBlank) deleteStep()
     else runUndoable({ singular: 'Step removed', plural: 'steps removed' }, deleteStep)
   }
 
   function handleBlur(): void {
-    if (isBlankStep(step)) deleteStep()
+    if (isBlank) deleteStep()
   }
 
   function handleSubmit(): void {
-    if (isBlankStep(step)) Keyboard.dismiss()
-    else onAddStep(step.order + 1)
+    if (isBlank) Keyboard.dismiss()
+    else onAddStep(order + 1)
   }
 
   return (
@@ -112,7 +112,7 @@ export function StepItem({
         )}
         <ReorderHandle
           label={`Reorder step ${stepNumber}`}
-          onMove={(offset) => updateCard(cardId, (card) => moveStep(card, id, step.order + offset))}
+          onMove={(offset) => updateCard(cardId, (card) => moveStep(card, id, order + offset))}
         />
       </View>
       {hasTakes && <StepTakes cardId={cardId} stepId={id} style={styles.takes} />}

@@ -1,3 +1,4 @@
+import { cleanPastedText } from '@/domain/pastedText'
 import type { CoverGradient } from '@/theme/covers'
 
 import { STYLE_SHEET } from './styleSheet'
@@ -24,5 +25,8 @@ export function renderArticle([accent, darkAccent]: CoverGradient, partsHtml: st
 
 /** For element content only. No attribute holds the user's text. */
 export function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;')
+  return cleanPastedText(text)
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;')
 }
