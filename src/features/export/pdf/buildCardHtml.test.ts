@@ -43,6 +43,10 @@ describe('buildCardHtml', () => {
     expect(html.match(/<h2>.*?<\/h2>/g)).toEqual(['<h2>Script</h2>'])
   })
 
+  it('converts the bullets of Word in a stored card', () => {
+    expect(buildHtml({ caption: '\uF0B7 Rinse' })).toContain('• Rinse')
+  })
+
   it('states the shoot date', () => {
     const html = buildHtml({ scheduledAt: '2027-01-10T15:30:00.000Z' })
 
