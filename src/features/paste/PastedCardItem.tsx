@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CardHeader, formatCardSummary } from '@/components/cards'
-import { CheckMark, Surface, Touchable } from '@/components/ui'
+import { Icon, Surface, Touchable } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import { coverColors, radii, sizes, spacing } from '@/theme'
 
@@ -52,8 +52,8 @@ export function PastedCardItem({
             onPress={onToggleInclusion}
             style={styles.checkbox}
           >
-            <View style={styles.checkMark}>
-              <CheckMark checked={isIncluded} />
+            <View style={[styles.ring, isIncluded && styles.filledRing]}>
+              {isIncluded && <Icon name="check" size={17} color={coverColors.onWhite} />}
             </View>
           </Touchable>
         )}
@@ -75,6 +75,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: CHECKBOX_WIDTH,
   },
-  // The white ring keeps the mark visible on a blue cover.
-  checkMark: { padding: 2, borderRadius: radii.capsule, backgroundColor: coverColors.text },
+  // `CheckMark` has the accent fill, which is not visible on a blue cover.
+  ring: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 26,
+    height: 26,
+    borderWidth: 2,
+    borderRadius: radii.capsule,
+    borderColor: coverColors.text,
+  },
+  filledRing: { backgroundColor: coverColors.text },
 })
