@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { getCards } from '@/store/state/cardStore'
 import { CARD_ID, renderCard } from '@test/cardActions'
-import { buildBrand, buildCard, buildProEntitlement, buildSecondBrand } from '@test/factories'
+import { buildBrand, buildProEntitlement, buildSecondBrand } from '@test/factories'
 import { navigateTo, pressButton, pressRadio, pressTwice, renderApp, user } from '@test/renderApp'
 
 const EXPIRED_ENTITLEMENT = buildProEntitlement({

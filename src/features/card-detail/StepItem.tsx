@@ -37,7 +37,7 @@ export function StepItem({
   hasTakes,
   onSelect,
   onAddStep,
-}: StepItemProps): ReactElement {
+}: StepItemProps): ReactElement | null {
   const { colors } = useTheme()
   const cardId = useCardField('id')
   const step = useCardSelector((card) => card.steps.find((cardStep) => cardStep.id === id))
