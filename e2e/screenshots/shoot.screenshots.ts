@@ -86,7 +86,7 @@ captureScreen('shoot-take-in-photos', async (page) => {
 })
 
 captureScreen('shoot-take-remove-last', async (page) => {
-  await openShootCard(page, { ...TAKE_OPTIONS, clips: CLIPS.slice(0, 1) })
+  await openShootCard(page, { card: TAKE_OPTIONS.card, clips: CLIPS.slice(0, 1) })
   await pressButton(page, /^Step 1 · Take 1/)
   await pressButton(page, 'Remove from card')
   await expect(page.getByRole('dialog', { name: 'Remove the last take?' })).toBeVisible()

@@ -28,16 +28,18 @@ interface CaptureControlsProps {
   isMuted: boolean
   /** The height of the preview beneath the script. The buttons stay within it. */
   previewHeight: number
+  onRewind: () => void
   onStop: () => void
   onSwitchCamera: () => void
   onOpenTeleprompter: () => void
 }
 
-/** Everything beneath the script. Once a take starts, only Stop and the footer remain. */
+/** Everything beneath the script. Once a take starts, only Rewind, Stop and the footer remain. */
 export function CaptureControls({
   dispatch,
   sequence,
   previewHeight,
+  onRewind,
   onStop,
   onSwitchCamera,
   ...footerProps
@@ -68,15 +70,25 @@ export function CaptureControls({
   return (
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
+        <View style={styles.header}>
+          {isIdle(state) && (
+            <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
+          )}
+          {timing.durationSec > 0 && (
+            <OverlayButton
+              icon="rotate-ccw"
+              label="Rewind script"
+              onPress={onRewind}
+              style={styles.rewindButton}
+            />
+          )}
+        </View>
         <View style={styles.center}>
           {isIdle(state) && (
-            <>
-              <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
-              <View>
-                <ToastAnchor />
-                <ScriptToolbar timing={timing} />
-              </View>
-            </>
+            <View>
+              <ToastAnchor />
+              <ScriptToolbar timing={timing} />
+            </View>
           )}
           {state.status === 'countdown' && (
             <Countdown
@@ -114,6 +126,8 @@ export function CaptureControls({
 
 const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
-  center: { flex: 1, justifyContent: 'space-between' },
+  header: { flexDirection: 'row' },
+  rewindButton: { marginLeft: 'auto' },
+  center: { flex: 1, justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 })

@@ -115,6 +115,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
             sequence={sequence}
             timing={timing}
             previewHeight={frameHeight - panelHeight}
+            onRewind={() => scroll.scrollToBlock(0)}
             onStop={() => requestStop('user')}
           />
         </View>

@@ -5,7 +5,13 @@ import { Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { formatStepPosition } from '@/domain/recording/stepSequence'
 import { getChecklist } from '@/domain/teleprompter/checklist'
-import { MAX_COMPACT_FONT_SCALE, setOpacity, shootingColors, spacing } from '@/theme'
+import {
+  MAX_COMPACT_FONT_SCALE,
+  setOpacity,
+  shootingColors,
+  spacing,
+  useIsNarrowWindow,
+} from '@/theme'
 
 interface StepLabelProps {
   card: VideoCard
@@ -14,6 +20,7 @@ interface StepLabelProps {
 
 /** Names the step being filmed, next to the lens. It renders nothing for a card without steps. */
 export function StepLabel({ card, stepId }: StepLabelProps): ReactElement | null {
+  const isNarrow = useIsNarrowWindow()
   const { steps } = getChecklist(card)
   const step = steps.find(({ id }) => id === stepId)
 
@@ -22,7 +29,7 @@ export function StepLabel({ card, stepId }: StepLabelProps): ReactElement | null
     <Text
       variant="subheadStrong"
       color={shootingColors.direction}
-      numberOfLines={2}
+      numberOfLines={isNarrow ? 1 : 2}
       maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       style={styles.label}
     >

@@ -34,14 +34,14 @@ export function TakeSheet({ take, isOnlyTake, onClose }: TakeSheetProps): ReactE
     setStarredTake(clip.cardId, stepId, isStarred ? null : clip.id)
   }
 
-  function requestRemoval(): void {
-    if (canResetStatus || isUnsaved(clip)) setIsConfirmingRemoval(true)
-    else confirmRemoval(false)
-  }
-
   function confirmRemoval(shouldResetStatus: boolean): void {
     onClose()
     removeTake(clip, { shouldResetStatus })
+  }
+
+  function requestRemoval(): void {
+    if (canResetStatus || isUnsaved(clip)) setIsConfirmingRemoval(true)
+    else confirmRemoval(false)
   }
 
   if (card === undefined) return null
