@@ -47,7 +47,7 @@ export function formatStatusDetail(
     const date = new Date(card.scheduledAt)
     return isCompact ? formatCompactDateTime(date, now) : formatDateTime(date, now)
   }
-  if (card.postAt !== null) return `Post ${formatPostingDay(new Date(card.postAt), now)}`
+  if (card.postAt !== null) return `Post ${formatInlineDay(new Date(card.postAt), now)}`
   if (card.status === 'shot') {
     return clipCount > 0
       ? formatCount(clipCount, 'take')
@@ -62,7 +62,8 @@ function formatCompactDateTime(date: Date, now: Date): string {
     : `${formatShortDate(date, now)}, ${formatTime(date)}`
 }
 
-function formatPostingDay(date: Date, now: Date): string {
+/** Returns a day to follow a verb: "today" or "Wed 13 Jan". */
+export function formatInlineDay(date: Date, now: Date): string {
   const day = formatDay(date, now)
   return hasRelativeLabel(date, now) ? day.toLowerCase() : day
 }

@@ -1,6 +1,6 @@
 export { BrandDot } from './BrandDot'
 export { CardHeader } from './CardHeader'
-export { formatCardSummary } from './cardLabels'
+export { formatCardSummary, formatInlineDay } from './cardLabels'
 export { CardListItem } from './CardListItem'
 export { CardThumbnail } from './CardThumbnail'
 export { CompactCardContent } from './CompactCardContent'

@@ -143,6 +143,7 @@ describe('shortcuts', () => {
   it.each([
     ['New chat', 'Chat'],
     ['New card', 'CardDetail'],
+    [/^Paste a script/, 'Paste'],
     ['Library', 'Library'],
     ['Calendar', 'Calendar'],
     ['Stats', 'Stats'],

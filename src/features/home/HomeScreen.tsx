@@ -24,6 +24,7 @@ import { DuePosts } from './DuePosts'
 import { NextStepCover } from './NextStepCover'
 import { OtherBrandBanners } from './OtherBrandBanners'
 import { OverdueSection } from './OverdueSection'
+import { PasteScriptItem } from './PasteScriptItem'
 import { QuickActions } from './QuickActions'
 import { TemplateSection } from './TemplateSection'
 
@@ -86,6 +87,7 @@ export function HomeScreen(): ReactElement {
           onOpenMenu={setMenuShoot}
         />
         {brand && <CardSections agenda={agenda} brandId={brand.id} now={now} />}
+        {!hasBacklog && <PasteScriptItem />}
         {brand && !hasBacklog && <TemplateSection sector={brand.sector} />}
       </ScreenScrollView>
       {scheduleRequest && (

@@ -48,7 +48,7 @@ export function TaskItem({ card, title, badge, onPress, children }: TaskItemProp
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: 14 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   body: { flex: 1, gap: 6 },
   texts: { gap: 3 },
   badge: { alignSelf: 'flex-start' },

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { BrandDot } from '@/components/cards'
 import { Button, ChipGroup, Sheet, Text } from '@/components/ui'
 import { formatCount } from '@/domain/text'
+import { useBrandColors } from '@/hooks/useBrands'
 import { useNow } from '@/hooks/useNow'
 import { useBrandStore } from '@/store/state/brandStore'
 import { spacing } from '@/theme'
@@ -24,6 +26,7 @@ interface PlanSheetProps {
 export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactElement {
   const now = useNow()
   const brands = useBrandStore()
+  const brandColors = useBrandColors()
   const { plans, changePlan, getPlannedCards, savePlans } = usePlans(cardIds, now)
   const [planIndex, setPlanIndex] = useState(0)
   const plan = plans[planIndex]
@@ -70,6 +73,7 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
           options={plans.map(({ brandId }, index) => ({
             value: index,
             label: brands.get(brandId)?.name ?? '',
+            leading: <BrandDot color={brandColors.get(brandId)} />,
           }))}
           value={planIndex}
           onChange={setPlanIndex}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CompactCardContent } from '@/components/cards'
+import { CompactCardContent, formatInlineDay } from '@/components/cards'
 import { Divider, ReorderHandle } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { isPendingPost, isPostBeforeShoot } from '@/domain/planning/postingDates'
-import { formatDay } from '@/services/locale'
 import { radii, spacing, useTheme } from '@/theme'
 
 interface PlannedCardItemProps {
@@ -34,12 +33,12 @@ export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemPro
 
 function formatPlannedDate(card: VideoCard, now: Date): string {
   if (isPendingPost(card)) {
-    const label = `Post ${formatDay(new Date(card.postAt), now)}`
+    const label = `Post ${formatInlineDay(new Date(card.postAt), now)}`
     return isPostBeforeShoot(card) ? `${label}, before its shoot` : label
   }
   return card.scheduledAt === null
     ? 'No date'
-    : `Film ${formatDay(new Date(card.scheduledAt), now)}`
+    : `Film ${formatInlineDay(new Date(card.scheduledAt), now)}`
 }
 
 const styles = StyleSheet.create({

@@ -21,9 +21,9 @@ export function DayMarks({ counts, hasNumbers }: DayMarksProps): ReactElement {
   const marks = [getShootMark(counts), getPostMark(counts)].filter(({ count }) => count > 0)
 
   return (
-    <View style={styles.marks}>
+    <View style={!hasNumbers && styles.row}>
       {marks.map(({ icon, color, count }) => (
-        <View key={icon} style={styles.mark}>
+        <View key={icon} style={styles.row}>
           <Icon name={icon} size={hasNumbers ? 12 : 10} color={color} />
           {hasNumbers && (
             <Text variant="badge" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
@@ -48,6 +48,5 @@ function getPostMark({ toPost, published }: VideoCounts): DayMark {
 }
 
 const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 3 },
-  mark: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 })
