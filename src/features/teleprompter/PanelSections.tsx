@@ -13,8 +13,8 @@ interface PanelSectionsProps {
 export function PanelSections({ isWide, buttons, children }: PanelSectionsProps): ReactElement {
   return (
     <View style={isWide ? styles.row : styles.column}>
-      <View style={isWide && styles.half}>{children}</View>
-      <View style={isWide && styles.half}>{buttons}</View>
+      <View style={isWide && styles.wideContent}>{children}</View>
+      <View style={isWide && styles.wideButtons}>{buttons}</View>
     </View>
   )
 }
@@ -24,9 +24,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xl,
+    gap: spacing.lg,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
   },
-  half: { flex: 1 },
+  wideContent: { flex: 1 },
+  wideButtons: { flex: 1, minWidth: 258 },
 })
