@@ -220,13 +220,21 @@ describe('notification permission', () => {
     expect(await permissions.getStatus('notifications')).toBe('requestable')
   })
 
-  it('warns when it is denied, and keeps the date', async () => {
+  it('warns when it is denied', async () => {
     const { permissions } = await renderSheet(IDEA_CARD)
     permissions.store.setState({ notifications: 'willDeny' })
 
     await saveSheet()
 
     expect(screen.getByText('Reminders are off')).toBeOnTheScreen()
+  })
+
+  it('keeps the date when it is denied', async () => {
+    const { permissions } = await renderSheet(IDEA_CARD)
+    permissions.store.setState({ notifications: 'willDeny' })
+
+    await saveSheet()
+
     expect(screen.getByLabelText(/^Shoot on, Tomorrow, 10:00/)).toBeOnTheScreen()
   })
 })
