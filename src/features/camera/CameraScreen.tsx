@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { ShootingScreen, useShootBatch } from '@/features/shoot'
 import type { RootScreenProps } from '@/navigation/routes'
 import type { CameraFacing } from '@/services/camera'
+import { contentColumn } from '@/theme'
 
 import { CaptureSession } from './CaptureSession'
 import { PermissionExplainer } from './PermissionExplainer'
@@ -19,21 +21,27 @@ export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): 
 
   return (
     <ShootingScreen cardId={route.params.cardId} batch={batch}>
-      {(card) =>
-        permissions.canRecord ? (
-          <CaptureSession
-            key={card.id}
-            card={card}
-            batch={batch}
-            facing={facing}
-            isMuted={permissions.isMuted}
-            onSwitchCamera={() => setFacing(facing === 'front' ? 'back' : 'front')}
-            onOpenTeleprompter={openTeleprompter}
-          />
-        ) : (
-          <PermissionExplainer permissions={permissions} onOpenTeleprompter={openTeleprompter} />
-        )
-      }
+      {(card) => (
+        <View style={styles.content}>
+          {permissions.canRecord ? (
+            <CaptureSession
+              key={card.id}
+              card={card}
+              batch={batch}
+              facing={facing}
+              isMuted={permissions.isMuted}
+              onSwitchCamera={() => setFacing(facing === 'front' ? 'back' : 'front')}
+              onOpenTeleprompter={openTeleprompter}
+            />
+          ) : (
+            <PermissionExplainer permissions={permissions} onOpenTeleprompter={openTeleprompter} />
+          )}
+        </View>
+      )}
     </ShootingScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, flex: 1 },
+})

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { radii, shootingColors } from '@/theme'
+import { contentColumn, radii, shootingColors } from '@/theme'
 
 const ASPECT_RATIO = 9 / 16
 
@@ -10,12 +10,14 @@ interface VideoFrameProps {
   children: ReactNode
 }
 
-/** The largest 9:16 frame that fits the window's width and its parent's free height. */
+/** The largest 9:16 frame that fits the content's width and its parent's free height. */
 export function VideoFrame({ onHeightChange, children }: VideoFrameProps): ReactElement {
   const { width } = useWindowDimensions()
 
   return (
-    <View style={[styles.bounds, { maxHeight: width / ASPECT_RATIO }]}>
+    <View
+      style={[styles.bounds, { maxHeight: Math.min(width, contentColumn.maxWidth) / ASPECT_RATIO }]}
+    >
       <View
         testID="video-frame"
         onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
