@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test'
 import { addMinutes } from 'date-fns/addMinutes'
 
-import { buildMessage, buildReply } from '@test/factories'
+import { buildBrand, buildCard, buildMessage, buildReply } from '@test/factories'
 
 import { expect, openApp, openTab, pressButton, test } from './support'
 import { openChat, submitPrompt } from './support/chat'
@@ -33,6 +33,22 @@ test('the Chat opens at the start of the latest reply when it is taller than the
   await openChat(page)
 
   await expect(page.getByText('This one opens with a surprise')).toBeInViewport({ ratio: 1 })
+})
+
+test('the model receives the current text of an edited card', async ({ page }) => {
+  const card = buildCard()
+  const editedCaption = 'Rinse with cold water for ten seconds.'
+  await openApp(page, { isSignedIn: true, brands: [buildBrand()], cards: [card], messages: [] })
+  await openTab(page, 'Library')
+  await page.getByRole('button', { name: card.title }).first().click()
+  await page.getByRole('textbox', { name: 'Caption' }).fill(editedCaption)
+  await pressButton(page, 'Improve with AI')
+
+  await submitPrompt(page, 'Give it a stronger hook')
+
+  // The fake model changes the hook, and copies the other fields from its request.
+  await pressButton(page, new RegExp(`^${card.title}, from`))
+  await expect(page.getByRole('dialog').getByText(editedCaption)).toBeVisible()
 })
 
 test.describe('a chat with 10,000 messages', () => {

@@ -60,7 +60,7 @@ export function createDraftPrompt(draft: Draft, id: string, remainingCount: numb
 }
 
 function formatIdeasPrompt(theme: string): string {
-  if (theme === '') return 'Ideas for my next videos'
+  if (theme === '') return 'Give me ideas'
   return /\bideas\b/i.test(theme) ? theme : `Ideas: ${theme}`
 }
 

@@ -2,7 +2,7 @@ import type { VideoCard } from '@/domain/cards/card'
 
 import { getTopics, type Prompt } from './conversation'
 import { clampCardCount, type Draft } from './draft'
-import { MAX_CARDS_PER_REPLY, type ChatMessage, type Idea } from './message'
+import { MAX_CARDS_PER_REPLY, mayBeCharged, type ChatMessage, type Idea } from './message'
 
 export function collectPreviewIds(conversation: readonly ChatMessage[]): Set<string> {
   return new Set(conversation.flatMap((message) => message.cards.map(({ id }) => id)))
@@ -27,6 +27,17 @@ export function listFailedRequests(
     (message) =>
       message.status === 'failed' && getTopics(message).some(({ id }) => ideaIds.has(id)),
   )
+}
+
+/** A request that may have been charged can only be repeated whole, so its ideas are written together. */
+export function addLinkedIdeas(
+  ideas: readonly Idea[],
+  conversation: readonly ChatMessage[],
+): Idea[] {
+  const linkedIdeas = listFailedRequests(ideas, conversation)
+    .filter(mayBeCharged)
+    .flatMap(getTopics)
+  return [...linkedIdeas, ...ideas.filter((idea) => !linkedIdeas.some(({ id }) => id === idea.id))]
 }
 
 /** Creates the request for the first of `unwrittenIdeas`: up to three, within `remainingCount`. */

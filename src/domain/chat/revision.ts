@@ -45,7 +45,7 @@ export function findExceededLimit(card: CardContent): ExceededLimit | undefined 
 }
 
 export function getFieldText(card: CardContent, field: TextField): string {
-  if (field === 'steps') return card.steps.join('\n')
+  if (field === 'steps') return card.steps.map((step) => `• ${step}`).join('\n')
   return field === 'hashtags' ? card.hashtags.join(' ') : card[field].trim()
 }
 

@@ -218,7 +218,7 @@ describe('code step', () => {
   })
 
   it('restarts the countdown after a resend', async () => {
-    const { api } = await renderCodeStep()
+    await renderCodeStep()
     await advanceTime(30_000)
 
     await pressButton('Resend code')

@@ -51,7 +51,7 @@ function getHeading({ isLocked, task, starterPrompts }: EmptyChatProps): {
   if (isLocked) return { title: 'No messages yet' }
   switch (task?.type) {
     case 'ideas':
-      return { title: 'A month of ideas', hint: 'Get up to 12, then choose which to write.' }
+      return { title: 'A month of ideas', hint: 'Get up to 12, then pick the best.' }
     case 'revision':
       return { title: 'Let’s work on this card', hint: 'You see every change before it’s saved.' }
     case undefined:

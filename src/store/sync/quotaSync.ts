@@ -1,4 +1,4 @@
-import { getActivePlan, getProEndDate } from '@/domain/billing/entitlement'
+import { getProEndDate } from '@/domain/billing/entitlement'
 import { buildQuotaParams } from '@/services/api/requestBuilders'
 import { subscribeToForeground } from '@/services/lifecycle'
 import type { Services } from '@/services/services'

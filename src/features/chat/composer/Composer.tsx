@@ -2,31 +2,19 @@ import type { ReactElement, Ref } from 'react'
 import type { TextInput } from 'react-native'
 
 import { Banner } from '@/components/ui'
-import { CARD_LIMITS } from '@/domain/cards/card'
 import { hasPendingPrompt } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
-import { findExceededLimit, getCurrentText, type ExceededLimit } from '@/domain/chat/revision'
-import { formatNumber } from '@/domain/text'
+import { findExceededLimit, getCurrentText } from '@/domain/chat/revision'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useCardStore } from '@/store/state/cardStore'
 import { useDraftField } from '@/store/state/draftStore'
 
 import { OFFLINE_MESSAGE } from '../useSendFlow'
+import { CardLimitBanner } from './CardLimitBanner'
 import { DraftLabel } from './DraftLabel'
 import { PromptInput } from './PromptInput'
 import { PromptOptions } from './PromptOptions'
 import { QuickInstructions } from './QuickInstructions'
-
-const LIMIT_UNITS: Record<ExceededLimit['name'], string> = {
-  title: 'characters in a title',
-  hook: 'characters in a hook',
-  script: 'characters in a script',
-  caption: 'characters in a caption',
-  step: 'characters in a step',
-  hashtag: 'characters in a hashtag',
-  stepCount: 'steps',
-  hashtagCount: 'hashtags',
-}
 
 interface ComposerProps {
   inputRef: Ref<TextInput>
@@ -47,7 +35,9 @@ export function Composer({ inputRef, brandId, conversation, onSend }: ComposerPr
   return (
     <>
       {!isOnline && <Banner tone="warning" icon="wifi-off" message={OFFLINE_MESSAGE} />}
-      {exceededLimit && <Banner tone="warning" message={describeLimit(exceededLimit)} />}
+      {attachedCard && exceededLimit && (
+        <CardLimitBanner cardId={attachedCard.id} {...exceededLimit} />
+      )}
       <DraftLabel brandId={brandId} attachedCard={attachedCard} />
       {attachedCard && attachedCard.script.trim() !== '' && !exceededLimit && (
         <QuickInstructions brandId={brandId} />
@@ -62,9 +52,4 @@ export function Composer({ inputRef, brandId, conversation, onSend }: ComposerPr
       />
     </>
   )
-}
-
-function describeLimit({ name, count }: ExceededLimit): string {
-  const limit = `${formatNumber(CARD_LIMITS[name])} ${LIMIT_UNITS[name]}`
-  return `AI can work with up to ${limit}. This card has ${formatNumber(count)}, so shorten it first.`
 }

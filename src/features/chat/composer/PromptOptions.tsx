@@ -11,9 +11,9 @@ import { useCreateCard } from '@/hooks/useCreateCard'
 import { getCards, useCardStore } from '@/store/state/cardStore'
 import { prefillDraft, useDraftField } from '@/store/state/draftStore'
 
-import { attachCard } from '../revision/attachCard'
 import { ChipRow } from './ChipRow'
 import { OptionsSheet } from './OptionsSheet'
+import { attachCard } from '../revision/attachCard'
 
 interface PromptOptionsProps {
   brandId: string

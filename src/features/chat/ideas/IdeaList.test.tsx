@@ -162,6 +162,17 @@ describe('Write AI cards', () => {
     expect(getCards().size).toBe(3)
   })
 
+  it('counts every idea of a lost request when only one of them is ticked', async () => {
+    const { api } = await renderIdeas(4)
+    api.server.disconnectOnce('/generate')
+    await writeAllIdeas()
+    await pressButton('Clear')
+
+    await user.press(screen.getByRole('checkbox', { name: /^Idea 2/ }))
+
+    expect(screen.getByRole('button', { name: 'Write 3 AI cards' })).toBeOnTheScreen()
+  })
+
   it('stops at a reply without cards', async () => {
     const { api } = await renderIdeas(4)
     api.server.respondOnce('/generate', buildTopicsResponse([]))

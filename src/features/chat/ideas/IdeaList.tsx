@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
 import { hasPendingPrompt } from '@/domain/chat/conversation'
+import { addLinkedIdeas } from '@/domain/chat/ideaBatch'
 import type { ChatMessage, Idea } from '@/domain/chat/message'
 import { formatCount } from '@/domain/text'
 import { useCardStore } from '@/store/state/cardStore'
@@ -36,6 +37,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
   const [isConfirming, setIsConfirming] = useState(false)
 
   const selectedIdeas = unwrittenIdeas.filter((idea) => tickedIdeas.includes(idea))
+  const ideasToWrite = addLinkedIdeas(selectedIdeas, conversation)
   const ideasToSave = selectedIdeas.filter((idea) => !savedIdeas.includes(idea))
   const isAllSelected = selectedIdeas.length === unwrittenIdeas.length
 
@@ -55,7 +57,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
 
   function writeSelection(): void {
     setIsConfirming(false)
-    runAction((services) => startBatch(services, brandId, selectedIdeas))
+    runAction((services) => startBatch(services, brandId, ideasToWrite))
   }
 
   return (
@@ -99,7 +101,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
             label:
               selectedIdeas.length === 0
                 ? 'Write AI cards'
-                : `Write ${formatCount(selectedIdeas.length, 'AI card')}`,
+                : `Write ${formatCount(ideasToWrite.length, 'AI card')}`,
             disabled: selectedIdeas.length === 0 || hasPendingPrompt(conversation),
             onPress: () => setIsConfirming(true),
           }}
@@ -112,7 +114,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
       )}
       {isConfirming && (
         <WriteIdeasSheet
-          ideaCount={selectedIdeas.length}
+          ideaCount={ideasToWrite.length}
           onConfirm={writeSelection}
           onClose={() => setIsConfirming(false)}
         />

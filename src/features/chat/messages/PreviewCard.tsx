@@ -9,11 +9,11 @@ import { removeDirections } from '@/domain/script/directions'
 import { useCardStore } from '@/store/state/cardStore'
 import { spacing, useIsNarrowWindow } from '@/theme'
 
-import { ImproveButton } from '../revision/ImproveButton'
 import { ActionRow } from './ActionRow'
 import { PreviewSheet } from './PreviewSheet'
 import { SavedRow } from './SavedRow'
 import { saveToLibrary } from './saveToLibrary'
+import { ImproveButton } from '../revision/ImproveButton'
 
 interface PreviewCardProps {
   reply: ChatMessage

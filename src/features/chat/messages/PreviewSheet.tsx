@@ -9,8 +9,8 @@ import type { CardPreview, ChatMessage } from '@/domain/chat/message'
 import { useCardStore } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
-import { ImproveButton } from '../revision/ImproveButton'
 import { saveToLibrary } from './saveToLibrary'
+import { ImproveButton } from '../revision/ImproveButton'
 
 interface PreviewSheetProps {
   reply: ChatMessage

@@ -14,9 +14,9 @@ import { formatDuration } from '@/domain/dates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
 import { sizes, spacing } from '@/theme'
 
-import { PreviewSheet } from '../messages/PreviewSheet'
 import { DiffText } from './DiffText'
 import { RevisionActions } from './RevisionActions'
+import { PreviewSheet } from '../messages/PreviewSheet'
 
 interface RevisionCardProps {
   reply: ChatMessage
