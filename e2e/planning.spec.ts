@@ -2,6 +2,7 @@ import { buildScheduledCard } from '@test/factories'
 
 import { expect, openTab, test } from './support'
 import { createBacklog, openAppAtFixedTime, openPlanSheet, selectDay } from './support/planning'
+import { dragByTouch } from './support/touch'
 
 test('a swipe to the left on the grid shows the next month', async ({ page }) => {
   await openAppAtFixedTime(page)
@@ -17,9 +18,8 @@ test('a swipe to the left on the grid shows the next month', async ({ page }) =>
 test('dragging a card in the Plan sheet changes its posting date', async ({ page }) => {
   await openAppAtFixedTime(page, { cards: createBacklog(2), clips: [] })
   await openPlanSheet(page)
-  const handles = page.getByRole('button', { name: /^Reorder/ })
 
-  await handles.last().dragTo(handles.first(), { steps: 30 })
+  await dragByTouch(page.getByLabel('Reorder Why your colour fades'), { x: 0, y: 70 })
 
   await expect(page.getByRole('dialog')).toContainText('Box dye to balayagePost Mon 11 Jan')
 })

@@ -6,7 +6,7 @@ import { CardHeader, formatCardSummary } from '@/components/cards'
 import { Badge, Text, type IconName } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { formatNumber } from '@/domain/text'
-import { spacing, useIsLargeText } from '@/theme'
+import { spacing, useIsLargeText, useIsNarrowWindow } from '@/theme'
 
 import { CoverActions, type CoverActionsProps } from './CoverActions'
 
@@ -31,6 +31,7 @@ export function CardCover({
 }: CardCoverContent & CoverActionsProps): ReactElement {
   const navigation = useNavigation()
   const isLargeText = useIsLargeText()
+  const hookLineCount = useIsNarrowWindow() ? 2 : 3
   const badgeLabel = `${badgeTitle} · ${badgeDetail}`
   const title = getCardTitle(card)
   const hook = card.hook.trim()
@@ -75,7 +76,7 @@ export function CardCover({
         <Badge tone="translucent" icon={badgeIcon} label={isLargeText ? badgeDetail : badgeLabel} />
       }
       hook={hook || title}
-      hookLineCount={3}
+      hookLineCount={hookLineCount}
       summary={summary}
       pressLabel={`${badgeLabel}, ${title}`}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
