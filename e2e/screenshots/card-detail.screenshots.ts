@@ -74,7 +74,8 @@ captureScreen('card-detail-status', async (page) => {
 
 captureScreen('card-detail-brand', async (page) => {
   await openCard(page, SAMPLE_TITLE)
-  await pressButton(page, /^Brand,/)
+  await pressButton(page, 'More')
+  await pressButton(page, 'Move to another brand')
 })
 
 captureScreen('card-detail-menu', async (page) => {

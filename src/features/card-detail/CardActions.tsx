@@ -3,13 +3,22 @@ import { useState, type ReactElement } from 'react'
 import { Keyboard } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
-import { ActionSheet, ConfirmSheet, IconButton, showToast, triggerHaptic } from '@/components/ui'
+import {
+  ActionSheet,
+  ConfirmSheet,
+  IconButton,
+  OptionSheet,
+  showToast,
+  triggerHaptic,
+  type ButtonAction,
+} from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { toggleFavourite } from '@/domain/cards/editing'
 import { ExportSheet } from '@/features/export'
+import { useBrands } from '@/hooks/useBrands'
 import { useDeleteCards } from '@/hooks/useDeleteCards'
 import { useOncePerFocus } from '@/hooks/useOncePerFocus'
-import { duplicateCard, updateCard } from '@/store/state/cardStore'
+import { duplicateCard, setCardFields, updateCard } from '@/store/state/cardStore'
 
 import { useCardField, useSheetCard } from './CardContext'
 
@@ -17,9 +26,10 @@ import { useCardField, useSheetCard } from './CardContext'
 export function CardActions(): ReactElement {
   const id = useCardField('id')
   const favourite = useCardField('favourite')
+  const brands = useBrands()
   const navigation = useNavigation()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
-  const [visibleSheet, setVisibleSheet] = useState<'export' | 'menu' | null>(null)
+  const [visibleSheet, setVisibleSheet] = useState<'export' | 'menu' | 'brand' | null>(null)
   const card = useSheetCard(visibleSheet !== null)
   const runOnce = useOncePerFocus()
   const { requestDeletion, confirmation } = useDeleteCards(() => runOnce(navigation.goBack))
@@ -36,6 +46,12 @@ export function CardActions(): ReactElement {
   function openDuplicate(original: VideoCard): void {
     navigation.navigate('CardDetail', { cardId: duplicateCard(original).id })
     showToast({ tone: 'success', message: 'Card duplicated' })
+  }
+
+  const moveAction: ButtonAction = {
+    label: 'Move to another brand',
+    icon: 'briefcase',
+    onPress: () => setVisibleSheet('brand'),
   }
 
   return (
@@ -59,6 +75,7 @@ export function CardActions(): ReactElement {
           title={getCardTitle(card)}
           actions={[
             { label: 'Duplicate', icon: 'copy', onPress: () => runOnce(() => openDuplicate(card)) },
+            ...(brands.length > 1 ? [moveAction] : []),
             {
               label: 'Delete',
               icon: 'trash-2',
@@ -66,6 +83,15 @@ export function CardActions(): ReactElement {
               onPress: () => requestDeletion([id]),
             },
           ]}
+          onClose={closeSheet}
+        />
+      )}
+      {card && visibleSheet === 'brand' && (
+        <OptionSheet
+          title={moveAction.label}
+          options={brands.map((brand) => ({ value: brand.id, label: brand.name }))}
+          value={card.brandId}
+          onChange={(brandId) => setCardFields(id, { brandId })}
           onClose={closeSheet}
         />
       )}

@@ -120,7 +120,8 @@ describe('actions', () => {
     const bakery = buildSecondBrand()
     await renderCard({}, { brands: [buildBrand(), bakery] })
 
-    await pressButton('Brand, Studio Luna')
+    await pressButton('More')
+    await pressButton('Move to another brand')
     await pressRadio(bakery.name)
 
     expect(getCards().get(CARD_ID)?.brandId).toBe(bakery.id)

@@ -5,12 +5,12 @@ import { useAnimatedRef } from 'react-native-reanimated'
 
 import { Screen, ScreenScrollView, StackHeader } from '@/components/layout'
 import { getCardTitle } from '@/domain/cards/card'
+import { useBrandStore } from '@/store/state/brandStore'
 import { spacing } from '@/theme'
 
 import { ActionBar } from './ActionBar'
-import { BrandPicker } from './BrandPicker'
 import { CardActions } from './CardActions'
-import { useCardSelector } from './CardContext'
+import { useCardField, useCardSelector } from './CardContext'
 import { CoverEditor } from './CoverEditor'
 import { FilmSection } from './FilmSection'
 import { NotesSection } from './NotesSection'
@@ -27,7 +27,11 @@ const TITLE_SCROLL_OFFSET = 44
 export function CardEditor({ isNew }: { isNew: boolean }): ReactElement {
   const scrollViewRef = useAnimatedRef<KeyboardAwareScrollViewRef>()
   const [isScrolled, setIsScrolled] = useState(false)
-  const headerTitle = useCardSelector((card) => (isScrolled ? getCardTitle(card) : undefined))
+  const brandId = useCardField('brandId')
+  const brandName = useBrandStore((brands) =>
+    brands.size > 1 ? brands.get(brandId)?.name : undefined,
+  )
+  const headerTitle = useCardSelector((card) => (isScrolled ? getCardTitle(card) : brandName))
 
   return (
     <Screen>
@@ -45,7 +49,6 @@ export function CardEditor({ isNew }: { isNew: boolean }): ReactElement {
         <FilmSection scrollViewRef={scrollViewRef} />
         <PostSection />
         <NotesSection />
-        <BrandPicker />
       </ScreenScrollView>
       <ActionBar />
     </Screen>

@@ -43,6 +43,7 @@ describe('hashtags', () => {
   it('removes a hashtag', async () => {
     await renderCard({ hashtags: ['#hair', '#bob'] })
 
+    await pressButton(/^Edit hashtags/)
     await pressButton('Remove #hair')
 
     expect(getCards().get(CARD_ID)?.hashtags).toEqual(['#bob'])
@@ -51,6 +52,7 @@ describe('hashtags', () => {
   it('restores a removed hashtag on Undo while another is being typed', async () => {
     await renderCard({ hashtags: ['#hair', '#bob'] })
     await changeText('Add hashtags', 'cu')
+    await pressButton(/^Edit hashtags/)
     await pressButton('Remove #hair')
 
     await pressButton('Undo')

@@ -8,10 +8,11 @@ import { addHashtags } from '@/domain/cards/hashtags'
 import { formatCount } from '@/domain/text'
 import { setCardFields } from '@/store/state/cardStore'
 import { runUndoable } from '@/store/state/undoStore'
-import { sizes, spacing } from '@/theme'
+import { spacing } from '@/theme'
 
 import { useCardField } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { HashtagChips } from './HashtagChips'
 
 const REJECTION_MESSAGES = {
   tooMany: `A card holds up to ${CARD_LIMITS.hashtagCount}.`,
@@ -32,6 +33,7 @@ export function HashtagField(): ReactElement {
   const cardId = useCardField('id')
   const hashtags = useCardField('hashtags')
   const [{ text, typedHashtags }, setDraft] = useState<Draft>({ text: '', typedHashtags: [] })
+  const [isEditing, setIsEditing] = useState(false)
   const chips = hashtags.filter((hashtag) => !typedHashtags.includes(hashtag))
   const { rejected } = addHashtags(chips, text)
 
@@ -58,22 +60,18 @@ export function HashtagField(): ReactElement {
 
   return (
     <>
-      {chips.length > 0 && (
-        <View style={styles.chips}>
-          {chips.map((hashtag, index) => (
-            <Touchable
-              key={index}
-              aria-label={`Remove ${hashtag}`}
-              onPress={() => removeChip(hashtag)}
-              style={styles.chip}
-            >
-              <Text variant="subheadStrong" color="accent" numberOfLines={1} style={styles.label}>
-                {hashtag}
-              </Text>
-              <Text color="textSecondary">×</Text>
-            </Touchable>
-          ))}
-        </View>
+      {chips.length > 0 && isEditing && <HashtagChips hashtags={chips} onRemove={removeChip} />}
+      {chips.length > 0 && !isEditing && (
+        <Touchable
+          aria-label={`Edit hashtags, ${chips.join(' ')}`}
+          pressedScale={0.98}
+          onPress={() => setIsEditing(true)}
+          style={styles.summary}
+        >
+          <Text variant="subheadStrong" color="accent">
+            {chips.join(' ')}
+          </Text>
+        </Touchable>
       )}
       <CardTextInput
         aria-label="Add hashtags"
@@ -85,6 +83,7 @@ export function HashtagField(): ReactElement {
         enterKeyHint="done"
         onChangeText={(nextText) => saveDraft(chips, nextText)}
         onSubmitEditing={handleSubmit}
+        onFocus={() => setIsEditing(true)}
         onBlur={convertTextToChips}
         style={[styles.input, chips.length > 0 && styles.inputBelowChips]}
       />
@@ -100,22 +99,7 @@ export function HashtagField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-  },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    minWidth: sizes.touchTarget,
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-  },
-  label: { flexShrink: 1 },
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   input: { padding: spacing.lg },
   inputBelowChips: { paddingTop: spacing.sm },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

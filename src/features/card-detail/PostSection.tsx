@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { ListGroup } from '@/components/ui'
+import { Divider, Surface } from '@/components/ui'
 import { setCardFields } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
@@ -16,11 +16,12 @@ import { PostingSheet } from './PostingSheet'
 export function PostSection(): ReactElement {
   return (
     <EditorSection title="Post">
-      <ListGroup>
+      <Surface padding={0}>
         <PostingDateItem />
+        <Divider />
         <CaptionField />
         <HashtagField />
-      </ListGroup>
+      </Surface>
       <PostingSheet />
     </EditorSection>
   )
@@ -45,5 +46,5 @@ function CaptionField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  caption: { minHeight: 80, padding: spacing.lg, lineHeight: 24 },
+  caption: { padding: spacing.lg, paddingBottom: spacing.xs, lineHeight: 24 },
 })

@@ -44,7 +44,16 @@ export function ScriptField(): ReactElement {
       {isHighlighted && (
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.highlight]}>
           <Text textBreakStrategy="simple" style={styles.text}>
-            <HighlightedScript script={script} />
+            {/* Native spans inherit the type of their parent, so lines wrap as in the input. */}
+            {splitMarks(script).map(({ text, kind }, index) =>
+              kind === 'speech' ? (
+                text
+              ) : (
+                <NativeText key={index} style={{ color: colors[MARK_COLORS[kind]] }}>
+                  {text}
+                </NativeText>
+              ),
+            )}
           </Text>
         </View>
       )}
@@ -53,17 +62,6 @@ export function ScriptField(): ReactElement {
       )}
     </>
   )
-}
-
-/** Native `Text` spans inherit the type of their parent, so the lines wrap as in the input. */
-function HighlightedScript({ script }: { script: string }): ReactElement[] {
-  const { colors } = useTheme()
-
-  return splitMarks(script).map(({ text, kind }, index) => (
-    <NativeText key={index} style={{ color: colors[MARK_COLORS[kind]] }}>
-      {text}
-    </NativeText>
-  ))
 }
 
 const styles = StyleSheet.create({

@@ -217,7 +217,7 @@ describe('New card', () => {
 
     await pressButton('New card')
 
-    expect(screen.getByRole('button', { name: 'Brand, Corner Bakery' })).toBeOnTheScreen()
+    expect(screen.getByRole('heading', { name: 'Corner Bakery' })).toBeOnTheScreen()
   })
 
   it('creates one card on a double tap', async () => {
