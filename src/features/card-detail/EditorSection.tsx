@@ -22,12 +22,10 @@ export function EditorSection({
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          {detail}
-        </View>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {detail && <View style={styles.detail}>{detail}</View>}
         {action}
       </View>
       {children}
@@ -42,15 +40,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: sizes.touchTarget,
-  },
-  titles: {
-    flexDirection: 'row',
-    flexShrink: 1,
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
     columnGap: spacing.sm,
-    paddingHorizontal: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.xs,
   },
+  // The padding aligns the baseline with that of the title.
+  detail: { flexGrow: 1, flexShrink: 1, paddingTop: 5 },
 })

@@ -10,28 +10,22 @@ import { CardTextInput } from './CardTextInput'
 import { EditorSection } from './EditorSection'
 
 export function NotesSection(): ReactElement {
-  return (
-    <EditorSection title="Notes">
-      <Surface padding={0}>
-        <NotesField />
-      </Surface>
-    </EditorSection>
-  )
-}
-
-function NotesField(): ReactElement {
   const cardId = useCardField('id')
   const notes = useCardField('notes')
 
   return (
-    <CardTextInput
-      aria-label="Notes"
-      placeholder="Music, on-screen text, props. Notes aren’t spoken or posted."
-      value={notes}
-      variant="subhead"
-      onChangeText={(text) => updateCard(cardId, (card) => ({ ...card, notes: text }))}
-      style={styles.notes}
-    />
+    <EditorSection title="Notes">
+      <Surface padding={0}>
+        <CardTextInput
+          aria-label="Notes"
+          placeholder="Music, on-screen text, props. Notes aren’t spoken or posted."
+          value={notes}
+          variant="subhead"
+          onChangeText={(text) => updateCard(cardId, (card) => ({ ...card, notes: text }))}
+          style={styles.notes}
+        />
+      </Surface>
+    </EditorSection>
   )
 }
 
