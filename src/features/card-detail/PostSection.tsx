@@ -2,6 +2,8 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Divider, Surface } from '@/components/ui'
+import { CARD_LIMITS } from '@/domain/cards/card'
+import { countCharacters } from '@/domain/text'
 import { setCardFields } from '@/store/state/cardStore'
 import { spacing } from '@/theme'
 
@@ -30,6 +32,7 @@ export function PostSection(): ReactElement {
 function CaptionField(): ReactElement {
   const cardId = useCardField('id')
   const caption = useCardField('caption')
+  const length = countCharacters(caption)
 
   return (
     <>
@@ -40,7 +43,7 @@ function CaptionField(): ReactElement {
         onChangeText={(text) => setCardFields(cardId, { caption: text })}
         style={styles.caption}
       />
-      <LengthWarning field="caption" />
+      {length > CARD_LIMITS.caption && <LengthWarning count={length} limit={CARD_LIMITS.caption} />}
     </>
   )
 }

@@ -7,11 +7,13 @@ import { CARD_LIMITS } from '@/domain/cards/card'
 import { setScript } from '@/domain/cards/status'
 import { findStructuredPaste } from '@/domain/import/pasteIntoCard'
 import { splitMarks } from '@/domain/script/blanks'
+import { countCharacters } from '@/domain/text'
 import { updateCard } from '@/store/state/cardStore'
 import { setOpacity, spacing, useTheme } from '@/theme'
 
 import { useCardField } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { LengthWarning } from './LengthWarning'
 import { PasteOffer } from './PasteOffer'
 
 /** The script's input. While it is not focused, a highlighted copy is drawn over it. */
@@ -21,8 +23,10 @@ export function ScriptField(): ReactElement {
   const script = useCardField('script')
   const [isFocused, setIsFocused] = useState(false)
   const [pastedText, setPastedText] = useState<string | null>(null)
+  const length = countCharacters(script)
+  const isLong = length > CARD_LIMITS.script
   // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
-  const isHighlighted = !isFocused && script.length <= CARD_LIMITS.script
+  const isHighlighted = !isFocused && !isLong
 
   function changeScript(text: string): void {
     updateCard(cardId, (card) => setScript(card, text))
@@ -60,6 +64,7 @@ export function ScriptField(): ReactElement {
       {pastedText !== null && script.includes(pastedText) && (
         <PasteOffer pastedText={pastedText} onDismiss={() => setPastedText(null)} />
       )}
+      {isLong && <LengthWarning count={length} limit={CARD_LIMITS.script} />}
     </>
   )
 }

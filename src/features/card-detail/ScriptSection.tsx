@@ -17,7 +17,6 @@ import { spacing } from '@/theme'
 
 import { CardContext, useCardField, useCardSelector } from './CardContext'
 import { EditorSection } from './EditorSection'
-import { LengthWarning } from './LengthWarning'
 import { ScriptField } from './ScriptField'
 
 export function ScriptSection(): ReactElement {
@@ -37,7 +36,6 @@ export function ScriptSection(): ReactElement {
       <Surface padding={0}>
         <ScriptField />
         <WordCount />
-        <LengthWarning field="script" />
       </Surface>
     </EditorSection>
   )
