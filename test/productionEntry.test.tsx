@@ -23,6 +23,7 @@ function registerNativeModules() {
     },
     // jest-expo defines this module, which only Expo Go has.
     ExpoGo: false,
+    ExpoIntentLauncher: {},
     ExpoMediaLibraryNext: {
       Album: class {},
       Asset: class {},
@@ -30,6 +31,8 @@ function registerNativeModules() {
       getPermissionsAsync,
     },
     ExpoNetwork: { getNetworkStateAsync: async () => ({ isConnected: true }) },
+    ExpoNotificationChannelGroupManager: {},
+    ExpoNotificationChannelManager: {},
     ExpoNotificationPermissionsModule: { getPermissionsAsync },
     ExpoNotificationScheduler: { getAllScheduledNotificationsAsync: async () => [] },
     ExpoNotificationsEmitter: {
@@ -38,6 +41,7 @@ function registerNativeModules() {
       removeListeners: jest.fn(),
     },
     ExpoSpeechRecognition: {},
+    ExpoTopicSubscriptionModule: {},
     ExpoUI: {},
     ExpoVideo: { VideoPlayer: class {} },
     ExpoWidgets: {
@@ -46,13 +50,22 @@ function registerNativeModules() {
       },
     },
   })
-  NativeModules.AndroidWidget = { getWidgetInfo: async () => [] }
+  Object.assign(NativeModules, {
+    AndroidWidget: { getWidgetInfo: async () => [] },
+    RNCDatePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    RNCTimePicker: {},
+  })
 }
+
+registerNativeModules()
+// Transforming the screens can take longer than a test's timeout.
+jest.requireActual('@/App')
 
 describe('index.ts', () => {
   // The device services report errors to the console, which fails the test.
   it('starts the app on the device services and reaches Onboarding', async () => {
-    registerNativeModules()
     const registerComponent = jest.spyOn(AppRegistry, 'registerComponent')
     jest.requireActual('../index')
     const [, getRootComponent] = registerComponent.mock.lastCall
