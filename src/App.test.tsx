@@ -6,7 +6,7 @@ import { useBrandStore } from '@/store/state/brandStore'
 import { putRecords } from '@/store/state/records'
 import { buildBrand, buildCard } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import { advanceTime, launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
+import { launchApp, navigateTo, pressButton, renderApp } from '@test/renderApp'
 
 async function renderWithFailedRead() {
   const services = createFakeServices()
