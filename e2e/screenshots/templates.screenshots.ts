@@ -30,6 +30,13 @@ captureScreen('templates-pro', (page) =>
   openGallery(page, { brands: [buildBrand({ sector: 'other' })], entitlement: PRO_ENTITLEMENT }),
 )
 
+captureScreen('templates-on-home', async (page) => {
+  await openApp(page, { cards: [], clips: [] })
+  await page
+    .getByRole('heading', { name: 'Start from a template' })
+    .evaluate((heading) => heading.scrollIntoView())
+})
+
 captureScreen('templates-outline', async (page) => {
   await openGallery(page)
   await openFreeTemplate(page)

@@ -62,6 +62,10 @@ describe('every template', () => {
     }
   })
 
+  it('has an example hook without blanks', () => {
+    for (const { exampleHook } of TEMPLATES) expect(exampleHook).toMatch(/^[^[{]+$/)
+  })
+
   it('has a prompt without blanks', () => {
     for (const { promptSeed } of TEMPLATES) expect(promptSeed).not.toMatch(/[[{]/)
   })

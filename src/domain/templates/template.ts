@@ -9,6 +9,8 @@ export interface Template {
   sector: Sector
   name: string
   description: string
+  /** A hook without blanks, short enough for a tile. */
+  exampleHook: string
   icon: keyof typeof Feather.glyphMap
   proOnly: boolean
   /** Pre-fills the chat. It is complete, so the user can send it unchanged. */

@@ -31,6 +31,16 @@ describe('sectors', () => {
   })
 })
 
+describe('a tile', () => {
+  it('shows an example hook, also when it is locked', async () => {
+    await renderGallery()
+
+    expect(screen.getByRole('button', { name: /^Three mistakes, Pro/ })).toHaveTextContent(
+      /ruining your curls/,
+    )
+  })
+})
+
 describe('access', () => {
   it('marks one template as free and five as Pro for a free user', async () => {
     await renderGallery()

@@ -6,6 +6,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'One question',
     description: 'Coach the viewer in thirty seconds.',
+    exampleHook: 'If you keep putting it off, ask yourself this.',
     icon: 'help-circle',
     proOnly: false,
     promptSeed:
@@ -33,6 +34,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'The turning point',
     description: 'A client story that viewers recognise.',
+    exampleHook: '“I’m just not a leader”, they told me on day one.',
     icon: 'trending-up',
     proOnly: true,
     promptSeed:
@@ -62,6 +64,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'Advice to ignore',
     description: 'Take a stand on a popular myth.',
+    exampleHook: '“Follow your passion” is keeping you stuck.',
     icon: 'x-circle',
     proOnly: true,
     promptSeed:
@@ -90,6 +93,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'Say this instead',
     description: 'Exact words for a hard conversation.',
+    exampleHook: 'Next time someone talks over you, say this.',
     icon: 'message-circle',
     proOnly: true,
     promptSeed:
@@ -119,6 +123,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'Pen and paper',
     description: 'A two-minute exercise from your sessions.',
+    exampleHook: 'Feeling stuck? Get a pen. This takes two minutes.',
     icon: 'edit-3',
     proOnly: true,
     promptSeed:
@@ -148,6 +153,7 @@ export const COACH_TEMPLATES: readonly Template[] = [
     sector: 'coach',
     name: 'The first session',
     description: 'Take the nerves out of booking a call.',
+    exampleHook: 'Here’s what happens on a first call with me.',
     icon: 'calendar',
     proOnly: true,
     promptSeed:

@@ -6,6 +6,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'Fix your form',
     description: 'One fault, one cue, a better rep.',
+    exampleHook: 'If you feel squats in your lower back, watch this.',
     icon: 'check-circle',
     proOnly: false,
     promptSeed:
@@ -35,6 +36,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'Just ten minutes',
     description: 'A workout to save and follow.',
+    exampleHook: 'Ten minutes, three moves, and only a kitchen chair.',
     icon: 'watch',
     proOnly: true,
     promptSeed:
@@ -66,6 +68,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'Three levels',
     description: 'One move, from beginner to strong.',
+    exampleHook: 'Can’t do a single press-up yet? Start here.',
     icon: 'bar-chart',
     proOnly: true,
     promptSeed:
@@ -95,6 +98,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'A member’s win',
     description: 'Progress that isn’t about the scales.',
+    exampleHook: 'Six months ago, this pull-up was impossible.',
     icon: 'award',
     proOnly: true,
     promptSeed:
@@ -125,6 +129,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'Myth check',
     description: 'Swap a gym myth for what works.',
+    exampleHook: 'You don’t need to train every day to get strong.',
     icon: 'x-circle',
     proOnly: true,
     promptSeed:
@@ -153,6 +158,7 @@ export const FITNESS_TEMPLATES: readonly Template[] = [
     sector: 'fitness',
     name: 'Your first class',
     description: 'Get a beginner through the door.',
+    exampleHook: 'Nervous about your first class? Walk in with me.',
     icon: 'log-in',
     proOnly: true,
     promptSeed:

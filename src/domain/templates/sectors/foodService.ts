@@ -6,6 +6,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'Signature dish',
     description: 'From the first cut to the first bite.',
+    exampleHook: 'We make 200 of these buns a day. Here’s why.',
     icon: 'award',
     proOnly: false,
     promptSeed:
@@ -35,6 +36,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'Today’s special',
     description: 'Sell out a dish before service ends.',
+    exampleHook: 'There are only twelve of these pies today.',
     icon: 'clock',
     proOnly: true,
     promptSeed:
@@ -61,6 +63,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'Morning prep',
     description: 'The hours of work behind one order.',
+    exampleHook: 'Gone in five minutes. We started it at 4 a.m.',
     icon: 'sunrise',
     proOnly: true,
     promptSeed:
@@ -90,6 +93,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'What to order',
     description: 'A first visit, chosen by your staff.',
+    exampleHook: 'First time eating here? Order exactly this.',
     icon: 'clipboard',
     proOnly: true,
     promptSeed:
@@ -119,6 +123,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'Kitchen secret',
     description: 'One chef’s trick to try at home.',
+    exampleHook: 'This is why your pasta never tastes like ours.',
     icon: 'key',
     proOnly: true,
     promptSeed:
@@ -148,6 +153,7 @@ export const FOOD_SERVICE_TEMPLATES: readonly Template[] = [
     sector: 'food_service',
     name: 'Meet the supplier',
     description: 'Follow one ingredient to the plate.',
+    exampleHook: 'This egg travelled two miles to reach your plate.',
     icon: 'truck',
     proOnly: true,
     promptSeed:

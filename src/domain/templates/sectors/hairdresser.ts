@@ -6,6 +6,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Before and after',
     description: 'Show the result, then how you got there.',
+    exampleHook: 'Four hours ago, this was six years of box dye.',
     icon: 'repeat',
     proOnly: false,
     promptSeed:
@@ -35,6 +36,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Chair question',
     description: 'Answer what clients ask you every week.',
+    exampleHook: '“Will a fringe suit me?” I hear it every week.',
     icon: 'help-circle',
     proOnly: true,
     promptSeed:
@@ -63,6 +65,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Three mistakes',
     description: 'What clients get wrong at home.',
+    exampleHook: 'Three everyday habits that are ruining your curls.',
     icon: 'list',
     proOnly: true,
     promptSeed:
@@ -91,6 +94,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Before we open',
     description: 'The salon that clients never see.',
+    exampleHook: 'This is the salon at seven, before anyone sees it.',
     icon: 'eye',
     proOnly: true,
     promptSeed:
@@ -119,6 +123,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'One-minute style',
     description: 'A look anyone can copy tonight.',
+    exampleHook: 'A French twist in one minute, with just a claw clip.',
     icon: 'zap',
     proOnly: true,
     promptSeed:
@@ -149,6 +154,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Fill a free slot',
     description: 'Turn a cancellation into a booking.',
+    exampleHook: 'Someone just cancelled. Who wants Friday?',
     icon: 'tag',
     proOnly: true,
     promptSeed:

@@ -6,6 +6,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'Say hello',
     description: 'Who you help, and why you started.',
+    exampleHook: 'If you dread your tax return, you’re why I do this.',
     icon: 'smile',
     proOnly: false,
     promptSeed:
@@ -34,6 +35,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'The top question',
     description: 'Answer it once, for everyone.',
+    exampleHook: '“How long does it take?” Here’s the straight answer.',
     icon: 'help-circle',
     proOnly: true,
     promptSeed:
@@ -62,6 +64,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'Start to finish',
     description: 'Hours of work in thirty seconds.',
+    exampleHook: 'Fourteen hours of work, in thirty seconds.',
     icon: 'fast-forward',
     proOnly: true,
     promptSeed:
@@ -93,6 +96,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'What it costs',
     description: 'Explain your price with confidence.',
+    exampleHook: 'Why does one mug cost £30? Let’s add it up.',
     icon: 'pie-chart',
     proOnly: true,
     promptSeed:
@@ -121,6 +125,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'The hard lesson',
     description: 'Own a mistake and earn trust.',
+    exampleHook: 'This one mistake cost me my biggest client.',
     icon: 'book-open',
     proOnly: true,
     promptSeed:
@@ -148,6 +153,7 @@ export const OTHER_TEMPLATES: readonly Template[] = [
     sector: 'other',
     name: 'The big reveal',
     description: 'Launch something with one clear next step.',
+    exampleHook: 'You kept asking for classes. They’re nearly here.',
     icon: 'radio',
     proOnly: true,
     promptSeed:

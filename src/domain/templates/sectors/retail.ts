@@ -6,6 +6,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'Just arrived',
     description: 'Unbox new stock with your customers.',
+    exampleHook: 'I’ve waited three months to open this box.',
     icon: 'package',
     proOnly: false,
     promptSeed:
@@ -35,6 +36,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'Three ways',
     description: 'One product, worn or used three ways.',
+    exampleHook: 'One scarf, three ways. Nobody thinks of the third.',
     icon: 'shuffle',
     proOnly: true,
     promptSeed:
@@ -63,6 +65,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'Gift guide',
     description: 'Three ideas for a tricky person.',
+    exampleHook: 'Three gifts for the dad who wants nothing.',
     icon: 'gift',
     proOnly: true,
     promptSeed:
@@ -92,6 +95,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'Pack an order',
     description: 'The care that goes into every parcel.',
+    exampleHook: 'Someone in Leeds has excellent taste.',
     icon: 'box',
     proOnly: true,
     promptSeed:
@@ -120,6 +124,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'This or that',
     description: 'Help shoppers choose between two.',
+    exampleHook: '£20 or £60: is the dearer pan really worth it?',
     icon: 'columns',
     proOnly: true,
     promptSeed:
@@ -149,6 +154,7 @@ export const RETAIL_TEMPLATES: readonly Template[] = [
     sector: 'retail',
     name: 'Back in stock',
     description: 'Let a customer’s review do the selling.',
+    exampleHook: 'It sold out in one weekend. Now it’s back.',
     icon: 'refresh-cw',
     proOnly: true,
     promptSeed:
