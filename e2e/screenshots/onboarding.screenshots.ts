@@ -14,13 +14,13 @@ captureScreen('onboarding-1-ideas', async (page) => {
 
 captureScreen('onboarding-2-planning', async (page) => {
   await page.goto('/')
-  await continueToPanel(page, /Give every idea/)
+  await continueToPanel(page, /Shoot once/)
 })
 
-captureScreen('onboarding-3-teleprompter', async (page) => {
+captureScreen('onboarding-3-filming', async (page) => {
   await page.goto('/')
-  await continueToPanel(page, /Give every idea/)
-  await continueToPanel(page, /Say it right/)
+  await continueToPanel(page, /Shoot once/)
+  await continueToPanel(page, /Film it one/)
 })
 
 captureScreen('onboarding-4-create-brand', async (page) => {

@@ -1,25 +1,20 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Gradient, Icon, type IconName } from '@/components/ui'
 import { coverGradients, useTheme } from '@/theme'
-
-const MAX_ICON_SIZE = 36
 
 interface CoverFanProps {
   /** The icons of the left, middle and right cover. */
   icons?: readonly [IconName, IconName, IconName]
   /** The width of one cover; the fan is about 2.4 times as wide. */
   coverWidth?: number
-  /** The content of the middle cover, instead of its icon. */
-  children?: ReactNode
 }
 
 /** Three fanned covers: the illustration of empty states. */
 export function CoverFan({
   icons = ['repeat', 'play', 'eye'],
   coverWidth = 78,
-  children,
 }: CoverFanProps): ReactElement {
   const { shadows } = useTheme()
   const [leftIcon, middleIcon, rightIcon] = icons
@@ -28,7 +23,7 @@ export function CoverFan({
     height: (coverWidth * 16) / 9,
     borderRadius: 6 + coverWidth / 8,
   }
-  const iconSize = Math.min(MAX_ICON_SIZE, coverWidth * 0.3)
+  const iconSize = coverWidth * 0.3
 
   function renderSideCover(icon: IconName, direction: -1 | 1): ReactElement {
     const transform = [
@@ -55,7 +50,7 @@ export function CoverFan({
       {renderSideCover(rightIcon, 1)}
       <View style={[coverStyle, { boxShadow: shadows.floating }]}>
         <Gradient colors={coverGradients.rose} style={[styles.cover, coverStyle]}>
-          {children ?? <Icon name={middleIcon} size={iconSize} color="onFill" />}
+          <Icon name={middleIcon} size={iconSize} color="onFill" />
         </Gradient>
       </View>
     </View>

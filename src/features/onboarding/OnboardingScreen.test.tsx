@@ -38,7 +38,7 @@ describe('OnboardingScreen', () => {
 
     swipeToPage(1)
 
-    expect(screen.getByRole('heading')).toHaveTextContent('Give every idea a day to shoot')
+    expect(screen.getByRole('heading')).toHaveTextContent('Shoot once, post all month')
   })
 
   it('is not shown after Skip and a restart', async () => {

@@ -14,30 +14,30 @@ import { RestoreBackupButton } from '@/features/backup'
 import { updatePreferences } from '@/store/state/preferencesStore'
 import { spacing } from '@/theme'
 
+import { FilmingIllustration } from './FilmingIllustration'
 import { IdeasIllustration } from './IdeasIllustration'
 import { OnboardingPanel, type PanelContent } from './OnboardingPanel'
 import { PageIndicator } from './PageIndicator'
 import { PlanningIllustration } from './PlanningIllustration'
-import { TeleprompterIllustration } from './TeleprompterIllustration'
 
 const PANELS: PanelContent[] = [
   {
     title: 'Never wonder\nwhat to film',
     message:
-      'Say what you want people to know. Get the hook, the shots, the script and the caption, in your own voice.',
+      'Get a month of ideas and have the best written in your voice. Or paste a script you already have.',
     illustration: <IdeasIllustration />,
   },
   {
-    title: 'Give every idea\na day to shoot',
+    title: 'Shoot once,\npost all month',
     message:
-      'Keep your ideas in one library, put the best in the calendar and get a reminder when it’s time to film.',
+      'Pick one day to film and the days you post. Every video gets its date, and you get a reminder.',
     illustration: <PlanningIllustration />,
   },
   {
-    title: 'Say it right\nin one take',
+    title: 'Film it one\nstep at a time',
     message:
-      'Read from the teleprompter and tick off each shot as you go. Your cards stay on this phone and work offline.',
-    illustration: <TeleprompterIllustration />,
+      'The teleprompter follows your voice and waits when you do. Your cards stay on this phone and work offline.',
+    illustration: <FilmingIllustration />,
   },
 ]
 

@@ -1,84 +1,83 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Gradient, Icon, IconTile, Surface, type IconName } from '@/components/ui'
-import { coverGradients, radii, spacing, useTheme, type CoverName } from '@/theme'
+import { IllustrationText } from '@/components/illustrations'
+import { Gradient, Icon, Surface } from '@/components/ui'
+import { coverGradients, radii, spacing, type CoverName } from '@/theme'
 
-import { IllustrationText } from './IllustrationText'
+import { Callout } from './Callout'
 
-const DAYS: { initial: string; shoot?: { cover: CoverName; icon: IconName } }[] = [
-  { initial: 'M', shoot: { cover: 'teal', icon: 'check' } },
-  { initial: 'T' },
-  { initial: 'W', shoot: { cover: 'rose', icon: 'play-filled' } },
-  { initial: 'T' },
-  { initial: 'F', shoot: { cover: 'violet', icon: 'clock' } },
-]
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S']
+const MONDAYS = [1, 8, 15, 22]
+const SHOOT_DAY = 1
+const COVERS_BY_DAY: Record<number, CoverName> = {
+  [SHOOT_DAY]: 'blue',
+  3: 'rose',
+  5: 'teal',
+  7: 'orange',
+  10: 'violet',
+  12: 'orange',
+  14: 'green',
+  17: 'teal',
+  19: 'rose',
+  21: 'violet',
+  24: 'orange',
+  26: 'green',
+  28: 'rose',
+}
 
-/** A week with three shoots, and a reminder. */
+/** A month with one shoot and three posts a week. */
 export function PlanningIllustration(): ReactElement {
-  const { colors, shadows } = useTheme()
-  const floatingStyle = { boxShadow: shadows.floating }
-
   return (
     <View style={styles.illustration}>
-      <Surface padding={spacing.xl} style={styles.week}>
-        <View style={styles.row}>
-          <IllustrationText variant="heading" style={styles.flexible}>
-            This week
-          </IllustrationText>
-          <IllustrationText variant="subheadStrong" color="accent">
-            3 shoots
-          </IllustrationText>
-        </View>
-        <View style={styles.days}>
-          {DAYS.map(({ initial, shoot }, index) => (
-            <View key={index} style={styles.day}>
-              <IllustrationText variant="footnoteStrong" color="textSecondary" align="center">
-                {initial}
-              </IllustrationText>
-              {shoot ? (
-                <Gradient colors={coverGradients[shoot.cover]} style={styles.slot}>
-                  <Icon name={shoot.icon} size={22} color="onFill" />
-                </Gradient>
-              ) : (
-                <View style={[styles.slot, { backgroundColor: colors.divider }]}>
-                  <Icon name="plus" color="inputBorder" />
-                </View>
-              )}
-            </View>
-          ))}
-        </View>
+      <Surface style={styles.month}>
+        {WEEKDAY_INITIALS.map((initial, weekdayIndex) => (
+          <View key={weekdayIndex} style={styles.column}>
+            <IllustrationText variant="footnoteStrong" color="textSecondary" align="center">
+              {initial}
+            </IllustrationText>
+            {MONDAYS.map((monday) => (
+              <DayCell key={monday} day={monday + weekdayIndex} />
+            ))}
+          </View>
+        ))}
       </Surface>
-      <Surface padding={spacing.md} style={[styles.row, styles.reminder, floatingStyle]}>
-        <IconTile icon="bell" color="orange" size="large" />
-        <View style={styles.flexible}>
-          <IllustrationText variant="headline">Shoot in 1 hour</IllustrationText>
-          <IllustrationText variant="subhead" color="textSecondary">
-            Why your colour fades
-          </IllustrationText>
-        </View>
-      </Surface>
+      <Callout icon="video" color="blue" label="Shoot 12 videos" style={styles.shootCallout} />
+      <Callout icon="send" color="green" label="Post Wed, Fri, Sun" style={styles.postCallout} />
     </View>
   )
 }
 
+function DayCell({ day }: { day: number }): ReactElement {
+  const cover = COVERS_BY_DAY[day]
+
+  if (cover === undefined) {
+    return (
+      <View style={styles.cell}>
+        <IllustrationText variant="subhead" color="textSecondary">
+          {day}
+        </IllustrationText>
+      </View>
+    )
+  }
+  return (
+    <Gradient colors={coverGradients[cover]} style={styles.cell}>
+      <Icon name={day === SHOOT_DAY ? 'video' : 'send'} size={16} color="onFill" />
+    </Gradient>
+  )
+}
+
 const styles = StyleSheet.create({
-  illustration: { width: 326 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  flexible: { flex: 1 },
-  week: {
-    gap: spacing.lg,
-    paddingBottom: 44,
+  illustration: { justifyContent: 'center', width: 322, height: 344 },
+  month: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingVertical: spacing.xl,
     borderRadius: radii.cover,
     transform: [{ rotate: '-3deg' }],
   },
-  days: { flexDirection: 'row', gap: 6 },
-  day: { flex: 1, gap: spacing.sm },
-  slot: { alignItems: 'center', justifyContent: 'center', height: 96, borderRadius: radii.input },
-  reminder: {
-    alignSelf: 'flex-end',
-    width: 272,
-    marginTop: -spacing.lg,
-    transform: [{ rotate: '3deg' }],
-  },
+  column: { flex: 1, gap: 6 },
+  cell: { alignItems: 'center', justifyContent: 'center', height: 46, borderRadius: radii.tile },
+  shootCallout: { top: 4, left: -14, transform: [{ rotate: '-6deg' }] },
+  postCallout: { right: -12, bottom: 0, transform: [{ rotate: '2deg' }] },
 })

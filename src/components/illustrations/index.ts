@@ -1,0 +1,2 @@
+export { CameraIllustration } from './CameraIllustration'
+export { IllustrationText } from './IllustrationText'
