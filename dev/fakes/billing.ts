@@ -59,8 +59,20 @@ export function createFakeBillingService(): FakeBillingService {
     const { storeStatus, isTrialUsed } = await requestState()
     if (storeStatus === 'noProducts') return []
     return [
-      { plan: 'monthly', price: '$7.99', trialDays: isTrialUsed ? 0 : TRIAL_DAYS },
-      { plan: 'annual', price: '$59.99', trialDays: 0 },
+      {
+        plan: 'monthly',
+        price: '$7.99',
+        priceMicros: 7_990_000,
+        currencyCode: 'USD',
+        trialDays: isTrialUsed ? 0 : TRIAL_DAYS,
+      },
+      {
+        plan: 'annual',
+        price: '$59.99',
+        priceMicros: 59_990_000,
+        currencyCode: 'USD',
+        trialDays: 0,
+      },
     ]
   }
 

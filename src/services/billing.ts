@@ -1,7 +1,7 @@
+import type { PlanPrice } from '@/domain/billing/annualSaving'
 import type { Entitlement, PaidPlan } from '@/domain/billing/entitlement'
 
-export interface Product {
-  plan: PaidPlan
+export interface Product extends PlanPrice {
   /** The price for one billing period, as the store formats it. */
   price: string
   /** The length of the free trial, or 0 when this store account is not eligible for one. */

@@ -23,8 +23,8 @@ export function BenefitList({
   return (
     <View style={[compact ? styles.compactList : styles.list, style]}>
       {benefits.map(({ icon, title }) => (
-        <View key={title} style={styles.row}>
-          <Icon name={icon} size={compact ? 18 : 20} color={color} />
+        <View key={title} style={[styles.row, compact && styles.compactRow]}>
+          <Icon name={icon} size={compact ? 16 : 20} color={color} />
           <Text variant={compact ? 'subhead' : 'body'} color={color} style={styles.title}>
             {title}
           </Text>
@@ -36,7 +36,8 @@ export function BenefitList({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.lg, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  compactList: { gap: spacing.sm, padding: spacing.xs },
+  compactList: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  compactRow: { gap: spacing.sm },
   title: { flexShrink: 1 },
 })

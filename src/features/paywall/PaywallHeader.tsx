@@ -2,12 +2,13 @@ import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Icon, Text } from '@/components/ui'
+import { CameraIllustration } from '@/components/illustrations'
+import { Text } from '@/components/ui'
 import type { PaywallReason } from '@/domain/billing/access'
 import { useQuota } from '@/features/quota'
 import { useNow } from '@/hooks/useNow'
 import { formatLongDate } from '@/services/locale'
-import { coverColors, coverGradients, radii, spacing } from '@/theme'
+import { coverColors, coverGradients, radii, spacing, useIsLargeText } from '@/theme'
 
 import { BenefitList } from './BenefitList'
 import { BENEFITS, getFeaturedBenefit } from './benefits'
@@ -15,68 +16,59 @@ import { ManualCardButton } from './ManualCardButton'
 
 interface PaywallHeaderProps {
   reason: PaywallReason
-  hasBenefitList: boolean
+  /** Uses smaller text and a smaller illustration, and omits the other benefits. */
+  compact: boolean
 }
 
-/** The title and the benefits, starting with the one that `reason` names. */
-export function PaywallHeader({ reason, hasBenefitList }: PaywallHeaderProps): ReactElement {
+/** The title, the Camera and the benefits, starting with the one that `reason` names. */
+export function PaywallHeader({ reason, compact }: PaywallHeaderProps): ReactElement {
   const now = useNow()
+  const isLargeText = useIsLargeText()
   const { renewsAt } = useQuota()
   const featured = getFeaturedBenefit(reason, formatLongDate(renewsAt, now))
-  const otherBenefits = Object.values(BENEFITS).filter((benefit) => benefit !== featured?.benefit)
+  const otherBenefits = Object.values(BENEFITS).filter((benefit) => benefit !== featured.benefit)
 
   return (
     // Unlike `Gradient`, this is vertical, so its top edge matches the flat toolbar above it.
     <LinearGradient colors={coverGradients.blue} style={styles.header}>
-      <Text role="heading" variant="largeTitle" color="onFill">
-        Hookline Pro
-      </Text>
-      {featured && (
-        <View style={styles.featured}>
-          <Icon name={featured.benefit.icon} size={22} color="onFill" />
-          <View style={styles.featuredTexts}>
-            <Text variant="headline" color="onFill">
-              {featured.title}
-            </Text>
-            <Text variant="subhead" color="onFill">
-              {featured.message}
-            </Text>
-            {reason === 'quota' && <ManualCardButton />}
-          </View>
+      <View style={styles.texts}>
+        <Text role="heading" variant={compact ? 'title' : 'largeTitle'} color="onFill">
+          Hookline Pro
+        </Text>
+        <View style={[styles.featured, compact && styles.compactFeatured]}>
+          <Text variant={compact ? 'subheadStrong' : 'headline'} color="onFill">
+            {featured.title}
+          </Text>
+          <Text variant={compact ? 'footnote' : 'subhead'} color="onFill">
+            {featured.message}
+          </Text>
+          {reason === 'quota' && <ManualCardButton />}
         </View>
-      )}
-      {!featured && !hasBenefitList && (
-        <Text color="onFill">More AI cards, the camera and all your brands.</Text>
-      )}
-      {hasBenefitList && (
-        <BenefitList
-          benefits={otherBenefits}
-          compact={featured !== null}
-          style={featured && styles.indentedList}
-        />
-      )}
+        {!compact && <BenefitList benefits={otherBenefits} compact style={styles.benefits} />}
+      </View>
+      {!isLargeText && <CameraIllustration compact={compact} />}
     </LinearGradient>
   )
 }
 
 const styles = StyleSheet.create({
   header: {
-    gap: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xl,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     borderCurve: 'continuous',
   },
-  featured: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.md,
-    borderRadius: 18,
-    borderCurve: 'continuous',
-    backgroundColor: coverColors.control,
+  texts: { flex: 1 },
+  featured: { gap: 2, marginTop: spacing.md },
+  compactFeatured: { marginTop: spacing.xs },
+  benefits: {
+    marginTop: spacing.lg,
+    paddingTop: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: coverColors.track,
   },
-  indentedList: { paddingHorizontal: spacing.lg },
-  featuredTexts: { flex: 1, gap: 2 },
 })

@@ -27,9 +27,27 @@ describe('offer', () => {
     await renderPaywall()
 
     const monthlyLabel = 'Monthly, $7.99 a month, 50 AI cards a month, 7 days free'
-    const annualLabel = 'Annual, $59.99 a year, 100 AI cards a month'
+    const annualLabel = 'Annual, $59.99 a year, 100 AI cards a month, Save 37%'
     expect(await screen.findByRole('radio', { name: monthlyLabel })).toBeChecked()
     expect(screen.getByRole('radio', { name: annualLabel })).not.toBeChecked()
+  })
+
+  it('shows no saving when the annual plan costs as much as twelve months', async () => {
+    const { billing } = await renderApp()
+    jest.spyOn(billing, 'getProducts').mockResolvedValue([
+      { plan: 'monthly', price: '€5', priceMicros: 5_000_000, currencyCode: 'EUR', trialDays: 0 },
+      { plan: 'annual', price: '€60', priceMicros: 60_000_000, currencyCode: 'EUR', trialDays: 0 },
+    ])
+
+    await navigateTo('Paywall', { reason: 'upgrade' })
+
+    expect(await screen.findByRole('radio', { name: /^Annual/ })).not.toHaveTextContent(/Save/)
+  })
+
+  it('shows the Camera when another feature opened it', async () => {
+    await renderPaywall('stats')
+
+    expect(await screen.findByRole('img', { name: /^The camera/ })).toBeOnTheScreen()
   })
 
   it('states when the trial becomes a renewing subscription', async () => {
@@ -49,7 +67,8 @@ describe('offer', () => {
   })
 
   it.each<[PaywallReason, string | RegExp]>([
-    ['camera', 'Record while you read'],
+    ['upgrade', /^Film step by step/],
+    ['camera', /^Film step by step/],
     ['addBrand', 'Add all your brands'],
     ['template', 'Unlock every template'],
     ['quota', /They reset on 1 February/],

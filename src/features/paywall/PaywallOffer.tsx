@@ -50,7 +50,7 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
         />
       </View>
       <ScrollView bounces={false} overScrollMode="never" contentContainerStyle={styles.content}>
-        <PaywallHeader reason={reason} hasBenefitList={!areBenefitsBelowPlans} />
+        <PaywallHeader reason={reason} compact={areBenefitsBelowPlans} />
         <View style={styles.plans}>
           <PlanList
             productsQuery={productsQuery}
@@ -59,7 +59,12 @@ export function PaywallOffer({ reason }: { reason: PaywallReason }): ReactElemen
             onSelect={setPreferredPlan}
           />
           {areBenefitsBelowPlans && products.length > 0 && (
-            <BenefitList benefits={Object.values(BENEFITS)} color="text" compact />
+            <BenefitList
+              benefits={Object.values(BENEFITS)}
+              color="text"
+              compact
+              style={styles.benefits}
+            />
           )}
         </View>
       </ScrollView>
@@ -79,6 +84,7 @@ const styles = StyleSheet.create({
     backgroundColor: coverGradients.blue[0],
   },
   restoreButton: { flexShrink: 1, paddingHorizontal: spacing.xs, backgroundColor: 'transparent' },
+  benefits: { padding: spacing.xs },
   content: { flexGrow: 1 },
   plans: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
 })

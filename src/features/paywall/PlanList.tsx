@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { EmptyState, Spinner, Text, triggerHaptic } from '@/components/ui'
+import { calculateAnnualSavingPercent } from '@/domain/billing/annualSaving'
 import type { PaidPlan } from '@/domain/billing/entitlement'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import type { Product } from '@/services/billing'
@@ -68,6 +69,9 @@ export function PlanList({
           <PlanOption
             key={product.plan}
             product={product}
+            savingPercent={
+              product.plan === 'annual' ? calculateAnnualSavingPercent(products) : null
+            }
             selected={product.plan === selectedPlan}
             disabled={disabled}
             onSelect={() => selectPlan(product.plan)}

@@ -11,6 +11,7 @@ import { BILLING_PERIOD_LABELS } from './productLabels'
 
 interface PlanOptionProps {
   product: Product
+  savingPercent: number | null
   selected: boolean
   disabled: boolean
   onSelect: () => void
@@ -18,6 +19,7 @@ interface PlanOptionProps {
 
 export function PlanOption({
   product,
+  savingPercent,
   selected,
   disabled,
   onSelect,
@@ -29,7 +31,14 @@ export function PlanOption({
   const period = BILLING_PERIOD_LABELS[plan]
   const periodPrice = `${price} ${period}`
   const trialLabel = trialDays > 0 ? `${formatCount(trialDays, 'day')} free` : null
-  const labelParts = [PLAN_LABELS[plan], periodPrice, formatPlanQuota(plan), trialLabel]
+  const savingLabel = savingPercent === null ? null : `Save ${savingPercent}%`
+  const labelParts = [
+    PLAN_LABELS[plan],
+    periodPrice,
+    formatPlanQuota(plan),
+    trialLabel,
+    savingLabel,
+  ]
   const borderColor = selected ? colors.accent : colors.surface
 
   return (
@@ -47,6 +56,7 @@ export function PlanOption({
         <View style={styles.row}>
           <Text variant="headline">{PLAN_LABELS[plan]}</Text>
           {trialLabel !== null && <Badge label={trialLabel} tone="success" />}
+          {savingLabel !== null && <Badge label={savingLabel} tone="success" />}
           {!isLargeText && (
             <Text variant="heading" style={styles.trailingText}>
               {price}

@@ -8,10 +8,10 @@ export interface Benefit {
 }
 
 export const BENEFITS = {
+  camera: { icon: 'video', title: 'Record while you read' },
   quota: { icon: 'zap', title: `Up to ${MONTHLY_CARD_LIMITS.annual} AI cards a month` },
-  camera: { icon: 'video', title: 'Record with your script in view' },
-  brands: { icon: 'briefcase', title: 'All your brands, every template' },
-  widget: { icon: 'smartphone', title: 'A widget for your next video' },
+  brands: { icon: 'briefcase', title: 'Every brand and template' },
+  widget: { icon: 'smartphone', title: 'A home screen widget' },
   stats: { icon: 'bar-chart-2', title: 'Stats on what you finish' },
 } as const satisfies Record<string, Benefit>
 
@@ -22,24 +22,20 @@ interface FeaturedBenefit {
   message: string
 }
 
-export function getFeaturedBenefit(
-  reason: PaywallReason,
-  quotaResetDate: string,
-): FeaturedBenefit | null {
+export function getFeaturedBenefit(reason: PaywallReason, quotaResetDate: string): FeaturedBenefit {
   switch (reason) {
-    case 'upgrade':
-      return null
     case 'quota':
       return {
         benefit: BENEFITS.quota,
         title: 'No free AI cards left',
         message: `They reset on ${quotaResetDate}. Pro gives you up to ${MONTHLY_CARD_LIMITS.annual} a month.`,
       }
+    case 'upgrade':
     case 'camera':
       return {
         benefit: BENEFITS.camera,
-        title: 'Record while you read',
-        message: 'Your script scrolls by the lens, so you keep eye contact.',
+        title: BENEFITS.camera.title,
+        message: 'Film step by step, with your script right by the lens.',
       }
     case 'addBrand':
       return {
