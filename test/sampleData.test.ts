@@ -38,6 +38,25 @@ describe('createSampleData', () => {
     expect(cards.filter(({ templateId }) => templateId && !findTemplate(templateId))).toEqual([])
   })
 
+  it('gives an idea the title of the card that has its id', () => {
+    const ideas = messages.flatMap((message) => message.ideas ?? [])
+    const ideaCards = cards.filter((card) => ideas.some(({ id }) => id === card.id))
+
+    expect(ideaCards).not.toHaveLength(0)
+    for (const { id, title } of ideaCards) {
+      expect(ideas).toContainEqual(expect.objectContaining({ id, title }))
+    }
+  })
+
+  it('posts each scheduled card on a posting day of its brand', () => {
+    const plannedCards = cards.filter(({ status, postAt }) => status === 'scheduled' && postAt)
+
+    for (const { brandId, postAt } of plannedCards) {
+      const { postingSchedule } = brands.find(({ id }) => id === brandId)
+      expect(postingSchedule.weekdays).toContain(new Date(postAt).getDay())
+    }
+  })
+
   it.each(['00:05', '16:30', '23:50'])('schedules a shoot later on the same day at %s', (time) => {
     const now = new Date(`2027-01-09T${time}`)
 

@@ -26,6 +26,8 @@ export interface SampleCard {
   clipDurationsSec?: number[]
   /** The takes of the first steps, by step. */
   stepClipDurationsSec?: number[][]
+  spareHooks?: string[]
+  notes?: string
   content: CardContent
 }
 
@@ -48,8 +50,8 @@ export function createSampleCard(sample: SampleCard, brandId: string, now: Date)
       done: doneStepCount === undefined ? isShot : order < doneStepCount,
       order,
     })),
-    spareHooks: [],
-    notes: '',
+    spareHooks: sample.spareHooks ?? [],
+    notes: sample.notes ?? '',
     fitDurationSec: null,
     status,
     favourite: sample.favourite ?? false,

@@ -6,6 +6,8 @@ export const STALE_LOAF_CARD: SampleCard = {
   templateId: 'food-service-kitchen-secret',
   dayOffsets: { created: -9 },
   favourite: true,
+  spareHooks: ['About to bin half a loaf?', 'Eight minutes turn a brick back into bread.'],
+  notes: 'No music. Hold the phone close to the crust.',
   content: {
     title: 'Bring back a stale loaf',
     hook: 'Run your bread under the tap. Really.',

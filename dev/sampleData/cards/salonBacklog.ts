@@ -7,6 +7,11 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     templateId: 'hairdresser-three-mistakes',
     dayOffsets: { created: -8, shoot: -2, post: 0 },
     stepClipDurationsSec: [[7, 6], [14], [12, 11], [13]],
+    spareHooks: [
+      'Thinking of cutting your own fringe tonight?',
+      'A wet fringe is two centimetres longer than you think.',
+    ],
+    notes: 'On-screen text: Dry. Loose. Pointing up.',
     content: {
       title: 'Three fringe mistakes',
       hook: 'Put the kitchen scissors down.',
@@ -44,6 +49,7 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     status: 'idea',
     source: 'manual',
     dayOffsets: { created: -6 },
+    notes: 'Starts on the first of next month. Keep it under 20 seconds.',
     content: {
       title: 'Meet our new stylist',
       hook: '',
@@ -73,6 +79,10 @@ export const SALON_BACKLOG_CARDS: SampleCard[] = [
     templateId: 'hairdresser-chair-question',
     dayOffsets: { created: -10 },
     favourite: true,
+    spareHooks: [
+      'Is washing your hair every day really so bad?',
+      'Your scalp already knows when wash day is.',
+    ],
     content: {
       title: 'How often should you wash?',
       hook: 'There is no prize for washing your hair less.',

@@ -9,6 +9,11 @@ export const COLOUR_FADE_CARD: SampleCard = {
   shootTime: '16:30',
   reminderOffsetMin: 60,
   doneStepCount: 1,
+  spareHooks: [
+    'Still rinsing with hot water?',
+    'Three habits make your colour last twice as long.',
+  ],
+  notes: 'Film before 5, while the window light is good. Music: something calm.',
   content: {
     title: 'Why your colour fades',
     hook: 'Your shower is stealing your colour.',
@@ -33,6 +38,11 @@ export const SALON_SCHEDULED_CARDS: SampleCard[] = [
     dayOffsets: { created: -2, shoot: 3, post: 6 },
     shootTime: '09:00',
     reminderOffsetMin: 60,
+    spareHooks: [
+      'Can six years of box dye come out in a day?',
+      'Four hours ago, this was box-dye black.',
+    ],
+    notes: 'She is happy to be filmed. Ask again before tagging her.',
     content: {
       title: 'Box dye to balayage',
       hook: 'She almost cancelled this appointment.',
@@ -53,7 +63,7 @@ export const SALON_SCHEDULED_CARDS: SampleCard[] = [
     idNumber: 1,
     status: 'scheduled',
     templateId: 'hairdresser-free-slot',
-    dayOffsets: { created: -6, shoot: 3, post: 8 },
+    dayOffsets: { created: -6, shoot: 3, post: 9 },
     shootTime: '09:00',
     shootOrder: 1,
     reminderOffsetMin: 60,
@@ -75,6 +85,10 @@ export const SALON_SCHEDULED_CARDS: SampleCard[] = [
     shootTime: '09:00',
     shootOrder: 2,
     reminderOffsetMin: 60,
+    spareHooks: [
+      'Does your claw clip slide out by lunch?',
+      'You’re closing your claw clip too early.',
+    ],
     content: {
       title: 'The one-minute French twist',
       hook: 'One clip, one minute, no mirror.',
@@ -117,6 +131,10 @@ export const SALON_SCHEDULED_CARDS: SampleCard[] = [
     dayOffsets: { created: -8, shoot: 8, post: 13 },
     shootTime: '11:00',
     reminderOffsetMin: 1440,
+    spareHooks: [
+      'How often do you want to see your colourist?',
+      'Eight weeks or four months: that’s the real difference.',
+    ],
     content: {
       title: 'Balayage or highlights?',
       hook: 'You might be booking the wrong appointment.',
