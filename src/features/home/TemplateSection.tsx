@@ -19,11 +19,11 @@ export function TemplateSection({ sector }: { sector: Sector }): ReactElement {
   return (
     <HomeSection title="Start from a template" onSeeAll={() => navigation.navigate('Templates')}>
       <ListGroup>
-        {templates.map(({ id, name, description, icon, proOnly }, index) => (
+        {templates.map(({ id, name, exampleHook, icon, proOnly }, index) => (
           <ListItem
             key={id}
             title={name}
-            subtitle={description}
+            subtitle={exampleHook}
             icon={icon}
             iconColor={ROW_COLORS[index]}
             trailing={!isAllowed({ feature: 'template', proOnly }) && <ProBadge />}
