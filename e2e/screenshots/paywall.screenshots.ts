@@ -25,8 +25,13 @@ captureScreen('paywall-feature-annual', async (page) => {
 
 captureScreen('paywall-quota', async (page) => {
   await page.clock.install({ time: NOW })
-  await openApp(page, { quota: buildQuota({ used: 3 }) })
+  await openApp(page, {
+    isSignedIn: true,
+    quota: buildQuota({ used: 3 }),
+    fakes: { network: { isOnline: false } },
+  })
   await pressButton(page, 'Get more')
+  await page.getByText('No free AI cards left').waitFor()
   await page.getByRole('radio', { name: /^Monthly/ }).click()
 })
 

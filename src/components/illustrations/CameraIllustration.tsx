@@ -11,7 +11,7 @@ const WALL_GRADIENT = ['#EBD9C0', '#A3866B'] as const
 const BEZEL_WIDTH = 3
 
 interface CameraIllustrationProps {
-  /** 92 × 128 pt with two lines of script, instead of 128 × 264 pt. */
+  /** 80 × 136 pt with two lines of script, instead of 128 × 272 pt. */
   compact?: boolean
   style?: StyleProp<ViewStyle>
 }
@@ -30,7 +30,7 @@ export function CameraIllustration({
       aria-label="The camera, with your script by the lens"
       style={[styles.phone, compact && styles.compactPhone, { boxShadow: shadows.floating }, style]}
     >
-      <Gradient colors={WALL_GRADIENT} style={styles.screen}>
+      <Gradient colors={WALL_GRADIENT} style={[styles.screen, compact && styles.compactScreen]}>
         <View style={styles.overlay}>
           {!compact && (
             <>
@@ -46,9 +46,7 @@ export function CameraIllustration({
               variant={compact ? 'caption' : 'footnoteStrong'}
               color={shootingColors.text}
             >
-              {compact
-                ? 'Here is my best tip.'
-                : 'Here is what I tell every client: wait two days.'}
+              {compact ? 'Here’s my\nbest tip.' : 'Here is the one\ntip that I give\nevery client.'}
             </IllustrationText>
           </View>
         </View>
@@ -66,14 +64,15 @@ export function CameraIllustration({
 const styles = StyleSheet.create({
   phone: {
     width: 128,
-    height: 264,
+    height: 272,
     padding: BEZEL_WIDTH,
     borderRadius: radii.card,
     borderCurve: 'continuous',
     backgroundColor: shootingColors.background,
   },
-  compactPhone: { width: 92, height: 128 },
+  compactPhone: { width: 80, height: 136, borderRadius: radii.input },
   screen: { flex: 1, borderRadius: radii.card - BEZEL_WIDTH },
+  compactScreen: { borderRadius: radii.input - BEZEL_WIDTH },
   overlay: {
     gap: spacing.xs,
     paddingVertical: 6,
@@ -99,7 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     backgroundColor: shootingColors.readingMarker,
   },
-  presenter: { flex: 1 },
+  presenter: { flex: 1, marginTop: spacing.xs },
   stopButton: {
     position: 'absolute',
     bottom: spacing.md,
@@ -109,6 +108,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.capsule,
     borderColor: shootingColors.text,
   },
-  compactStopButton: { bottom: -spacing.xs, transform: [{ scale: 0.6 }] },
+  compactStopButton: { bottom: -2, transform: [{ scale: 0.6 }] },
   stopIcon: { width: 14, height: 14, borderRadius: 4, backgroundColor: shootingColors.record },
 })

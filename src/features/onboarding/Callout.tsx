@@ -3,7 +3,7 @@ import { StyleSheet, type ViewStyle } from 'react-native'
 
 import { IllustrationText } from '@/components/illustrations'
 import { IconTile, Surface, type IconName } from '@/components/ui'
-import { spacing, useTheme, type CoverName } from '@/theme'
+import { spacing, type CoverName } from '@/theme'
 
 interface CalloutProps {
   icon: IconName
@@ -15,10 +15,8 @@ interface CalloutProps {
 
 /** A label that overlaps an illustration. */
 export function Callout({ icon, color, label, style }: CalloutProps): ReactElement {
-  const { shadows } = useTheme()
-
   return (
-    <Surface padding={10} style={[styles.callout, { boxShadow: shadows.floating }, style]}>
+    <Surface padding={10} style={[styles.callout, style]}>
       <IconTile icon={icon} color={color} />
       <IllustrationText variant="headline">{label}</IllustrationText>
     </Surface>

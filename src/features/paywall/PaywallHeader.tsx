@@ -30,7 +30,10 @@ export function PaywallHeader({ reason, compact }: PaywallHeaderProps): ReactEle
 
   return (
     // Unlike `Gradient`, this is vertical, so its top edge matches the flat toolbar above it.
-    <LinearGradient colors={coverGradients.blue} style={styles.header}>
+    <LinearGradient
+      colors={coverGradients.blue}
+      style={[styles.header, compact && styles.compactHeader]}
+    >
       <View style={styles.texts}>
         <Text role="heading" variant={compact ? 'title' : 'largeTitle'} color="onFill">
           Hookline Pro
@@ -57,11 +60,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxl,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,
     borderCurve: 'continuous',
   },
+  compactHeader: { paddingTop: 0, paddingBottom: spacing.lg },
   texts: { flex: 1 },
   featured: { gap: 2, marginTop: spacing.md },
   compactFeatured: { marginTop: spacing.xs },

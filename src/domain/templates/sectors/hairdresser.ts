@@ -65,7 +65,7 @@ export const HAIRDRESSER_TEMPLATES: readonly Template[] = [
     sector: 'hairdresser',
     name: 'Three mistakes',
     description: 'What clients get wrong at home.',
-    exampleHook: 'Three everyday habits that are ruining your curls.',
+    exampleHook: 'Three habits that are ruining your curls.',
     icon: 'list',
     proOnly: true,
     promptSeed:
