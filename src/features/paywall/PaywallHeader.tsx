@@ -49,7 +49,7 @@ export function PaywallHeader({ reason, compact }: PaywallHeaderProps): ReactEle
         </View>
         {!compact && <BenefitList benefits={otherBenefits} compact style={styles.benefits} />}
       </View>
-      {!isLargeText && <CameraIllustration compact={compact} />}
+      <CameraIllustration compact={compact || isLargeText} />
     </LinearGradient>
   )
 }
