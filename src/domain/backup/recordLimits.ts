@@ -1,5 +1,5 @@
 /** Several times what the editor allows, so every record that the app stores is within them. */
-export const RECORD_LIMITS = {
+const RECORD_LIMITS = {
   /** In UTF-16 code units. Longer text freezes the screens that lay it out. */
   textLength: 100_000,
   listLength: 200,
