@@ -1,9 +1,13 @@
-// In format version 1, templates wrote their blanks in square brackets, like directions.
+// In format version 1, templates wrote their blanks in square brackets, like directions. Only a
+// blank that is still as its template wrote it is converted, so the user's own brackets never are.
+import type { z } from 'zod'
+
 import { SECTORS } from '@/domain/brands/brand'
 import { cardSchema } from '@/domain/cards/card'
-import { findBlank, splitMarks } from '@/domain/script/blanks'
+import { splitMarks } from '@/domain/script/blanks'
 
-import { getSectorTemplates } from './catalog'
+import { findTemplate, getSectorTemplates } from './catalog'
+import type { Template } from './template'
 
 const version1CardSchema = cardSchema.pick({
   hook: true,
@@ -13,14 +17,17 @@ const version1CardSchema = cardSchema.pick({
   templateId: true,
 })
 
-const OUTLINES = SECTORS.flatMap(getSectorTemplates).map((template) => template.outline)
-const TEMPLATE_LINES = OUTLINES.flatMap(({ hook, script, caption }) =>
-  [hook, script, caption].flatMap((text) => text.split('\n')),
-).filter((line) => findBlank(line) !== null)
-const TEMPLATE_TEXT = TEMPLATE_LINES.join('\n')
-/** A line without words, such as "1. {Move}", does not identify a template. */
-const TEMPLATE_WORDINGS = new Set(
-  TEMPLATE_LINES.map(getWording).filter((wording) => /[a-z]/i.test(wording)),
+type Version1Card = z.infer<typeof version1CardSchema>
+
+/** A shorter line, such as "[Show it]", does not identify a template. */
+const MIN_IDENTIFYING_LINE_LENGTH = 30
+
+const TEMPLATES_BY_VERSION_1_LINE = new Map(
+  SECTORS.flatMap(getSectorTemplates).flatMap((template) =>
+    listLines(template.outline)
+      .filter((line) => line.length >= MIN_IDENTIFYING_LINE_LENGTH)
+      .map((line) => [convertToVersion1(line), template]),
+  ),
 )
 
 /**
@@ -31,37 +38,57 @@ export function migrateBlanks(record: unknown): unknown {
   // Every card of version 2 has `fitDurationSec`.
   if (typeof record !== 'object' || record === null || 'fitDurationSec' in record) return record
   const card = version1CardSchema.safeParse(record).data
-  if (!card) return record
+  const outline = card && findSourceTemplate(card)?.outline
+  if (!card || !outline) return record
 
-  const isFromTemplate = card.source === 'manual' && card.templateId !== null
-  if (!isFromTemplate && card.source !== 'duplicate') return record
   return {
     ...record,
-    hook: convertBlanks(card.hook),
-    script: convertBlanks(card.script),
-    caption: convertBlanks(card.caption),
+    hook: convertBlanks(card.hook, outline.hook),
+    script: convertBlanks(card.script, outline.script),
+    caption: convertBlanks(card.caption, outline.caption),
   }
 }
 
-function convertBlanks(text: string): string {
-  return text.split('\n').map(convertLine).join('\n')
+function findSourceTemplate(card: Version1Card): Template | undefined {
+  if (card.source === 'manual') return findTemplate(card.templateId)
+  if (card.source !== 'duplicate') return undefined
+  // A duplicate has no `templateId`.
+  return listLines(card)
+    .map((line) => TEMPLATES_BY_VERSION_1_LINE.get(line))
+    .find((template) => template !== undefined)
 }
 
-/** Brackets are a blank when they hold a template's hint, or stand where its line has a blank. */
-function convertLine(line: string): string {
-  const isTemplateLine = TEMPLATE_WORDINGS.has(getWording(line))
-  return splitMarks(line)
-    .map(({ text, kind }) => {
-      if (kind !== 'direction') return text
-      const blank = `{${text.slice(1, -1)}}`
-      return isTemplateLine || TEMPLATE_TEXT.includes(blank) ? blank : text
-    })
-    .join('')
+function convertBlanks(text: string, templateText: string): string {
+  const templateLines = templateText.split('\n')
+  let convertedText = text
+    .split('\n')
+    .map((line) => templateLines.find((candidate) => convertToVersion1(candidate) === line) ?? line)
+    .join('\n')
+  // These match in the lines that the user has partly filled in.
+  for (const phrase of templateLines.flatMap(listBlankPhrases)) {
+    convertedText = convertedText.replaceAll(convertToVersion1(phrase), () => phrase)
+  }
+  return convertedText
 }
 
-/** Returns `line` with "_" for each blank and direction. */
-function getWording(line: string): string {
-  return splitMarks(line)
-    .map(({ text, kind }) => (kind === 'speech' ? text : '_'))
-    .join('')
+/** Returns each blank of `line` joined to the words before it, and to the words after it. */
+function listBlankPhrases(line: string): string[] {
+  const segments = splitMarks(line)
+  return segments
+    .map((_segment, index) => segments.slice(index, index + 2))
+    .filter((pair) => pair.some(({ kind }) => kind === 'blank'))
+    .filter((pair) => pair.some(({ kind, text }) => kind === 'speech' && /\w/.test(text)))
+    .map((pair) => pair.map(({ text }) => text).join(''))
+}
+
+function listLines({
+  hook,
+  script,
+  caption,
+}: Pick<Version1Card, 'hook' | 'script' | 'caption'>): string[] {
+  return [hook, script, caption].flatMap((text) => text.split('\n'))
+}
+
+function convertToVersion1(templateText: string): string {
+  return templateText.replaceAll('{', '[').replaceAll('}', ']')
 }
