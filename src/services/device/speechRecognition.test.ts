@@ -91,6 +91,34 @@ describe('listen', () => {
     expect(onEnd.mock.calls).toEqual([[expectedReason]])
   })
 
+  it('releases the microphone after an error', () => {
+    startListening()
+    recognizer.abort.mockClear()
+
+    mockEvents.emit('error', { error: 'client' })
+
+    expect(recognizer.abort).toHaveBeenCalledTimes(1)
+  })
+
+  it('aborts a run that starts after it was stopped', () => {
+    startListening().stop()
+    recognizer.abort.mockClear()
+
+    mockEvents.emit('start')
+
+    expect(recognizer.abort).toHaveBeenCalledTimes(1)
+  })
+
+  it('does not abort the run that follows a stopped run', () => {
+    startListening().stop()
+    startListening()
+    recognizer.abort.mockClear()
+
+    mockEvents.emit('start')
+
+    expect(recognizer.abort).not.toHaveBeenCalled()
+  })
+
   it('ignores the late events of an aborted run', () => {
     startListening().stop()
     const { onEnd } = startListening()

@@ -26,6 +26,9 @@ const END_REASONS: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognitionEnd
   'service-not-allowed': 'languageMissing',
 }
 
+/** Exists between runs. On iOS, `abort` can overtake `start`, which then opens the microphone. */
+let lateStartListener: { remove: () => void } | undefined
+
 export function createDeviceSpeechRecognitionService(): SpeechRecognitionService {
   return {
     getLocales,
@@ -51,6 +54,7 @@ async function getLocales(): Promise<RecognitionLocales | null> {
 }
 
 function listen({ locale, expectedText, onResult, onEnd }: ListenOptions): Unsubscribe {
+  lateStartListener?.remove()
   // The events are global, so those of an aborted run can arrive before this run's `start`.
   let hasStarted = false
   const listeners = [
@@ -68,12 +72,16 @@ function listen({ locale, expectedText, onResult, onEnd }: ListenOptions): Unsub
     }),
   ]
 
-  function removeListeners(): void {
+  function stopListening(): void {
     for (const listener of listeners) listener.remove()
+    // `stop` can raise an error on Android.
+    recognizer.abort()
+    lateStartListener?.remove()
+    lateStartListener = recognizer.addListener('start', () => recognizer.abort())
   }
 
   function reportEnd(reason: RecognitionEndReason): void {
-    removeListeners()
+    stopListening()
     onEnd(reason)
   }
 
@@ -92,9 +100,5 @@ function listen({ locale, expectedText, onResult, onEnd }: ListenOptions): Unsub
     },
   })
 
-  return () => {
-    removeListeners()
-    // `stop` can raise an error on Android.
-    recognizer.abort()
-  }
+  return stopListening
 }
