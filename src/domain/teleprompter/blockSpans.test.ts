@@ -27,6 +27,13 @@ describe('splitBlockSpans', () => {
     expect(spans.filter((span) => span.fontScale < 1)).toMatchObject([{ text: 'appointment.' }])
   })
 
+  it.each([
+    ['ανθρώπου', 4.93],
+    ['ВОЗМУЩАЮТ', 6.94],
+  ])('shrinks %s on a line just below its width of %d em', (word, widthEm) => {
+    expect(splitBlockSpans(word, 0, widthEm - 0.01)[0]?.fontScale).toBeLessThan(1)
+  })
+
   it('does not shrink text without spaces', () => {
     expect(splitBlockSpans('热水会让颜色褪掉。', 0, NARROW_LINE_EM)).toMatchObject([
       { fontScale: 1 },

@@ -23,10 +23,12 @@ const CHARACTER_WIDTHS = [
   { pattern: /\p{Mn}/u, widthEm: 0 },
   { pattern: /[ijlI.,:;!'’]/, widthEm: 0.3 },
   { pattern: /[frt\u00A0-]/, widthEm: 0.42 },
-  { pattern: /[mwæœжмфшщыю]/, widthEm: 0.92 },
-  { pattern: /[MW%@…—\u0B80-\u0DFF\p{Script=Hangul}]/u, widthEm: 1 },
+  { pattern: /[mwæœжмфшщыюωώφψ]/, widthEm: 0.92 },
+  { pattern: /[MWÆŒЖМШЩЫЮΜ%@…—\u0B80-\u0DFF\p{Script=Hangul}]/u, widthEm: 1 },
   { pattern: /\p{Extended_Pictographic}/u, widthEm: 1.3 },
-  { pattern: /[\p{Lu}\d]/u, widthEm: 0.73 },
+  { pattern: /[A-Z\d]/, widthEm: 0.75 },
+  { pattern: /\p{Lu}/u, widthEm: 0.82 },
+  { pattern: /\p{Script=Greek}/u, widthEm: 0.64 },
 ]
 const DEFAULT_WIDTH_EM = 0.61
 
