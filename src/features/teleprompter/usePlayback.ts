@@ -66,7 +66,9 @@ export function usePlayback({
 
   // Neither a fixed speed nor an interrupted fling calls `onSeek`.
   function followFromReadingLine(): void {
-    voice.moveTo(scroll.position.get())
+    const position = scroll.position.get()
+    // Within one sentence, `spokenPosition` is more exact than the reading line.
+    if (Math.floor(position) !== Math.floor(voice.spokenPosition)) voice.moveTo(position)
   }
 
   const handleVoiceModeStart = useEffectEvent(followFromReadingLine)

@@ -18,6 +18,14 @@ async function startListening() {
   return services
 }
 
+/** The speaker says `transcript` once, and is silent afterwards. */
+async function readPartOfScript(script: string, transcript: string) {
+  const { speechRecognition } = await renderTeleprompter({ script }, { scrollMode: 'voice' })
+  const listen = jest.spyOn(speechRecognition, 'listen').mockReturnValue(jest.fn())
+  await pressButton('Play')
+  act(() => listen.mock.lastCall?.[0].onResult({ transcript, isFinal: true }))
+}
+
 /** React renders only when `act` ends, so a long wait is made in steps. */
 async function advanceSeconds(secondCount: number) {
   for (let count = 0; count < secondCount; count += 1) await advanceTime(1000)
@@ -81,18 +89,30 @@ describe('Follow my voice', () => {
     expect(getCards().get(TELEPROMPTER_CARD.id)?.fitDurationSec).toBe(13)
   })
 
-  it('ends after a silence when the last word is not recognised', async () => {
-    const { speechRecognition } = await renderTeleprompter(
-      { script: 'Book your visit now.' },
-      { scrollMode: 'voice' },
-    )
-    const listen = jest.spyOn(speechRecognition, 'listen').mockReturnValue(jest.fn())
+  it('keeps the spoken words dimmed after Pause and Play', async () => {
+    await readPartOfScript(SCRIPT, `${FIRST_SENTENCE} Wait two days before using`)
+    await advanceSeconds(1)
+
+    await pressButton('Pause')
     await pressButton('Play')
 
-    act(() => listen.mock.lastCall?.[0].onResult({ transcript: 'book your visit', isFinal: true }))
+    expect(screen.getByText('Wait two days before using')).toHaveStyle(SPOKEN_STYLE)
+  })
+
+  it('ends after a silence when the last word is not recognised', async () => {
+    await readPartOfScript('Book your visit now.', 'book your visit')
+
     await advanceSeconds(5)
 
     expect(screen.getByRole('heading', { name: 'End of script' })).toBeOnTheScreen()
+  })
+
+  it('waits through a silence before a short last sentence', async () => {
+    await readPartOfScript('Look at this shine. [Pause 5 s] Book now.', 'look at this shine')
+
+    await advanceSeconds(5)
+
+    expect(screen.getByText('Listening')).toBeOnTheScreen()
   })
 })
 

@@ -92,7 +92,8 @@ export function useVoiceFollowing({
   }, [activeLocale, script, speechRecognition])
 
   useEffect(() => {
-    if (activeLocale === null || spokenPosition === 0) return undefined
+    const isBetweenSentences = Number.isInteger(spokenPosition)
+    if (activeLocale === null || isBetweenSentences) return undefined
     const timer = setTimeout(() => completeIfAtLastWord(), LAST_WORD_TIMEOUT_MS)
     return () => clearTimeout(timer)
   }, [activeLocale, spokenPosition])
