@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
-import { Gradient, Text, Touchable, type TextProps } from '@/components/ui'
+import { Gradient, Touchable, type TextProps } from '@/components/ui'
 import { getCoverGradient, radii, spacing } from '@/theme'
+
+import { CoverText } from './CoverText'
 
 interface CardHeaderProps {
   /** Selects the gradient. */
@@ -72,11 +74,7 @@ export function CardHeader({
 function Slot({ children, ...textProps }: TextProps): ReactNode {
   if (!children) return null
   if (typeof children !== 'string') return children
-  return (
-    <Text color="onFill" {...textProps}>
-      {children}
-    </Text>
-  )
+  return <CoverText {...textProps}>{children}</CoverText>
 }
 
 const styles = StyleSheet.create({

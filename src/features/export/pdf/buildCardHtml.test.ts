@@ -18,6 +18,7 @@ describe('buildCardHtml', () => {
     { steps: [{ id: 'step', text: MARKUP, done: false, order: 0 }] },
     { script: MARKUP },
     { script: `[${MARKUP}]` },
+    { script: `{${MARKUP}}` },
     { caption: MARKUP },
     { hashtags: [`#${MARKUP}`] },
   ])('escapes the markup in %j', (overrides) => {
@@ -29,6 +30,10 @@ describe('buildCardHtml', () => {
 
   it('escapes the markup in the brand name', () => {
     expect(buildHtml({}, MARKUP)).toContain(ESCAPED_MARKUP)
+  })
+
+  it.each(['hook', 'script', 'caption'])('highlights a blank in the %s', (field) => {
+    expect(buildHtml({ [field]: 'Only {price} today.' })).toContain('<mark>{price}</mark>')
   })
 
   it('ticks only the completed steps', () => {

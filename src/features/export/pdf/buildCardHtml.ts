@@ -6,6 +6,7 @@ import {
   getDocumentDetails,
   type CardDocument,
 } from '@/domain/export/cardDocument'
+import { splitMarks } from '@/domain/script/blanks'
 import { splitDirections } from '@/domain/script/directions'
 import { getScriptLines } from '@/domain/script/scriptLines'
 import { getCoverGradient } from '@/theme/covers'
@@ -49,7 +50,7 @@ function renderHook(hook: string): string {
 
 function renderLargeText(tagName: 'h1' | 'p', text: string): string {
   const className = text.length > CARD_LIMITS.hook ? 'long' : ''
-  return `<${tagName} class="${className}" dir="auto">${escapeHtml(text)}</${tagName}>`
+  return `<${tagName} class="${className}" dir="auto">${renderBlanks(text)}</${tagName}>`
 }
 
 function renderSection(heading: string, contentHtml: string): string {
@@ -82,13 +83,23 @@ function renderScript(card: VideoCard): string {
 function renderDirections(line: string): string {
   return splitDirections(line)
     .map(({ text, isDirection }) =>
-      isDirection ? `<span class="direction">${escapeHtml(text)}</span>` : escapeHtml(text),
+      isDirection ? `<span class="direction">${escapeHtml(text)}</span>` : renderBlanks(text),
     )
     .join('')
 }
 
+/** Escapes `text` and highlights its {blanks}. */
+function renderBlanks(text: string): string {
+  return splitMarks(text)
+    .map((segment) => {
+      const html = escapeHtml(segment.text)
+      return segment.kind === 'blank' ? `<mark>${html}</mark>` : html
+    })
+    .join('')
+}
+
 function renderParagraphs(text: string): string {
-  return text && `<p class="paragraphs">${escapeHtml(text)}</p>`
+  return text && `<p class="paragraphs">${renderBlanks(text)}</p>`
 }
 
 function renderHashtags(hashtags: readonly string[]): string {

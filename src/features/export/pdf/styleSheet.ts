@@ -1,5 +1,5 @@
 import { PDF_PAGE } from '@/domain/export/pdfPage'
-import { lightColors } from '@/theme/colors'
+import { coverColors, lightColors } from '@/theme/colors'
 
 const { text, textSecondary, divider, inputBorder, onFill, status } = lightColors
 
@@ -84,6 +84,8 @@ export const STYLE_SHEET = `
   .direction-line { break-after: avoid; }
   .start-time { float: right; margin-right: -44pt; font-size: 8.5pt; line-height: 16.5pt; color: ${textSecondary}; }
   .direction { font-size: 10pt; font-weight: 600; color: var(--accent); }
+  mark { border-radius: 3pt; color: ${lightColors.accent}; background: ${lightColors.accentBackground}; }
+  .hook mark { color: inherit; background: ${coverColors.control}; }
   .paragraphs { unicode-bidi: plaintext; }
   .hashtags { font-weight: 600; word-spacing: 4pt; color: var(--accent); }
 
