@@ -36,3 +36,31 @@ test('a drag moves the point that the script follows from', async ({ page }) => 
 
   await expect(getHook(page)).toHaveCSS('color', SPOKEN_COLOR)
 })
+
+test.describe('the developer menu on a desktop', () => {
+  test.use({ hasTouch: false, viewport: { width: 1400, height: 900 } })
+
+  const LONG_SENTENCE = `Here ${'come very many more words and '.repeat(15)}that is all.`
+  const LAST_SENTENCE = 'Finish every shower with a really cool rinse for lasting colour.'
+
+  test('Skip a sentence moves the script past that sentence', async ({ page }) => {
+    await openTeleprompter(page, {
+      card: { ...CARD, script: `${LONG_SENTENCE} ${LAST_SENTENCE}` },
+      teleprompter: { scrollMode: 'voice' },
+    })
+    await pressButton(page, 'Play')
+    await expect(getHook(page)).toHaveCSS('color', SPOKEN_COLOR)
+
+    await pressButton(page, 'Skip a sentence')
+
+    await expect(page.getByRole('heading', { name: 'End of script' })).toBeVisible()
+  })
+
+  test('Rotate turns the phone frame', async ({ page }) => {
+    await openTeleprompter(page)
+
+    await pressButton(page, 'Rotate')
+
+    await expect(page.getByRole('region', { name: 'Script' })).toHaveCSS('width', '844px')
+  })
+})
