@@ -2,12 +2,9 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ToastAnchor } from '@/components/ui'
-import { contentColumn, radii, shootingColors, spacing } from '@/theme'
+import { radii, shootingColors, spacing } from '@/theme'
 
 import { FadingView } from './FadingView'
-
-/** Wider than `contentColumn`, so that the controls fit in one row in landscape. */
-export const MAX_CONTROLS_WIDTH = 720
 
 interface PlayerPanelProps {
   isHidden: boolean
@@ -36,7 +33,7 @@ const styles = StyleSheet.create({
     // Fades the script out before it passes behind the controls.
     boxShadow: `0 0 24px 20px ${shootingColors.background}`,
   },
-  column: { ...contentColumn, maxWidth: MAX_CONTROLS_WIDTH, gap: spacing.xs },
+  column: { gap: spacing.xs },
   panel: {
     paddingTop: spacing.xs,
     borderWidth: 1,

@@ -6,17 +6,9 @@ import { useRemainingSec, type ScriptScroll } from '@/components/teleprompter'
 import { Badge, Icon, IconButton, ProgressBar, Text, Touchable } from '@/components/ui'
 import { formatDuration } from '@/domain/dates'
 import type { Checklist } from '@/domain/teleprompter/checklist'
-import {
-  contentColumn,
-  MAX_COMPACT_FONT_SCALE,
-  radii,
-  shootingColors,
-  sizes,
-  spacing,
-} from '@/theme'
+import { MAX_COMPACT_FONT_SCALE, radii, shootingColors, sizes, spacing } from '@/theme'
 
 import { FadingView } from './FadingView'
-import { MAX_CONTROLS_WIDTH } from './PlayerPanel'
 
 interface TeleprompterHeaderProps {
   scroll: ScriptScroll
@@ -88,8 +80,6 @@ export function TeleprompterHeader({
 
 const styles = StyleSheet.create({
   header: {
-    ...contentColumn,
-    maxWidth: MAX_CONTROLS_WIDTH + 2 * spacing.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { countSpokenWords } from '@/domain/script/speechDuration'
 import { ShootingScreen, useShootBatch } from '@/features/shoot'
 import type { RootScreenProps } from '@/navigation/routes'
+import { contentColumn } from '@/theme'
 
 import { NoScriptView } from './NoScriptView'
 import { ScriptPlayer } from './ScriptPlayer'
@@ -14,13 +16,20 @@ export function TeleprompterScreen({ route }: RootScreenProps<'Teleprompter'>): 
 
   return (
     <ShootingScreen cardId={route.params.cardId} batch={batch}>
-      {(card) =>
-        countSpokenWords(card.script) === 0 ? (
-          <NoScriptView key={card.id} card={card} batch={batch} />
-        ) : (
-          <ScriptPlayer key={card.id} card={card} batch={batch} rotation={rotation} />
-        )
-      }
+      {(card) => (
+        <View style={styles.column}>
+          {countSpokenWords(card.script) === 0 ? (
+            <NoScriptView key={card.id} card={card} batch={batch} />
+          ) : (
+            <ScriptPlayer key={card.id} card={card} batch={batch} rotation={rotation} />
+          )}
+        </View>
+      )}
     </ShootingScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  // The width of a phone in landscape, where the controls are in one row.
+  column: { ...contentColumn, flex: 1, maxWidth: 844 },
+})
