@@ -1,9 +1,11 @@
 import { toggleFavourite } from '@/domain/cards/editing'
+import { sortNewestFirst } from '@/domain/cards/sorting'
 import { NOW } from '@test/clock'
 import { BRAND_ID, buildCard, buildClip, buildSecondBrand } from '@test/factories'
 
 import {
   addCard,
+  addCards,
   discardCardIfEmpty,
   discardEmptyCards,
   duplicateCard,
@@ -14,7 +16,17 @@ import {
   useCardStore,
 } from './cardStore'
 import { useClipStore } from './clipStore'
-import { putRecords } from './records'
+import { listRecords, putRecords } from './records'
+
+describe('addCards', () => {
+  it('keeps the input order in a list that is sorted newest first', () => {
+    const ids = ['b', 'c', 'a']
+
+    addCards(ids.map((id) => ({ id, brandId: BRAND_ID, source: 'manual' })))
+
+    expect(sortNewestFirst(listRecords(useCardStore)).map((card) => card.id)).toEqual(ids)
+  })
+})
 
 describe('setCardFields', () => {
   it('sets updatedAt', () => {

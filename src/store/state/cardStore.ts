@@ -1,3 +1,4 @@
+import { subMilliseconds } from 'date-fns/subMilliseconds'
 import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
@@ -28,10 +29,12 @@ export function addCard(newCard: NewCard): VideoCard {
   return card
 }
 
-/** Adds the cards in one store update, with the same `createdAt`. */
+/** Adds the cards in one store update. `createdAt` descends, so the Library keeps their order. */
 export function addCards(newCards: readonly NewCard[]): void {
   const now = new Date()
-  const cards = newCards.map((newCard) => createCard(newCard, now, randomUUID))
+  const cards = newCards.map((newCard, index) =>
+    createCard(newCard, subMilliseconds(now, index), randomUUID),
+  )
   putRecords(useCardStore, cards)
 }
 

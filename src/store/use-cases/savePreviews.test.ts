@@ -1,9 +1,10 @@
+import { sortNewestFirst } from '@/domain/cards/sorting'
 import { deleteCards, getCards, updateCard } from '@/store/state/cardStore'
 import { useMessageStore } from '@/store/state/messageStore'
 import { putRecords } from '@/store/state/records'
 import { BRAND_ID, buildPreview, buildReply } from '@test/factories'
 
-import { savePreview } from './savePreviews'
+import { saveIdeas, savePreview } from './savePreviews'
 
 describe('savePreview', () => {
   const preview = buildPreview()
@@ -45,5 +46,16 @@ describe('savePreview', () => {
     savePreview(reply.id, preview)
 
     expect(getCards().has(preview.id)).toBe(true)
+  })
+})
+
+describe('saveIdeas', () => {
+  it('keeps the order of the ideas in a list that is sorted newest first', () => {
+    const ids = ['b', 'c', 'a']
+    const ideas = ids.map((id) => ({ id, title: 'Box dye', format: 'Quick tip' }))
+
+    saveIdeas(BRAND_ID, ideas)
+
+    expect(sortNewestFirst([...getCards().values()]).map((card) => card.id)).toEqual(ids)
   })
 })

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto'
 
 import type { CardPreview, Idea } from '@/domain/chat/message'
 import { fillEmptyFields } from '@/domain/chat/revision'
-import { addCard, getCards, updateCard } from '@/store/state/cardStore'
+import { addCard, addCards, getCards, updateCard } from '@/store/state/cardStore'
 import { useMessageStore } from '@/store/state/messageStore'
 import { putRecords } from '@/store/state/records'
 
@@ -22,8 +22,13 @@ export function savePreview(replyId: string, preview: CardPreview): void {
 
 /** An idea card uses no quota, so it counts as manual until it is written. */
 export function saveIdeas(brandId: string, ideas: readonly Idea[]): void {
-  for (const { id, title } of ideas) {
-    const content = { title, hook: '', steps: [], script: '', caption: '', hashtags: [] }
-    if (!getCards().has(id)) addCard({ id, brandId, source: 'manual', content })
-  }
+  const newIdeas = ideas.filter(({ id }) => !getCards().has(id))
+  addCards(
+    newIdeas.map(({ id, title }) => ({
+      id,
+      brandId,
+      source: 'manual',
+      content: { title, hook: '', steps: [], script: '', caption: '', hashtags: [] },
+    })),
+  )
 }
