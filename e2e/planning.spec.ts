@@ -1,8 +1,8 @@
 import { buildScheduledCard } from '@test/factories'
 
-import { expect, openTab, test } from './support'
+import { expect, openTab, pressButton, test } from './support'
 import { createBacklog, openAppAtFixedTime, openPlanSheet, selectDay } from './support/planning'
-import { dragByTouch } from './support/touch'
+import { dragByTouch, startTouchDrag } from './support/touch'
 
 test('a swipe to the left on the grid shows the next month', async ({ page }) => {
   await openAppAtFixedTime(page)
@@ -22,6 +22,38 @@ test('dragging a card in the Plan sheet changes its posting date', async ({ page
   await dragByTouch(page.getByLabel('Reorder Why your colour fades'), { x: 0, y: 70 })
 
   await expect(page.getByRole('dialog')).toContainText('Box dye to balayagePost Mon 11 Jan')
+})
+
+test('dragging a card to the edge of the Plan sheet scrolls its list', async ({ page }) => {
+  await openAppAtFixedTime(page, { cards: createBacklog(12), clips: [] })
+  await openPlanSheet(page)
+  await pressButton(page, /^9 more/)
+
+  await startTouchDrag(page.getByLabel('Reorder Why your colour fades'), { x: 0, y: 240 })
+
+  await expect(page.getByText('Post Fri 5 Feb')).toBeInViewport()
+})
+
+test.describe('in a window that is 320 pt wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } })
+
+  test('a day of the Calendar is at least 44 pt wide', async ({ page }) => {
+    await openAppAtFixedTime(page)
+    await openTab(page, 'Calendar')
+
+    const box = await page.getByRole('radio', { name: 'Tuesday 12 January' }).boundingBox()
+
+    expect(box?.width).toBeGreaterThanOrEqual(44)
+  })
+
+  test('a posting day is at least 44 pt wide', async ({ page }) => {
+    await openAppAtFixedTime(page, { cards: createBacklog(2), clips: [] })
+    await openPlanSheet(page)
+
+    const box = await page.getByRole('checkbox', { name: 'Monday' }).boundingBox()
+
+    expect(box?.width).toBeGreaterThanOrEqual(44)
+  })
 })
 
 test.describe('in a time zone behind UTC', () => {

@@ -18,7 +18,7 @@ interface ReorderHandleProps {
   onMove: (indexOffset: -1 | 1) => void
 }
 
-/** The drag handle of a row in a `Sortable.Grid` that has `customHandle`. */
+/** The drag handle of a row in a `ReorderList`. */
 export function ReorderHandle({ label, onMove }: ReorderHandleProps): ReactElement {
   return (
     <Sortable.Handle>

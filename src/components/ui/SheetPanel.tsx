@@ -1,7 +1,7 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
-import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated'
+import Animated, { FadeIn, FadeOut, SlideOutDown, type AnimatedRef } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { contentColumn, radii, sizes, spacing, useTheme } from '@/theme'
@@ -26,12 +26,19 @@ export interface SheetProps {
   onClose: () => void
   /** Stays visible below the scrolling content; its children are 8 pt apart. */
   footer?: ReactNode
+  scrollViewRef?: AnimatedRef<Animated.ScrollView>
   /** Laid out inside the gutter, 12 pt apart. */
   children?: ReactNode
 }
 
 /** The scrim and the panel of an open `Sheet`. */
-export function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactElement {
+export function SheetPanel({
+  title,
+  onClose,
+  footer,
+  scrollViewRef,
+  children,
+}: SheetProps): ReactElement {
   const { colors } = useTheme()
   const isTopSheet = use(IsTopPortalContext)
   const bottomOffset = useBottomOffset()
@@ -83,7 +90,8 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
+          <Animated.ScrollView
+            ref={scrollViewRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
@@ -104,7 +112,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetProps): Re
                 {children}
               </View>
             </GestureDetector>
-          </ScrollView>
+          </Animated.ScrollView>
           {footer ? <View style={[styles.footer, footerStyle]}>{footer}</View> : null}
         </Animated.View>
       </Animated.View>

@@ -28,6 +28,12 @@ describe('sortByStatusDate', () => {
     expect(sortByStatusDate([laterCard, earlierCard], 'scheduled')[0]).toBe(earlierCard)
   })
 
+  it('keeps the planned order of a shoot', () => {
+    const cards = [0, 1].map((shootOrder) => buildCard({ scheduledAt: EARLIER, shootOrder }))
+
+    expect(sortByStatusDate([...cards].reverse(), 'scheduled')).toEqual(cards)
+  })
+
   it.each(['shot', 'published'] as const)('puts the latest %s card first', (status) => {
     expect(sortByStatusDate([earlierCard, laterCard], status)[0]).toBe(laterCard)
   })

@@ -13,7 +13,9 @@ export function sortNewestFirst(cards: readonly VideoCard[]): VideoCard[] {
 export function sortByStatusDate(cards: VideoCard[], status: CardStatus | null): VideoCard[] {
   switch (status) {
     case 'scheduled':
-      return [...cards].sort((a, b) => compareStrings(a.scheduledAt, b.scheduledAt))
+      return [...cards].sort(
+        (a, b) => compareStrings(a.scheduledAt, b.scheduledAt) || a.shootOrder - b.shootOrder,
+      )
     case 'shot':
       return [...cards].sort((a, b) => compareStrings(b.shotAt, a.shotAt))
     case 'published':

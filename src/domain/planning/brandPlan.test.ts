@@ -62,6 +62,24 @@ describe('createPlans', () => {
     expect(getPlans(cards)).toMatchObject([{ shootAt: null }])
   })
 
+  it('keeps the reminder of an overdue shoot', () => {
+    const card = buildScheduledCard('2027-01-05T15:00', { reminderOffsetMin: 0 })
+
+    expect(getPlans([card])).toMatchObject([{ reminderOffsetMin: 0 }])
+  })
+
+  it('keeps the start day of an earlier plan', () => {
+    const card = buildCard({ postAt: toTimestamp('2027-02-01T18:00') })
+
+    expect(getPlans([card])).toMatchObject([{ startDay: new Date('2027-02-01T00:00') }])
+  })
+
+  it('has no start day when a card has no posting date', () => {
+    const cards = [buildCard({ postAt: toTimestamp('2027-02-01T18:00') }), buildCard()]
+
+    expect(getPlans(cards)).toMatchObject([{ startDay: null }])
+  })
+
   it('has no shoot when every card is filmed', () => {
     expect(getPlans([buildCard({ status: 'shot' })])).toMatchObject([{ shootAt: null }])
   })

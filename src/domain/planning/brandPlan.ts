@@ -1,22 +1,25 @@
 import { addDays } from 'date-fns/addDays'
 import { addMinutes } from 'date-fns/addMinutes'
 import { max } from 'date-fns/max'
+import { startOfDay } from 'date-fns/startOfDay'
 
 import type { BrandProfile } from '@/domain/brands/brand'
 import type { VideoCard } from '@/domain/cards/card'
+import { findCards } from '@/domain/cards/findCards'
 import type { ClipCounts } from '@/domain/clips/filmingProgress'
 
 import { getOverdueCutoff } from './agenda'
 import {
   DEFAULT_POSTING_TIME,
   findPostingTime,
+  getEarliestPostingTime,
   getNextDayStart,
   getOccupiedDays,
   getPendingPosts,
   isPlannable,
   type PostingSchedule,
 } from './postingDates'
-import type { ReminderOffset } from './reminders'
+import { getCommonOffset, type ReminderOffset } from './reminders'
 import { groupShoots, needsFilming, scheduleShoot } from './shoots'
 import { getDefaultShootTime } from './shootTime'
 
@@ -30,7 +33,8 @@ export interface BrandPlan {
   cardIds: string[]
   /** With `null`, each card keeps its shoot date. */
   shootAt: Date | null
-  reminderOffsetMin: ReminderOffset
+  /** With `undefined`, each card keeps its reminder. */
+  reminderOffsetMin: ReminderOffset | undefined
   /** With no weekdays, each card keeps its posting date. */
   postingSchedule: PostingSchedule
   /** The first day that may have a post. `null` means the day after `shootAt`, or else today. */
@@ -69,9 +73,9 @@ export function createPlans(
       cardIds: getPlannedOrder(cards),
       // Several upcoming shoots are merged only when the user chooses a date.
       shootAt: cardsToFilm.length === 0 || laterShoots.length > 0 ? null : new Date(shootAt),
-      reminderOffsetMin: shoot ? shoot.cards[0].reminderOffsetMin : defaultReminderOffsetMin,
+      reminderOffsetMin: getCommonOffset(cardsToFilm, defaultReminderOffsetMin),
       postingSchedule: brand.postingSchedule ?? DEFAULT_POSTING_SCHEDULE,
-      startDay: null,
+      startDay: getPlannedStartDay(cards, now),
     }
   })
 }
@@ -89,15 +93,17 @@ export function moveCardId(cardIds: string[], cardId: string, toIndex: number): 
   return [...otherIds.slice(0, toIndex), cardId, ...otherIds.slice(toIndex)]
 }
 
-function findCards(cardIds: readonly string[], allCards: readonly VideoCard[]): VideoCard[] {
-  const cardsById = new Map(allCards.map((card) => [card.id, card]))
-  return cardIds.flatMap((cardId) => cardsById.get(cardId) ?? [])
-}
-
 /** Orders by posting date, then by shoot. Cards without a date follow in their input order. */
 function getPlannedOrder(cards: readonly VideoCard[]): string[] {
   const scheduledCards = groupShoots(cards).flatMap((shoot) => shoot.cards)
   return [...new Set([...getPendingPosts(cards), ...scheduledCards, ...cards].map(({ id }) => id))]
+}
+
+/** Returns the day of the first post when every card has a future posting date. */
+function getPlannedStartDay(cards: readonly VideoCard[], now: Date): Date | null {
+  const futurePosts = getPendingPosts(cards).filter(({ postAt }) => new Date(postAt) > now)
+  const [firstPost] = futurePosts
+  return firstPost && futurePosts.length === cards.length ? startOfDay(firstPost.postAt) : null
 }
 
 function assignShoot(
@@ -124,14 +130,12 @@ function assignPostingDates(
 ): VideoCard[] {
   if (postingSchedule.weekdays.length === 0) return cards
 
-  const occupiedDays = getOccupiedDays(brandId, allCards, cards)
+  const occupiedDays = getOccupiedDays(brandId, allCards, cards, now)
   const startTime = startDay ?? (shootAt === null ? now : getNextDayStart(shootAt))
   let earliestTime = max([startTime, addMinutes(now, 1)])
 
   return cards.map((card) => {
-    if (card.scheduledAt !== null && needsFilming(card, clipCounts)) {
-      earliestTime = max([earliestTime, getNextDayStart(card.scheduledAt)])
-    }
+    earliestTime = getEarliestPostingTime(card, clipCounts, earliestTime)
     const postAt = findPostingTime(earliestTime, postingSchedule, occupiedDays)
     earliestTime = getNextDayStart(postAt)
     return { ...card, postAt: postAt.toISOString() }

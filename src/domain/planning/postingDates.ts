@@ -4,9 +4,12 @@ import { set } from 'date-fns/set'
 import { startOfDay } from 'date-fns/startOfDay'
 
 import type { BrandProfile } from '@/domain/brands/brand'
-import { isUnshot, type VideoCard } from '@/domain/cards/card'
+import type { VideoCard } from '@/domain/cards/card'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
 import { toDayKey } from '@/domain/dates'
 import { compareStrings } from '@/domain/text'
+
+import { needsFilming } from './shoots'
 
 export const DEFAULT_POSTING_TIME = { hours: 18, minutes: 0 }
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6]
@@ -38,8 +41,10 @@ export function isPostLate({ postAt }: PendingPost, now: Date): boolean {
   return new Date(postAt) < startOfDay(now)
 }
 
-export function isPostBeforeShoot(post: PendingPost): boolean {
-  return isUnshot(post) && post.scheduledAt !== null && post.postAt <= post.scheduledAt
+export function isPostBeforeShoot(post: PendingPost, clipCounts: ClipCounts): boolean {
+  return (
+    needsFilming(post, clipCounts) && post.scheduledAt !== null && post.postAt <= post.scheduledAt
+  )
 }
 
 /** Returns when the card was published or is to be posted. An archived card has no such time. */
@@ -52,17 +57,30 @@ export function getNextDayStart(date: Date | string): Date {
   return startOfDay(addDays(date, 1))
 }
 
-/** Returns the day keys on which the brand posts a card other than `excludedCards`. */
+/** Returns `minTime`, or the day after the shoot that `card` still needs when that is later. */
+export function getEarliestPostingTime(
+  card: VideoCard,
+  clipCounts: ClipCounts,
+  minTime: Date,
+): Date {
+  if (card.scheduledAt === null || !needsFilming(card, clipCounts)) return minTime
+  return max([minTime, getNextDayStart(card.scheduledAt)])
+}
+
+/** Returns the keys of the days from `startTime` on that have another post of the brand. */
 export function getOccupiedDays(
   brandId: string,
   allCards: readonly VideoCard[],
   excludedCards: readonly VideoCard[],
+  startTime: Date,
 ): ReadonlySet<string> {
   const excludedIds = new Set(excludedCards.map((card) => card.id))
+  const startTimestamp = startOfDay(startTime).toISOString()
   return new Set(
     allCards
       .filter((card) => card.brandId === brandId && !excludedIds.has(card.id))
       .flatMap((card) => getPostTime(card) ?? [])
+      .filter((postTime) => postTime >= startTimestamp)
       .map((postTime) => toDayKey(new Date(postTime))),
   )
 }
@@ -82,19 +100,22 @@ export function findPostingTime(
   }
 }
 
+interface SuggestionSource {
+  postingSchedule: PostingSchedule | null
+  allCards: readonly VideoCard[]
+  clipCounts: ClipCounts
+}
+
 /** Returns the brand's first free posting time after the card's shoot. */
 export function suggestPostingTime(
   card: VideoCard,
-  postingSchedule: PostingSchedule | null,
-  allCards: readonly VideoCard[],
+  { postingSchedule, allCards, clipCounts }: SuggestionSource,
   now: Date,
 ): Date {
   const schedule = postingSchedule?.weekdays.length
     ? postingSchedule
     : { ...DEFAULT_POSTING_TIME, weekdays: ALL_WEEKDAYS }
-  const earliestTime =
-    isUnshot(card) && card.scheduledAt !== null
-      ? max([now, getNextDayStart(card.scheduledAt)])
-      : now
-  return findPostingTime(earliestTime, schedule, getOccupiedDays(card.brandId, allCards, [card]))
+  const earliestTime = getEarliestPostingTime(card, clipCounts, now)
+  const occupiedDays = getOccupiedDays(card.brandId, allCards, [card], earliestTime)
+  return findPostingTime(earliestTime, schedule, occupiedDays)
 }

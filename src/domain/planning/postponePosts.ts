@@ -44,7 +44,7 @@ function postponeBrandPosts(
   { id, postingSchedule }: BrandProfile,
   allCards: readonly VideoCard[],
 ): PendingPost[] {
-  const occupiedDays = getOccupiedDays(id, allCards, posts)
+  const occupiedDays = getOccupiedDays(id, allCards, posts, scheduledAt)
   const brandWeekdays = postingSchedule?.weekdays ?? []
   const weekdays =
     brandWeekdays.length > 0 ? brandWeekdays : posts.map((post) => new Date(post.postAt).getDay())

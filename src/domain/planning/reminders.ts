@@ -37,6 +37,17 @@ export function formatReminderOffset(offsetMin: ReminderOffset): string {
   return `${offsetMin} min before`
 }
 
+/** Returns the one offset of the dated `cards`, `undefined` for several, or else the default. */
+export function getCommonOffset(
+  cards: readonly VideoCard[],
+  defaultOffsetMin: ReminderOffset,
+): ReminderOffset | undefined {
+  const [offsetMin = defaultOffsetMin, ...otherOffsetsMin] = new Set(
+    cards.filter((card) => card.scheduledAt !== null).map((card) => card.reminderOffsetMin),
+  )
+  return otherOffsetsMin.length === 0 ? offsetMin : undefined
+}
+
 /** Whole days are calendar days, so "1 day before" keeps the time of day across a clock change. */
 function getTriggerTime(scheduledAt: Date | string, offsetMin: number): Date {
   const dayCount = Math.floor(offsetMin / minutesInDay)

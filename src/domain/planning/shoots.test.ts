@@ -50,6 +50,23 @@ describe('scheduleShoot', () => {
     expect(scheduleShoot([card], SETTINGS, allCards, NOW)).toMatchObject([{ shootOrder: 1 }])
   })
 
+  it('reorders part of a shoot within the positions that it has', () => {
+    const cards = [0, 1, 2].map((shootOrder) => buildScheduledCard(SHOOT_TIME, { shootOrder }))
+
+    expect(scheduleShoot(cards.slice(0, 2).reverse(), SETTINGS, cards, NOW)).toMatchObject([
+      { id: cards[1]?.id, shootOrder: 0 },
+      { id: cards[0]?.id, shootOrder: 1 },
+    ])
+  })
+
+  it('gives distinct positions to cards with equal shootOrder', () => {
+    const cards = [buildScheduledCard(SHOOT_TIME), buildScheduledCard(SHOOT_TIME)]
+
+    const scheduledCards = scheduleShoot(cards, SETTINGS, cards, NOW)
+
+    expect(scheduledCards.map((card) => card.shootOrder)).toEqual([0, 1])
+  })
+
   it('keeps each card’s reminder when reminderOffsetMin is undefined', () => {
     const cards = [0, 1440].map((reminderOffsetMin) => buildCard({ reminderOffsetMin }))
 

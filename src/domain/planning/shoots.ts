@@ -63,35 +63,40 @@ export function groupShoots(cards: readonly VideoCard[]): Shoot[] {
   return shoots
 }
 
-/** Schedules `cards` in their order, after those of `allCards` that already have the same time. */
+/** Schedules `cards` in their order. Cards that join a shoot of `allCards` go to its end. */
 export function scheduleShoot(
   cards: readonly VideoCard[],
   { scheduledAt, reminderOffsetMin }: ShootSettings,
   allCards: readonly VideoCard[],
   now: Date,
 ): VideoCard[] {
-  const firstOrder = getFirstOrder(cards, scheduledAt.toISOString(), allCards)
+  const shootOrders = getShootOrders(cards, scheduledAt.toISOString(), allCards)
 
   return cards.map((card, index) => {
     const offsetMin = reminderOffsetMin === undefined ? card.reminderOffsetMin : reminderOffsetMin
     return {
       ...scheduleCard(card, scheduledAt, offsetMin),
       reminderSetAt: now.toISOString(),
-      shootOrder: firstOrder + index,
+      shootOrder: shootOrders[index] ?? index,
     }
   })
 }
 
-function getFirstOrder(
+/** Returns an ascending `shootOrder` for each of `cards`. */
+function getShootOrders(
   cards: readonly VideoCard[],
   scheduledAt: string,
   allCards: readonly VideoCard[],
-): number {
-  // A single card that stays in its shoot keeps its position.
-  if (cards.length === 1 && cards[0]?.scheduledAt === scheduledAt) return cards[0].shootOrder
+): number[] {
+  const currentOrders = new Set(
+    cards.filter((card) => card.scheduledAt === scheduledAt).map((card) => card.shootOrder),
+  )
+  // Cards that stay in their shoot reuse their positions, so its other cards do not move.
+  if (currentOrders.size === cards.length) return [...currentOrders].sort((a, b) => a - b)
 
   const cardIds = new Set(cards.map((card) => card.id))
-  return allCards
+  const firstOrder = allCards
     .filter((card) => card.scheduledAt === scheduledAt && !cardIds.has(card.id))
     .reduce((order, card) => Math.max(order, card.shootOrder + 1), 0)
+  return cards.map((_card, index) => firstOrder + index)
 }

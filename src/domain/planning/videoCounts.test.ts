@@ -3,7 +3,7 @@ import { buildCard, buildScheduledCard, toTimestamp } from '@test/factories'
 
 import { formatMonthSummary } from './videoCounts'
 
-const MISSED_CARD = buildScheduledCard('2027-01-05T09:00')
+const OVERDUE_CARD = buildScheduledCard('2027-01-05T09:00')
 const PLANNED_CARD = buildScheduledCard('2027-01-12T09:00', {
   postAt: toTimestamp('2027-01-15T18:00'),
 })
@@ -12,7 +12,7 @@ const PUBLISHED_CARD = buildCard({ status: 'published', publishedAt: NOW.toISOSt
 
 describe('formatMonthSummary', () => {
   it.each([
-    ['January: 2 to film, 1 to post', [MISSED_CARD, PLANNED_CARD, FILMED_CARD]],
+    ['January: 2 to film, 1 to post', [OVERDUE_CARD, PLANNED_CARD, FILMED_CARD]],
     ['January: 1 filmed, 1 published', [FILMED_CARD, PUBLISHED_CARD]],
     ['January: nothing planned', [buildScheduledCard('2027-02-01T00:00')]],
   ])('returns "%s"', (expected, cards) => {

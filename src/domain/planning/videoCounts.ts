@@ -11,7 +11,7 @@ import { getCalendarDays, type CalendarDay } from './calendarDays'
 import { needsFilming } from './shoots'
 
 const COUNT_LABELS = {
-  missed: 'missed',
+  overdue: 'overdue',
   toFilm: 'to film',
   filmed: 'filmed',
   toPost: 'to post',
@@ -28,10 +28,10 @@ export function countVideos(
   clipCounts: ClipCounts,
   now: Date,
 ): VideoCounts {
-  const counts = { missed: 0, toFilm: 0, filmed: 0, toPost: 0, published: 0 }
+  const counts = { overdue: 0, toFilm: 0, filmed: 0, toPost: 0, published: 0 }
   for (const { shoots, posts } of days) {
     for (const card of shoots.flatMap((shoot) => shoot.cards)) {
-      if (isOverdue(card, now)) counts.missed += 1
+      if (isOverdue(card, now)) counts.overdue += 1
       else if (needsFilming(card, clipCounts)) counts.toFilm += 1
       else counts.filmed += 1
     }
@@ -43,7 +43,7 @@ export function countVideos(
 /** Returns "4 to film, 1 to post", without the counts that are zero. */
 export function formatVideoCounts(
   counts: VideoCounts,
-  names: readonly CountName[] = ['missed', 'toFilm', 'filmed', 'toPost', 'published'],
+  names: readonly CountName[] = ['overdue', 'toFilm', 'filmed', 'toPost', 'published'],
 ): string {
   return names
     .filter((name) => counts[name] > 0)
@@ -61,7 +61,10 @@ export function formatMonthSummary(
   const days = getCalendarDays(cards, startOfMonth(month), endOfMonth(month))
   const counts = countVideos(days, clipCounts, now)
   const summary =
-    formatVideoCounts({ ...counts, toFilm: counts.toFilm + counts.missed }, ['toFilm', 'toPost']) ||
+    formatVideoCounts({ ...counts, toFilm: counts.toFilm + counts.overdue }, [
+      'toFilm',
+      'toPost',
+    ]) ||
     formatVideoCounts(counts, ['filmed', 'published']) ||
     'nothing planned'
   return `${format(month, 'MMMM')}: ${summary}`

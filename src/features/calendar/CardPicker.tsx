@@ -6,6 +6,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { DEFAULT_FILTERS, filterCards } from '@/domain/cards/filters'
 import { formatNumber } from '@/domain/text'
 import { useBrandColors } from '@/hooks/useBrands'
+import { useSearchIndexing } from '@/hooks/useSearchIndexing'
 import { useBrandStore } from '@/store/state/brandStore'
 
 /** A sheet's content is not virtualised, so a longer list is searched instead of scrolled. */
@@ -23,6 +24,7 @@ export function CardPicker({ cards, selectedIds, now, onChange }: CardPickerProp
   const brands = useBrandStore()
   const brandColors = useBrandColors()
   const [query, setQuery] = useState('')
+  useSearchIndexing(cards)
   const matchingCards = filterCards(cards, { ...DEFAULT_FILTERS, query })
   const hiddenCount = matchingCards.length - MAX_ROW_COUNT
 

@@ -37,12 +37,12 @@ export function ShootGroup({
   const isLargeText = useIsLargeText()
   const { visibleItems, hiddenCount, showNextPage } = usePagination(shoot.cards, INITIAL_ROW_COUNT)
   const cardsToFilm = shoot.cards.filter((card) => needsFilming(card, clipCounts))
-  const isMissed = cardsToFilm.some((card) => isOverdue(card, now))
+  const hasOverdueCard = cardsToFilm.some((card) => isOverdue(card, now))
   const timeLabel = formatTime(new Date(shoot.scheduledAt))
   const countLabel = formatCount(shoot.cards.length, 'video')
 
   function getTitle(): string {
-    if (isMissed) return `Missed at ${timeLabel}`
+    if (hasOverdueCard) return `Overdue, ${timeLabel}`
     return cardsToFilm.length > 0 ? `Shoot at ${timeLabel}` : `Filmed, ${timeLabel} shoot`
   }
 
@@ -50,7 +50,7 @@ export function ShootGroup({
     <ListGroup>
       <View style={[styles.header, !isLargeText && styles.row]}>
         <View style={!isLargeText && styles.titles}>
-          <Text variant="headline" color={isMissed ? 'danger' : 'text'}>
+          <Text variant="headline" color={hasOverdueCard ? 'danger' : 'text'}>
             {getTitle()}
           </Text>
           <View style={[styles.row, styles.subtitleRow]}>

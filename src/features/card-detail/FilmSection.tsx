@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 import type { AnimatedRef } from 'react-native-reanimated'
-import Sortable from 'react-native-sortables'
 import { useShallow } from 'zustand/react/shallow'
 
-import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
+import { Button, ReorderList, Surface, Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { isBlankStep, moveStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
@@ -49,7 +48,7 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
       <Surface padding={0}>
         <ShootDateItem />
         {stepIds.length > 0 && (
-          <Sortable.Grid
+          <ReorderList
             data={stepIds}
             renderItem={({ item: stepId }) => (
               <StepItem
@@ -60,15 +59,9 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
                 onAddStep={addStep}
               />
             )}
-            customHandle
-            scrollableRef={scrollViewRef}
-            overDrag="vertical"
-            dragActivationDelay={0}
-            enableActiveItemSnap={false}
-            activeItemScale={1.02}
-            onDragStart={() => triggerHaptic('impact')}
-            onDragEnd={({ key, toIndex }) =>
-              updateCard(cardId, (card) => moveStep(card, key, toIndex))
+            scrollViewRef={scrollViewRef}
+            onMove={(stepId, toIndex) =>
+              updateCard(cardId, (card) => moveStep(card, stepId, toIndex))
             }
           />
         )}

@@ -2,21 +2,19 @@ import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, ChipGroup, Sheet, Text, triggerHaptic } from '@/components/ui'
+import { Button, ChipGroup, Sheet, Text } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
-import { setStatus } from '@/domain/cards/status'
 import {
   SOCIAL_PLATFORM_IDS,
   SOCIAL_PLATFORMS,
   type SocialPlatformId,
 } from '@/domain/export/caption'
 import { isPendingPost } from '@/domain/planning/postingDates'
-import { updateCard } from '@/store/state/cardStore'
-import { runUndoable } from '@/store/state/undoStore'
 import { spacing } from '@/theme'
 
 import { CaptionPreview } from './CaptionPreview'
 import { FormatList } from './FormatList'
+import { markPublished } from './markPublished'
 
 const PLATFORM_OPTIONS = SOCIAL_PLATFORM_IDS.map((id) => ({
   value: id,
@@ -37,16 +35,13 @@ export function ExportSheet({ card, onClose }: ExportSheetProps): ReactElement {
     navigation.navigate('CardDetail', { cardId: card.id }, { merge: true, pop: true })
   }
 
-  function markPublished(): void {
-    runUndoable('Marked as published', () =>
-      updateCard(card.id, (currentCard, now) => setStatus(currentCard, 'published', now)),
-    )
+  function publishAndClose(): void {
+    markPublished(card.id)
     onClose()
-    triggerHaptic('success')
   }
 
   const footer = (card.status === 'shot' || isPendingPost(card)) && (
-    <Button label="Mark published" icon="check" variant="secondary" onPress={markPublished} />
+    <Button label="Mark published" icon="check" variant="secondary" onPress={publishAndClose} />
   )
 
   return (

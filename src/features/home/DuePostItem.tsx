@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { Button, IconButton, triggerHaptic } from '@/components/ui'
+import { Button, IconButton } from '@/components/ui'
 import { getCardTitle, isUnshot } from '@/domain/cards/card'
-import { setStatus } from '@/domain/cards/status'
 import type { ClipCounts } from '@/domain/clips/filmingProgress'
 import { isPostLate, type PendingPost } from '@/domain/planning/postingDates'
 import { needsFilming } from '@/domain/planning/shoots'
-import { CopyCaptionButton } from '@/features/export'
+import { CopyCaptionButton, markPublished } from '@/features/export'
 import { formatDay, formatTime } from '@/services/locale'
-import { updateCard } from '@/store/state/cardStore'
-import { runUndoable } from '@/store/state/undoStore'
 
 import { TASK_BUTTON_PROPS, TaskItem } from './TaskItem'
 
@@ -25,13 +22,6 @@ export function DuePostItem({ post, clipCounts, now }: DuePostItemProps): ReactE
   const title = getCardTitle(post)
   const postAt = new Date(post.postAt)
   const isLate = isPostLate(post, now)
-
-  function markPublished(): void {
-    triggerHaptic('success')
-    runUndoable('Marked as published', () =>
-      updateCard(post.id, (card, currentTime) => setStatus(card, 'published', currentTime)),
-    )
-  }
 
   return (
     <TaskItem
@@ -61,7 +51,7 @@ export function DuePostItem({ post, clipCounts, now }: DuePostItemProps): ReactE
         label={`Mark published: ${title}`}
         variant="plain"
         color="accent"
-        onPress={markPublished}
+        onPress={() => markPublished(post.id)}
       />
     </TaskItem>
   )

@@ -135,7 +135,7 @@ describe('an overdue shoot of another brand', () => {
 
     await pressButton('Show')
 
-    expect(getButton(/^Fringe mistakes, Missed/)).toBeOnTheScreen()
+    expect(getButton(/^Fringe mistakes, Due/)).toBeOnTheScreen()
   })
 })
 

@@ -61,7 +61,7 @@ export function OverdueItem({
       badge={{
         icon: 'alert-circle',
         tone: 'danger',
-        label: `Missed · ${formatDateTime(dueAt, now)}`,
+        label: `Due ${formatDateTime(dueAt, now)}`,
       }}
       onPress={openShoot}
     >

@@ -35,7 +35,7 @@ describe('Move to tomorrow', () => {
 
     await pressButton('Undo')
 
-    expect(getButton('Fringe mistakes, Missed · Thu 7 Jan, 15:00')).toBeOnTheScreen()
+    expect(getButton('Fringe mistakes, Due Thu 7 Jan, 15:00')).toBeOnTheScreen()
   })
 
   it('offers to move a posting date that it passes', async () => {

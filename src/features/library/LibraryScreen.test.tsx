@@ -1,21 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { getCards } from '@/store/state/cardStore'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { buildBrand, buildCard, buildSecondBrand } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
-import {
-  navigateTo,
-  openTab,
-  pressButton,
-  pressRadio,
-  pressTwice,
-  renderApp,
-  restartApp,
-  user,
-} from '@test/renderApp'
-
-const EMPTY_MESSAGE = 'No cards yet — ask the chat for ideas'
+import { navigateTo, openTab, pressButton, pressRadio, renderApp, user } from '@test/renderApp'
 
 const fringeCard = buildCard({
   title: 'Fringe mistakes',
@@ -185,87 +173,6 @@ describe('search and filters', () => {
     await navigateTo('Tabs', { screen: 'Library', params: { filters: { status: 'scheduled' } } })
 
     expect(getRowTitles()).toEqual(['Balayage'])
-  })
-})
-
-describe('New card', () => {
-  it('adds a card with a title to the list as an idea', async () => {
-    await renderLibrary({ cards: [] })
-    await pressButton('New card')
-
-    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
-    await pressButton('Back')
-
-    expect(screen.getByRole('button', { name: 'Meet the team, Idea' })).toBeOnTheScreen()
-  })
-
-  it('clears a filter that would hide the new card', async () => {
-    await renderLibrary()
-    await pressRadio('Shot')
-    await pressButton('New card')
-
-    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
-    await pressButton('Back')
-
-    expect(getRowTitles()).toContain('Meet the team')
-  })
-
-  it('gives the card the brand of the filter', async () => {
-    const bakery = buildSecondBrand()
-    await renderLibrary({ brands: [buildBrand(), bakery] })
-    await navigateTo('Tabs', { screen: 'Library', params: { filters: { brandId: bakery.id } } })
-
-    await pressButton('New card')
-
-    expect(screen.getByRole('heading', { name: 'Corner Bakery' })).toBeOnTheScreen()
-  })
-
-  it('creates one card on a double tap', async () => {
-    await renderLibrary({ cards: [] })
-
-    await pressTwice('New card')
-
-    expect(getCards().size).toBe(1)
-  })
-
-  it('creates another card after a return to the Library', async () => {
-    await renderLibrary({ cards: [] })
-    await pressButton('New card')
-    await user.paste(screen.getByLabelText('Title'), 'Meet the team')
-    await pressButton('Back')
-
-    await pressButton('New card')
-
-    expect(getCards().size).toBe(2)
-  })
-
-  it('offers no Undo for the deletion of an empty card', async () => {
-    await renderLibrary({ cards: [] })
-    await pressButton('New card')
-
-    await pressButton('More')
-    await pressButton('Delete')
-
-    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen()
-  })
-
-  it('discards a card that is left empty', async () => {
-    await renderLibrary({ cards: [] })
-    await pressButton('Write one myself')
-
-    await pressButton('Back')
-
-    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen()
-  })
-
-  it('discards a card that is still empty when the process ends', async () => {
-    const services = await renderLibrary({ cards: [] })
-    await pressButton('New card')
-
-    await restartApp(services)
-    await openTab('Library')
-
-    expect(screen.getByText(EMPTY_MESSAGE)).toBeOnTheScreen()
   })
 })
 

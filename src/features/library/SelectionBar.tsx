@@ -9,6 +9,7 @@ import { setStatus } from '@/domain/cards/status'
 import { formatCount } from '@/domain/text'
 import { ExportSelectionSheet } from '@/features/export'
 import { PlanSheet } from '@/features/plan'
+import { ScheduleSheet } from '@/features/schedule'
 import { useDeleteCards } from '@/hooks/useDeleteCards'
 import { updateCards } from '@/store/state/cardStore'
 import { runUndoable } from '@/store/state/undoStore'
@@ -24,7 +25,7 @@ interface SelectionBarProps {
 export function SelectionBar({ cards, onDone }: SelectionBarProps): ReactElement {
   const navigation = useNavigation()
   const { colors } = useTheme()
-  const [openSheet, setOpenSheet] = useState<'plan' | 'status' | 'export' | null>(null)
+  const [openSheet, setOpenSheet] = useState<'plan' | 'status' | 'schedule' | 'export' | null>(null)
   const { requestDeletion, confirmation } = useDeleteCards(onDone)
   const cardIds = cards.map((card) => card.id)
   const disabled = cards.length === 0
@@ -41,7 +42,7 @@ export function SelectionBar({ cards, onDone }: SelectionBarProps): ReactElement
 
   function selectStatus(status: CardStatus): void {
     if (status === 'scheduled') {
-      setOpenSheet('plan')
+      setOpenSheet('schedule')
       return
     }
     const result = status === 'archived' ? 'archived' : `set to ${CARD_STATUS_LABELS[status]}`
@@ -86,6 +87,9 @@ export function SelectionBar({ cards, onDone }: SelectionBarProps): ReactElement
       )}
       {openSheet === 'status' && (
         <StatusSheet cards={cards} onSelect={selectStatus} onClose={closeSheet} />
+      )}
+      {openSheet === 'schedule' && (
+        <ScheduleSheet isReshoot cardIds={cardIds} onScheduled={onDone} onClose={closeSheet} />
       )}
       {openSheet === 'export' && <ExportSelectionSheet cards={cards} onClose={closeSheet} />}
       {confirmation && <ConfirmSheet {...confirmation} />}

@@ -2,8 +2,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { filterCards, type CardFilters } from '@/domain/cards/filters'
 import { sortByStatusDate, sortNewestFirst } from '@/domain/cards/sorting'
 import { useAllCards } from '@/hooks/useCards'
-
-import { useSearchIndexing } from './useSearchIndexing'
+import { useSearchIndexing } from '@/hooks/useSearchIndexing'
 
 interface LibraryCards {
   cards: VideoCard[]

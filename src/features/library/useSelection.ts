@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react'
 
 import { triggerHaptic } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
-import { indexById } from '@/store/state/records'
+import { findCards } from '@/domain/cards/findCards'
 
 interface Selection {
   /** `null` while the user is not selecting. */
@@ -34,14 +34,9 @@ export function useSelection(visibleCards: readonly VideoCard[]): Selection {
 
   return {
     selectedIds,
-    selectedCards: selectedIds === null ? [] : findCards(visibleCards, selectedIds),
+    selectedCards: selectedIds === null ? [] : findCards(selectedIds, visibleCards),
     selectCards: (cards) => setSelectedIds(new Set(cards.map((card) => card.id))),
     toggleCard,
     endSelection: () => setSelectedIds(null),
   }
-}
-
-function findCards(cards: readonly VideoCard[], cardIds: ReadonlySet<string>): VideoCard[] {
-  const cardsById = indexById(cards)
-  return [...cardIds].flatMap((cardId) => cardsById.get(cardId) ?? [])
 }

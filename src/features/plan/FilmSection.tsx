@@ -2,7 +2,6 @@ import { addDays } from 'date-fns/addDays'
 import { useState, type ReactElement } from 'react'
 
 import { ListGroup, SectionTitle } from '@/components/ui'
-import type { VideoCard } from '@/domain/cards/card'
 import { hasShootDate, needsFilming } from '@/domain/planning/shoots'
 import { getDefaultShootTime } from '@/domain/planning/shootTime'
 import { DateItem, DateTimeSheet, ReminderField } from '@/features/schedule'
@@ -12,12 +11,8 @@ import { formatDateTime } from '@/services/locale'
 import { SkipButton } from './SkipButton'
 import type { PlanSectionProps } from './usePlans'
 
-interface FilmSectionProps extends PlanSectionProps {
-  cards: readonly VideoCard[]
-}
-
 /** The shoot and its reminder. It is absent when every card is filmed. */
-export function FilmSection({ plan, cards, now, onChange }: FilmSectionProps): ReactElement | null {
+export function FilmSection({ plan, cards, now, onChange }: PlanSectionProps): ReactElement | null {
   const clipCounts = useClipCounts()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { shootAt } = plan

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import type Animated from 'react-native-reanimated'
+import { useAnimatedRef } from 'react-native-reanimated'
 
 import { BrandDot } from '@/components/cards'
 import { Button, ChipGroup, Sheet, Text } from '@/components/ui'
@@ -28,6 +30,7 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
   const brands = useBrandStore()
   const brandColors = useBrandColors()
   const { plans, changePlan, getPlannedCards, savePlans } = usePlans(cardIds, now)
+  const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const [planIndex, setPlanIndex] = useState(0)
   const plan = plans[planIndex]
 
@@ -42,6 +45,7 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
   }
 
   const plannedCards = getPlannedCards(plan)
+  const sectionProps = { plan, cards: plannedCards, now, onChange: changePlan }
   const skippedCount = cardIds.length - plans.flatMap((brandPlan) => brandPlan.cardIds).length
   const isEmpty = plans.every(
     ({ shootAt, postingSchedule }) => shootAt === null && postingSchedule.weekdays.length === 0,
@@ -65,6 +69,7 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
       title={`Plan ${formatCount(plannedCards.length, 'video')}`}
       onClose={onClose}
       footer={footer}
+      scrollViewRef={scrollViewRef}
     >
       {plans.length > 1 && (
         <ChipGroup
@@ -80,16 +85,10 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
         />
       )}
       <View style={styles.sections}>
-        <FilmSection plan={plan} cards={plannedCards} now={now} onChange={changePlan} />
-        <PostSection plan={plan} now={now} onChange={changePlan} />
+        <FilmSection {...sectionProps} />
+        <PostSection {...sectionProps} />
       </View>
-      <PlannedCardList
-        key={plan.brandId}
-        plan={plan}
-        cards={plannedCards}
-        now={now}
-        onChange={changePlan}
-      />
+      <PlannedCardList key={plan.brandId} {...sectionProps} scrollViewRef={scrollViewRef} />
       {skippedCount > 0 && (
         <Text variant="footnote" color="textSecondary" align="center">
           {`${formatCount(skippedCount, 'published or archived card')} skipped`}

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native'
 import { CompactCardContent, formatInlineDay } from '@/components/cards'
 import { Divider, ReorderHandle } from '@/components/ui'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
 import { isPendingPost, isPostBeforeShoot } from '@/domain/planning/postingDates'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { radii, spacing, useTheme } from '@/theme'
 
 interface PlannedCardItemProps {
@@ -16,12 +18,13 @@ interface PlannedCardItemProps {
 
 export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemProps): ReactElement {
   const { colors } = useTheme()
+  const clipCounts = useClipCounts()
 
   return (
     <View style={[styles.item, { backgroundColor: colors.surface }]}>
       {index > 0 && <Divider />}
       <View style={styles.row}>
-        <CompactCardContent card={card} detail={formatPlannedDate(card, now)} />
+        <CompactCardContent card={card} detail={formatPlannedDate(card, clipCounts, now)} />
         <ReorderHandle
           label={`Reorder ${getCardTitle(card)}`}
           onMove={(offset) => onMove(card.id, index + offset)}
@@ -31,10 +34,10 @@ export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemPro
   )
 }
 
-function formatPlannedDate(card: VideoCard, now: Date): string {
+function formatPlannedDate(card: VideoCard, clipCounts: ClipCounts, now: Date): string {
   if (isPendingPost(card)) {
     const label = `Post ${formatInlineDay(new Date(card.postAt), now)}`
-    return isPostBeforeShoot(card) ? `${label}, before its shoot` : label
+    return isPostBeforeShoot(card, clipCounts) ? `${label}, before its shoot` : label
   }
   return card.scheduledAt === null
     ? 'No date'

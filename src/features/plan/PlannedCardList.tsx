@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import Sortable from 'react-native-sortables'
+import type Animated from 'react-native-reanimated'
+import type { AnimatedRef } from 'react-native-reanimated'
 
-import { ListGroup, ListItem, triggerHaptic } from '@/components/ui'
-import type { VideoCard } from '@/domain/cards/card'
+import { ListGroup, ListItem, ReorderList } from '@/components/ui'
 import { moveCardId } from '@/domain/planning/brandPlan'
 import { formatNumber } from '@/domain/text'
 import { usePagination } from '@/hooks/usePagination'
@@ -14,7 +14,7 @@ import type { PlanSectionProps } from './usePlans'
 const INITIAL_ROW_COUNT = 3
 
 interface PlannedCardListProps extends PlanSectionProps {
-  cards: readonly VideoCard[]
+  scrollViewRef: AnimatedRef<Animated.ScrollView>
 }
 
 /** The cards with their new dates. Dragging a row changes the order of filming and posting. */
@@ -22,6 +22,7 @@ export function PlannedCardList({
   plan,
   cards,
   now,
+  scrollViewRef,
   onChange,
 }: PlannedCardListProps): ReactElement {
   const { visibleItems, hiddenCount, showNextPage } = usePagination(cards, INITIAL_ROW_COUNT)
@@ -34,18 +35,13 @@ export function PlannedCardList({
 
   return (
     <ListGroup>
-      <Sortable.Grid
+      <ReorderList
         data={visibleItems}
         renderItem={({ item, index }) => (
           <PlannedCardItem card={item} index={index} now={now} onMove={moveCard} />
         )}
-        customHandle
-        overDrag="vertical"
-        dragActivationDelay={0}
-        enableActiveItemSnap={false}
-        activeItemScale={1.02}
-        onDragStart={() => triggerHaptic('impact')}
-        onDragEnd={({ key, toIndex }) => moveCard(key, toIndex)}
+        scrollViewRef={scrollViewRef}
+        onMove={moveCard}
       />
       {hiddenCount > 0 && (
         <ListItem

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { ListGroup, ListItem, SectionTitle } from '@/components/ui'
 import type { PostingSchedule } from '@/domain/planning/postingDates'
-import { TimeButton } from '@/features/schedule'
+import { TimeButton, useWeekSurfaceStyle } from '@/features/schedule'
 import { formatDay } from '@/services/locale'
 import { spacing } from '@/theme'
 
@@ -13,10 +13,12 @@ import { StartDaySheet } from './StartDaySheet'
 import type { PlanSectionProps } from './usePlans'
 import { WeekdayPicker } from './WeekdayPicker'
 
-export function PostSection({ plan, now, onChange }: PlanSectionProps): ReactElement {
+export function PostSection({ plan, cards, now, onChange }: PlanSectionProps): ReactElement {
+  const weekSurfaceStyle = useWeekSurfaceStyle()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { weekdays, hours, minutes } = plan.postingSchedule
   const hasWeekdays = weekdays.length > 0
+  const firstPostAt = cards[0]?.postAt
   const defaultStartLabel = plan.shootAt === null ? 'Next free day' : 'After the shoot'
 
   function changeSchedule(changes: Partial<PostingSchedule>): void {
@@ -40,15 +42,19 @@ export function PostSection({ plan, now, onChange }: PlanSectionProps): ReactEle
 
   return (
     <>
-      <SectionTitle title="Post" trailing={hasWeekdays ? skipButton : 'Pick your posting days'} />
-      <ListGroup>
+      <SectionTitle title="Post" trailing={hasWeekdays ? skipButton : 'Pick the days'} />
+      <ListGroup style={weekSurfaceStyle}>
         <WeekdayPicker value={weekdays} onChange={(value) => changeSchedule({ weekdays: value })} />
         {hasWeekdays && <ListItem title="Time" trailing={timeButton} style={styles.timeItem} />}
         {hasWeekdays && (
           <ListItem
             chevron
             title="Starting"
-            value={plan.startDay ? formatDay(plan.startDay, now) : defaultStartLabel}
+            value={
+              plan.startDay && firstPostAt
+                ? formatDay(new Date(firstPostAt), now)
+                : defaultStartLabel
+            }
             onPress={() => setIsSheetVisible(true)}
           />
         )}

@@ -18,10 +18,14 @@ const CARDS = Array.from({ length: 12 }, (_, index) =>
   }),
 )
 
-async function selectThursdayForShoot() {
+async function openShootMenu() {
   await openTab('Calendar')
   await pressRadio(/^Monday 11 January/)
   await pressButton('More: shoot at 10:00')
+}
+
+async function selectThursdayForShoot() {
+  await openShootMenu()
   await pressButton('Move shoot')
   await pressRadio(/^Thursday 14 January/)
 }
@@ -98,5 +102,19 @@ describe('Move shoot', () => {
     await pressButton('Undo')
 
     expect(groupShoots(listRecords(useCardStore))).toMatchObject([{ cards: CARDS }])
+  })
+})
+
+describe('Plan order and posting', () => {
+  it('keeps each card’s reminder', async () => {
+    await renderApp({ cards: CARDS.slice(0, 2) })
+    await openShootMenu()
+
+    await pressButton('Plan order and posting')
+    await pressButton('Save plan')
+
+    expect(groupShoots(listRecords(useCardStore))).toMatchObject([
+      { cards: [{ reminderOffsetMin: 1440 }, { reminderOffsetMin: 60 }] },
+    ])
   })
 })

@@ -51,7 +51,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.xs },
   cell: { flex: 1, alignItems: 'center', paddingVertical: spacing.md },
   circle: {
     alignItems: 'center',

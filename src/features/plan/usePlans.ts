@@ -13,6 +13,8 @@ import { runUndoable } from '@/store/state/undoStore'
 
 export interface PlanSectionProps {
   plan: BrandPlan
+  /** The cards of `plan`, with their new dates. */
+  cards: readonly VideoCard[]
   now: Date
   onChange: (plan: BrandPlan) => void
 }

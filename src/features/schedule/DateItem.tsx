@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Icon, ListItem, Text, type IconName } from '@/components/ui'
-import { spacing, type ColorName } from '@/theme'
+import { spacing, useIsLargeText, type ColorName } from '@/theme'
 
 export interface DateNote {
   label: string
@@ -18,16 +18,18 @@ interface DateItemProps {
   onPress: () => void
 }
 
-/** A row of a `ListGroup` that shows a date. */
+/** A row of a `ListGroup` that shows a date. With large text, the date is below the title. */
 export function DateItem({ title, value, note, onPress }: DateItemProps): ReactElement {
+  const isLargeText = useIsLargeText()
+
   return (
     <ListItem
-      chevron
+      chevron={!isLargeText}
       title={title}
       aria-label={[title, value, note?.label].filter(Boolean).join(', ')}
       trailing={
-        <View style={styles.value}>
-          <Text variant="subheadStrong" color="accent" align="right">
+        <View style={isLargeText ? styles.stackedValue : styles.trailingValue}>
+          <Text variant="subheadStrong" color="accent" align={isLargeText ? 'left' : 'right'}>
             {value}
           </Text>
           {note && (
@@ -41,13 +43,15 @@ export function DateItem({ title, value, note, onPress }: DateItemProps): ReactE
         </View>
       }
       onPress={onPress}
-      style={styles.item}
+      style={[styles.item, isLargeText && styles.stackedItem]}
     />
   )
 }
 
 const styles = StyleSheet.create({
   item: { paddingVertical: spacing.sm },
-  value: { alignItems: 'flex-end', maxWidth: '58%' },
+  stackedItem: { flexWrap: 'wrap', rowGap: 0 },
+  stackedValue: { width: '100%' },
+  trailingValue: { alignItems: 'flex-end', maxWidth: '58%' },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 })

@@ -36,8 +36,8 @@ export function DayMarks({ counts, hasNumbers }: DayMarksProps): ReactElement {
   )
 }
 
-function getShootMark({ missed, toFilm, filmed }: VideoCounts): DayMark {
-  if (missed > 0) return { icon: 'alert-circle', color: 'danger', count: missed + toFilm }
+function getShootMark({ overdue, toFilm, filmed }: VideoCounts): DayMark {
+  if (overdue > 0) return { icon: 'alert-circle', color: 'danger', count: overdue + toFilm }
   if (toFilm > 0) return { icon: 'video', color: 'accent', count: toFilm }
   return { icon: 'video', color: 'textSecondary', count: filmed }
 }

@@ -5,6 +5,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { IconButton, Surface, Text } from '@/components/ui'
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/theme'
 
+import { useWeekSurfaceStyle } from './useWeekSurfaceStyle'
+
 const SWIPE_DISTANCE = 50
 
 interface GridFrameProps {
@@ -25,6 +27,7 @@ export function GridFrame({
   onChangePeriod,
   children,
 }: GridFrameProps): ReactElement {
+  const weekSurfaceStyle = useWeekSurfaceStyle()
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-20, 20])
@@ -34,7 +37,7 @@ export function GridFrame({
     })
 
   return (
-    <Surface padding={0} style={styles.surface}>
+    <Surface padding={0} style={[styles.surface, weekSurfaceStyle]}>
       <View style={styles.header}>
         <Text
           role="heading"

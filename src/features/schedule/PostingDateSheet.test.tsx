@@ -2,8 +2,9 @@ import { act, screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getPostUrl } from '@/domain/deepLinks'
+import type { StoredData } from '@/store/storage/readStoredData'
 import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
-import { buildBrand, buildCard, buildScheduledCard, toTimestamp } from '@test/factories'
+import { buildBrand, buildCard, buildClip, buildScheduledCard, toTimestamp } from '@test/factories'
 import { createFakeServices } from '@test/fakes/services'
 import { advanceTime, navigateTo, pressButton, pressRadio, renderApp } from '@test/renderApp'
 
@@ -13,10 +14,10 @@ const PUBLISHED_CARD = buildCard({
   publishedAt: toTimestamp('2027-01-08T18:00'),
 })
 
-async function renderCard(card: VideoCard, brand = buildBrand()) {
+async function renderCard(card: VideoCard, data: Partial<StoredData> = {}) {
   const services = createFakeServices()
   services.permissions.store.setState({ notifications: 'granted' })
-  await renderApp({ brands: [brand], cards: [card] }, services)
+  await renderApp({ cards: [card], ...data }, services)
   await navigateTo('CardDetail', { cardId: card.id })
   return services
 }
@@ -49,7 +50,7 @@ describe('a posting date', () => {
 
   it('defaults to the brand’s first posting time after the shoot', async () => {
     const brand = buildBrand({ postingSchedule: { weekdays: [1], hours: 12, minutes: 30 } })
-    await renderCard(buildScheduledCard('2027-01-12T09:00'), brand)
+    await renderCard(buildScheduledCard('2027-01-12T09:00'), { brands: [brand] })
 
     await pressButton(/^Post on/)
     await pressButton('Save')
@@ -72,6 +73,27 @@ describe('a posting date', () => {
     await pressButton('Clear date')
 
     expect(screen.getByLabelText('Post on, Add a date')).toBeOnTheScreen()
+  })
+})
+
+describe('the posting date of a partly filmed card', () => {
+  const card = buildScheduledCard('2027-01-20T09:00', { status: 'shot' })
+  const clips = [buildClip(card.id)]
+
+  it('defaults to the day after its next shoot', async () => {
+    await renderCard(card, { clips })
+
+    await pressButton(/^Post on/)
+
+    expect(screen.getByRole('radio', { name: 'Thursday 21 January' })).toBeChecked()
+  })
+
+  it('has a warning when it is before that shoot', async () => {
+    await renderCard(card, { clips })
+
+    await savePostingDay('Friday 15 January')
+
+    expect(screen.getByText('Before the shoot')).toBeOnTheScreen()
   })
 })
 

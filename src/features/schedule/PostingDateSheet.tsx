@@ -4,6 +4,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { getStage } from '@/domain/cards/stage'
 import { suggestPostingTime } from '@/domain/planning/postingDates'
 import { useAllCards } from '@/hooks/useCards'
+import { useClipCounts } from '@/hooks/useClipCounts'
 import { useNow } from '@/hooks/useNow'
 import { useBrandStore } from '@/store/state/brandStore'
 import { updateCard } from '@/store/state/cardStore'
@@ -21,6 +22,7 @@ interface PostingDateSheetProps {
 export function PostingDateSheet({ card, onClose }: PostingDateSheetProps): ReactElement {
   const now = useNow()
   const allCards = useAllCards()
+  const clipCounts = useClipCounts()
   const saveDates = useSaveDates()
   const postingSchedule = useBrandStore(
     (brands) => brands.get(card.brandId)?.postingSchedule ?? null,
@@ -54,7 +56,9 @@ export function PostingDateSheet({ card, onClose }: PostingDateSheetProps): Reac
     <DateTimeSheet
       title="Post on"
       initialValue={
-        new Date(card.postAt ?? suggestPostingTime(card, postingSchedule, allCards, now))
+        new Date(
+          card.postAt ?? suggestPostingTime(card, { postingSchedule, allCards, clipCounts }, now),
+        )
       }
       cardIds={[card.id]}
       onSave={(date) => saveDate('postAt', date)}

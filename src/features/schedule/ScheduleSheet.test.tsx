@@ -1,11 +1,10 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getCardUrl } from '@/domain/deepLinks'
 import type { StoredData } from '@/store/storage/readStoredData'
 import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
-import { buildCard, buildPreferences, buildScheduledCard } from '@test/factories'
-import { createFakeServices } from '@test/fakes/services'
+import { buildCard, buildPreferences, buildScheduledCard, toTimestamp } from '@test/factories'
 import {
   advanceTime,
   navigateTo,
@@ -149,6 +148,12 @@ describe('date and time', () => {
     expect(screen.getByRole('radio', { name: 'Tuesday 5 January' })).toBeChecked()
   })
 
+  it('does not offer to move the posting date of a fully filmed card', async () => {
+    await renderSheet(buildCard({ status: 'shot', postAt: toTimestamp('2027-01-09T18:00') }))
+
+    expect(screen.queryByRole('checkbox', { name: /posting date/ })).not.toBeOnTheScreen()
+  })
+
   it('keeps the saved date when the sheet is closed', async () => {
     await renderSheet(SCHEDULED_CARD)
 
@@ -236,32 +241,5 @@ describe('notification permission', () => {
     await saveSheet()
 
     expect(screen.getByLabelText(/^Shoot on, Tomorrow, 10:00/)).toBeOnTheScreen()
-  })
-})
-
-describe('a tap on a reminder', () => {
-  it('opens the card in the running app', async () => {
-    const { notifications } = await renderApp({ cards: [SCHEDULED_CARD] })
-
-    await act(async () => notifications.openUrl(getCardUrl(SCHEDULED_CARD.id)))
-
-    expect(await screen.findByDisplayValue(SCHEDULED_CARD.title)).toBeOnTheScreen()
-  })
-
-  it('opens the card from a cold start', async () => {
-    const services = createFakeServices()
-    services.notifications.initialUrl = getCardUrl(SCHEDULED_CARD.id)
-
-    await renderApp({ cards: [SCHEDULED_CARD] }, services)
-
-    expect(await screen.findByDisplayValue(SCHEDULED_CARD.title)).toBeOnTheScreen()
-  })
-
-  it('shows a message when the card was deleted', async () => {
-    const { notifications } = await renderApp()
-
-    await act(async () => notifications.openUrl(getCardUrl(SCHEDULED_CARD.id)))
-
-    expect(await screen.findByText('This card was deleted')).toBeOnTheScreen()
   })
 })

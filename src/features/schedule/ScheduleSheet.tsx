@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { Sheet } from '@/components/ui'
 import { clearSchedule, setStatus } from '@/domain/cards/status'
 import { postponePosts } from '@/domain/planning/postponePosts'
-import type { ReminderOffset } from '@/domain/planning/reminders'
+import { getCommonOffset } from '@/domain/planning/reminders'
 import { needsFilming, scheduleShoot } from '@/domain/planning/shoots'
 import { suggestShootTime } from '@/domain/planning/shootTime'
 import { useBrands } from '@/hooks/useBrands'
@@ -65,13 +65,13 @@ export function ScheduleSheet({
     return initialTime ?? suggestShootTime(savedTime, now)
   })
   // Undefined while the cards have different reminders and the user has chosen none for all.
-  const [reminderOffsetMin, setReminderOffsetMin] = useState<ReminderOffset | undefined>(() => {
-    if (!hasDates) return defaultOffsetMin
-    const [offsetMin, ...otherOffsetsMin] = new Set(cards.map((card) => card.reminderOffsetMin))
-    return otherOffsetsMin.length === 0 ? offsetMin : undefined
-  })
+  const [reminderOffsetMin, setReminderOffsetMin] = useState(() =>
+    getCommonOffset(cards, defaultOffsetMin),
+  )
   const [shouldPostpone, setShouldPostpone] = useState(true)
-  const postponedPosts = postponePosts(cards, scheduledAt, { brands, allCards: otherCards })
+  const postponedPosts = isFilmed
+    ? []
+    : postponePosts(cards, scheduledAt, { brands, allCards: otherCards })
 
   function saveDate(): void {
     const postsById = indexById(shouldPostpone ? postponedPosts : [])

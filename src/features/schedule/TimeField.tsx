@@ -22,13 +22,13 @@ interface TimeFieldProps {
 }
 
 export function TimeField({ value, otherCards, now, onChange }: TimeFieldProps): ReactElement {
-  const detailLineCount = useIsLargeText() ? 3 : 1
+  const isLargeText = useIsLargeText()
 
   return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
+    <View style={[styles.field, !isLargeText && styles.row]}>
+      <View style={!isLargeText && styles.texts}>
         <Text variant="headline">{formatWeekdayDate(value, now)}</Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={detailLineCount}>
+        <Text variant="footnote" color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
           {formatOtherEvents(otherCards, value)}
         </Text>
       </View>
@@ -56,12 +56,7 @@ function formatTimes(timestamps: readonly string[]): string {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: 10,
-    paddingLeft: spacing.lg,
-  },
+  field: { alignItems: 'flex-start', gap: spacing.sm, padding: 10, paddingLeft: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 })

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { VideoCard } from '@/domain/cards/card'
+import { getCardUrl } from '@/domain/deepLinks'
 import { SYNC_DELAY_MS } from '@/store/sync/debouncedSync'
 import type { FakePermissionState } from '@dev/fakes/permissions'
 import { buildScheduledCard } from '@test/factories'
@@ -105,5 +106,32 @@ describe('the reminder of a shoot with several cards', () => {
     )
 
     expect(await screen.findByRole('radio', { name: /^Tuesday 12 January/ })).toBeChecked()
+  })
+})
+
+describe('a tap on a reminder', () => {
+  it('opens the card in the running app', async () => {
+    const { notifications } = await renderApp({ cards: [CARD] })
+
+    await act(async () => notifications.openUrl(getCardUrl(CARD.id)))
+
+    expect(await screen.findByDisplayValue(CARD.title)).toBeOnTheScreen()
+  })
+
+  it('opens the card from a cold start', async () => {
+    const services = createFakeServices()
+    services.notifications.initialUrl = getCardUrl(CARD.id)
+
+    await renderApp({ cards: [CARD] }, services)
+
+    expect(await screen.findByDisplayValue(CARD.title)).toBeOnTheScreen()
+  })
+
+  it('shows a message when the card was deleted', async () => {
+    const { notifications } = await renderApp()
+
+    await act(async () => notifications.openUrl(getCardUrl(CARD.id)))
+
+    expect(await screen.findByText('This card was deleted')).toBeOnTheScreen()
   })
 })

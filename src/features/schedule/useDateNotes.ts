@@ -49,7 +49,7 @@ export function useDateNotes(now: Date): DateNotes {
   function getPostNote(card: VideoCard): DateNote | undefined {
     if (!isPendingPost(card)) return undefined
     if (isPostLate(card, now)) return { label: 'Late', icon: 'alert-circle', color: 'danger' }
-    if (isPostBeforeShoot(card)) {
+    if (isPostBeforeShoot(card, clipCounts)) {
       return { label: 'Before the shoot', icon: 'alert-triangle', color: 'warning' }
     }
     return getReminderNote(getPostTrigger(card), formatReminderOffset(0))
