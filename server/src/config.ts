@@ -9,19 +9,12 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Must be a postgres:// URL' }),
 })
 
-const modelUrlSchema = z
-  .url({ protocol: /^https?$/, error: 'Must be an http:// or https:// URL', abort: true })
-  .refine((url) => {
-    const { username, password } = new URL(url)
-    return !username && !password
-  }, 'Must not contain credentials. Use MODEL_API_KEY')
-
 const jsonObjectSchema = jsonTextSchema.pipe(
   z.record(z.string(), z.unknown(), 'Must be a JSON object'),
 )
 
 export const modelConfigSchema = z.object({
-  MODEL_BASE_URL: modelUrlSchema,
+  MODEL_BASE_URL: z.url({ protocol: /^https?$/, error: 'Must be an http:// or https:// URL' }),
   MODEL_NAME: z.string('Must be the name of a model').trim(),
   MODEL_API_KEY: z.string().trim().optional(),
   MODEL_EXTRA_BODY: jsonObjectSchema.optional(),

@@ -23,7 +23,6 @@ describe('serverConfigSchema', () => {
     ['SUPPORT_EMAIL', 'support'],
     ['LOGIN_CODE_SECRET', 'x'.repeat(31)],
     ['MODEL_BASE_URL', 'localhost:11434'],
-    ['MODEL_BASE_URL', 'https://user:password@model.invalid/v1'],
     ['MODEL_EXTRA_BODY', '{max_tokens: null}'],
     ['MODEL_EXTRA_BODY', '[]'],
     ['TRUST_CLIENT_PLAN', 'sometimes'],
@@ -31,6 +30,12 @@ describe('serverConfigSchema', () => {
     ['TRUST_PROXY_HOPS', 'true'],
   ])('rejects %s=%s', ([variable, value]) => {
     expect(getInvalidVariables({ [variable]: value })).toEqual([variable])
+  })
+
+  it('accepts credentials in MODEL_BASE_URL', () => {
+    const overrides = { MODEL_BASE_URL: 'https://user:password@model.invalid/v1' }
+
+    expect(getInvalidVariables(overrides)).toBeUndefined()
   })
 
   it('trusts no origin and no proxy by default', () => {

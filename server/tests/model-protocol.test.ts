@@ -30,6 +30,19 @@ describe('the completion request', () => {
     expect(modelServer.requests[0].headers.authorization).toBe('Bearer configured-key')
   })
 
+  it('carries the credentials of MODEL_BASE_URL as Basic authentication', async ({
+    startApp,
+    session,
+    modelServer,
+  }) => {
+    const baseUrl = modelServer.baseUrl.replace('//', '//user:p%40ssword@')
+    const api = await startApp({ modelConfig: { MODEL_BASE_URL: baseUrl } })
+
+    await api.withToken(session.sessionToken).generateCards()
+
+    expect(modelServer.requests[0].headers.authorization).toBe(`Basic ${btoa('user:p@ssword')}`)
+  })
+
   it('has no Authorization header without MODEL_API_KEY', async ({ signedInApi, modelServer }) => {
     await signedInApi.generateCards()
 

@@ -1,3 +1,4 @@
+import { urlToHttpOptions } from 'node:url'
 import pRetry from 'p-retry'
 import { z } from 'zod'
 import type { ModelConfig } from '../config.js'
@@ -23,11 +24,21 @@ interface CompletionRequest {
   responseFormat: object
 }
 
-/** Keeps the query of `baseUrl`, such as Azure's `api-version`. */
-function buildCompletionUrl(baseUrl: string): URL {
-  const url = new URL(baseUrl)
-  url.pathname = `${url.pathname.replace(/\/$/, '')}/chat/completions`
-  return url
+/** Keeps the query, such as Azure's `api-version`, and omits credentials, which `fetch` rejects. */
+function buildCompletionUrl(baseUrl: string): string {
+  const { origin, pathname, search } = new URL(baseUrl)
+  return `${origin}${pathname.replace(/\/$/, '')}/chat/completions${search}`
+}
+
+function buildRequestHeaders(config: ModelConfig): Headers {
+  const headers = new Headers({ 'Content-Type': 'application/json' })
+  const credentials = urlToHttpOptions(new URL(config.MODEL_BASE_URL)).auth
+  if (config.MODEL_API_KEY) {
+    headers.set('Authorization', `Bearer ${config.MODEL_API_KEY}`)
+  } else if (credentials) {
+    headers.set('Authorization', `Basic ${Buffer.from(credentials).toString('base64')}`)
+  }
+  return headers
 }
 
 function buildRequestBody(config: ModelConfig, request: CompletionRequest): string {
@@ -64,13 +75,9 @@ async function fetchResponseBody(
   request: CompletionRequest,
   signal: AbortSignal,
 ): Promise<string> {
-  const headers = new Headers({ 'Content-Type': 'application/json' })
-  if (config.MODEL_API_KEY) {
-    headers.set('Authorization', `Bearer ${config.MODEL_API_KEY}`)
-  }
   const response = await fetch(buildCompletionUrl(config.MODEL_BASE_URL), {
     method: 'POST',
-    headers,
+    headers: buildRequestHeaders(config),
     body: buildRequestBody(config, request),
     redirect: 'manual',
     signal,
