@@ -3,9 +3,10 @@ import { loadConfigOrExit, modelConfigSchema } from '../src/config.js'
 import { MODEL_TIMEOUT_MS } from '../src/generation/abort-signal.js'
 import { buildCardInputs } from '../src/generation/card-inputs.js'
 import type { CardInput, IdeasInput } from '../src/generation/card-writer.js'
-import { parseCardOutput, parseIdeasOutput } from '../src/generation/model-output.js'
+import { parseIdeasOutput } from '../src/generation/model-output.js'
 import { formatCard, formatIdea } from '../src/generation/plain-text.js'
 import { MAX_CARDS_PER_REQUEST, type GenerateRequest } from '../src/generation/schemas.js'
+import { writeCard } from '../src/generation/write-reply.js'
 import { ApiError } from '../src/http/api-error.js'
 import { serializeError } from '../src/logger.js'
 import { createModelCardWriter } from '../src/model/model-card-writer.js'
@@ -20,7 +21,7 @@ interface CallResult {
 const cardWriter = createModelCardWriter(loadConfigOrExit(modelConfigSchema))
 
 async function writeCardText(input: CardInput, signal: AbortSignal): Promise<string> {
-  const { reply = '', card } = parseCardOutput(await cardWriter.writeCard(input, signal))
+  const { reply = '', card } = await writeCard({ cardWriter, modelSignal: signal }, input)
   if (!card) {
     throw new ApiError('invalid_model_output', 'The model wrote no card for a clear brief')
   }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect } from 'vitest'
 import { buildCompletion } from '../dev/fake-model-server.js'
-import { expectError } from './helpers/api-client.js'
+import { expectError, getUsedCount } from './helpers/api-client.js'
 import {
   buildBrand,
   buildCard,
@@ -48,6 +48,36 @@ describe('a request with attachedCard', () => {
     const { body } = await signedInApi.generateCards({ attachedCard: buildIdeaCard() })
 
     expect(body.cards).toHaveLength(1)
+  })
+})
+
+describe.for([
+  ['attachedCard', { attachedCard: buildCard() }],
+  [
+    'a card in messages',
+    {
+      messages: [
+        { role: 'assistant', text: 'Here you are.', cards: [buildCard()] },
+        buildUserMessage('Make it shorter'),
+      ],
+    },
+  ],
+])('a revision of %s', ([, request]) => {
+  it('returns 502 and charges nothing when it is unchanged', async ({
+    signedInApi,
+    modelServer,
+  }) => {
+    modelServer.setOutput(buildModelOutput({ card: buildCard() }))
+
+    expectError(await signedInApi.generateCards(request), 502, 'invalid_model_output')
+    expect(await getUsedCount(signedInApi)).toBe(0)
+  })
+
+  it('is delivered when only its punctuation differs', async ({ signedInApi, modelServer }) => {
+    const card = buildCard({ caption: 'Less movement, less frizz!' })
+    modelServer.setOutput(buildModelOutput({ card }))
+
+    expect((await signedInApi.generateCards(request)).body.cards).toEqual([card])
   })
 })
 

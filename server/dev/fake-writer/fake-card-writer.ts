@@ -11,6 +11,7 @@ import { buildRetailCards } from './cards/retail.js'
 import { selectIdeas } from './ideas.js'
 import { reviseCard } from './revisions.js'
 import { buildTopicCard } from './topic-card.js'
+import TOPICS_BY_SECTOR from './topics.json' with { type: 'json' }
 
 /** A shorter prompt is answered with a question. */
 const MIN_PROMPT_LENGTH = 3
@@ -29,7 +30,10 @@ function selectSectorCard(
   { brand, messages }: Conversation,
   cardIndex: number,
 ): GeneratedCard | null {
-  const cards = CARD_BUILDERS[brand.sector](brand.name)
+  const cards = [
+    ...CARD_BUILDERS[brand.sector](brand.name),
+    ...TOPICS_BY_SECTOR[brand.sector].map((topic) => buildTopicCard(topic, brand)),
+  ]
   const latestCard = messages.flatMap((message) => message.cards ?? []).at(-1)
   const startIndex = cards.findIndex((card) => card.title === latestCard?.title) + 1
   return cards[(startIndex + cardIndex) % cards.length] ?? null

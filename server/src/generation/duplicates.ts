@@ -1,4 +1,7 @@
-import type { GeneratedCard } from './card-schemas.js'
+import { isDeepStrictEqual } from 'node:util'
+import { cardTextSchema, type AttachedCard, type GeneratedCard } from './card-schemas.js'
+
+const TEXT_FIELDS = cardTextSchema.keyof().options
 
 function normalizeText(text: string): string {
   return text
@@ -15,6 +18,11 @@ export function isSameText(first: string, second: string): boolean {
 export function isDuplicateCard(first: GeneratedCard, second: GeneratedCard): boolean {
   const hasSameScript = first.script !== '' && isSameText(first.script, second.script)
   return hasSameScript || isSameText(first.hook, second.hook)
+}
+
+/** Compares exactly, because a revision may correct only letter case or punctuation. */
+export function isUnchangedCard(original: AttachedCard, revision: GeneratedCard): boolean {
+  return TEXT_FIELDS.every((field) => isDeepStrictEqual(original[field], revision[field]))
 }
 
 /** Keeps the first of each group of duplicates. */

@@ -3,8 +3,9 @@ import { ApiError } from '../http/api-error.js'
 import { ResponseClosedError } from '../http/error-handlers.js'
 import type { CardAllowance } from '../quota/rules.js'
 import { buildCardInputs } from './card-inputs.js'
+import type { AttachedCard } from './card-schemas.js'
 import type { CardInput, CardWriter, IdeasInput } from './card-writer.js'
-import { isDuplicateCard, removeDuplicates } from './duplicates.js'
+import { isDuplicateCard, isUnchangedCard, removeDuplicates } from './duplicates.js'
 import { parseCardOutput, parseIdeasOutput, type CardOutput } from './model-output.js'
 import type { GenerateRequest, GenerateResponse } from './schemas.js'
 
@@ -19,14 +20,25 @@ export interface WriterContext {
 
 export type Reply = Omit<GenerateResponse, 'quota'>
 
-async function writeCard(
-  { cardWriter, modelSignal }: WriterContext,
+/** Returns the cards that the request can ask to revise. */
+function listOriginalCards({ source, messages }: CardInput): AttachedCard[] {
+  return source.kind === 'attachment'
+    ? [source.attachedCard]
+    : messages.flatMap((message) => message.cards ?? [])
+}
+
+/** Makes one model call, and throws `invalid_model_output` unless its output can be delivered. */
+export async function writeCard(
+  { cardWriter, modelSignal }: Omit<WriterContext, 'logger'>,
   input: CardInput,
 ): Promise<CardOutput> {
   const { source, isCardRequired } = input
   const { reply, card } = parseCardOutput(await cardWriter.writeCard(input, modelSignal))
   if (!card && isCardRequired) {
     throw new ApiError('invalid_model_output', 'The model wrote no card, although one is required')
+  }
+  if (card && listOriginalCards(input).some((original) => isUnchangedCard(original, card))) {
+    throw new ApiError('invalid_model_output', 'The model returned a card of the request unchanged')
   }
   const topicIndex = source.kind === 'topic' ? source.topicIndex : undefined
   return { reply, card: card && { ...card, topicIndex } }
