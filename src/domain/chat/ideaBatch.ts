@@ -29,15 +29,12 @@ export function listFailedRequests(
   )
 }
 
-/** A request that may have been charged can only be repeated whole, so its ideas are written together. */
-export function addLinkedIdeas(
+/** Returns all ideas of each request that includes one of `ideas` and may have been charged. */
+export function listPossiblyChargedIdeas(
   ideas: readonly Idea[],
   conversation: readonly ChatMessage[],
 ): Idea[] {
-  const linkedIdeas = listFailedRequests(ideas, conversation)
-    .filter(mayBeCharged)
-    .flatMap(getTopics)
-  return [...linkedIdeas, ...ideas.filter((idea) => !linkedIdeas.some(({ id }) => id === idea.id))]
+  return listFailedRequests(ideas, conversation).filter(mayBeCharged).flatMap(getTopics)
 }
 
 /** Creates the request for the first of `unwrittenIdeas`: up to three, within `remainingCount`. */

@@ -162,17 +162,6 @@ describe('Write AI cards', () => {
     expect(getCards().size).toBe(3)
   })
 
-  it('counts every idea of a lost request when only one of them is ticked', async () => {
-    const { api } = await renderIdeas(4)
-    api.server.disconnectOnce('/generate')
-    await writeAllIdeas()
-    await pressButton('Clear')
-
-    await user.press(screen.getByRole('checkbox', { name: /^Idea 2/ }))
-
-    expect(screen.getByRole('button', { name: 'Write 3 AI cards' })).toBeOnTheScreen()
-  })
-
   it('stops at a reply without cards', async () => {
     const { api } = await renderIdeas(4)
     api.server.respondOnce('/generate', buildTopicsResponse([]))
@@ -189,5 +178,40 @@ describe('Write AI cards', () => {
     await pressButton('Plan 2 cards')
 
     expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen()
+  })
+})
+
+describe('the ideas of a request whose response was lost', () => {
+  async function renderLostRequest() {
+    const { api } = await renderIdeas(5)
+    api.server.disconnectOnce('/generate')
+    await writeAllIdeas()
+  }
+
+  it('are checked together', async () => {
+    await renderLostRequest()
+    await pressButton('Clear')
+
+    await user.press(screen.getByRole('checkbox', { name: /^Idea 2/ }))
+
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3)
+  })
+
+  it('are unchecked together', async () => {
+    await renderLostRequest()
+
+    await user.press(screen.getByRole('checkbox', { name: /^Idea 2/ }))
+
+    expect(screen.getByRole('button', { name: 'Write 2 AI cards' })).toBeOnTheScreen()
+  })
+
+  it('are excluded from the minimum cost', async () => {
+    await renderLostRequest()
+
+    await pressButton('Write 5 AI cards')
+
+    expect(
+      screen.getByText(/^3 cards may already have been counted.*uses 2 to 5/),
+    ).toBeOnTheScreen()
   })
 })

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 
-import { Button, Surface, Text, triggerHaptic } from '@/components/ui'
+import { Button, Surface, Text } from '@/components/ui'
 import { hasPendingPrompt } from '@/domain/chat/conversation'
-import { addLinkedIdeas } from '@/domain/chat/ideaBatch'
+import { listPossiblyChargedIdeas } from '@/domain/chat/ideaBatch'
 import type { ChatMessage, Idea } from '@/domain/chat/message'
 import { formatCount } from '@/domain/text'
 import { useCardStore } from '@/store/state/cardStore'
@@ -16,6 +16,7 @@ import { sizes, spacing } from '@/theme'
 import { ActionRow } from '../messages/ActionRow'
 import type { RunSendAction } from '../useSendFlow'
 import { IdeaItem } from './IdeaItem'
+import { useIdeaSelection } from './useIdeaSelection'
 import { useUnwrittenIdeas } from './useUnwrittenIdeas'
 import { WriteIdeasSheet } from './WriteIdeasSheet'
 
@@ -32,32 +33,23 @@ interface IdeaListProps {
 export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListProps): ReactElement {
   const unwrittenIdeas = useUnwrittenIdeas(ideas, conversation)
   const savedIdeas = useCardStore(useShallow((cards) => ideas.filter(({ id }) => cards.has(id))))
-  const [tickedIdeas, setTickedIdeas] = useState<Idea[]>([])
+  const { selectedIdeas, selectIdeas, toggleIdea } = useIdeaSelection(unwrittenIdeas, conversation)
   const [isExpanded, setIsExpanded] = useState(ideas.length <= COLLAPSED_IDEA_COUNT + 1)
   const [isConfirming, setIsConfirming] = useState(false)
 
-  const selectedIdeas = unwrittenIdeas.filter((idea) => tickedIdeas.includes(idea))
-  const ideasToWrite = addLinkedIdeas(selectedIdeas, conversation)
   const ideasToSave = selectedIdeas.filter((idea) => !savedIdeas.includes(idea))
   const isAllSelected = selectedIdeas.length === unwrittenIdeas.length
-
-  function toggleIdea(idea: Idea): void {
-    triggerHaptic('selection')
-    setTickedIdeas((ticked) =>
-      ticked.includes(idea) ? ticked.filter((other) => other !== idea) : [...ticked, idea],
-    )
-  }
 
   function saveSelection(): void {
     runUndoable(`${formatCount(ideasToSave.length, 'idea')} saved`, () =>
       saveIdeas(brandId, ideasToSave),
     )
-    setTickedIdeas([])
+    selectIdeas([])
   }
 
   function writeSelection(): void {
     setIsConfirming(false)
-    runAction((services) => startBatch(services, brandId, ideasToWrite))
+    runAction((services) => startBatch(services, brandId, selectedIdeas))
   }
 
   return (
@@ -71,7 +63,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
             label={isAllSelected ? 'Clear' : 'Select all'}
             variant="plain"
             size="small"
-            onPress={() => setTickedIdeas(isAllSelected ? [] : unwrittenIdeas)}
+            onPress={() => selectIdeas(isAllSelected ? [] : unwrittenIdeas)}
             style={styles.link}
           />
         )}
@@ -101,7 +93,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
             label:
               selectedIdeas.length === 0
                 ? 'Write AI cards'
-                : `Write ${formatCount(ideasToWrite.length, 'AI card')}`,
+                : `Write ${formatCount(selectedIdeas.length, 'AI card')}`,
             disabled: selectedIdeas.length === 0 || hasPendingPrompt(conversation),
             onPress: () => setIsConfirming(true),
           }}
@@ -114,7 +106,8 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
       )}
       {isConfirming && (
         <WriteIdeasSheet
-          ideaCount={ideasToWrite.length}
+          ideaCount={selectedIdeas.length}
+          possiblyChargedCount={listPossiblyChargedIdeas(selectedIdeas, conversation).length}
           onConfirm={writeSelection}
           onClose={() => setIsConfirming(false)}
         />

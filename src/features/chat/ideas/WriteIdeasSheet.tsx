@@ -6,6 +6,8 @@ import { useQuota } from '@/features/quota'
 
 interface WriteIdeasSheetProps {
   ideaCount: number
+  /** How many of the ideas belong to a request whose response was lost. */
+  possiblyChargedCount: number
   onConfirm: () => void
   onClose: () => void
 }
@@ -13,6 +15,7 @@ interface WriteIdeasSheetProps {
 /** Says what writing the ticked ideas costs, and what remains. */
 export function WriteIdeasSheet({
   ideaCount,
+  possiblyChargedCount,
   onConfirm,
   onClose,
 }: WriteIdeasSheetProps): ReactElement {
@@ -21,7 +24,7 @@ export function WriteIdeasSheet({
   return (
     <ConfirmSheet
       title={`Write ${formatCount(ideaCount, 'AI card')}?`}
-      message={describeCost(ideaCount, remainingCount)}
+      message={describeCost(ideaCount, possiblyChargedCount, remainingCount)}
       confirmLabel="Start writing"
       onConfirm={onConfirm}
       onClose={onClose}
@@ -29,7 +32,14 @@ export function WriteIdeasSheet({
   )
 }
 
-function describeCost(ideaCount: number, remainingCount: number): string {
+function describeCost(
+  ideaCount: number,
+  possiblyChargedCount: number,
+  remainingCount: number,
+): string {
+  if (possiblyChargedCount > 0) {
+    return `${formatCount(possiblyChargedCount, 'card')} may already have been counted, and none is counted twice. So this uses ${ideaCount - possiblyChargedCount} to ${ideaCount} more. You have ${formatCount(remainingCount, 'AI card')} left.`
+  }
   if (remainingCount === 0)
     return 'You have no AI cards left. Your choice is kept until you have more.'
   if (ideaCount > remainingCount) {
