@@ -55,7 +55,7 @@ export function listChangedFields(oldCard: CardContent, newCard: CardContent): T
   )
 }
 
-export function hasSameText(card: VideoCard, content: CardContent): boolean {
+export function matchesContent(card: VideoCard, content: CardContent): boolean {
   return listChangedFields(convertToPreview(card), content).length === 0
 }
 
@@ -109,5 +109,5 @@ export function findEditedCard(
   const knownVersions = task?.type === 'revision' ? [task.card, ...reply.cards] : reply.cards
   return knownVersions
     .flatMap(({ id }) => cards.get(id) ?? [])
-    .find((card) => !knownVersions.some((version) => hasSameText(card, version)))
+    .find((card) => !knownVersions.some((version) => matchesContent(card, version)))
 }

@@ -3,10 +3,21 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { CardHeader, formatCardSummary, NumberedSteps, ScriptText } from '@/components/cards'
-import { Button, SectionTitle, Sheet, Surface, Text } from '@/components/ui'
+import {
+  Button,
+  Icon,
+  ListGroup,
+  ListItem,
+  SectionTitle,
+  Sheet,
+  Surface,
+  Text,
+  triggerHaptic,
+} from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview, ChatMessage } from '@/domain/chat/message'
 import { useCardStore } from '@/store/state/cardStore'
+import { swapPreviewHook } from '@/store/use-cases/swapPreviewHook'
 import { spacing } from '@/theme'
 
 import { saveToLibrary } from './saveToLibrary'
@@ -19,7 +30,7 @@ interface PreviewSheetProps {
   onClose: () => void
 }
 
-/** Every field of a generated card, read-only. */
+/** Every field of a generated card. Only its hook can be changed here. */
 export function PreviewSheet({
   reply,
   preview,
@@ -34,6 +45,11 @@ export function PreviewSheet({
     onClose()
     if (isSaved) navigation.navigate('CardDetail', { cardId: id })
     else saveToLibrary(reply, [preview])
+  }
+
+  function selectHook(spareHook: string): void {
+    triggerHaptic('selection')
+    swapPreviewHook(reply, preview, spareHook)
   }
 
   const footer = (
@@ -51,16 +67,19 @@ export function PreviewSheet({
     <Sheet title={getCardTitle(preview)} footer={footer} onClose={onClose}>
       <CardHeader cardId={id} hook={hook} summary={formatCardSummary({ ...preview, title: '' })} />
       {spareHooks.length > 0 && (
-        <Section title="Other hooks">
-          {spareHooks.map((spareHook) => (
-            <Text key={spareHook} selectable>
-              {spareHook}
-            </Text>
-          ))}
-          <Text variant="footnote" color="textSecondary">
-            Swap them for free on the saved card.
-          </Text>
-        </Section>
+        <View style={styles.section}>
+          <SectionTitle title="Swap the hook for free" />
+          <ListGroup>
+            {spareHooks.map((spareHook) => (
+              <ListItem
+                key={spareHook}
+                title={spareHook}
+                trailing={<Icon name="refresh-cw" size={18} color="accent" />}
+                onPress={() => selectHook(spareHook)}
+              />
+            ))}
+          </ListGroup>
+        </View>
       )}
       <Section title="Steps">
         <NumberedSteps steps={steps} />

@@ -17,7 +17,8 @@ export function PreviewStack({ reply }: { reply: ChatMessage }): ReactElement {
   const unsavedPreviews = useCardStore(
     useShallow((cards) => reply.cards.filter(({ id }) => !cards.has(id))),
   )
-  const [openPreview, setOpenPreview] = useState<CardPreview | null>(null)
+  const [openPreviewId, setOpenPreviewId] = useState<string | null>(null)
+  const openPreview = reply.cards.find(({ id }) => id === openPreviewId)
 
   return (
     <View style={styles.stack}>
@@ -26,7 +27,7 @@ export function PreviewStack({ reply }: { reply: ChatMessage }): ReactElement {
           key={preview.id}
           preview={preview}
           isSaved={!unsavedPreviews.includes(preview)}
-          onOpen={() => setOpenPreview(preview)}
+          onOpen={() => setOpenPreviewId(preview.id)}
           onSave={() => saveToLibrary(reply, [preview])}
         />
       ))}
@@ -39,7 +40,7 @@ export function PreviewStack({ reply }: { reply: ChatMessage }): ReactElement {
         />
       )}
       {openPreview && (
-        <PreviewSheet reply={reply} preview={openPreview} onClose={() => setOpenPreview(null)} />
+        <PreviewSheet reply={reply} preview={openPreview} onClose={() => setOpenPreviewId(null)} />
       )}
     </View>
   )

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 
 import { ConfirmSheet, triggerHaptic } from '@/components/ui'
 import type { CardPreview, ChatMessage } from '@/domain/chat/message'
-import { applyRevision, hasSameText } from '@/domain/chat/revision'
+import { applyRevision, matchesContent } from '@/domain/chat/revision'
 import { updateCard, useCardStore } from '@/store/state/cardStore'
 import { getDraft, updateDraft } from '@/store/state/draftStore'
 import { runUndoable } from '@/store/state/undoStore'
@@ -23,8 +23,8 @@ export function RevisionActions({ reply, original, revision }: RevisionActionsPr
   const cardState = useCardStore((cards) => {
     const card = cards.get(original.id)
     if (card === undefined) return 'missing'
-    if (hasSameText(card, revision)) return 'updated'
-    return hasSameText(card, original) ? 'unchanged' : 'edited'
+    if (matchesContent(card, revision)) return 'updated'
+    return matchesContent(card, original) ? 'unchanged' : 'edited'
   })
   const [isConfirming, setIsConfirming] = useState(false)
 
