@@ -64,7 +64,7 @@ export function createMemoryRouter(store: MemoryStore, cardWriter: CardWriter): 
   })
 
   router.delete('/account', (request, response) => {
-    store.deleteUser(authenticateUser(request))
+    store.deleteAccount(getTokenHash(request))
     response.sendStatus(204)
   })
 

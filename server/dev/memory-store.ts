@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Session } from '../src/auth/schemas.js'
-import { throwUnauthorized } from '../src/auth/sessions.js'
+import { throwAccountDeleted, throwUnauthorized } from '../src/auth/sessions.js'
 import { hashSessionToken } from '../src/hashing.js'
 import {
   computeCardAllowance,
@@ -34,16 +34,16 @@ export class MemoryStore implements QuotaService {
   }
 
   getSessionUserId(tokenHash: string): string {
-    const userId = this.userIdsByTokenHash.get(tokenHash)
-    return userId && this.usersById.has(userId) ? userId : throwUnauthorized()
+    const userId = this.userIdsByTokenHash.get(tokenHash) ?? throwUnauthorized()
+    return this.usersById.has(userId) ? userId : throwAccountDeleted()
   }
 
   deleteSession(tokenHash: string): void {
     this.userIdsByTokenHash.delete(tokenHash)
   }
 
-  deleteUser(userId: string): void {
-    this.usersById.delete(userId)
+  deleteAccount(tokenHash: string): void {
+    this.usersById.delete(this.userIdsByTokenHash.get(tokenHash) ?? throwUnauthorized())
   }
 
   getQuota(userId: string, params: QuotaParams): Promise<Quota> {

@@ -32,6 +32,14 @@ describe('DELETE /account', () => {
     expect((await signedInApi.deleteAccount()).status).toBe(204)
   })
 
+  it('is named in the 401 of a later request with the same token', async ({ signedInApi }) => {
+    await signedInApi.deleteAccount().expect(204)
+
+    const { body } = await signedInApi.getQuota()
+
+    expect(body.error).toMatchObject({ code: 'unauthorized', isAccountDeleted: true })
+  })
+
   it('keeps a new account of the same email when it is repeated', async ({
     api,
     signedInApi,

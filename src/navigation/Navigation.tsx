@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 
 import { OverlayProvider } from '@/components/ui'
+import { useAccountDeletedToast } from '@/features/auth'
 import { UndoToast } from '@/features/undo'
 import { useServices } from '@/services/ServicesContext'
 import { ErrorBoundary } from '@/startup/ErrorBoundary'
@@ -11,11 +12,14 @@ import { navigationRef } from './navigationRef'
 import { RootStack } from './RootStack'
 import { StorageBannerLayout } from './StorageBannerLayout'
 import { useDeepLinks } from './useDeepLinks'
+import { useResumeSignIn } from './useResumeSignIn'
 
 export function Navigation(): ReactElement {
   const { colors, colorScheme } = useTheme()
   const { reportError } = useServices()
   const [isReady, setIsReady] = useState(false)
+  useAccountDeletedToast()
+  useResumeSignIn(isReady)
   // Outside `ErrorBoundary`, so that recovery does not reopen the link that launched the app.
   useDeepLinks(isReady)
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto'
 import type { Request } from 'express'
 import { DateTime } from 'luxon'
-import { upsertUser } from '../account/queries.js'
+import { hasAccountDeletion, upsertUser } from '../account/queries.js'
 import type { Queryable } from '../database/pool.js'
 import { hashSessionToken } from '../hashing.js'
 import { ApiError } from '../http/api-error.js'
@@ -12,6 +12,13 @@ const SESSION_LIFETIME_DAYS = 90
 
 export function throwUnauthorized(): never {
   throw new ApiError('unauthorized', 'Authorization must contain a valid bearer token')
+}
+
+/** Confirms the deletion to a client that did not receive the response of `DELETE /account`. */
+export function throwAccountDeleted(): never {
+  throw new ApiError('unauthorized', 'The account of the bearer token was deleted', {
+    isAccountDeleted: true,
+  })
 }
 
 /** Also creates the user if `email` has none. */
@@ -33,6 +40,11 @@ export function getTokenHash(request: Request): string {
 
 /** Returns the id of the signed-in user, or throws `unauthorized`. */
 export async function authenticateUser(database: Queryable, request: Request): Promise<string> {
-  const userId = await findSessionUserId(database, getTokenHash(request), new Date())
-  return userId ?? throwUnauthorized()
+  const tokenHash = getTokenHash(request)
+  const userId = await findSessionUserId(database, tokenHash, new Date())
+  if (userId) {
+    return userId
+  }
+  const isAccountDeleted = await hasAccountDeletion(database, tokenHash)
+  return isAccountDeleted ? throwAccountDeleted() : throwUnauthorized()
 }

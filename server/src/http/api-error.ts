@@ -27,6 +27,9 @@ export const errorResponseSchema = z
     error: z.object({
       code: errorCodeSchema,
       message: z.string().meta({ description: 'For developers. Clients branch on `code`.' }),
+      isAccountDeleted: z.boolean().optional().meta({
+        description: 'Only with `unauthorized`: `DELETE /account` succeeded with this token.',
+      }),
     }),
   })
   .meta({ id: 'ErrorResponse' })
@@ -56,16 +59,19 @@ export const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
 
 interface ApiErrorOptions extends ErrorOptions {
   retryAfterSec?: number
+  isAccountDeleted?: boolean
 }
 
 /** `message` is sent to the client and logged, so it must not contain user input. */
 export class ApiError extends Error {
   readonly code: ErrorCode
   readonly retryAfterSec: number | undefined
+  readonly isAccountDeleted: boolean | undefined
 
   constructor(code: ErrorCode, message: string, options: ApiErrorOptions = {}) {
     super(message, options)
     this.code = code
     this.retryAfterSec = options.retryAfterSec
+    this.isAccountDeleted = options.isAccountDeleted
   }
 }

@@ -20,7 +20,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       error instanceof ApiError
         ? error
         : new ApiError('internal_error', 'Internal server error', { cause: error })
-    const { code, message, retryAfterSec } = apiError
+    const { code, message, retryAfterSec, isAccountDeleted } = apiError
     const status = STATUS_BY_ERROR_CODE[code]
 
     if (status >= 500) {
@@ -32,6 +32,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (code === 'unauthorized') {
       response.set('WWW-Authenticate', 'Bearer')
     }
-    response.status(status).json({ error: { code, message } })
+    response.status(status).json({ error: { code, message, isAccountDeleted } })
   }
 }

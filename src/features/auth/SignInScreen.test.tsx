@@ -7,7 +7,7 @@ import {
   REPLY_TEXT,
   SESSION_TOKEN,
 } from '@test/fakes/apiServer'
-import { advanceTime, navigateTo, openTab, pressButton, restartApp } from '@test/renderApp'
+import { advanceTime, navigateTo, pressButton, restartApp } from '@test/renderApp'
 
 /** Sends a prompt as a signed-out user, which opens the sign-in screen. */
 async function renderSignIn() {
@@ -134,14 +134,27 @@ describe('code step', () => {
     expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen()
   })
 
-  it('is resumed with the prompt after a restart', async () => {
+  it('reopens after a restart', async () => {
     await restartApp(await renderCodeStep())
-    await openTab('Chat')
-    await pressButton('Send')
+
+    expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen()
+  })
+
+  it('returns to the prompt after a restart', async () => {
+    await restartApp(await renderCodeStep())
 
     await enterLoginCode()
 
-    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen()
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('About red hair')
+  })
+
+  it('does not reopen after a restart once the code has expired', async () => {
+    const services = await renderCodeStep()
+    jest.setSystemTime(Date.now() + 600_000)
+
+    await restartApp(services)
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected()
   })
 
   it('keeps only the address once the code has expired', async () => {

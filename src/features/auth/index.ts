@@ -1,2 +1,3 @@
 export { SignInScreen } from './SignInScreen'
+export { useAccountDeletedToast } from './useAccountDeletedToast'
 export { useOpenSignIn } from './useOpenSignIn'

@@ -14,7 +14,6 @@ export function DeleteAccountItem(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false)
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: () => deleteAccount(services),
-    onSuccess: () => showToast({ tone: 'success', message: 'Account deleted' }),
     onError: (cause) => {
       services.reportError(cause)
       // A 401 response signs the user out, which unmounts the sheet that would show the error.

@@ -7,13 +7,19 @@ import type { ApiSchemas, QuotaParams } from './apiTypes'
 import { buildAuthorizationHeader, getRequestToken } from './httpClient'
 import {
   emptyResponseSchema,
+  errorResponseSchema,
   generateResponseSchema,
   quotaResponseSchema,
   sessionResponseSchema,
 } from './responseSchemas'
 import { sendRequest, type RequestConfig } from './sendRequest'
 
-type UnauthorizedListener = (rejectedToken: string | null) => Promise<void>
+interface UnauthorizedEvent {
+  rejectedToken: string | null
+  isAccountDeleted: boolean
+}
+
+type UnauthorizedListener = (event: UnauthorizedEvent) => Promise<void>
 
 /** The server's routes. A failed request rejects with an `ApiError`. */
 export interface ApiClient {
@@ -33,7 +39,12 @@ export function createApiClient(httpClient: AxiosInstance): ApiClient {
 
   httpClient.interceptors.response.use(async (response) => {
     if (response.status !== 401) return response
-    for (const listener of unauthorizedListeners) await listener(getRequestToken(response))
+    const error = errorResponseSchema.safeParse(response.data).data?.error
+    const event = {
+      rejectedToken: getRequestToken(response),
+      isAccountDeleted: error?.isAccountDeleted ?? false,
+    }
+    for (const listener of unauthorizedListeners) await listener(event)
     return response
   })
 

@@ -53,5 +53,9 @@ export const generateResponseSchema: z.ZodType<ApiSchemas['GenerateResponse']> =
 export const emptyResponseSchema = z.literal('')
 
 export const errorResponseSchema: z.ZodType<ApiSchemas['ErrorResponse']> = z.object({
-  error: z.object({ code: z.enum(errorCodeValues), message: z.string() }),
+  error: z.object({
+    code: z.enum(errorCodeValues),
+    message: z.string(),
+    isAccountDeleted: z.boolean().optional(),
+  }),
 })

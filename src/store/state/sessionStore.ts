@@ -2,7 +2,7 @@ import { create } from 'zustand'
 
 import type { Account, CodeRequest } from '@/domain/account'
 
-export type SignOutReason = 'userRequest' | 'invalidSession'
+export type SignOutReason = 'userRequest' | 'invalidSession' | 'accountDeleted'
 
 interface SessionState {
   account: Account | null

@@ -5,10 +5,10 @@ import { clearSession, type SessionServices } from '@/store/use-cases/session'
 /** Signs out on a 401 response, and at startup unless both the account and its token exist. */
 export function startSessionSync(services: SessionServices): Unsubscribe {
   clearIncompleteSession(services).catch(services.reportError)
-  return services.api.subscribeToUnauthorized(async (rejectedToken) => {
+  return services.api.subscribeToUnauthorized(async ({ rejectedToken, isAccountDeleted }) => {
     // A late response can belong to an earlier session.
-    const isCurrentToken = rejectedToken === (await services.tokenStorage.getToken())
-    if (isCurrentToken) await clearSession(services, 'invalidSession')
+    if (rejectedToken !== (await services.tokenStorage.getToken())) return
+    await clearSession(services, isAccountDeleted ? 'accountDeleted' : 'invalidSession')
   })
 }
 

@@ -29,7 +29,7 @@ export async function signOut(services: SessionServices): Promise<void> {
 /** Rejects when the server did not confirm the deletion. Local data stays in both cases. */
 export async function deleteAccount(services: SessionServices): Promise<void> {
   await services.api.deleteAccount()
-  await clearSession(services, 'userRequest')
+  await clearSession(services, 'accountDeleted')
 }
 
 export async function clearSession(
