@@ -1,5 +1,4 @@
-import { findLabelRole, type LabelRole } from './labels'
-import { removeMarkdown } from './markdown'
+import { findHeaderRoles } from './columnRoles'
 
 export interface Table {
   /** The first row is the header. Rows can differ in length. */
@@ -19,11 +18,6 @@ export function findTable(text: string, offset: number): Table | null {
   return findMarkdownTable(text, offset) ?? findSpreadsheetTable(text, offset)
 }
 
-export function findColumnRole(header: string): LabelRole | undefined {
-  if (header.trim() === '#') return 'beat'
-  return findLabelRole(removeMarkdown(header).text.replace(/\([^()]*\)/g, ''))
-}
-
 /** The Markdown lexer is not used here, because it drops the cells past the header's length. */
 function findMarkdownTable(text: string, offset: number): Table | null {
   const [table, header, body = ''] = matchAt(MARKDOWN_TABLE_PATTERN, text, offset)
@@ -41,7 +35,7 @@ function findMarkdownTable(text: string, offset: number): Table | null {
 function findSpreadsheetTable(text: string, offset: number): Table | null {
   let row = readSpreadsheetRow(text, offset)
   if (row.cells.length < MIN_KNOWN_COLUMN_COUNT) return null
-  if (row.cells.filter(findColumnRole).length < MIN_KNOWN_COLUMN_COUNT) return null
+  if (findHeaderRoles(row.cells).filter(Boolean).length < MIN_KNOWN_COLUMN_COUNT) return null
 
   const table: Table = { rows: [], endOffset: offset }
   while (row.cells.length > 1) {

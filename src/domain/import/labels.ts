@@ -15,18 +15,18 @@ const LABELS = {
   section: [
     'intro, introduction, opening, setup, context, problem, agitation, agitate, solution, body',
     'content, message, middle, story, build, build-up, value, benefits, proof, reveal, payoff',
-    'main point, main points, key points, demo, explanation, twist, climax',
+    'main point, main points, key points, talking points, demo, explanation, twist, climax',
     'introducción, problema, solución, desarrollo, cuerpo, contenido principal',
     'introduzione, soluzione, sviluppo, corpo',
-    'introdução, solução, desenvolvimento',
+    'introdução, abertura, solução, desenvolvimento',
     'einleitung, hauptteil, lösung',
     'problème, corps, développement, contenu principal',
     '开场, 开头, 正文, 痛点, 产品卖点, 分镜脚本',
   ],
   closing: [
-    'CTA, call to action, outro, closing, closing line, close, closer, conclusion, ending, wrap-up',
+    'CTA, call to action, outro, closing, closing line, closer, conclusion, ending, wrap-up',
     'cierre, llamada a la acción, llamado a la acción',
-    'chiusura, conclusione',
+    'chiusura, conclusione, invito all’azione',
     'encerramento, chamada para ação',
     'schluss, handlungsaufforderung',
     'appel à l’action',
@@ -35,6 +35,7 @@ const LABELS = {
   speech: [
     'voiceover, VO, voice, voiceover script, spoken, speech, dialogue, narration, narrator, host',
     'speaker, presenter, creator, you, say, you say, what to say, what you say, to camera',
+    'on camera',
     'voz, voz en off, narración, narrador, locución, diálogo',
     'voce, voce fuori campo, parlato',
     'fala, narração, locução',
@@ -52,7 +53,7 @@ const LABELS = {
     'imagem',
     'bild, einstellung',
     'visuel',
-    '画面, 画面内容, 景别',
+    '画面, 画面内容, 画面描述, 景别',
   ],
   /** What the editor adds to a shot. It can follow another label in the same line. */
   overlay: [
@@ -87,21 +88,23 @@ const LABELS = {
     '发布文案',
   ],
   hashtags: ['hashtags, hashtag, tags', 'etiquetas', '标签, 话题, 话题标签'],
-  time: ['time, timing, timestamp, timecode, seconds', 'tiempo', 'tempo', 'zeit', 'temps', '时间'],
+  time: [
+    'time, timing, timestamp, timecode, seconds',
+    'tiempo, segundos',
+    'tempo, secondi',
+    'zeit, sekunde, sekunden',
+    'temps, secondes',
+    '时间',
+  ],
   /** A table column whose cells are row numbers or labels. */
   beat: ['no, number, beat, section, segment, part, element, field', 'sección, parte', '序号'],
 
   // The meaning of these labels depends on the text around them.
   script: ['script', 'guion', 'copione', 'roteiro', 'skript', '脚本'],
   video: ['video, reel, TikTok, short', '视频'],
-  topic: [
-    'topic, idea, video idea, concept, post, option',
-    'tema',
-    'thema',
-    'sujet, idée',
-    '主题, 选题',
-  ],
+  topic: ['topic, idea, concept, post, option', 'tema', 'thema', 'sujet, idée', '主题, 选题'],
   date: ['day, week, date', 'día, fecha', 'giorno, data', 'datum', 'jour', '日期'],
+  end: ['end, close', 'ende'],
   audio: ['audio'],
   copy: ['文案'],
   words: ['text', 'texto', 'testo', 'texte'],
@@ -121,9 +124,11 @@ export const EMOJI_ROLES: Record<string, LabelRole> = {
   '🎶': 'overlay',
 }
 
-/** Words that do not change a label's role, as in "Suggested Instagram caption". */
+// These words do not change a label's role, as in "Suggested caption for Instagram".
+const PLATFORM_PATTERN =
+  /\b(?:(?:for|para|del?|d[ou]|per|pour|fur) )?(?:instagram|ig|tiktok|youtube|shorts?|reels?|video|post)\b|短?视频|抖音/g
 const MODIFIER_PATTERN =
-  /\b(?:the|your|main|full|final|optional|relevant|strong|recommended|suggest\w+|sugerid\w+|ideas?|options?|instagram|ig|tiktok|youtube|shorts?|reels?|video|post|seconds?)\b/g
+  /\b(?:the|your|main|full|final|optional|relevant|strong|recommended|sugg?e[sr]\w+|ideas?|options?|seconds?)\b|建议|推荐/g
 const CONJUNCTION_PATTERN = /[&+]| and /
 
 const ROLES_BY_KEY = new Map(
@@ -146,8 +151,10 @@ export function findLabelRole(name: string): LabelRole | undefined {
 }
 
 function findSingleRole(name: string): LabelRole | undefined {
+  const genericName = name.replace(PLATFORM_PATTERN, '')
   return (
     ROLES_BY_KEY.get(getLabelKey(name)) ??
-    ROLES_BY_KEY.get(getLabelKey(name.replace(MODIFIER_PATTERN, '')))
+    ROLES_BY_KEY.get(getLabelKey(genericName)) ??
+    ROLES_BY_KEY.get(getLabelKey(genericName.replace(MODIFIER_PATTERN, '')))
   )
 }

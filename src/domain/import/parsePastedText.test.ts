@@ -11,6 +11,7 @@ describe('prose', () => {
     'Step 1: rinse.\nStep 2: dry.\n\nTip: use a *cotton* T-shirt.',
     'Problem: hot water.\nIt lifts the cuticle.',
     'Note: we close early.\nTime: 4 pm.',
+    'New hours.\nOpen: 9 am\nClose: 5 pm',
     'Rinse cool.\n[Show the faded ends]\nThen  pat dry.',
     'Here is my script for a good morning.\n\nLet me know if you want another version.',
     'Three things:\n- water\n- heat\n---\n\tand\tsun',
@@ -62,6 +63,10 @@ describe('notes', () => {
 describe('script', () => {
   it('keeps the manner of speech as a direction', () => {
     expect(parseCard('Hook: Stop.', 'VO (softer): Rinse.')?.script).toBe('[softer]\nRinse.')
+  })
+
+  it('removes the duration of a section', () => {
+    expect(parseCard('Hook: Stop.', 'Body (about 15 seconds): Rinse.')?.script).toBe('Rinse.')
   })
 
   it('keeps a pause as a direction, not as a step', () => {

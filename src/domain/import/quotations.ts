@@ -6,7 +6,7 @@ interface Quotation {
   directions: string[]
 }
 
-const QUOTED = '"[^"]+"|“[^“”]+”|„[^„“”]+[“”]|«[^«»]+»|「[^「」]+」'
+const QUOTED = '"[^"]+"|“[^“”]+”|„[^„“”]+[“”]|«[^«»]+»|「[^「」]+」|《[^《》]+》'
 const BRACKETED = '\\([^()]+\\)|\\[[^[\\]]+\\]|（[^（）]+）'
 const SPEAKER = '\\p{Lu}[\\p{L}.]{0,20}(?: [\\p{Lu}\\d]\\p{L}{0,20})?'
 const TRAILING_SYMBOLS = '[^\\p{L}\\p{N}([（"“]{0,20}'

@@ -21,7 +21,11 @@ export function readEntries(text: string): Entry[] {
       : readLine(text.slice(offset, endOffset))
 
     for (const entry of nextEntries) {
-      entries.push({ ...entry, role: isHashtagLine(entry) ? 'hashtags' : entry.role, startsParagraph })
+      entries.push({
+        ...entry,
+        role: isHashtagLine(entry) ? 'hashtags' : entry.role,
+        startsParagraph,
+      })
       startsParagraph = false
     }
     if (nextEntries.length === 0) startsParagraph = true

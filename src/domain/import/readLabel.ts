@@ -5,7 +5,7 @@ import { EMOJI_ROLES, findLabelRole } from './labels'
 
 // A video lasts under three minutes, which tells a timestamp from a time of day.
 const CLOCK = '0?[0-2]:[0-5]\\d'
-const RANGE_DASH = ' ?(?:[-–—~]|to) ?'
+const RANGE_DASH = ' ?(?:[-–—~～aà到至]|to|bis) ?'
 const SECONDS = ' ?(?:se[ckg]\\p{L}{0,5}\\.?|s(?!\\p{L})|秒)'
 const CLOCK_TIME = `${CLOCK}${RANGE_DASH}${CLOCK}|00?:[0-5]\\d`
 const TIMESTAMP = `(?:${CLOCK_TIME}|\\d{1,3}s?${RANGE_DASH}\\d{1,3}${SECONDS})`
@@ -21,6 +21,10 @@ const LEADING_TIMESTAMP_PATTERN = new RegExp(
   'iu',
 )
 const TIMESTAMP_PATTERN = new RegExp(TIMESTAMP, 'iu')
+const DURATION_PATTERN = new RegExp(
+  `\\((?:(?:first|last|about|approx\\.?) |~)?\\d{1,3}${SECONDS}\\)`,
+  'iu',
+)
 const LEADING_BRACKETS_PATTERN = /^(\[[^[\]]+\]|\([^()]+\)|【[^【】]+】|（[^（）]+）)[\s:：–—-]*/
 const LEADING_SYMBOLS_PATTERN = /^(?:\d\uFE0F?\u20E3|\uFE0F|\u200D|[\s\p{So}\p{Emoji_Modifier}])+/u
 
@@ -80,6 +84,7 @@ function readNamedLabel(source: string): Entry | null {
 function getQualifierWords(qualifiers: string): string {
   return qualifiers
     .replace(TIMESTAMP_PATTERN, '')
+    .replace(DURATION_PATTERN, '')
     .replace(/[()[\]（）]/g, ' ')
     .replace(/^[\s,|–—-]+|[\s,|–—-]+$/g, '')
 }

@@ -1,5 +1,6 @@
+import { findHeaderRole, getColumnRoles } from './columnRoles'
 import { createEntry, hasRole, isScriptLabel, type Entry } from './entry'
-import { findColumnRole, type Table } from './findTable'
+import type { Table } from './findTable'
 import type { LabelRole } from './labels'
 import { removeMarkdown } from './markdown'
 import { readLine } from './readLine'
@@ -31,14 +32,14 @@ const POSITION_PATTERN = /^[\d\s:.#–—~-]+(?:s|secs?|秒)?$/
 
 /** Converts a table with one row per field, per video or per shot. */
 export function readTable({ rows: [header = [], ...rows] }: Table): Entry[] {
-  const labelledRows = rows.filter(([name = '']) => findColumnRole(name))
-  const isVideoList = findColumnRole(header[1] ?? '') === 'hook'
+  const labelledRows = rows.filter(([name = '']) => findHeaderRole(name))
+  const isVideoList = findHeaderRole(header[1] ?? '') === 'hook'
   if (header.length === 2 && labelledRows.length > rows.length / 2 && !isVideoList) {
-    const hasHeader = findColumnRole(header[0] ?? '') === 'beat'
+    const hasHeader = findHeaderRole(header[0] ?? '') === 'beat'
     return (hasHeader ? rows : [header, ...rows]).flatMap(readFieldRow)
   }
 
-  const roles = header.map((name) => findColumnRole(name) ?? 'note')
+  const roles = getColumnRoles(header, rows)
   const isVideoPerRow = hasVideoPerRow(roles)
   const overrides = isVideoPerRow ? VIDEO_ROW_ROLES : SHOT_ROW_ROLES
   const columns = roles.map((role, index) => ({
@@ -65,7 +66,7 @@ function hasVideoPerRow(columnRoles: LabelRole[]): boolean {
 
 function readFieldRow([name = '', ...cells]: string[]): Entry[] {
   const text = `${getCellText(name).replace(/:$/, '')}: ${cells.join(' ').trim()}`
-  if (findColumnRole(name) === undefined) return [createEntry('note', getCellText(text))]
+  if (findHeaderRole(name) === undefined) return [createEntry('note', getCellText(text))]
   return text.split('\n').flatMap(readLine)
 }
 

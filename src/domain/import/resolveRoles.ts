@@ -45,7 +45,7 @@ export function resolveRoles(entries: Entry[]): Entry[] {
 }
 
 function resolveRole(entry: Entry, context: Context): EntryRole {
-  const { roles, hasSpeech, previous } = context
+  const { roles, hasSpeech, previous, next } = context
   const isNumbered = /[\d一二三四五六七八九十]$/.test(entry.label)
   const unlabelledRole = entry.headingDepth > 0 ? 'heading' : 'text'
 
@@ -54,11 +54,14 @@ function resolveRole(entry: Entry, context: Context): EntryRole {
       return isNumbered || isAboveScript(entry, context) ? 'title' : 'speech'
     case 'video':
       if (isNumbered || isAboveScript(entry, context)) return 'title'
+      if (previous === undefined && hasRole(next, 'shot')) return 'title'
       return roles.has('audio') || roles.has('speech') ? 'shot' : unlabelledRole
     case 'topic':
       return isAboveScript(entry, context) ? 'title' : unlabelledRole
     case 'date':
       return isNumbered && isAboveScript(entry, context) ? 'title' : unlabelledRole
+    case 'end':
+      return roles.has('hook') || roles.has('section') ? 'closing' : unlabelledRole
     case 'audio':
       return isSpokenAudio(entry, context) ? 'speech' : 'overlay'
     case 'words':
@@ -89,7 +92,8 @@ function isEmphasisedText({ text, headingDepth }: Entry, { previous, next }: Con
   if (headingDepth !== BOLD_HEADING_DEPTH) return false
   if (readDirection(text) !== null) return true
   if (previous === undefined) return false
-  const isValueOfLabel = previous.text === '' && hasRole(previous, 'title', 'hook', 'speech', 'caption', 'overlay')
+  const isValueOfLabel =
+    previous.text === '' && hasRole(previous, 'title', 'hook', 'speech', 'caption', 'overlay')
   const isSentence = SPOKEN_END_PATTERN.test(text) || isQuotation(text)
   const isTitle = hasRole(next, 'hook') || (isScriptLabel(next) && hasRole(previous, 'rule'))
   return isValueOfLabel || (isSentence && !isTitle)

@@ -1,4 +1,11 @@
-import { BOLD_HEADING_DEPTH, canBeTitle, hasRole, isScriptLabel, removeLabel, type Entry } from './entry'
+import {
+  BOLD_HEADING_DEPTH,
+  canBeTitle,
+  hasRole,
+  isScriptLabel,
+  removeLabel,
+  type Entry,
+} from './entry'
 import { getLabelKey } from './labels'
 import { isQuotation } from './quotations'
 
@@ -17,7 +24,9 @@ export function splitVideos(entries: Entry[]): Entry[][] {
 
 /** Finds "Script 1" and "Script 2", or "Title" twice. */
 function findRepeatedTitles(entries: Entry[]): number[] | undefined {
-  return findRepeatedKey(entries.map(({ role, label }) => (role === 'title' ? getLabelKey(label) : null)))
+  return findRepeatedKey(
+    entries.map(({ role, label }) => (role === 'title' ? getLabelKey(label) : null)),
+  )
 }
 
 /** Headings of one depth separate videos only in a text without labels, where they are not beats. */
@@ -72,7 +81,10 @@ function isFirstBeat({ role, label }: Entry): boolean {
 /** Whether `entry` shows that its video has more than an opening. */
 function isBody(entry: Entry, previous: Entry | undefined, hasHook: boolean): boolean {
   if (entry.role === 'text') return hasHook && previous?.text !== ''
-  return hasRole(entry, 'section', 'closing', 'speech', 'scene', 'time', 'caption') && !isFirstBeat(entry)
+  return (
+    hasRole(entry, 'section', 'closing', 'speech', 'scene', 'time', 'caption') &&
+    !isFirstBeat(entry)
+  )
 }
 
 /** Returns the index of the title or rule above the opening at `openingIndex`, or else that index. */

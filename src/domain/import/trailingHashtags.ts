@@ -7,7 +7,9 @@ const OPEN_SENTENCE_PATTERN = /\p{L}$/u
 export function splitTrailingHashtags(text: string): { body: string; hashtags: string[] } {
   const segments = splitHashtags(text)
   const bodyLength =
-    segments.findLastIndex((segment) => !segment.isHashtag && !SEPARATOR_PATTERN.test(segment.text)) + 1
+    segments.findLastIndex(
+      (segment) => !segment.isHashtag && !SEPARATOR_PATTERN.test(segment.text),
+    ) + 1
   const body = segments
     .slice(0, bodyLength)
     .map((segment) => segment.text)
