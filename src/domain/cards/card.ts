@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { idSchema, timestampSchema } from '@/domain/fields'
+import { getFirstSentence } from '@/domain/script/firstSentence'
 
 /** The statuses that a card goes through, in order. */
 export const CARD_STAGES = ['idea', 'scripted', 'scheduled', 'shot', 'published'] as const
@@ -98,8 +99,8 @@ export type Step = z.infer<typeof stepSchema>
 export type VideoCard = z.infer<typeof cardSchema>
 export type CardContent = z.infer<typeof cardContentSchema>
 
-export function getCardTitle(card: Pick<VideoCard, 'title' | 'hook'>): string {
-  return card.title.trim() || card.hook.trim() || 'Untitled card'
+export function getCardTitle(card: Pick<VideoCard, 'title' | 'hook' | 'script'>): string {
+  return card.title.trim() || card.hook.trim() || getFirstSentence(card.script) || 'Untitled card'
 }
 
 /** Whether the card's video is still to be shot. */

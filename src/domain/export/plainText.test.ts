@@ -26,7 +26,7 @@ describe('buildPlainText', () => {
     })
 
     expect(text.split('\n\n')).toEqual([
-      'Cool rinse\nStudio Luna\nSpeaking time: 0:02',
+      'Cool rinse\nBrand: Studio Luna\nSpeaking time: 0:02',
       'HOOK\nTurn it down.',
       'STEPS\n☑ The tap\n☐ The ends',
       'SCRIPT\nRinse cool. [Smile]',
@@ -51,6 +51,6 @@ describe('buildPlainText', () => {
       hashtags: [],
     })
 
-    expect(text).toBe('Untitled card\nStudio Luna')
+    expect(text).toBe('Untitled card\nBrand: Studio Luna')
   })
 })

@@ -11,7 +11,7 @@ export function buildPlainText(cardDocument: CardDocument): string {
   const { card, brandName } = cardDocument
   const details = getDocumentDetails(cardDocument).map(({ label, value }) => `${label}: ${value}`)
   const blocks = [
-    [getCardTitle(card), brandName, ...details].join('\n'),
+    [getCardTitle(card), `Brand: ${brandName}`, ...details].join('\n'),
     formatSection('HOOK', card.hook),
     formatSection('STEPS', formatSteps(card.steps)),
     formatSection('STARRED TAKES', formatStarredTakes(cardDocument)),

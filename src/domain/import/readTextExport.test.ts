@@ -20,6 +20,8 @@ const CARDS: Record<string, VideoCard> = {
   'no title': buildCard({ title: '' }),
   'only a script': buildCard({ title: '', hook: '', steps: [], caption: '', hashtags: [] }),
   'no speech': buildCard({ hook: '', script: '' }),
+  'no speech, steps or date': buildCard({ hook: '', script: '', steps: [] }),
+  'only a title': buildCard({ hook: '', steps: [], script: '', caption: '', hashtags: [] }),
   'ticked and numbered steps': buildCard({ steps: buildSteps(['1. Before', 'After'], 1) }),
   'labels and Markdown in its fields': buildCard({
     script: '[Show the faded ends]\n**Hook:** "Stop."\n\n---\n\nCTA: book',
@@ -38,6 +40,13 @@ it('reads back an export that was saved with CRLF', () => {
   expect(parsePastedText(text)).toEqual([getContent(card)])
 })
 
+it('reads back an earlier export, whose brand has no label', () => {
+  const card = buildCard()
+  const text = buildPlainText(buildDocument(card)).replace('Brand: ', '')
+
+  expect(parsePastedText(text)).toEqual([getContent(card)])
+})
+
 it('does not read the list of starred takes as content', () => {
   const card = buildCard()
   const takes = getCardTakes(card, [buildClip(card.id, { isStarred: true })])
@@ -48,8 +57,7 @@ it('does not read the list of starred takes as content', () => {
 })
 
 it('reads back a content plan', () => {
-  const idea = buildCard({ hook: '', steps: [], script: '', caption: '', hashtags: [] })
-  const cards = [idea, ...Object.values(CARDS)]
+  const cards = Object.values(CARDS)
   const documents = cards.map(buildDocument)
 
   const text = buildContentPlanText({ documents, formatShortAbsoluteDateTime: formatDate })

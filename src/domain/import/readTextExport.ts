@@ -15,8 +15,8 @@ const SECTION_HEADINGS = [
 const SECTIONS = SECTION_HEADINGS.map((heading) => `(?:\\n\\n${heading}\\n([^]*?))?`).join('')
 const DETAIL = '\\n(?:Shoot on|Post on|Published on|Speaking time): .+'
 
-// The first two lines of a card are its title and its brand.
-const CARD_PATTERN = new RegExp(`^(.+)\\n.+((?:${DETAIL})*)${SECTIONS}$`)
+// The first two lines of a card are its title and its brand, which earlier exports did not label.
+const CARD_PATTERN = new RegExp(`^(.+)\\n(Brand: )?.+((?:${DETAIL})*)${SECTIONS}$`)
 const CARD_SEPARATOR_PATTERN = new RegExp(`\\n\\n---\\n\\n(?=.+\\n.+(?:${DETAIL})*(?:\\n\\n|$))`)
 const CONTENT_PLAN_PATTERN = /^CONTENT PLAN(?:\n\d+\. .+)+$/
 const STEP_START_PATTERN = /^[☐☑] /m
@@ -36,14 +36,17 @@ function readCard(text: string, isInContentPlan: boolean): PastedCard | null {
   const match = CARD_PATTERN.exec(text)
   if (match === null) return null
 
-  const [, title = '', details, ...sections] = match
+  const [, title = '', brandLabel, details, ...sections] = match
   const [hook = '', steps = '', , script = '', caption = '', hashtags = '', notes = ''] = sections
   // Other documents have the same headings, and their second line is not a brand.
-  if (!isInContentPlan && details === '' && !STEP_START_PATTERN.test(steps)) return null
+  const isCardWithoutSpeech = brandLabel !== undefined && hook === '' && script === ''
+  const isExport =
+    isInContentPlan || details !== '' || STEP_START_PATTERN.test(steps) || isCardWithoutSpeech
+  if (!isExport) return null
 
   return {
-    // A card without a title is exported under its hook.
-    title: title === getCardTitle({ title: '', hook }) ? '' : title,
+    // A card without a title is exported under its hook or its first sentence.
+    title: title === getCardTitle({ title: '', hook, script }) ? '' : title,
     hook,
     steps: steps
       .split(STEP_START_PATTERN)

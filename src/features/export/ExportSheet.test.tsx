@@ -61,7 +61,7 @@ describe('sharing', () => {
     expect(sharing.shareFile).toHaveBeenCalledWith({
       fileName: 'Before after.txt',
       mimeType: 'text/plain',
-      content: expect.stringContaining('Before/after\nStudio Luna'),
+      content: expect.stringContaining('Before/after\nBrand: Studio Luna'),
     })
   })
 
