@@ -2,9 +2,9 @@ import * as z from 'zod'
 
 import { brandSchema } from '@/domain/brands/brand'
 import { cardSchema } from '@/domain/cards/card'
+import { migrateCard } from '@/domain/cards/migrateCard'
 import { messageSchema } from '@/domain/chat/message'
 import { clipSchema } from '@/domain/clips/clip'
-import { migrateBlanks } from '@/domain/templates/migrateBlanks'
 import { truncateText } from '@/domain/text'
 
 import type { CollectionName, Collections } from './backup'
@@ -63,7 +63,7 @@ export function parseRecords(values: Record<CollectionName, unknown[]>): ParsedR
 
   const collections = {
     brands: parseCollection('brands', brandSchema),
-    cards: parseCollection('cards', z.preprocess(migrateBlanks, cardSchema)),
+    cards: parseCollection('cards', z.preprocess(migrateCard, cardSchema)),
     messages: parseCollection('messages', messageSchema),
     clips: parseCollection('clips', clipSchema),
   }

@@ -5,12 +5,12 @@ import { incompleteRestoreSchema, type IncompleteRestore } from '@/domain/backup
 import { entitlementSchema, FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement'
 import { brandSchema, type BrandProfile } from '@/domain/brands/brand'
 import { cardSchema, type VideoCard } from '@/domain/cards/card'
+import { migrateCard } from '@/domain/cards/migrateCard'
 import { draftSchema, type Draft } from '@/domain/chat/draft'
 import { messageSchema, type ChatMessage } from '@/domain/chat/message'
 import { quotaSchema, type QuotaState } from '@/domain/chat/quota'
 import { clipSchema, type Clip } from '@/domain/clips/clip'
 import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from '@/domain/preferences'
-import { migrateBlanks } from '@/domain/templates/migrateBlanks'
 import type { KeyValueStorage } from '@/services/storage'
 
 import { readEntries, type Entry } from './readEntries'
@@ -66,7 +66,7 @@ export async function readStoredData(storage: KeyValueStorage): Promise<ReadResu
   const data: StoredData = {
     account: parseRecords(STORAGE_KEYS.account, accountSchema)[0] ?? null,
     brands: parseRecords(KEY_PREFIXES.brands, brandSchema),
-    cards: parseRecords(KEY_PREFIXES.cards, preprocess(migrateBlanks, cardSchema)),
+    cards: parseRecords(KEY_PREFIXES.cards, preprocess(migrateCard, cardSchema)),
     clips: parseRecords(KEY_PREFIXES.clips, clipSchema),
     codeRequest: parseRecords(STORAGE_KEYS.codeRequest, codeRequestSchema)[0] ?? null,
     drafts: parseRecords(KEY_PREFIXES.drafts, draftSchema),
