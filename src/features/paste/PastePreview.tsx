@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ScreenScrollView, StickyFooter } from '@/components/layout'
 import { Button, ChipGroup, Text } from '@/components/ui'
 import { formatCount } from '@/domain/text'
-import { useActiveBrand, useBrands } from '@/hooks/useBrands'
+import { useBrands } from '@/hooks/useBrands'
 import { spacing } from '@/theme'
 
 import { PastedCardItem } from './PastedCardItem'
@@ -12,24 +12,23 @@ import type { PreviewCard } from './usePastedText'
 
 interface PastePreviewProps {
   cards: PreviewCard[]
-  /** The active brand by default. */
-  initialBrandId?: string | null
+  brandId: string
   /** Whether the first included card is merged into an existing card. */
   updatesCard: boolean
+  onChangeBrand: (brandId: string) => void
   onEditText: () => void
-  onSave: (includedCards: PreviewCard[], brandId: string) => void
+  onSave: (includedCards: PreviewCard[]) => void
 }
 
 export function PastePreview({
   cards,
-  initialBrandId,
+  brandId,
   updatesCard,
+  onChangeBrand,
   onEditText,
   onSave,
 }: PastePreviewProps): ReactElement {
   const brands = useBrands()
-  const activeBrand = useActiveBrand()
-  const [brandId, setBrandId] = useState(initialBrandId ?? activeBrand?.id ?? '')
   const [expandedId, setExpandedId] = useState(cards[0]?.id)
   const [excludedIds, setExcludedIds] = useState<string[]>([])
   const includedCards = cards.filter((card) => !excludedIds.includes(card.id))
@@ -57,7 +56,7 @@ export function PastePreview({
               layout="scroll"
               options={brands.map((brand) => ({ value: brand.id, label: brand.name }))}
               value={brandId}
-              onChange={setBrandId}
+              onChange={onChangeBrand}
             />
           )}
         </View>
@@ -76,7 +75,7 @@ export function PastePreview({
         <Button
           label={formatSaveLabel(includedCards.length, updatesCard)}
           disabled={includedCards.length === 0}
-          onPress={() => onSave(includedCards, brandId)}
+          onPress={() => onSave(includedCards)}
         />
       </StickyFooter>
     </>

@@ -113,6 +113,17 @@ describe('the Paste a script screen', () => {
     expect([...getCards().values()]).toMatchObject([{ brandId: bakery.id }])
   })
 
+  it('keeps the chosen brand after an edit of the text', async () => {
+    const bakery = buildSecondBrand()
+    await pasteText(ONE_SCRIPT, { brands: [buildBrand(), bakery] })
+    await pressRadio(bakery.name)
+
+    await pressButton('Edit text')
+    await pressButton('Preview')
+
+    expect(screen.getByRole('radio', { name: bakery.name })).toBeChecked()
+  })
+
   it('asks before it discards typed text', async () => {
     await pasteText('')
     await changeText('Your text', 'Hook: Stop.')

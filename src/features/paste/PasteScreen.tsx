@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 
 import { Screen, StackHeader } from '@/components/layout'
 import { ConfirmSheet, showToast, triggerHaptic } from '@/components/ui'
 import { formatCount } from '@/domain/text'
+import { useActiveBrand } from '@/hooks/useBrands'
 import { useLeaveConfirmation } from '@/hooks/useLeaveConfirmation'
 import { useOncePerFocus } from '@/hooks/useOncePerFocus'
 import type { RootScreenProps } from '@/navigation/routes'
@@ -16,11 +17,13 @@ import { usePastedText, type PreviewCard } from './usePastedText'
 export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): ReactElement {
   const { brandId: requestedBrandId, target } = route.params ?? {}
   const pastedText = usePastedText(target?.pastedText)
+  const activeBrand = useActiveBrand()
+  const [brandId, setBrandId] = useState(requestedBrandId ?? activeBrand?.id ?? '')
   const runOnce = useOncePerFocus()
   const { isConfirming, confirmLeave, cancelLeave, goBackWithoutConfirmation } =
     useLeaveConfirmation(pastedText.isEdited)
 
-  function saveCards(firstCard: PreviewCard, otherCards: PreviewCard[], brandId: string): void {
+  function saveCards(firstCard: PreviewCard, otherCards: PreviewCard[]): void {
     triggerHaptic('success')
     goBackWithoutConfirmation()
 
@@ -43,10 +46,10 @@ export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): Re
     }
   }
 
-  function handleSave([firstCard, ...otherCards]: PreviewCard[], brandId: string): void {
+  function handleSave([firstCard, ...otherCards]: PreviewCard[]): void {
     if (firstCard === undefined) return
     const excess = target ? findMergeExcess(target, firstCard) : null
-    if (excess === null) runOnce(() => saveCards(firstCard, otherCards, brandId))
+    if (excess === null) runOnce(() => saveCards(firstCard, otherCards))
     else showToast({ tone: 'danger', message: `Your card would have ${excess}.` })
   }
 
@@ -56,8 +59,9 @@ export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): Re
       {pastedText.cards ? (
         <PastePreview
           cards={pastedText.cards}
-          initialBrandId={requestedBrandId}
+          brandId={brandId}
           updatesCard={target !== undefined}
+          onChangeBrand={setBrandId}
           onEditText={pastedText.showEditor}
           onSave={handleSave}
         />
