@@ -9,6 +9,7 @@ import {
   type Entry,
 } from './entry'
 import { isQuotation, readDirection } from './quotations'
+import { splitTrailingHashtags } from './trailingHashtags'
 
 /** An entry with the unlabelled lines that belong to it. */
 export interface Block extends Entry {
@@ -46,7 +47,7 @@ function belongsTo(block: Block, entry: Entry): boolean {
   if (hasRole(block, 'shot', 'overlay', 'note', 'hashtags')) return isListItemOf(block, entry)
   if (entry.role !== 'text') return false
   if (block.role === 'title') return isFirstValue && isTitleLine(entry)
-  if (block.role === 'caption') return true
+  if (block.role === 'caption') return !(hasUnknownLabel(entry) && endsWithHashtags(block))
   if (!isScriptLabel(block) || isAfterQuotedClosing(block, entry)) return false
   return isFirstValue || !hasUnknownLabel(entry)
 }
@@ -59,6 +60,11 @@ function isListItemOf(block: Block, entry: Entry): boolean {
   if (block.role === 'shot' && isQuotation(entry.text)) return false
   const hasListMarker = removeListMarker(entry.text) !== entry.text
   return block.lines.length === 0 || !entry.startsParagraph || hasListMarker
+}
+
+function endsWithHashtags(block: Block): boolean {
+  const lastLine = block.lines.at(-1) ?? block
+  return splitTrailingHashtags(lastLine.text).hashtags.length > 0
 }
 
 function isAfterQuotedClosing(block: Block, entry: Entry): boolean {
@@ -81,7 +87,9 @@ function findUnlabelledTitle(entries: Entry[]): Entry | undefined {
 
   // The lines above a lone closing are speech.
   if (hasRole(firstLabel, 'closing')) return undefined
-  return header.find((entry) => isTitleLine(entry) && !hasUnknownLabel(entry))
+  const line = header.find((entry) => isTitleLine(entry) && !hasUnknownLabel(entry))
+  const isUnlabelledHook = hasRole(firstLabel, 'section') && /[?!？！]$/.test(line?.text ?? '')
+  return isUnlabelledHook ? undefined : line
 }
 
 function isTitleLine({ role, text }: Entry): boolean {

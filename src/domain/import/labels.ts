@@ -35,10 +35,10 @@ const LABELS = {
   speech: [
     'voiceover, VO, voice, voiceover script, spoken, speech, dialogue, narration, narrator, host',
     'speaker, presenter, creator, you, say, you say, what to say, what you say, to camera',
-    'on camera',
-    'voz, voz en off, narración, narrador, locución, diálogo',
-    'voce, voce fuori campo, parlato',
-    'fala, narração, locução',
+    'on camera, spoken line',
+    'voz, voz en off, narración, narrador, locución, diálogo, qué decir',
+    'voce, voce fuori campo, parlato, cosa dire',
+    'fala, narração, locução, o que falar',
     'sprecher, sprecherin, sprechertext',
     'voix off',
     '口播, 口播文案, 台词, 旁白',
@@ -48,9 +48,9 @@ const LABELS = {
   shot: [
     'visual, visuals, visual cue, visual cues, B-roll, shot, shots, shot list, steps, action',
     'footage, camera, image, picture, what to film, what to show',
-    'acción visual, elementos visuales, notas visuales, plano, toma, imagen',
-    'inquadratura, immagine',
-    'imagem',
+    'acción visual, elementos visuales, notas visuales, plano, toma, imagen, qué mostrar',
+    'inquadratura, immagine, cosa mostrare',
+    'imagem, o que mostrar',
     'bild, einstellung',
     'visuel',
     '画面, 画面内容, 画面描述, 景别',
@@ -58,7 +58,7 @@ const LABELS = {
   /** What the editor adds to a shot. It can follow another label in the same line. */
   overlay: [
     'on-screen text, on screen, text on screen, screen text, text overlay, overlay, overlay text',
-    'on-screen caption, subtitle, subtitles, title card, end card, graphic, transition',
+    'on-screen caption, subtitle, subtitles, title card, end card, graphic, transition, text hook',
     'music, background music, song, sound, sound effect, sound effects, SFX, trending audio',
     'texto en pantalla, música, audio sugerido',
     'testo a schermo, testo in sovrimpressione',
@@ -70,6 +70,7 @@ const LABELS = {
   note: [
     'note, notes, production notes, filming notes, filming tips, editing tips, props, thumbnail',
     'length, duration, runtime, format, style, genre, angle, tone, mood, platform, target audience',
+    'bonus tips, pro tips, posting tips, tips for filming, best time to post, cover text',
     'hooks, hook options, hook ideas, alternative hook, alternative hooks, alternate hooks',
     'notas, duración, tono, formato',
     'durata',
@@ -79,8 +80,8 @@ const LABELS = {
     '时长, 备注',
   ],
   caption: [
-    'caption, copy',
-    'copy para la publicación, pie de foto',
+    'caption, copy, post text',
+    'copy para la publicación, pie de foto, texto del post',
     'didascalia',
     'legenda, legenda do post',
     'bildunterschrift',
@@ -130,6 +131,8 @@ const PLATFORM_PATTERN =
 const MODIFIER_PATTERN =
   /\b(?:the|your|main|full|final|optional|relevant|strong|recommended|sugg?e[sr]\w+|ideas?|options?|seconds?)\b|建议|推荐/g
 const CONJUNCTION_PATTERN = /[&+]| and /
+/** A pair of labels, such as "Visual hook" or "Opening hook", has the first of these roles. */
+const COMPOUND_ROLES: LabelRole[] = ['note', 'overlay', 'shot', 'hook', 'closing', 'speech']
 
 const ROLES_BY_KEY = new Map(
   Object.entries(LABELS).flatMap(([role, rows]) =>
@@ -155,6 +158,17 @@ function findSingleRole(name: string): LabelRole | undefined {
   return (
     ROLES_BY_KEY.get(getLabelKey(name)) ??
     ROLES_BY_KEY.get(getLabelKey(genericName)) ??
-    ROLES_BY_KEY.get(getLabelKey(genericName.replace(MODIFIER_PATTERN, '')))
+    ROLES_BY_KEY.get(getLabelKey(genericName.replace(MODIFIER_PATTERN, ''))) ??
+    findCompoundRole(name)
   )
+}
+
+function findCompoundRole(name: string): LabelRole | undefined {
+  const words = name.trim().split(' ')
+  if (words.length !== 2) return undefined
+  const roles = words.map((word) => ROLES_BY_KEY.get(getLabelKey(word)))
+  // "Closing time" is content.
+  if (roles.includes(undefined) || roles.includes('time') || roles.includes('date'))
+    return undefined
+  return COMPOUND_ROLES.find((role) => roles.includes(role))
 }

@@ -69,6 +69,12 @@ describe('script', () => {
     expect(parseCard('Hook: Stop.', 'Body (about 15 seconds): Rinse.')?.script).toBe('Rinse.')
   })
 
+  it('makes the hook of a question above the first section', () => {
+    const card = parseCard('Wobbly table?', 'Problem: One leg is short.', 'Solution: Cork.')
+
+    expect(card?.hook).toBe('Wobbly table?')
+  })
+
   it('keeps a pause as a direction, not as a step', () => {
     const card = parseCard('Hook: Stop.', '[Pause for 2 seconds]', 'Body: Rinse.')
 

@@ -3,9 +3,9 @@ import { removeMarkdown } from './markdown'
 import { readLabel } from './readLabel'
 
 const RULE_PATTERN = /^(?:[-*_=—–─━] ?){3,}$|^⸻$/
-// The position after a sentence, a quotation or a separator, where a short name and a colon follow.
+// The position before 【a name】, or before "a name:" that follows a sentence or a separator.
 const INLINE_LABEL_START_PATTERN =
-  /(?<=[.!?;"”»)\]|/·–—] |[。！？；])(?=[\p{L}'’ -]{2,24}(?:\([^()]{1,40}\))?[:：])/u
+  /(?<=[.!?;"”»)\]|/·–—] |[。！？；])(?=[\p{L}'’ -]{2,24}(?:\([^()]{1,40}\))?[:：])|(?=【\p{L}{2,8}】)/u
 
 /** Splits one line into its entries. A blank line has none. */
 export function readLine(line: string): Entry[] {

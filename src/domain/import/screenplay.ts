@@ -52,12 +52,14 @@ function readSpeakerLine(entry: Entry, next: Entry | undefined): SpeakerLine | n
   return text !== '' || isAboveSpeech ? { name, manner, text } : null
 }
 
-/** Whether a name is a typical character, or is repeated and has upper case or a manner. */
+/** A repeated name is a speaker if it is the only name, is in upper case or has a manner. */
 function isDialogue(lines: SpeakerLine[]): boolean {
   if (lines.some(({ name }) => CHARACTER_PATTERN.test(name))) return true
-  const hasManner = lines.some(({ manner }) => manner !== undefined)
-  const names = lines.map((line) => line.name).filter((name) => hasManner || isUpperCase(name))
-  return new Set(names).size < names.length
+  const nameCount = new Set(lines.map((line) => line.name)).size
+  if (nameCount === lines.length) return false
+  return (
+    nameCount === 1 || lines.some(({ name, manner }) => isUpperCase(name) || manner !== undefined)
+  )
 }
 
 /** Between the first shot and the last speech, a paragraph without a speaker describes a shot. */
