@@ -43,7 +43,7 @@ captureScreen('calendar-week', async (page) => {
   await pressButton(page, 'Week view')
 })
 
-captureScreen('calendar-missed-shoot', async (page) => {
+captureScreen('calendar-overdue-shoot', async (page) => {
   await openCalendar(page)
   await selectDay(page, '7 January')
   await pressButton(page, 'Week view')

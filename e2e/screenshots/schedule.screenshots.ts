@@ -32,3 +32,9 @@ captureScreen('schedule-time-picker', async (page) => {
   await openSheetOfNextVideo(page)
   await pressButton(page, /^Time, /)
 })
+
+captureScreen('schedule-posting-date', async (page) => {
+  await openAppAtFixedTime(page)
+  await pressButton(page, /^Next video/)
+  await pressButton(page, /^Post on/)
+})
