@@ -5,6 +5,7 @@ import { startSyncJobs } from '@/store/sync/startSyncJobs'
 
 import { createFakeServices, type FakeServices } from './fakes/services'
 import { seedServices } from './seedServices'
+import { resetStores } from './zustandMock'
 
 let stopSyncJobs: Unsubscribe | undefined
 
@@ -18,6 +19,17 @@ export async function startStores(
   stopSyncJobs = startSyncJobs(services)
   await jest.advanceTimersByTimeAsync(0)
   return services
+}
+
+/** Terminates the process, which loses the queued writes, and starts the app again. */
+export async function restartStores(services: FakeServices) {
+  const storedEntries = [...services.storage.values]
+  stopStores()
+  await jest.advanceTimersByTimeAsync(0)
+  services.storage.values.clear()
+  await services.storage.multiSet(storedEntries)
+  resetStores()
+  await startStores({}, services)
 }
 
 export function stopStores() {

@@ -166,6 +166,16 @@ describe('a failed save', () => {
     expect(getSavedUris()).toHaveLength(1)
   })
 
+  it('is shown although the notice of an earlier one was dismissed', async () => {
+    services.mediaLibrary.store.setState({ shouldFail: true })
+    await pressButton('Dismiss')
+    await recordClip()
+
+    await pressButton('Retake')
+
+    expect(screen.getByText('2 takes not saved to Photos')).toBeOnTheScreen()
+  })
+
   it('succeeds at the next launch', async () => {
     await restartApp(services)
 

@@ -35,6 +35,10 @@ function listDirectories() {
     .sort()
 }
 
+function waitForTimeout(delayMs: number) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs))
+}
+
 function deleteCardWithUndo() {
   runUndoable('Card deleted', () => deleteCards(({ id }) => id === card.id))
 }
@@ -52,6 +56,19 @@ describe('startClipFileSync', () => {
     await startSync([keptClip])
 
     expect(listDirectories()).toEqual(['thumbnails', 'unsaved'])
+  })
+
+  it('creates the thumbnail of a video that moved during the first attempt', async () => {
+    const { createThumbnail } = services.clipFiles
+    const { saveVideo } = services.mediaLibrary
+    services.mediaLibrary.saveVideo = (uri) => waitForTimeout(10).then(() => saveVideo(uri))
+    services.clipFiles.createThumbnail = (uri, name) =>
+      waitForTimeout(20).then(() => createThumbnail(uri, name))
+
+    await startSync([keptClip])
+    await jest.advanceTimersByTimeAsync(2 * SYNC_DELAY_MS)
+
+    expect(listDirectories()).toEqual(['cache', 'thumbnails'])
   })
 
   it('keeps the thumbnail of an evicted video', async () => {

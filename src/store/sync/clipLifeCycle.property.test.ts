@@ -8,13 +8,14 @@ import { saveClip } from '@/store/state/clipSaveStore'
 import { useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
 import { runUndoable, undoLatest, UNDO_TIMEOUT_MS } from '@/store/state/undoStore'
+import { flushWrites } from '@/store/storage/persistence'
 import { acceptTake, discardTake, keepClip } from '@/store/use-cases/chooseTake'
 import { finishClip, startClip } from '@/store/use-cases/recordClip'
 import { recoverClip } from '@/store/use-cases/recoverClip'
 import { buildFakeFile } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard } from '@test/factories'
 import { createFakeServices, type FakeServices } from '@test/fakes/services'
-import { startStores, stopStores } from '@test/startStores'
+import { restartStores, startStores, stopStores } from '@test/startStores'
 import { resetStores } from '@test/zustandMock'
 
 import { SYNC_DELAY_MS } from './debouncedSync'
@@ -70,12 +71,9 @@ function deliverFile({ clip, uri, durationSec }: Video) {
   finishClip(services, clip.id, uri, { durationSec, endBlockIndex: 0 })
 }
 
-async function restartStores() {
-  stopStores()
-  await jest.advanceTimersByTimeAsync(0)
-  resetStores()
+async function restartProcess() {
   lateVideos = []
-  await startStores({}, services)
+  await restartStores(services)
 }
 
 async function recordVideo({ cardId, durationSec, ending }: ValueOf<typeof recordingArbitrary>) {
@@ -96,7 +94,7 @@ async function recordVideo({ cardId, durationSec, ending }: ValueOf<typeof recor
   if (ending === 'file') deliverFile(video)
   if (ending === 'rejection') recoverClip(services, clip)
   if (ending === 'timeout') lateVideos.push(video)
-  if (ending === 'termination') await restartStores()
+  if (ending === 'termination') await restartProcess()
   if (ending === 'failedMove') {
     const moveVideo = jest.spyOn(services.clipFiles, 'moveVideo').mockImplementation(() => {
       throw new Error('No space left on device')
@@ -139,11 +137,14 @@ async function applyAction(action: ValueOf<typeof actionArbitrary>) {
       return Promise.all(keptClips.map((clip) => saveClip(services, clip)))
     }
     case 'deleteCard':
+      // The Camera cannot delete a card, and leaving it takes longer than the write delay.
+      setReviewedCardId(null)
+      await flushWrites()
       return runUndoable('Card deleted', () => deleteCards(({ id }) => id === cards[0]?.id))
     case 'wait':
       return jest.advanceTimersByTimeAsync(UNDO_TIMEOUT_MS + SYNC_DELAY_MS)
     case 'restart':
-      return restartStores()
+      return restartProcess()
   }
 }
 
@@ -172,7 +173,7 @@ function checkSequences(assertResult: () => Promise<void>) {
 describe('after any sequence of recordings, choices, failures and restarts', () => {
   it('each remaining take is in the photo library once, or can be retried', () =>
     checkSequences(async () => {
-      await restartStores()
+      await restartProcess()
 
       const retryableSizes = listRecords(useClipStore)
         .filter(({ state }) => state === 'kept')
@@ -186,7 +187,7 @@ describe('after any sequence of recordings, choices, failures and restarts', () 
 
   it('no discarded take is in the photo library', () =>
     checkSequences(async () => {
-      await restartStores()
+      await restartProcess()
 
       const discardedVideos = videos.filter(({ isDiscarded }) => isDiscarded)
       expect(discardedVideos.filter(({ sizeBytes }) => librarySizes.includes(sizeBytes))).toEqual(
