@@ -71,6 +71,8 @@ export function createFakeClipFileService(): FakeClipFileService {
     writeFile,
     videoExtension: 'mov',
     listFiles,
+    getDirectorySizeBytes: (directory) =>
+      listFiles(directory).reduce((total, { sizeBytes }) => total + sizeBytes, 0),
     getFileInfo: findFile,
     moveVideo: (uri, directory, name) => {
       const file = copyFile(uri, directory, name)

@@ -88,6 +88,7 @@ export function createSampleClips(sample: SampleCard, now: Date): Clip[] {
       id,
       cardId: createSampleId('card', idNumber),
       state: 'saved',
+      minTakeNumber: 1,
       assetId: `ph://${id}`,
       startBlockIndex: 0,
       endBlockIndex: 0,

@@ -24,6 +24,10 @@ captureScreen('camera-back-muted-speed', async (page) => {
   await openWithBlockedPermission(page, 'microphone')
   await pressButton(page, 'Record without sound')
   await pressButton(page, 'Switch camera')
+  // Only a narrow window has this button.
+  if (await page.getByRole('button', { name: 'Script settings' }).isVisible()) {
+    await pressButton(page, 'Script settings')
+  }
   await pressButton(page, /^Speed/)
   await expect(page.getByRole('slider', { name: 'Speed' })).toBeVisible()
 })

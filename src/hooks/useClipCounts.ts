@@ -1,7 +1,8 @@
-import { countClipsByCard, type ClipCounts } from '@/domain/clips/filmingProgress'
-import { useClipStore } from '@/store/state/clipStore'
+import { use } from 'react'
+
+import { FootageContext } from '@/components/cards'
+import type { ClipCounts } from '@/domain/clips/filmingProgress'
 
 export function useClipCounts(): ClipCounts {
-  const clips = useClipStore()
-  return countClipsByCard(clips.values())
+  return use(FootageContext).clipCounts
 }

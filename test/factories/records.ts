@@ -87,6 +87,7 @@ export function buildClip(cardId: string, overrides: Partial<Clip> = {}): Clip {
     stepId: null,
     state,
     isStarred: false,
+    minTakeNumber: 1,
     assetId: state === 'saved' ? 'ph://clip' : null,
     durationSec: 32,
     startBlockIndex: 0,

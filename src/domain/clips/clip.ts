@@ -19,7 +19,9 @@ const storedClipSchema = z.object({
   stepId: idSchema.nullable().default(null),
   state: clipStateSchema.optional(),
   isStarred: z.boolean().default(false),
-  /** The photo library's id of a saved clip. */
+  /** Set when an earlier take is removed, so that this one keeps the number in its shared files. */
+  minTakeNumber: z.int().positive().default(1),
+  /** The photo library's id of a saved clip, unless the process ended before it was stored. */
   assetId: z.string().nullable(),
   durationSec: z.number().nonnegative(),
   /** The script's blocks on the reading line when the recording started and ended. */

@@ -7,8 +7,8 @@ export function getClipFileName({ id, cardId, durationSec, recordedAt }: Clip): 
   return [id, cardId, Math.round(durationSec * 1000), Date.parse(recordedAt)].join(SEPARATOR)
 }
 
-export function getClipId(fileName: string): string {
-  return fileName.split(SEPARATOR)[0] ?? ''
+export function indexByClipId<T extends { name: string }>(files: readonly T[]): Map<string, T> {
+  return new Map(files.map((file) => [file.name.split(SEPARATOR)[0] ?? '', file]))
 }
 
 /** Returns the kept clip that `fileName` describes, or `null` for any other name. */

@@ -13,7 +13,7 @@ export interface Take {
   /** `null` under the whole video, which includes the takes of a removed step. */
   stepId: string | null
   stepNumber: number | null
-  /** Counts from 1 among the takes with the same `stepId`. */
+  /** Counts from 1 among the takes with the same `stepId`. A removed take leaves a gap. */
   takeNumber: number
   /** True for at most one of the takes with the same `stepId`. */
   isStarred: boolean
@@ -27,14 +27,17 @@ export function getTakes(cardClips: readonly Clip[], stepIds: readonly string[])
     return stepIds.find((stepId) => stepId === clip.stepId) ?? null
   }
 
+  const lastTakeNumbers = new Map<string | null, number>()
   return clips.map((clip) => {
     const stepId = getStepId(clip)
     const stepClips = clips.filter((otherClip) => getStepId(otherClip) === stepId)
+    const takeNumber = Math.max((lastTakeNumbers.get(stepId) ?? 0) + 1, clip.minTakeNumber)
+    lastTakeNumbers.set(stepId, takeNumber)
     return {
       clip,
       stepId,
       stepNumber: stepId === null ? null : stepIds.indexOf(stepId) + 1,
-      takeNumber: stepClips.indexOf(clip) + 1,
+      takeNumber,
       isStarred: clip === stepClips.findLast(({ isStarred }) => isStarred),
     }
   })

@@ -19,6 +19,8 @@ interface CameraFooterProps {
   takeNumber: number
   isMuted: boolean
   isLocked: boolean
+  isLengthNoticeDismissed: boolean
+  onDismissLengthNotice: () => void
   onOpenTeleprompter: () => void
 }
 

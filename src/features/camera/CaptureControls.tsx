@@ -9,7 +9,7 @@ import { isIdle, type RecorderEvent, type RecorderState } from '@/domain/recordi
 import type { ScriptTiming, ShootBatch } from '@/features/shoot'
 import { useAccess } from '@/hooks/useAccess'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
-import { spacing } from '@/theme'
+import { spacing, useIsNarrowWindow } from '@/theme'
 
 import { CameraFooter } from './CameraFooter'
 import { OverlayButton } from './OverlayButton'
@@ -28,6 +28,8 @@ interface CaptureControlsProps {
   isMuted: boolean
   /** The height of the preview beneath the script. The buttons stay within it. */
   previewHeight: number
+  isLengthNoticeDismissed: boolean
+  onDismissLengthNotice: () => void
   onRewind: () => void
   onStop: () => void
   onSwitchCamera: () => void
@@ -49,6 +51,9 @@ export function CaptureControls({
   const { isAllowed, openPaywall } = useAccess()
   const countdownSec = usePreferencesStore(({ teleprompter }) => teleprompter.countdownSec)
   const [isStepSheetOpen, setIsStepSheetOpen] = useState(false)
+  // In a narrow window the toolbar covers the face, so it opens from a button.
+  const isNarrow = useIsNarrowWindow()
+  const [isToolbarOpen, setIsToolbarOpen] = useState(false)
   const isLocked = !isAllowed({ feature: 'camera' })
 
   // Access is checked only here, so an expiry never interrupts a recording.
@@ -74,17 +79,21 @@ export function CaptureControls({
           {isIdle(state) && (
             <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
           )}
-          {timing.durationSec > 0 && (
-            <OverlayButton
-              icon="rotate-ccw"
-              label="Rewind script"
-              onPress={onRewind}
-              style={styles.rewindButton}
-            />
-          )}
+          <View style={styles.scriptButtons}>
+            {isIdle(state) && isNarrow && (
+              <OverlayButton
+                icon={isToolbarOpen ? 'check' : 'sliders'}
+                label={isToolbarOpen ? 'Close script settings' : 'Script settings'}
+                onPress={() => setIsToolbarOpen(!isToolbarOpen)}
+              />
+            )}
+            {timing.durationSec > 0 && (
+              <OverlayButton icon="rotate-ccw" label="Rewind script" onPress={onRewind} />
+            )}
+          </View>
         </View>
         <View style={styles.center}>
-          {isIdle(state) && (
+          {isIdle(state) && (isToolbarOpen || !isNarrow) && (
             <View>
               <ToastAnchor />
               <ScriptToolbar timing={timing} />
@@ -127,7 +136,7 @@ export function CaptureControls({
 const styles = StyleSheet.create({
   overlay: { flexShrink: 1, gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row' },
-  rewindButton: { marginLeft: 'auto' },
+  scriptButtons: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
   center: { flex: 1, justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-around' },
 })

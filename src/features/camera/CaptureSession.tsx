@@ -56,6 +56,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
     getBlockIndex: () => findSentenceStart(scroll.blocks, scroll.position.get()),
   })
   const reviewedTake = useReviewedTake(card.id, state, dispatch)
+  const [isLengthNoticeDismissed, setIsLengthNoticeDismissed] = useState(false)
   const [frameHeight, setFrameHeight] = useState(0)
   const [panelHeight, setPanelHeight] = useState(0)
 
@@ -115,6 +116,8 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
             sequence={sequence}
             timing={timing}
             previewHeight={frameHeight - panelHeight}
+            isLengthNoticeDismissed={isLengthNoticeDismissed}
+            onDismissLengthNotice={() => setIsLengthNoticeDismissed(true)}
             onRewind={() => scroll.scrollToBlock(0)}
             onStop={() => requestStop('user')}
           />

@@ -15,6 +15,8 @@ interface RecordingNoticeProps {
   timing: ScriptTiming
   isIdle: boolean
   isLocked: boolean
+  isLengthNoticeDismissed: boolean
+  onDismissLengthNotice: () => void
   onOpenTeleprompter: () => void
   /** Shown when there is no notice. A notice takes its position, so it never covers the face. */
   children: ReactElement
@@ -26,13 +28,14 @@ export function RecordingNotice({
   timing,
   isIdle,
   isLocked,
+  isLengthNoticeDismissed,
+  onDismissLengthNotice,
   onOpenTeleprompter,
   children,
 }: RecordingNoticeProps): ReactElement {
   const takes = useTakes(cardId)
   const pendingSaves = useClipSaveStore()
   const [isSaveNoticeDismissed, setIsSaveNoticeDismissed] = useState(false)
-  const [isLengthNoticeDismissed, setIsLengthNoticeDismissed] = useState(false)
   const failedClips = takes
     .map(({ clip }) => clip)
     .filter((clip) => clip.state === 'kept' && pendingSaves[clip.id] === undefined)
@@ -61,7 +64,7 @@ export function RecordingNotice({
         label: `Fit to ${formatDuration(FITTED_DURATION_SEC)}`,
         onPress: () => timing.setTargetDurationSec(FITTED_DURATION_SEC),
       }}
-      onDismiss={() => setIsLengthNoticeDismissed(true)}
+      onDismiss={onDismissLengthNotice}
     />
   )
 }

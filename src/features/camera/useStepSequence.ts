@@ -35,7 +35,7 @@ export function useStepSequence(card: VideoCard, scroll: ScriptScroll): StepSequ
   const [isReshoot, setIsReshoot] = useState(isComplete)
   const step = steps.find(({ id }) => id === openedStepId) ?? currentStep ?? steps[0]
   const stepId = openedStepId === null || step === undefined ? null : step.id
-  const takeNumber = getStepTakes(takes, stepId).length + 1
+  const takeNumber = (getStepTakes(takes, stepId).at(-1)?.takeNumber ?? 0) + 1
 
   function findNextStep(keptStepId: string | null): Step | undefined {
     if (keptStepId === null) return undefined

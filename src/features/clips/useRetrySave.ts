@@ -4,7 +4,7 @@ import { formatCount } from '@/domain/text'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
 import { saveClip, useClipSaveStore } from '@/store/state/clipSaveStore'
-import { removeClip } from '@/store/state/clipStore'
+import { removeTake } from '@/store/use-cases/chooseTake'
 
 interface RetrySave {
   isSaving: boolean
@@ -35,7 +35,8 @@ export function useRetrySave(keptClips: readonly Clip[]): RetrySave {
         message: `This phone has no video for ${formatCount(missingClips.length, 'take')}.`,
         action: {
           label: 'Remove',
-          onPress: () => missingClips.forEach(({ id }) => removeClip(id)),
+          onPress: () =>
+            missingClips.forEach((clip) => removeTake(clip, { shouldResetStatus: false })),
         },
       })
     } else {

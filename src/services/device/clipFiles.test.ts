@@ -38,6 +38,13 @@ describe('createDeviceClipFileService', () => {
     expect(clipFiles.getFileInfo(writeCacheFile())?.sizeBytes).toBe(5)
   })
 
+  it('reads the size of a directory', () => {
+    writeCacheFile('Takes/first.mov')
+    writeCacheFile('Takes/second.mov')
+
+    expect(clipFiles.getDirectorySizeBytes('cache')).toBe(10)
+  })
+
   it('has no information about a deleted file', () => {
     const uri = writeCacheFile()
 
@@ -71,13 +78,16 @@ describe('createDeviceClipFileService', () => {
 })
 
 describe('deleteAllFiles', () => {
-  it.each(['Camera', 'Takes', 'SharedTakes', 'VideoThumbnails'])('empties cache/%s', (name) => {
-    const uri = writeCacheFile(`${name}/file`)
+  it.each(['Camera', 'Takes', 'DeletedTakes', 'SharedTakes', 'VideoThumbnails'])(
+    'empties cache/%s',
+    (name) => {
+      const uri = writeCacheFile(`${name}/file`)
 
-    clipFiles.deleteAllFiles()
+      clipFiles.deleteAllFiles()
 
-    expect(clipFiles.getFileInfo(uri)).toBeNull()
-  })
+      expect(clipFiles.getFileInfo(uri)).toBeNull()
+    },
+  )
 
   it('deletes the unsaved videos', () => {
     clipFiles.moveVideo(writeCacheFile(), 'unsaved', 'clip')

@@ -16,10 +16,22 @@ export function createDeviceClipFileService(): ClipFileService {
     camera: new Directory(Paths.cache, 'Camera'),
     unsaved: new Directory(Paths.document, 'clips'),
     cache: new Directory(Paths.cache, 'Takes'),
+    deleted: new Directory(Paths.cache, 'DeletedTakes'),
     shared: new Directory(Paths.cache, 'SharedTakes'),
     thumbnails: new Directory(Paths.document, 'thumbnails'),
   }
   const thumbnailOutputDirectory = new Directory(Paths.cache, 'VideoThumbnails')
+
+  function listFiles(directory: ClipDirectory): ClipFile[] {
+    const directoryUri = directories[directory].uri.replace(/\/$/, '')
+    // `info` is one native call. `list` makes several for each of thousands of thumbnails.
+    const fileNames = directories[directory].info().files ?? []
+    return fileNames.map((fileName) => ({
+      directory,
+      name: fileName.replace(/\.\w+$/, ''),
+      uri: `${directoryUri}/${encodeURIComponent(fileName)}`,
+    }))
+  }
 
   function moveFile(
     uri: string,
@@ -36,12 +48,8 @@ export function createDeviceClipFileService(): ClipFileService {
 
   return {
     videoExtension: VIDEO_EXTENSION,
-    listFiles: (directory) =>
-      (directories[directory].exists ? directories[directory].list() : []).map(({ name, uri }) => ({
-        directory,
-        name: name.replace(/\.\w+$/, ''),
-        uri,
-      })),
+    listFiles,
+    getDirectorySizeBytes: (directory) => directories[directory].info().size ?? 0,
     getFileInfo: (uri) => {
       const file = new File(uri)
       return file.exists ? { sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 } : null

@@ -19,6 +19,9 @@ export type ClipSaveServices = Pick<
 /** The saves in progress, by clip id. */
 export const useClipSaveStore = create<Partial<Record<string, Promise<ClipSaveResult>>>>(() => ({}))
 
+/** The asset ids of clips that were deleted during their save. Undo restores those as `kept`. */
+const useDeletedAssetIdStore = create<Partial<Record<string, string>>>(() => ({}))
+
 /**
  * Copies a kept clip to the photo library and marks its card as shot. It never rejects, and a call
  * during a save of the same clip shares that save's result.
@@ -37,16 +40,19 @@ export function saveClip(services: ClipSaveServices, clip: Clip): Promise<ClipSa
   return save
 }
 
+export function markClipSaved({ id, cardId }: Clip, assetId: string | null): void {
+  updateClip(id, { state: 'saved', assetId })
+  updateCard(cardId, markShot)
+}
+
 async function copyToLibrary(services: ClipSaveServices, clip: Clip): Promise<ClipSaveResult> {
   const uri = findVideoUri(services, useClipFileStore.getState().videos.get(clip.id))
   if (uri === null) return 'fileMissing'
   if ((await requestPermission(services, 'photoLibrary')) !== 'granted') return 'permissionDenied'
 
-  const assetId = await services.mediaLibrary.saveVideo(uri)
-  // The clip may have been deleted during the copy.
-  if (useClipStore.getState().has(clip.id)) {
-    updateClip(clip.id, { state: 'saved', assetId })
-    updateCard(clip.cardId, markShot)
-  }
+  const assetId =
+    useDeletedAssetIdStore.getState()[clip.id] ?? (await services.mediaLibrary.saveVideo(uri))
+  if (useClipStore.getState().has(clip.id)) markClipSaved(clip, assetId)
+  else useDeletedAssetIdStore.setState({ [clip.id]: assetId })
   return 'saved'
 }

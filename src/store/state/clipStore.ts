@@ -39,7 +39,9 @@ export function countUnsavedClips(cardIds?: readonly string[]): number {
 function groupByCard(clips: Iterable<Clip>): Map<string, Clip[]> {
   const clipsByCard = new Map<string, Clip[]>()
   for (const clip of clips) {
-    clipsByCard.set(clip.cardId, [...(clipsByCard.get(clip.cardId) ?? []), clip])
+    const cardClips = clipsByCard.get(clip.cardId)
+    if (cardClips === undefined) clipsByCard.set(clip.cardId, [clip])
+    else cardClips.push(clip)
   }
   return clipsByCard
 }

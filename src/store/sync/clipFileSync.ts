@@ -1,6 +1,7 @@
 import type { Clip } from '@/domain/clips/clip'
 import { getClipFileName } from '@/domain/clips/clipFileName'
-import { selectEvictions } from '@/domain/clips/eviction'
+import { MAX_CACHE_SIZE_BYTES, selectEvictions } from '@/domain/clips/eviction'
+import type { VideoDirectory } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { getCards } from '@/store/state/cardStore'
@@ -13,7 +14,7 @@ import {
 } from '@/store/state/clipFileStore'
 import { useClipSaveStore } from '@/store/state/clipSaveStore'
 import { useClipStore } from '@/store/state/clipStore'
-import { listRecords } from '@/store/state/records'
+import { listRecords, type RecordMap } from '@/store/state/records'
 import { listRestorableClips, useUndoStore } from '@/store/state/undoStore'
 import { loadClipFiles } from '@/store/use-cases/loadClipFiles'
 
@@ -23,7 +24,8 @@ type FileServices = Pick<Services, 'clipFiles' | 'lifecycle' | 'reportError'>
 
 /** Keeps each video in the directory of its clip's state, and no file longer than its clip. */
 export function startClipFileSync(services: FileServices): Unsubscribe {
-  const attemptedThumbnailIds = new Set<string>()
+  // By URI, so that a thumbnail is attempted again when its video moved during the attempt.
+  const attemptedVideoUris = new Set<string>()
 
   try {
     loadClipFiles(services)
@@ -34,7 +36,7 @@ export function startClipFileSync(services: FileServices): Unsubscribe {
 
   return combineUnsubscribes([
     // Not debounced: the next launch relies on a video's directory.
-    useClipStore.subscribe(() => moveVideos(services)),
+    useClipStore.subscribe((_clips, previousClips) => moveVideos(services, previousClips)),
     useClipSaveStore.subscribe(() => moveVideos(services)),
     startDebouncedSync(services, {
       subscribeFunctions: [
@@ -44,18 +46,18 @@ export function startClipFileSync(services: FileServices): Unsubscribe {
       ],
       applyChanges: async () => {
         deleteOrphanedFiles(services)
-        await createThumbnails(services, attemptedThumbnailIds)
+        await createThumbnails(services, attemptedVideoUris)
         evictVideos(services)
       },
-      clearCache: () => attemptedThumbnailIds.clear(),
+      clearCache: () => attemptedVideoUris.clear(),
     }),
   ])
 }
 
-function moveVideos(services: FileServices): void {
+function moveVideos(services: FileServices, previousClips?: RecordMap<Clip>): void {
   for (const [clipId, video] of useClipFileStore.getState().videos) {
     const clip = useClipStore.getState().get(clipId)
-    const directory = findDestination(video, clip)
+    const directory = findDestination(video, clip, previousClips?.get(clipId))
     const isSaving = useClipSaveStore.getState()[clipId] !== undefined
     if (directory === null || isSaving || findVideoUri(services, video) === null) continue
     try {
@@ -71,9 +73,12 @@ function moveVideos(services: FileServices): void {
 function findDestination(
   video: ClipFileLocation,
   clip: Clip | undefined,
-): 'unsaved' | 'cache' | null {
-  // A launch would restore a deleted clip from a video in `unsaved`.
-  if (clip === undefined) return video.directory === 'unsaved' ? 'cache' : null
+  previousClip: Clip | undefined,
+): VideoDirectory | null {
+  if (clip === undefined) {
+    // A launch would save a video in `unsaved`, or a discarded one that is still in `camera`.
+    return video.directory === 'unsaved' || previousClip?.state === 'review' ? 'deleted' : null
+  }
   if (clip.state === 'recording') return null
   const directory = clip.state === 'saved' ? 'cache' : 'unsaved'
   return directory === video.directory ? null : directory
@@ -92,13 +97,13 @@ function deleteOrphanedFiles(services: FileServices): void {
   }
 }
 
-async function createThumbnails(services: FileServices, attemptedIds: Set<string>): Promise<void> {
+async function createThumbnails(services: FileServices, attemptedUris: Set<string>): Promise<void> {
   for (const clipId of useClipFileStore.getState().videos.keys()) {
     // Read again for each clip, because a video may have moved during the previous `await`.
     const { videos, thumbnails } = useClipFileStore.getState()
     const video = videos.get(clipId)
-    if (video === undefined || thumbnails.has(clipId) || attemptedIds.has(clipId)) continue
-    attemptedIds.add(clipId)
+    if (video === undefined || thumbnails.has(clipId) || attemptedUris.has(video.uri)) continue
+    attemptedUris.add(video.uri)
     try {
       setClipFile('thumbnails', clipId, await services.clipFiles.createThumbnail(video.uri, clipId))
     } catch (error) {
@@ -108,6 +113,8 @@ async function createThumbnails(services: FileServices, attemptedIds: Set<string
 }
 
 function evictVideos(services: FileServices): void {
+  if (services.clipFiles.getDirectorySizeBytes('cache') <= MAX_CACHE_SIZE_BYTES) return
+
   const savedVideos = [...useClipFileStore.getState().videos].flatMap(([clipId, { uri }]) => {
     const clip = useClipStore.getState().get(clipId)
     if (clip?.state !== 'saved') return []

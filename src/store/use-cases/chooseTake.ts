@@ -1,5 +1,5 @@
 import type { Clip } from '@/domain/clips/clip'
-import { getCardTakes, getStepTakes } from '@/domain/clips/takes'
+import { getCardTakes, getStepTakes, type Take } from '@/domain/clips/takes'
 import { resetFilming, tickFilmedSteps } from '@/domain/recording/stepSequence'
 import { getCards, updateCard } from '@/store/state/cardStore'
 import { removeClip, updateClip, useClipStore } from '@/store/state/clipStore'
@@ -21,10 +21,7 @@ export function acceptTake({ id, cardId }: Clip, stepId: string | null): void {
 
 /** Stars one take of a step and unstars the others. A `clipId` of `null` stars none. */
 export function setStarredTake(cardId: string, stepId: string | null, clipId: string | null): void {
-  const card = getCards().get(cardId)
-  if (card === undefined) return
-
-  const stepTakes = getStepTakes(getCardTakes(card, listRecords(useClipStore)), stepId)
+  const stepTakes = getStepTakes(listTakes(cardId), stepId)
   const clips = stepTakes.map(({ clip }) => ({ ...clip, isStarred: clip.id === clipId }))
   putRecords(useClipStore, clips)
 }
@@ -40,7 +37,24 @@ export function removeTake(
   { shouldResetStatus }: { shouldResetStatus: boolean },
 ): void {
   runUndoable({ singular: 'Take removed', plural: 'takes removed' }, () => {
+    storeLaterTakeNumbers(clip)
     removeClip(clip.id)
     if (shouldResetStatus) updateCard(clip.cardId, resetFilming)
   })
+}
+
+function storeLaterTakeNumbers({ id, cardId }: Clip): void {
+  const takes = listTakes(cardId)
+  const take = takes.find(({ clip }) => clip.id === id)
+  if (take === undefined) return
+
+  const laterClips = getStepTakes(takes, take.stepId)
+    .filter(({ takeNumber }) => takeNumber > take.takeNumber)
+    .map(({ clip, takeNumber }) => ({ ...clip, minTakeNumber: takeNumber }))
+  putRecords(useClipStore, laterClips)
+}
+
+function listTakes(cardId: string): Take[] {
+  const card = getCards().get(cardId)
+  return card === undefined ? [] : getCardTakes(card, listRecords(useClipStore))
 }

@@ -1,23 +1,30 @@
 import { isUnsaved, sortClips } from '@/domain/clips/clip'
-import { getClipId, parseClipFileName } from '@/domain/clips/clipFileName'
+import { indexByClipId, parseClipFileName } from '@/domain/clips/clipFileName'
 import type { ClipFile } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { getCards } from '@/store/state/cardStore'
 import { listUnusedCameraFiles, useClipFileStore } from '@/store/state/clipFileStore'
-import { putClip, updateClip, useClipStore } from '@/store/state/clipStore'
+import { markClipSaved } from '@/store/state/clipSaveStore'
+import { putClip, removeClip, updateClip, useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
 import { KEY_PREFIXES } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 import { recoverClip } from './recoverClip'
 
-/** Matches the files on disk with the stored clips. No recording may be in progress. */
+/**
+ * Matches the files on disk with the stored clips. No recording may be in progress. A video moves
+ * at once and its record is written after a delay, so its directory corrects an outdated record.
+ */
 export function loadClipFiles(services: Pick<Services, 'clipFiles'>): void {
   const { listFiles, deleteFile } = services.clipFiles
-  const unsavedFiles = listFiles('unsaved')
-  unsavedFiles.forEach(restoreRecord)
-  const videos = indexByClipId([...listFiles('cache'), ...unsavedFiles])
-  useClipFileStore.setState({ videos, thumbnails: indexByClipId(listFiles('thumbnails')) })
+  const videos = indexReadableFiles([
+    ...listFiles('deleted'),
+    ...listFiles('cache'),
+    ...listFiles('unsaved'),
+  ])
+  useClipFileStore.setState({ videos, thumbnails: indexReadableFiles(listFiles('thumbnails')) })
+  videos.forEach(correctRecord)
 
   const clipsWithoutVideo = listRecords(useClipStore).filter(
     (clip) => clip.state === 'recording' || (isUnsaved(clip) && !videos.has(clip.id)),
@@ -28,21 +35,33 @@ export function loadClipFiles(services: Pick<Services, 'clipFiles'>): void {
   for (const file of [...listUnusedCameraFiles(services), ...listFiles('shared')]) deleteFile(file)
 }
 
-/** Takes from a video's name what was not written to storage before the process ended. */
-function restoreRecord(file: ClipFile): void {
-  const fileClip = parseClipFileName(file.name)
-  if (fileClip === null || isUnreadable(KEY_PREFIXES.clips + fileClip.id)) return
+function correctRecord({ directory, name }: ClipFile, clipId: string): void {
+  const clip = useClipStore.getState().get(clipId)
+  if (clip === undefined) {
+    if (directory === 'unsaved') restoreRecord(name)
+  } else if (directory === 'deleted') {
+    // Only these can have been discarded. A kept clip returns with its card.
+    if (clip.state === 'recording' || clip.state === 'review') removeClip(clipId)
+  } else {
+    if (clip.state === 'recording') restoreDuration(name)
+    if (directory === 'cache' && isUnsaved(clip)) markClipSaved(clip, null)
+  }
+}
 
-  const { id, cardId, state, durationSec } = fileClip
-  const storedClip = useClipStore.getState().get(id)
-  const hasCard = getCards().has(cardId) || isUnreadable(KEY_PREFIXES.cards + cardId)
-  if (storedClip === undefined && hasCard) putClip(fileClip)
-  if (storedClip?.state === 'recording') updateClip(id, { state, durationSec })
+function restoreRecord(fileName: string): void {
+  const clip = parseClipFileName(fileName)
+  if (clip === null) return
+  if (getCards().has(clip.cardId) || isUnreadable(KEY_PREFIXES.cards + clip.cardId)) putClip(clip)
+}
+
+function restoreDuration(fileName: string): void {
+  const clip = parseClipFileName(fileName)
+  if (clip !== null) updateClip(clip.id, { state: clip.state, durationSec: clip.durationSec })
 }
 
 /** Omits the files of a clip whose record is unreadable, so nothing moves or deletes them. */
-function indexByClipId(files: readonly ClipFile[]): Map<string, ClipFile> {
-  const entries = files.map((file) => [getClipId(file.name), file] as const)
+function indexReadableFiles(files: readonly ClipFile[]): Map<string, ClipFile> {
+  const entries = [...indexByClipId(files)]
   return new Map(entries.filter(([clipId]) => !isUnreadable(KEY_PREFIXES.clips + clipId)))
 }
 

@@ -16,6 +16,7 @@ export function startClip(start: RecordingStart): Clip {
     id: randomUUID(),
     state: 'recording',
     isStarred: false,
+    minTakeNumber: 1,
     assetId: null,
     durationSec: 0,
     endBlockIndex: start.startBlockIndex,
