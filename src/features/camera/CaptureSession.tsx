@@ -19,7 +19,10 @@ import { TEXT_BACKDROP_COLOR } from './textBackdrop'
 import { useRecorder } from './useRecorder'
 import { useReviewedTake } from './useReviewedTake'
 import { useStepSequence } from './useStepSequence'
-import { VideoFrame } from './VideoFrame'
+import { FRAME_ASPECT_RATIO, VideoFrame } from './VideoFrame'
+
+/** The controls are as wide as the frame, unless a short window makes it narrower than this. */
+const MIN_CONTROLS_WIDTH = 390
 
 interface CaptureSessionProps {
   card: VideoCard
@@ -59,6 +62,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
   const [isLengthNoticeDismissed, setIsLengthNoticeDismissed] = useState(false)
   const [frameHeight, setFrameHeight] = useState(0)
   const [panelHeight, setPanelHeight] = useState(0)
+  const controlsWidth = Math.max(MIN_CONTROLS_WIDTH, frameHeight * FRAME_ASPECT_RATIO)
 
   if (state.status === 'review' && reviewedTake) {
     return (
@@ -108,7 +112,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
           onOpenTeleprompter={onOpenTeleprompter}
         />
       ) : (
-        <View style={[styles.fill, { marginTop: panelHeight }]}>
+        <View style={[styles.controls, { maxWidth: controlsWidth, marginTop: panelHeight }]}>
           <CaptureControls
             {...props}
             state={state}
@@ -129,5 +133,6 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  controls: { flex: 1, alignSelf: 'center', width: '100%' },
   panel: { backgroundColor: TEXT_BACKDROP_COLOR },
 })

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { contentColumn, radii, shootingColors } from '@/theme'
 
-const ASPECT_RATIO = 9 / 16
+export const FRAME_ASPECT_RATIO = 9 / 16
 
 interface VideoFrameProps {
   onHeightChange?: (height: number) => void
@@ -16,7 +16,10 @@ export function VideoFrame({ onHeightChange, children }: VideoFrameProps): React
 
   return (
     <View
-      style={[styles.bounds, { maxHeight: Math.min(width, contentColumn.maxWidth) / ASPECT_RATIO }]}
+      style={[
+        styles.bounds,
+        { maxHeight: Math.min(width, contentColumn.maxWidth) / FRAME_ASPECT_RATIO },
+      ]}
     >
       <View
         testID="video-frame"
@@ -34,7 +37,7 @@ const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
     height: '100%',
-    aspectRatio: ASPECT_RATIO,
+    aspectRatio: FRAME_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radii.cover,
     borderCurve: 'continuous',
