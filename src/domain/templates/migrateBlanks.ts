@@ -32,11 +32,9 @@ const TEMPLATES_BY_VERSION_1_LINE = new Map(
 
 /**
  * Converts the [blanks] of a version 1 card that came from a template, directly or as a duplicate,
- * to {blanks}. Returns any other value unchanged.
+ * to {blanks}. Returns any other record unchanged.
  */
-export function migrateBlanks(record: unknown): unknown {
-  // Every card of version 2 has `fitDurationSec`.
-  if (typeof record !== 'object' || record === null || 'fitDurationSec' in record) return record
+export function migrateBlanks(record: object): object {
   const card = version1CardSchema.safeParse(record).data
   const outline = card && findSourceTemplate(card)?.outline
   if (!card || !outline) return record
