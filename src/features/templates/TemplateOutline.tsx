@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { NumberedSteps, ScriptText } from '@/components/cards'
+import { CoverText, NumberedSteps, ScriptText } from '@/components/cards'
 import { Gradient, Icon, SectionTitle, Surface, Text } from '@/components/ui'
 import type { Template } from '@/domain/templates'
 import { radii, spacing } from '@/theme'
@@ -20,9 +20,7 @@ export function TemplateOutline({ template }: { template: Template }): ReactElem
             {template.description}
           </Text>
         </View>
-        <Text variant="heading" color="onFill">
-          {hook}
-        </Text>
+        <CoverText variant="heading">{hook}</CoverText>
       </Gradient>
 
       <SectionTitle title="Steps" />
