@@ -98,10 +98,7 @@ export function SheetPanel({
             onContentSizeChange={(_width, height) => setContentHeight(height)}
             style={styles.scrollView}
           >
-            <GestureDetector
-              gesture={createDragGesture().enabled(!isScrollable)}
-              touchAction="pan-y"
-            >
+            <GestureDetector gesture={createDragGesture().enabled(!isScrollable)}>
               <View
                 collapsable={false}
                 style={[
