@@ -3,7 +3,7 @@ import { buildCard } from '@test/factories'
 import { captureScreen, expect, pressButton } from '../support'
 import { openExportSheet } from '../support/export'
 
-/** The id selects the cover gradient, so a fixed one keeps the pictures comparable. */
+/** The id selects the cover gradient, so a fixed one keeps the screenshots comparable. */
 const CARD_ID = '00000000-0000-4000-8007-000000000002'
 
 const card = buildCard({

@@ -5,7 +5,7 @@ import { openTeleprompter, SHOOT_CARD } from '../support/shoot'
 import { rotateToLandscape } from '../support/teleprompter'
 import { startTouchDrag } from '../support/touch'
 
-/** Moves the script and keeps the finger down, so that the picture is still. */
+/** Moves the script and keeps the finger down, so that the screenshot is stable. */
 async function holdScript(page: Page, distance: number) {
   await startTouchDrag(page.getByRole('region', { name: 'Script' }), { x: 0, y: -distance })
 }
