@@ -1,4 +1,5 @@
 import { expect, openApp, pressButton, test } from './support'
+import { dragByTouch } from './support/touch'
 
 test.beforeEach(async ({ page }) => {
   await openApp(page)
@@ -21,4 +22,13 @@ test('a sheet closes on a tap outside it', async ({ page }) => {
   await page.mouse.click(180, 200)
 
   await expect(page.getByRole('dialog')).toBeHidden()
+})
+
+test('a long sheet scrolls by touch', async ({ page }) => {
+  await pressButton(page, 'Edit brand')
+  await pressButton(page, /Write cards in/)
+
+  await dragByTouch(page.getByRole('radio', { name: /Chinese/ }), { x: 0, y: -400 })
+
+  await expect(page.getByRole('radio', { name: /Afrikaans/ })).not.toBeInViewport()
 })

@@ -51,12 +51,19 @@ describe('input', () => {
     ])
   })
 
-  it('shows the excess of a long paste and disables Send', async () => {
+  it('shows the excess of a long paste', async () => {
     await renderChat()
 
     typePrompt('a'.repeat(4010))
 
     expect(screen.getByText(/10 over/)).toBeOnTheScreen()
+  })
+
+  it('disables Send for a prompt over the limit', async () => {
+    await renderChat()
+
+    typePrompt('a'.repeat(4010))
+
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled()
   })
 

@@ -23,7 +23,7 @@ const USER_DATA_KEY_PREFIXES = [
  * Signs out and deletes everything that the user has stored. Rejects if anything remains.
  *
  * Empty stores show Onboarding, and the user may close the app at that moment. So all persistent
- * state is deleted first, instead of by the stores' delayed subscriptions.
+ * state is deleted first, instead of by the stores' delayed listeners.
  */
 export async function deleteAllData(services: Services): Promise<void> {
   await services.sharing.deleteTemporaryFiles()
