@@ -46,7 +46,7 @@ function listSourceRules({ source, isCardRequired }: CardInput): string[] {
       ]
     case 'attachment':
       return [
-        '<attached_card> is the current text of a card, and replaces any version of it in the conversation.',
+        '<attached_card> is the current text of a card, and replaces any version of it in the conversation. If the request builds on an earlier one that this text does not reflect, as "even shorter" does, follow both.',
         source.attachedCard.script
           ? 'Revise it as the request asks, and return the whole card. Copy word for word what the user did not ask to change, in its own language, even where it differs from the advice below. Fill in an empty title, hook or steps. If the request asks for other hooks, also replace the hook.'
           : 'It is an idea without a script. Write the whole card, following the request, and keep the fields that the user has filled in.',

@@ -50,7 +50,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
       message={
         isSessionInvalid
           ? 'Your sign-in has expired, but nothing is lost. We’ll email you a new code.'
-          : 'New or returning, we’ll email you a 6-digit code. No password needed.'
+          : 'New or returning, we’ll email you a code. No password needed.'
       }
     >
       <TextField

@@ -4,7 +4,6 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { Button, Surface, Text } from '@/components/ui'
 import { hasPendingPrompt } from '@/domain/chat/conversation'
-import { listPossiblyChargedIdeas } from '@/domain/chat/ideaBatch'
 import type { ChatMessage, Idea } from '@/domain/chat/message'
 import { formatCount } from '@/domain/text'
 import { useCardStore } from '@/store/state/cardStore'
@@ -33,7 +32,10 @@ interface IdeaListProps {
 export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListProps): ReactElement {
   const unwrittenIdeas = useUnwrittenIdeas(ideas, conversation)
   const savedIdeas = useCardStore(useShallow((cards) => ideas.filter(({ id }) => cards.has(id))))
-  const { selectedIdeas, selectIdeas, toggleIdea } = useIdeaSelection(unwrittenIdeas, conversation)
+  const { selectedIdeas, possiblyChargedCount, selectIdeas, toggleIdea } = useIdeaSelection(
+    unwrittenIdeas,
+    conversation,
+  )
   const [isExpanded, setIsExpanded] = useState(ideas.length <= COLLAPSED_IDEA_COUNT + 1)
   const [isConfirming, setIsConfirming] = useState(false)
 
@@ -107,7 +109,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
       {isConfirming && (
         <WriteIdeasSheet
           ideaCount={selectedIdeas.length}
-          possiblyChargedCount={listPossiblyChargedIdeas(selectedIdeas, conversation).length}
+          possiblyChargedCount={possiblyChargedCount}
           onConfirm={writeSelection}
           onClose={() => setIsConfirming(false)}
         />

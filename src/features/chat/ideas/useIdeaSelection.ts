@@ -6,6 +6,7 @@ import type { ChatMessage, Idea } from '@/domain/chat/message'
 
 interface IdeaSelection {
   selectedIdeas: Idea[]
+  possiblyChargedCount: number
   selectIdeas: (ideas: Idea[]) => void
   toggleIdea: (idea: Idea) => void
 }
@@ -14,20 +15,27 @@ interface IdeaSelection {
 export function useIdeaSelection(ideas: Idea[], conversation: ChatMessage[]): IdeaSelection {
   const [checkedIdeas, setCheckedIdeas] = useState<Idea[]>([])
 
-  function addLinkedIdeas(selection: Idea[]): Idea[] {
-    const linkedIdeas = listPossiblyChargedIdeas(selection, conversation)
-    const ideaIds = new Set([...selection, ...linkedIdeas].map(({ id }) => id))
-    return ideas.filter(({ id }) => ideaIds.has(id))
+  function listLinkedIdeas(selection: Idea[]): Idea[] {
+    const linkedIds = listPossiblyChargedIdeas(selection, conversation).map(({ id }) => id)
+    return ideas.filter(({ id }) => linkedIds.includes(id))
   }
 
-  const selectedIdeas = addLinkedIdeas(checkedIdeas)
+  const linkedIdeas = listLinkedIdeas(checkedIdeas)
+  const selectedIdeas = ideas.filter(
+    (idea) => checkedIdeas.includes(idea) || linkedIdeas.includes(idea),
+  )
 
   function toggleIdea(idea: Idea): void {
     triggerHaptic('selection')
-    const toggledIdeas = addLinkedIdeas([idea])
+    const toggledIdeas = [idea, ...listLinkedIdeas([idea])]
     const otherIdeas = selectedIdeas.filter((other) => !toggledIdeas.includes(other))
     setCheckedIdeas(selectedIdeas.includes(idea) ? otherIdeas : [...otherIdeas, idea])
   }
 
-  return { selectedIdeas, selectIdeas: setCheckedIdeas, toggleIdea }
+  return {
+    selectedIdeas,
+    possiblyChargedCount: linkedIdeas.length,
+    selectIdeas: setCheckedIdeas,
+    toggleIdea,
+  }
 }
