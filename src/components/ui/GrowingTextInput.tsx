@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native'
+
+import { getMaxFontScale, typography } from '@/theme'
 
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput'
-import { Text } from './Text'
 
 // Gives an empty last line its height.
 const ZERO_WIDTH_SPACE = '\u200B'
@@ -20,6 +21,7 @@ export interface GrowingTextInputProps extends Omit<BaseTextInputProps, 'multili
  * content sets the height, so it also follows a value that is set from code.
  */
 export function GrowingTextInput({
+  variant = 'body',
   maxHeight,
   containerStyle,
   style,
@@ -29,14 +31,15 @@ export function GrowingTextInput({
     <View style={[styles.container, { maxHeight }, containerStyle]}>
       <Text
         aria-hidden
-        variant={props.variant}
+        maxFontSizeMultiplier={getMaxFontScale(variant)}
         textBreakStrategy="simple"
-        style={[style, styles.sizer]}
+        style={[typography[variant], style, styles.sizer]}
       >
         {(props.value || props.placeholder || '') + ZERO_WIDTH_SPACE}
       </Text>
       <BaseTextInput
         multiline
+        variant={variant}
         scrollEnabled={maxHeight !== undefined}
         textAlignVertical="top"
         textBreakStrategy="simple"

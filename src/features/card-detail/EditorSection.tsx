@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/theme'
 
 interface EditorSectionProps {
   title: string
-  /** Secondary text that follows the title. */
+  /** A `SectionDetail`, which follows the title and fills the row. */
   detail?: ReactNode
   /** A button at the end of the title's row. It moves below the title when both do not fit. */
   action?: ReactNode
@@ -25,11 +25,19 @@ export function EditorSection({
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {detail && <View style={styles.detail}>{detail}</View>}
+        {detail}
         {action}
       </View>
       {children}
     </View>
+  )
+}
+
+export function SectionDetail({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="subhead" color="textSecondary" style={styles.detail}>
+      {children}
+    </Text>
   )
 }
 

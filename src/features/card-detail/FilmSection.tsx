@@ -3,7 +3,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import type { AnimatedRef } from 'react-native-reanimated'
 import { useShallow } from 'zustand/react/shallow'
 
-import { Button, ReorderList, Surface, Text } from '@/components/ui'
+import { Button, ReorderList, Surface } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { isBlankStep, moveStep } from '@/domain/cards/steps'
 import { formatCount } from '@/domain/text'
@@ -11,7 +11,8 @@ import { useTakes, WholeVideoTakes } from '@/features/clips'
 import { updateCard } from '@/store/state/cardStore'
 
 import { useCardField, useCardSelector } from './CardContext'
-import { EditorSection } from './EditorSection'
+import { EditorSection, SectionDetail } from './EditorSection'
+import { createSelectedStepStore } from './selectedStepStore'
 import { ShootDateItem } from './ShootDateItem'
 import { addBlankStep } from './stepActions'
 import { StepItem } from './StepItem'
@@ -26,10 +27,10 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
   const cardId = useCardField('id')
   const stepIds = useCardSelector(useShallow((card) => card.steps.map((step) => step.id)))
   const takeCount = useTakes(cardId).length
-  const [selectedStepId, setSelectedStepId] = useState<string | null>(null)
+  const [selectedStepStore] = useState(createSelectedStepStore)
 
   function addStep(index: number): void {
-    setSelectedStepId(addBlankStep(cardId, index))
+    selectedStepStore.setState(addBlankStep(cardId, index))
   }
 
   return (
@@ -53,9 +54,8 @@ export function FilmSection({ scrollViewRef }: FilmSectionProps): ReactElement {
             renderItem={({ item: stepId }) => (
               <StepItem
                 stepId={stepId}
-                isSelected={stepId === selectedStepId}
+                selectedStepStore={selectedStepStore}
                 hasTakes={takeCount > 0}
-                onSelect={setSelectedStepId}
                 onAddStep={addStep}
               />
             )}
@@ -75,11 +75,7 @@ function FilmTotals({ takeCount }: { takeCount: number }): ReactElement {
   const stepTotal = useCardSelector(formatStepTotal)
   const totals = [stepTotal, takeCount > 0 && formatCount(takeCount, 'take')]
 
-  return (
-    <Text variant="subhead" color="textSecondary">
-      {totals.filter(Boolean).join(' · ')}
-    </Text>
-  )
+  return <SectionDetail>{totals.filter(Boolean).join(' · ')}</SectionDetail>
 }
 
 /** Returns "1 of 3 steps", without counting a step that is still blank. */

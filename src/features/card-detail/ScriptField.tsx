@@ -16,7 +16,7 @@ import { CardTextInput } from './CardTextInput'
 import { LengthWarning } from './LengthWarning'
 import { PasteOffer } from './PasteOffer'
 
-/** The script's input. While it is not focused, a highlighted copy is drawn over it. */
+/** The script's input. While it is not focused, a copy over it highlights blanks and directions. */
 export function ScriptField(): ReactElement {
   const { colors } = useTheme()
   const cardId = useCardField('id')
@@ -25,8 +25,9 @@ export function ScriptField(): ReactElement {
   const [pastedText, setPastedText] = useState<string | null>(null)
   const length = countCharacters(script)
   const isLong = length > CARD_LIMITS.script
+  const segments = splitMarks(script)
   // iOS draws nothing for a very tall `Text`, so a script past the limit stays plain.
-  const isHighlighted = !isFocused && !isLong
+  const isHighlighted = !isFocused && !isLong && segments.some(({ kind }) => kind !== 'speech')
 
   function changeScript(text: string): void {
     updateCard(cardId, (card) => setScript(card, text))
@@ -49,7 +50,7 @@ export function ScriptField(): ReactElement {
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.highlight]}>
           <Text textBreakStrategy="simple" style={styles.text}>
             {/* Native spans inherit the type of their parent, so lines wrap as in the input. */}
-            {splitMarks(script).map(({ text, kind }, index) =>
+            {segments.map(({ text, kind }, index) =>
               kind === 'speech' ? (
                 text
               ) : (

@@ -16,7 +16,7 @@ import { ImproveButton } from '@/features/chat'
 import { spacing } from '@/theme'
 
 import { CardContext, useCardField, useCardSelector } from './CardContext'
-import { EditorSection } from './EditorSection'
+import { EditorSection, SectionDetail } from './EditorSection'
 import { ScriptField } from './ScriptField'
 
 export function ScriptSection(): ReactElement {
@@ -41,15 +41,10 @@ export function ScriptSection(): ReactElement {
   )
 }
 
-function SpeakingTime(): ReactElement | null {
+function SpeakingTime(): ReactElement {
   const durationSec = useCardSelector((card) => Math.round(estimateCardDurationSec(card)))
 
-  if (durationSec === 0) return null
-  return (
-    <Text variant="subhead" color="textSecondary">
-      {formatDuration(durationSec)}
-    </Text>
-  )
+  return <SectionDetail>{durationSec === 0 ? '' : formatDuration(durationSec)}</SectionDetail>
 }
 
 function WordCount(): ReactElement | null {

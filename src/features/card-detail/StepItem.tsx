@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
-import {
-  CheckMark,
-  Divider,
-  IconButton,
-  ReorderHandle,
-  Touchable,
-  triggerHaptic,
-} from '@/components/ui'
+import { CheckMark, Divider, ReorderHandle, Touchable, triggerHaptic } from '@/components/ui'
 import { EDITOR_LIMITS } from '@/domain/cards/editing'
 import { isBlankStep, moveStep, removeStep, toggleStep } from '@/domain/cards/steps'
 import { StepTakes } from '@/features/clips'
@@ -18,31 +12,31 @@ import { radii, sizes, spacing, useTheme } from '@/theme'
 
 import { useCardField, useCardSelector } from './CardContext'
 import { CardTextInput } from './CardTextInput'
+import { RemoveStepButton } from './RemoveStepButton'
+import type { SelectedStepStore } from './selectedStepStore'
 import { changeStepText } from './stepActions'
 import { useFocusWhenPositioned } from './useFocusWhenPositioned'
 
 interface StepItemProps {
   stepId: string
-  /** Whether this step was added or focused last. It then has a Remove button. */
-  isSelected: boolean
-  /** Whether the card has any take. */
+  selectedStepStore: SelectedStepStore
+  /** Whether the card has at least one take. */
   hasTakes: boolean
-  onSelect: (stepId: string) => void
   onAddStep: (index: number) => void
 }
 
 export function StepItem({
   stepId: id,
-  isSelected,
+  selectedStepStore,
   hasTakes,
-  onSelect,
   onAddStep,
 }: StepItemProps): ReactElement | null {
   const { colors } = useTheme()
   const cardId = useCardField('id')
   const step = useCardSelector((card) => card.steps.find((cardStep) => cardStep.id === id))
   const isBlank = step !== undefined && isBlankStep(step)
-  const inputRef = useFocusWhenPositioned(id, isSelected && isBlank)
+  const shouldFocus = useStore(selectedStepStore, (selectedId) => selectedId === id && isBlank)
+  const inputRef = useFocusWhenPositioned(id, shouldFocus)
 
   // Sortable unmounts an item one render after its step is removed.
   if (step === undefined) return null
@@ -96,20 +90,18 @@ export function StepItem({
           variant="subhead"
           color={step.done ? 'textSecondary' : 'text'}
           onChangeText={(text) => changeStepText(cardId, id, text)}
-          onFocus={() => onSelect(id)}
+          onFocus={() => selectedStepStore.setState(id)}
           onBlur={handleBlur}
           onSubmitEditing={handleSubmit}
           style={styles.input}
           containerStyle={styles.inputContainer}
         />
-        {isSelected && (
-          <IconButton
-            icon="trash-2"
-            label={`Remove step ${stepNumber}`}
-            variant="plain"
-            onPress={removeWithUndo}
-          />
-        )}
+        <RemoveStepButton
+          stepId={id}
+          stepNumber={stepNumber}
+          selectedStepStore={selectedStepStore}
+          onPress={removeWithUndo}
+        />
         <ReorderHandle
           label={`Reorder step ${stepNumber}`}
           onMove={(offset) => updateCard(cardId, (card) => moveStep(card, id, order + offset))}

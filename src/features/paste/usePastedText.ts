@@ -70,10 +70,5 @@ export function usePastedText(initialText: string | undefined): PastedText {
 function parseText(text: string): PasteState {
   const result = importPastedText(text)
   if ('error' in result) return { text, cards: null, error: result.error }
-  // Lists order cards of the same age by id, so ascending ids keep the order of the text.
-  const ids = result.cards.map(() => randomUUID()).sort()
-  return {
-    text,
-    cards: result.cards.map((content, index) => ({ id: ids[index] ?? randomUUID(), content })),
-  }
+  return { text, cards: result.cards.map((content) => ({ id: randomUUID(), content })) }
 }
