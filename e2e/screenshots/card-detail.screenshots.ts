@@ -99,23 +99,15 @@ captureScreen('card-detail-hashtag-limit', async (page) => {
   await input.evaluate((element) => element.scrollIntoView())
 })
 
-// The reminder is delivered first, and opened after its emptied card has been discarded.
+// The reminder is delivered first, and opened after its card has been deleted.
 captureScreen('card-detail-deleted', async (page) => {
-  const card = buildScheduledCard('2027-01-10T10:00', {
-    source: 'manual',
-    reminderOffsetMin: 0,
-    hook: '',
-    steps: [],
-    script: '',
-    caption: '',
-    hashtags: [],
-  })
+  const card = buildScheduledCard('2027-01-10T10:00', { reminderOffsetMin: 0 })
   const fakes = { permissions: { notifications: 'granted' } }
   await page.clock.install({ time: NOW })
   await openCard(page, card.title, { cards: [card], clips: [], fakes })
-  await page.getByRole('textbox', { name: 'Title' }).clear()
   await page.clock.fastForward('25:00:00')
-  await pressButton(page, 'Back')
+  await pressButton(page, 'More')
+  await pressButton(page, 'Delete')
   await pressButton(page, 'Open')
   await expect(page.getByRole('heading', { name: 'This card was deleted' })).toBeVisible()
 })
