@@ -19,7 +19,7 @@ export function StickyFooter({ style, children, ...props }: ViewProps): ReactEle
       style={[styles.footer, { paddingBottom, backgroundColor }, style]}
       {...props}
     >
-      <ToastAnchor />
+      <ToastAnchor followsKeyboard />
       {children}
     </KeyboardStickyView>
   )

@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 
 import { addToastAnchor } from './toastStore'
 import { useIsScreenFocused } from './useIsScreenFocused'
@@ -16,11 +16,16 @@ import { useIsScreenFocused } from './useIsScreenFocused'
 /** The view that toasts are positioned in. */
 export const ToastRootContext = createContext<RefObject<View | null>>({ current: null })
 
+interface ToastAnchorProps {
+  /** The parent is at the bottom of the screen, and moves up with the keyboard. */
+  followsKeyboard?: boolean
+}
+
 /**
  * Keeps toasts above its parent while its screen is focused. Put it in each group of controls at
  * the bottom of a screen that is taller than a floating bar.
  */
-export function ToastAnchor(): ReactElement {
+export function ToastAnchor({ followsKeyboard = false }: ToastAnchorProps): ReactElement {
   const id = useId()
   const rootRef = use(ToastRootContext)
   const viewRef = useRef<View>(null)
@@ -38,12 +43,23 @@ export function ToastAnchor(): ReactElement {
     })
   }
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    // The position would include the keyboard's height, which `ToastHost` adds itself.
+    if (followsKeyboard) setBottomOffset(nativeEvent.layout.height)
+    else measureOffset()
+  }
+
   useEffect(() => {
     if (isScreenFocused) return addToastAnchor(id, bottomOffset)
   }, [id, bottomOffset, isScreenFocused])
 
   return (
-    <View ref={viewRef} onLayout={measureOffset} style={[StyleSheet.absoluteFill, styles.anchor]} />
+    <View
+      testID="toast-anchor"
+      ref={viewRef}
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, styles.anchor]}
+    />
   )
 }
 

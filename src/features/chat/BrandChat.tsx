@@ -71,7 +71,7 @@ export function BrandChat({ brand, isLocked }: BrandChatProps): ReactElement {
         )}
       </View>
       <View style={[styles.footer, { paddingBottom: tabBarInset }]}>
-        <ToastAnchor />
+        <ToastAnchor followsKeyboard />
         {batchIdeas.length > 0 && (
           <BatchProgress
             brandId={brand.id}

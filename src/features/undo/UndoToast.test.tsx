@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { showToast } from '@/components/ui'
 import { getCards } from '@/store/state/cardStore'
 import { indexById } from '@/store/state/records'
 import { buildCard, buildScheduledCard } from '@test/factories'
@@ -21,6 +22,18 @@ describe('UndoToast', () => {
     await pressButton('Undo')
 
     expect(getCards()).toEqual(indexById(cards))
+  })
+
+  it('stays when a later toast appears', async () => {
+    const card = buildCard()
+    await renderApp({ cards: [card] })
+    await navigateTo('CardDetail', { cardId: card.id })
+    await pressButton('More')
+    await pressButton('Delete')
+
+    await act(async () => showToast({ message: 'Caption copied' }))
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen()
   })
 
   it('stays beside a warning that the same action causes', async () => {
