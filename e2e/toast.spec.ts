@@ -16,6 +16,11 @@ const ROUTES: Record<string, (page: Page) => Promise<void>> = {
   },
 }
 
+async function openHashtagEditor(page: Page) {
+  await openShootCard(page)
+  await pressButton(page, /^Edit hashtags/)
+}
+
 function getHashtag(page: Page, index: number) {
   return page.getByRole('button', { name: `Remove ${SHOOT_CARD.hashtags[index]}` })
 }
@@ -42,7 +47,7 @@ test.use({ reducedMotion: 'reduce' })
 
 for (const [name, openScreen] of Object.entries(ROUTES)) {
   test(`a toast covers no control of ${name}`, async ({ page }) => {
-    await openShootCard(page)
+    await openHashtagEditor(page)
     // Undo must not expire while a slow machine opens the screen.
     await page.evaluate(() => {
       const startTimer = window.setTimeout
@@ -62,7 +67,7 @@ for (const [name, openScreen] of Object.entries(ROUTES)) {
 }
 
 test('a double tap on a hashtag removes only that one', async ({ page }) => {
-  await openShootCard(page)
+  await openHashtagEditor(page)
 
   await doubleTap(getHashtag(page, 0))
 

@@ -58,6 +58,7 @@ describe('a double tap', () => {
 
   it('on a hashtag removes one', async () => {
     await openCard()
+    await pressButton(/^Edit hashtags/)
 
     await doubleTap(getButton('Remove #hair'), () => getButton('Remove #salon'))
 

@@ -11,10 +11,14 @@ export function createTapPosition() {
   return { pageX: 0, pageY: positionCount * 1000 }
 }
 
-/** Presses with a finger at `position`. The presses of `userEvent` carry no touch. */
-export async function tap(element: ReactTestInstance, position = createTapPosition()) {
+export function startTouch(element: ReactTestInstance, position: { pageX: number; pageY: number }) {
   const changedTouches = [{ ...position, timestamp: Date.now() }]
   fireEvent(element, 'pressIn', { nativeEvent: { changedTouches } })
+}
+
+/** Presses with a finger at `position`. The presses of `userEvent` carry no touch. */
+export async function tap(element: ReactTestInstance, position = createTapPosition()) {
+  startTouch(element, position)
   fireEvent.press(element)
   await act(() => jest.advanceTimersByTimeAsync(TAP_INTERVAL_MS))
 }

@@ -1,6 +1,6 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native'
 
-import { createTapPosition, doubleTap, tap } from '@test/touch'
+import { createTapPosition, doubleTap, startTouch, tap } from '@test/touch'
 
 import { Touchable } from './Touchable'
 import { DOUBLE_TAP_INTERVAL_MS } from './useDoubleTapGuard'
@@ -60,10 +60,24 @@ describe('two presses both act', () => {
     expect(onPress).toHaveBeenCalledTimes(2)
   })
 
-  it('without a touch, as from a screen reader', async () => {
+  it('without a touch, as from TalkBack', async () => {
     await userEvent.press(getControl('First'))
     await userEvent.press(getControl('First'))
 
     expect(onPress).toHaveBeenCalledTimes(2)
+  })
+})
+
+describe('a press without a touch', () => {
+  it('acts on a control whose last touch was cancelled by a scroll', async () => {
+    const position = createTapPosition()
+    startTouch(getControl('First'), position)
+    await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS))
+    await tap(getControl('Second'), position)
+    onPress.mockClear()
+
+    fireEvent.press(getControl('First'))
+
+    expect(onPress).toHaveBeenCalledTimes(1)
   })
 })

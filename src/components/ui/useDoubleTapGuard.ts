@@ -30,7 +30,7 @@ export function useDoubleTapGuard(
 
   return {
     onPressIn: ({ nativeEvent }) => {
-      // A press from a keyboard or a screen reader has no touch.
+      // A press from a keyboard or TalkBack has no touch. VoiceOver simulates one.
       const touch = nativeEvent.changedTouches?.[0]
       if (touch === undefined) return
       const { pageX, pageY, timestamp } = touch
@@ -52,9 +52,12 @@ function acceptTap(tap: Tap): boolean {
 
 /** Uses the touches' own timestamps, so a slow render between them does not separate them. */
 function isDoubleTap(first: Tap, second: Tap): boolean {
+  // Negative when `second` is a touch that a scroll cancelled, before a press without a touch.
+  const intervalMs = second.timestamp - first.timestamp
   return (
     !(first.isRepeatable && second.isRepeatable) &&
-    second.timestamp - first.timestamp < DOUBLE_TAP_INTERVAL_MS &&
+    intervalMs >= 0 &&
+    intervalMs < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(second.pageX - first.pageX, second.pageY - first.pageY) < DOUBLE_TAP_RADIUS
   )
 }
