@@ -81,6 +81,18 @@ describe('countShotsPerWeek', () => {
   })
 
   it.each([
+    ['kept', 1],
+    ['recording', 0],
+  ])('counts a clip in the state %s %i times', (state, expectedCount) => {
+    const card = buildCard()
+    const clips = [buildClip(card.id, { state, recordedAt: NOW.toISOString() })]
+
+    const weeks = countShotsPerWeek({ cards: [card], clips }, NOW, MONDAY)
+
+    expect(weeks.at(-1)?.count).toBe(expectedCount)
+  })
+
+  it.each([
     ['scheduled', 1],
     ['scripted', 0],
   ])('counts the shotAt of a card that was set back to %s %i times', (status, expectedCount) => {

@@ -5,7 +5,7 @@ import { startOfWeek } from 'date-fns/startOfWeek'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { getStage } from '@/domain/cards/stage'
-import { isUnsaved, type Clip } from '@/domain/clips/clip'
+import { isRecorded, type Clip } from '@/domain/clips/clip'
 import type { Weekday } from '@/domain/dates'
 
 import type { CardCreation } from './cardCreations'
@@ -29,7 +29,7 @@ export function countAiCardsPerMonth(creations: readonly CardCreation[], now: Da
 
 /**
  * Counts the cards that were shot in each of the last eight weeks, ending with the current one. A
- * card counts in each week that has one of its saved clips, or by `shotAt` when it has none.
+ * card counts in each week that has one of its recorded clips, or by `shotAt` when it has none.
  */
 export function countShotsPerWeek(
   { cards, clips }: { cards: readonly VideoCard[]; clips: readonly Clip[] },
@@ -37,7 +37,7 @@ export function countShotsPerWeek(
   firstWeekday: Weekday,
 ): PeriodCount[] {
   const clipTimes = new Map<string, string[]>()
-  for (const { cardId, recordedAt } of clips.filter((clip) => !isUnsaved(clip))) {
+  for (const { cardId, recordedAt } of clips.filter(isRecorded)) {
     clipTimes.set(cardId, [...(clipTimes.get(cardId) ?? []), recordedAt])
   }
   const cardTimes = cards.map((card) => clipTimes.get(card.id) ?? listMarkedShotTimes(card))
