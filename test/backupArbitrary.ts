@@ -37,6 +37,7 @@ const brand = fc.record<BrandProfile>({
   postingSchedule: fc.option(
     fc.record({ weekdays: fc.uniqueArray(fc.nat(6)), hours: fc.nat(23), minutes: fc.nat(59) }),
   ),
+  textEditedAt: timestamp,
   createdAt: timestamp,
   updatedAt: timestamp,
 })

@@ -38,6 +38,7 @@ interface MergeResult<T> {
 interface EditableRecord {
   id: string
   updatedAt: string
+  textEditedAt?: string
 }
 
 /** Merges by id. The text comes from the chosen version, and the rest from the later updated one. */
@@ -57,7 +58,7 @@ export function mergeRecords<T extends EditableRecord>(
     }
 
     const versions = { local, backup }
-    const isBackupNewer = rules.getTextSortKey(backup) > rules.getTextSortKey(local)
+    const isBackupNewer = hasNewerText(backup, local)
     const newerSide = isBackupNewer ? 'backup' : 'local'
     const olderSide = isBackupNewer ? 'local' : 'backup'
     const choice = choices.get(local.id) ?? 'both'
@@ -78,6 +79,12 @@ export function mergeRecords<T extends EditableRecord>(
     if (choice === 'both' && !hasLocalCopy && !hasBackupCopy) result.archivedCopies.push(copy)
   }
   return result
+}
+
+function hasNewerText(record: EditableRecord, otherRecord: EditableRecord): boolean {
+  if (record.textEditedAt === otherRecord.textEditedAt)
+    return record.updatedAt > otherRecord.updatedAt
+  return (record.textEditedAt ?? '') > (otherRecord.textEditedAt ?? '')
 }
 
 /** An edited file can repeat an id. */

@@ -1,5 +1,5 @@
 import type { BrandProfile } from '@/domain/brands/brand'
-import { isRecoveredBrand } from '@/domain/brands/recoveredBrand'
+import { getBrandTextFields, replaceBrandText } from '@/domain/brands/textFields'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
 import { createCard } from '@/domain/cards/createCard'
 import { getCardTextFields, replaceCardText, type TextFields } from '@/domain/cards/textFields'
@@ -10,8 +10,6 @@ const COPY_TITLE_SUFFIX = ' (older version)'
 export interface MergeRules<T> {
   getTitle: (record: T) => string
   getTextFields: (record: T) => TextFields
-  /** Returns a string that sorts later for the version whose text was edited later. */
-  getTextSortKey: (record: T) => string
   replaceText: (record: T, source: T) => T
   /** Returns an archived card without dates that holds the text of `record`. */
   createArchivedCopy: (record: T, createId: () => string) => VideoCard
@@ -20,7 +18,6 @@ export interface MergeRules<T> {
 export const cardMergeRules: MergeRules<VideoCard> = {
   getTitle: getCardTitle,
   getTextFields: getCardTextFields,
-  getTextSortKey: (card) => `${card.textEditedAt ?? ''} ${card.updatedAt}`,
   replaceText: replaceCardText,
   createArchivedCopy: (card, createId) => ({
     ...replaceCardText(createArchivedCard(card.brandId, card, createId), card),
@@ -32,15 +29,7 @@ export const cardMergeRules: MergeRules<VideoCard> = {
 export const brandMergeRules: MergeRules<BrandProfile> = {
   getTitle: (brand) => brand.name,
   getTextFields: getBrandTextFields,
-  getTextSortKey: (brand) => brand.updatedAt,
-  replaceText: (brand, { name, description, audience, tone, businessDetails }) => ({
-    ...brand,
-    name,
-    description,
-    audience,
-    tone,
-    businessDetails,
-  }),
+  replaceText: replaceBrandText,
   // A second brand would need Pro, so the text is kept in the notes of a card.
   createArchivedCopy: (brand, createId) => ({
     ...createArchivedCard(brand.id, brand, createId),
@@ -60,17 +49,6 @@ function createArchivedCard(
 ): VideoCard {
   const card = createCard({ brandId, source: 'duplicate' }, new Date(createdAt), createId)
   return { ...card, status: 'archived', updatedAt }
-}
-
-function getBrandTextFields(brand: BrandProfile): TextFields {
-  if (isRecoveredBrand(brand)) return {}
-  return {
-    Name: brand.name,
-    Description: brand.description,
-    Audience: brand.audience,
-    Tone: brand.tone,
-    'Business details': brand.businessDetails,
-  }
 }
 
 function formatTextFields(fields: TextFields): string {

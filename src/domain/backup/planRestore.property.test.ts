@@ -51,6 +51,7 @@ const brand = fc
     tone: createTextArbitrary('tone'),
     businessDetails: createTextArbitrary('businessDetails'),
     updatedAt: timestamp,
+    textEditedAt: fc.option(timestamp, { nil: undefined }),
   })
   .map(buildBrand)
 

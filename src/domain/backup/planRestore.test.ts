@@ -126,7 +126,7 @@ describe('a brand', () => {
 
   it('keeps its older text in the notes of an archived card', () => {
     expect(createPlan({ brands: [editedBrand] }).archivedCopies).toMatchObject([
-      { status: 'archived', notes: expect.stringContaining('Audience: Busy women nearby') },
+      { status: 'archived', notes: expect.stringContaining('Who it’s for: Busy women nearby') },
     ])
   })
 

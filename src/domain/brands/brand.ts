@@ -56,11 +56,16 @@ export const brandSchema = z.object({
   postingSchedule: postingScheduleSchema.nullable().default(null),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** The last change to the text, by which a restore orders versions. Absent until the first. */
+  textEditedAt: timestampSchema.optional(),
 })
 
 export type BrandProfile = z.infer<typeof brandSchema>
 
-export type BrandFields = Omit<BrandProfile, 'id' | 'postingSchedule' | 'createdAt' | 'updatedAt'>
+export type BrandFields = Omit<
+  BrandProfile,
+  'id' | 'postingSchedule' | 'createdAt' | 'updatedAt' | 'textEditedAt'
+>
 
 /** Returns the brands from oldest to newest. */
 export function sortBrands(brands: Iterable<BrandProfile>): BrandProfile[] {

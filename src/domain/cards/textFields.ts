@@ -20,11 +20,12 @@ export function getCardTextFields(card: VideoCard): TextFields {
   }
 }
 
+export function areTextFieldsEqual(fields: TextFields, otherFields: TextFields): boolean {
+  return Object.entries(fields).every(([label, text]) => text === otherFields[label])
+}
+
 export function hasSameText(card: VideoCard, otherCard: VideoCard): boolean {
-  const otherFields = getCardTextFields(otherCard)
-  return Object.entries(getCardTextFields(card)).every(
-    ([label, text]) => text === otherFields[label],
-  )
+  return areTextFieldsEqual(getCardTextFields(card), getCardTextFields(otherCard))
 }
 
 /** Returns `card` with the text of `source`. */

@@ -23,15 +23,28 @@ describe('addBrand', () => {
 })
 
 describe('updateBrand', () => {
-  it('stores the fields with a new updatedAt', () => {
+  it('stores the fields with new timestamps', () => {
     const brand = buildBrand()
     putRecords(useBrandStore, [brand])
 
     updateBrand(brand, { ...brand, name: 'Luna Hair' })
 
     expect(listRecords(useBrandStore)).toEqual([
-      { ...brand, name: 'Luna Hair', updatedAt: NOW.toISOString() },
+      {
+        ...brand,
+        name: 'Luna Hair',
+        updatedAt: NOW.toISOString(),
+        textEditedAt: NOW.toISOString(),
+      },
     ])
+  })
+
+  it('keeps textEditedAt when another field changes', () => {
+    const brand = buildBrand({ textEditedAt: '2027-01-04T09:00:00.000Z' })
+
+    updateBrand(brand, { ...brand, outputLanguage: 'Italian' })
+
+    expect(listRecords(useBrandStore)).toMatchObject([{ textEditedAt: brand.textEditedAt }])
   })
 })
 

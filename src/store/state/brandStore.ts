@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto'
 import { create } from 'zustand'
 
 import type { BrandFields, BrandProfile } from '@/domain/brands/brand'
+import { hasSameBrandText } from '@/domain/brands/textFields'
 
 import { deleteCards } from './cardStore'
 import { useDraftStore } from './draftStore'
@@ -26,7 +27,10 @@ export function addBrand(fields: BrandFields): void {
 }
 
 export function updateBrand(brand: BrandProfile, fields: BrandFields): void {
-  putRecords(useBrandStore, [{ ...brand, ...fields, updatedAt: new Date().toISOString() }])
+  const updatedAt = new Date().toISOString()
+  const changedBrand = { ...brand, ...fields, updatedAt }
+  const textEditedAt = hasSameBrandText(changedBrand, brand) ? brand.textEditedAt : updatedAt
+  putRecords(useBrandStore, [{ ...changedBrand, textEditedAt }])
 }
 
 export function setPostingSchedule(

@@ -1,6 +1,7 @@
 import fc from 'fast-check'
 
 import type { BackupData } from '@/domain/backup/backup'
+import { updateBrand } from '@/store/state/brandStore'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
 import { readStoredData } from '@/store/storage/readStoredData'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
@@ -52,6 +53,21 @@ describe('restoreBackup', () => {
     cards: [card, buildCard()],
     messages: [buildReply()],
     clips: [buildClip(card.id)],
+  })
+
+  it('keeps the edited text of a brand whose posting schedule the backup set later', async () => {
+    const brand = buildBrand()
+    const postingSchedule = { weekdays: [1], hours: 18, minutes: 0 }
+    await startStores({ brands: [brand] })
+    updateBrand(brand, { ...brand, businessDetails: 'Cuts from €40' })
+
+    await restoreData({
+      brands: [{ ...brand, postingSchedule, updatedAt: '2027-01-10T09:00:00.000Z' }],
+    })
+
+    expect(getCollections().brands).toMatchObject([
+      { businessDetails: 'Cuts from €40', postingSchedule },
+    ])
   })
 
   it('restores the same data after an export and deleteAllData', async () => {
