@@ -41,7 +41,7 @@ export function ConflictList({ conflicts, choices, onChange }: ConflictListProps
           Different on this phone
         </Text>
         <Text variant="footnote" color="textSecondary">
-          Keep both puts the older text in an archived copy.
+          “Keep both” puts the older text in an archived copy.
         </Text>
       </View>
       {conflicts.length > 1 && (

@@ -8,6 +8,7 @@ import { pickFileInSettings } from '@test/backupActions'
 import {
   BRAND_ID,
   buildBackupText,
+  buildBrand,
   buildCard,
   buildPreferences,
   buildSecondBrand,
@@ -166,5 +167,16 @@ describe('a user who has changed the preferences', () => {
     await confirmRestore()
 
     expect(usePreferencesStore.getState().appearance).toBe('light')
+  })
+})
+
+describe('a backup that adds no brand', () => {
+  it('has no notice about locked brands', async () => {
+    const brands = [buildBrand(), buildSecondBrand()]
+
+    await pickBackup({ brands, cards: [buildCard()] }, { brands })
+
+    await screen.findByRole('heading', { name: 'Restore this backup?' })
+    expect(screen.queryByText(/AI writes only for/)).not.toBeOnTheScreen()
   })
 })

@@ -49,6 +49,7 @@ export function RestorePreviewSheet({
   )
 
   const plan = planRestore(backup, local, { choices, createId: randomUUID })
+  const mergedBrands = [...indexById([...local.brands, ...plan.changes.brands]).values()]
   const hasOtherPreferences = !arePreferencesEqual(backup.preferences, localPreferences)
   const exportDate = formatAbsoluteDateTime(new Date(backup.exportedAt))
 
@@ -99,9 +100,7 @@ export function RestorePreviewSheet({
           />
         </ListGroup>
       )}
-      <LockedBrandsNotice
-        brands={[...indexById([...local.brands, ...plan.changes.brands]).values()]}
-      />
+      {mergedBrands.length > local.brands.length && <LockedBrandsNotice brands={mergedBrands} />}
     </ConfirmSheet>
   )
 }
