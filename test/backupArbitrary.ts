@@ -100,6 +100,7 @@ const clip = fc.record<Clip>({
   stepId: fc.option(id),
   state: fc.constant('saved'),
   isStarred: fc.boolean(),
+  minTakeNumber: fc.integer({ min: 1 }),
   assetId: text,
   startBlockIndex: fc.nat(),
   endBlockIndex: fc.nat(),

@@ -59,7 +59,7 @@ captureScreen('card-detail-steps', async (page) => {
 
 captureScreen('card-detail-takes', async (page) => {
   await openCard(page, 'Three fringe mistakes', { entitlement: PRO_ENTITLEMENT })
-  await scrollToHeading(page, 'Takes')
+  await scrollToHeading(page, 'Film')
 })
 
 captureScreen('card-detail-post', async (page) => {
