@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { BrandDot } from '@/components/cards'
 import { ChipGroup } from '@/components/ui'
-import { useBrandColors, useBrands } from '@/hooks/useBrands'
+import { useBrandOptions } from '@/features/brands'
 
 interface BrandFilterProps {
   /** A brand's id, or undefined for all brands. */
@@ -11,15 +10,9 @@ interface BrandFilterProps {
 }
 
 export function BrandFilter({ value, onChange }: BrandFilterProps): ReactElement | null {
-  const brands = useBrands()
-  const brandColors = useBrandColors()
-  const brandOptions = brands.map(({ id, name }) => ({
-    value: id,
-    label: name,
-    leading: <BrandDot color={brandColors.get(id)} />,
-  }))
+  const brandOptions = useBrandOptions()
 
-  if (brands.length < 2) return null
+  if (brandOptions.length < 2) return null
   return (
     <ChipGroup
       label="Brand"

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
+import { formatInlineDay } from '@/components/cards'
 import { Button, IconButton } from '@/components/ui'
 import { toDayKey } from '@/domain/dates'
 import { hasPostBefore } from '@/domain/planning/postponePosts'
 import { formatShootTitle, scheduleShoot, type Shoot } from '@/domain/planning/shoots'
 import { moveToTomorrow } from '@/domain/planning/shootTime'
 import { useSaveDates, type ScheduleRequest } from '@/features/schedule'
-import { formatDateTime, formatTime } from '@/services/locale'
+import { formatTime } from '@/services/locale'
 import { useCardStore } from '@/store/state/cardStore'
 import { listRecords } from '@/store/state/records'
 import { runUndoable } from '@/store/state/undoStore'
@@ -61,7 +62,7 @@ export function OverdueItem({
       badge={{
         icon: 'alert-circle',
         tone: 'danger',
-        label: `Due ${formatDateTime(dueAt, now)}`,
+        label: `Due ${formatInlineDay(dueAt, now)}, ${formatTime(dueAt)}`,
       }}
       onPress={openShoot}
     >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button, ChipField, Sheet } from '@/components/ui'
 import { DEFAULT_FILTERS, hasActiveFilters } from '@/domain/cards/filters'
 import { formatCount } from '@/domain/text'
-import { useBrands } from '@/hooks/useBrands'
+import { useBrandOptions } from '@/features/brands'
 import { spacing } from '@/theme'
 
 import { DATE_OPTIONS, STATUS_OPTIONS } from './filterOptions'
@@ -23,7 +23,7 @@ export function FilterSheet({
   onChange,
   onClose,
 }: FilterSheetProps): ReactElement {
-  const brandOptions = useBrands().map(({ id, name }) => ({ value: id, label: name }))
+  const brandOptions = useBrandOptions()
 
   return (
     <Sheet
@@ -57,12 +57,14 @@ export function FilterSheet({
         value={filters.hasDate}
         onChange={(hasDate) => onChange({ hasDate })}
       />
-      <ChipField
-        label="Brand"
-        options={[ANY_OPTION, ...brandOptions]}
-        value={filters.brandId}
-        onChange={(brandId) => onChange({ brandId })}
-      />
+      {brandOptions.length > 1 && (
+        <ChipField
+          label="Brand"
+          options={[ANY_OPTION, ...brandOptions]}
+          value={filters.brandId}
+          onChange={(brandId) => onChange({ brandId })}
+        />
+      )}
       <ChipField
         label="Favourites"
         options={[ANY_OPTION, { value: true, label: 'Favourites only', icon: 'star' }]}

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native'
 import type Animated from 'react-native-reanimated'
 import { useAnimatedRef } from 'react-native-reanimated'
 
-import { BrandDot } from '@/components/cards'
 import { Button, ChipGroup, Sheet, Text } from '@/components/ui'
 import { formatCount } from '@/domain/text'
-import { useBrandColors } from '@/hooks/useBrands'
+import { useBrandOptions } from '@/features/brands'
 import { useNow } from '@/hooks/useNow'
-import { useBrandStore } from '@/store/state/brandStore'
 import { spacing } from '@/theme'
 
 import { FilmSection } from './FilmSection'
@@ -27,8 +25,7 @@ interface PlanSheetProps {
 /** Gives cards a shoot, posting days or both, one brand after another. */
 export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactElement {
   const now = useNow()
-  const brands = useBrandStore()
-  const brandColors = useBrandColors()
+  const brandOptions = useBrandOptions()
   const { plans, changePlan, getPlannedCards, savePlans } = usePlans(cardIds, now)
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const [planIndex, setPlanIndex] = useState(0)
@@ -44,6 +41,7 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
     )
   }
 
+  const brandIds = plans.map(({ brandId }) => brandId)
   const plannedCards = getPlannedCards(plan)
   const sectionProps = { plan, cards: plannedCards, now, onChange: changePlan }
   const skippedCount = cardIds.length - plans.flatMap((brandPlan) => brandPlan.cardIds).length
@@ -75,13 +73,9 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
         <ChipGroup
           label="Brand"
           layout="scroll"
-          options={plans.map(({ brandId }, index) => ({
-            value: index,
-            label: brands.get(brandId)?.name ?? '',
-            leading: <BrandDot color={brandColors.get(brandId)} />,
-          }))}
-          value={planIndex}
-          onChange={setPlanIndex}
+          options={brandOptions.filter(({ value }) => brandIds.includes(value))}
+          value={plan.brandId}
+          onChange={(brandId) => setPlanIndex(brandIds.indexOf(brandId))}
         />
       )}
       <View style={styles.sections}>
