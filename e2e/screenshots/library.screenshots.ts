@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard, buildClip } from '@test/factories'
 
 import { captureScreen, expect, openApp, openTab, pressButton, type AppOptions } from '../support'
@@ -66,7 +67,11 @@ captureScreen('library-undo', async (page) => {
 captureScreen('library-unsaved-take', async (page) => {
   const card = buildCard({ status: 'shot' })
   const clips = [buildClip(card.id, { state: 'kept' })]
-  await openLibrary(page, { brands: [buildBrand()], cards: [card], clips })
+  const fakes = {
+    clipFiles: { files: clips.map(buildFakeVideo) },
+    mediaLibrary: { shouldFail: true },
+  }
+  await openLibrary(page, { brands: [buildBrand()], cards: [card], clips, fakes })
   await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
   await expect(page.getByRole('dialog')).toBeVisible()
 })
