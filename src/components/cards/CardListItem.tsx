@@ -45,7 +45,7 @@ export function CardListItem({
   ...props
 }: CardListItemProps): ReactElement {
   const surfaceStyle = useSurfaceStyle('control')
-  const titleLineCount = useIsLargeText() ? 3 : 1
+  const isLargeText = useIsLargeText()
   const { clipCounts } = use(FootageContext)
   const clipCount = clipCounts.get(card.id) ?? 0
   const title = getCardTitle(card)
@@ -69,7 +69,7 @@ export function CardListItem({
       <CardThumbnail card={card} />
       <View style={styles.body}>
         <View style={styles.row}>
-          <Text variant="headline" numberOfLines={titleLineCount} style={styles.title}>
+          <Text variant="headline" numberOfLines={isLargeText ? 3 : 1} style={styles.title}>
             {title}
           </Text>
           {card.favourite && <Icon name="star-filled" size={17} color="favourite" />}
@@ -79,14 +79,14 @@ export function CardListItem({
         </Text>
         <View style={[styles.row, styles.statusRow]}>
           <StatusBadge status={card.status} label={statusLabel} />
-          <View style={styles.details}>
+          <View style={isLargeText ? styles.stackedDetails : styles.details}>
             {detail ? (
               <Text variant="footnote" color="textSecondary" style={styles.detail}>
                 {detail}
               </Text>
             ) : null}
             {brandName ? (
-              <View style={styles.brand}>
+              <View style={[styles.brand, !isLargeText && styles.trailingBrand]}>
                 <BrandDot color={brandColor} />
                 <Text
                   variant="footnote"
@@ -127,13 +127,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: spacing.sm,
   },
+  stackedDetails: { width: '100%' },
   detail: { flexShrink: 1 },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   // It takes only the remaining width, so a long name does not wrap the row.
-  brand: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: 5,
-    width: MIN_BRAND_WIDTH,
-  },
+  trailingBrand: { flexGrow: 1, width: MIN_BRAND_WIDTH },
 })

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react'
 import Sortable, { type SortableGridProps } from 'react-native-sortables'
 
+import { sizes } from '@/theme'
+
 import { triggerHaptic } from './haptics'
 
 interface ReorderListProps<Item> extends Pick<SortableGridProps<Item>, 'data' | 'renderItem'> {
@@ -21,6 +23,8 @@ export function ReorderList<Item>({
       scrollableRef={scrollViewRef}
       overDrag="vertical"
       dragActivationDelay={0}
+      // By default, a finger that moves 5 pt before the next frame cancels the drag.
+      dragActivationFailOffset={sizes.touchTarget}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       onDragStart={() => triggerHaptic('impact')}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { TabHeader } from '@/components/layout'
-import { Button, useAnnouncement } from '@/components/ui'
+import { Button, IconButton, useAnnouncement } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { formatNumber } from '@/domain/text'
-import { spacing } from '@/theme'
+import { spacing, useIsLargeText } from '@/theme'
 
 interface SelectionHeaderProps {
   /** The cards that pass the filters. */
@@ -21,6 +21,7 @@ export function SelectionHeader({
   onSelect,
   onDone,
 }: SelectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText()
   const title = selectedCount === 0 ? 'Select cards' : `${formatNumber(selectedCount)} selected`
   const isAllSelected = selectedCount === matches.length
   useAnnouncement(title)
@@ -39,7 +40,13 @@ export function SelectionHeader({
           />
         )
       }
-      actions={<Button label="Done" variant="secondary" size="small" onPress={onDone} />}
+      actions={
+        isLargeText ? (
+          <IconButton icon="check" label="Done" onPress={onDone} />
+        ) : (
+          <Button label="Done" variant="secondary" size="small" onPress={onDone} />
+        )
+      }
     />
   )
 }

@@ -37,7 +37,7 @@ export function GridFrame({
     })
 
   return (
-    <Surface padding={0} style={[styles.surface, weekSurfaceStyle]}>
+    <Surface padding={0} style={weekSurfaceStyle}>
       <View style={styles.header}>
         <Text
           role="heading"
@@ -66,7 +66,7 @@ export function GridFrame({
         />
       </View>
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View role="radiogroup" aria-label="Day" collapsable={false}>
+        <View role="radiogroup" aria-label="Day" collapsable={false} style={styles.days}>
           {children}
         </View>
       </GestureDetector>
@@ -75,12 +75,13 @@ export function GridFrame({
 }
 
 const styles = StyleSheet.create({
-  surface: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingTop: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
   title: { flex: 1 },
+  days: { paddingBottom: spacing.sm },
 })
