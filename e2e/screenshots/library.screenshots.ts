@@ -65,7 +65,7 @@ captureScreen('library-undo', async (page) => {
 })
 
 captureScreen('library-unsaved-take', async (page) => {
-  const card = buildCard({ status: 'shot' })
+  const card = buildCard()
   const clips = [buildClip(card.id, { state: 'kept' })]
   const fakes = {
     clipFiles: { files: clips.map(buildFakeVideo) },
