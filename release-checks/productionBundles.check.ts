@@ -41,6 +41,14 @@ describe('expo export', () => {
     })
   }
 
+  it('bundles one build of react-hook-form', () => {
+    const { sources } = readOutputJson(`${readPlatformFiles('ios').bundle}.map`)
+
+    const builds = sources.filter((source: string) => source.includes('/react-hook-form/'))
+
+    assert.equal(builds.length, 1, builds.join(', '))
+  })
+
   it('keeps the iOS bytecode and assets within the size budget', (context) => {
     const { bundle, assets } = readPlatformFiles('ios')
     const filePaths = [...new Set([bundle, ...assets.map((asset) => asset.path)])]

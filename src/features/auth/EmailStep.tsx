@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useController, useForm } from 'react-hook-form'
 
 import { Button, TextField } from '@/components/ui'
 import { emailFormSchema } from '@/domain/account'
+import { createFormResolver } from '@/hooks/createFormResolver'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
 import { describeRequestError } from '@/services/api/errorMessages'
@@ -25,7 +25,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const now = useNow()
   const isSessionInvalid = useSessionStore((state) => state.signOutReason === 'invalidSession')
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
+    resolver: createFormResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   })
   const { field, fieldState } = useController({ control, name: 'email' })

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, type UseFormReturn } from 'react-hook-form'
 
 import type { BrandFields } from '@/domain/brands/brand'
@@ -8,6 +7,7 @@ import {
   convertToFormValues,
   type BrandFormValues,
 } from '@/domain/brands/brandForm'
+import { createFormResolver } from '@/hooks/createFormResolver'
 import { getDeviceLanguageCode } from '@/services/locale'
 
 export type BrandFormMethods = UseFormReturn<BrandFormValues, unknown, BrandFields>
@@ -15,7 +15,7 @@ export type BrandFormMethods = UseFormReturn<BrandFormValues, unknown, BrandFiel
 /** Creates the form state for `brand`, or for a new brand in the phone's language. */
 export function useBrandForm(brand?: BrandFields): BrandFormMethods {
   return useForm({
-    resolver: zodResolver(brandFormSchema),
+    resolver: createFormResolver(brandFormSchema),
     defaultValues: brand
       ? convertToFormValues(brand)
       : createEmptyFormValues(getDeviceLanguageCode()),
