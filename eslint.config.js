@@ -24,6 +24,8 @@ module.exports = defineConfig([
   {
     settings: {
       'import/resolver': { typescript: true },
+      // Otherwise import/no-cycle parses every imported package, even with `ignoreExternal`.
+      'import/ignore': ['node_modules'],
       'import/internal-regex': '^@(dev|test)?/',
     },
     rules: {
