@@ -1,4 +1,4 @@
-import { diffArrays } from 'diff'
+import { diffArrays } from 'diff/lib/diff/array.js'
 
 /** Bounds the quadratic worst case. A text with more edits counts as replaced. */
 const MAX_EDIT_COUNT = 600
