@@ -3,16 +3,25 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button, Gradient, Icon, Surface, Text, Touchable } from '@/components/ui'
 import { useAccess } from '@/hooks/useAccess'
-import { coverGradients, radii, spacing, useTheme } from '@/theme'
+import { chartColors, coverGradients, radii, spacing } from '@/theme'
 
 import { CHART_TITLES } from './chartTitles'
 
-/** `status` selects the colours of the real chart. */
 const PLACEHOLDERS = [
-  { title: CHART_TITLES.weekly, flexDirection: 'row', barCount: 6, status: 'shot' },
-  { title: CHART_TITLES.funnel, flexDirection: 'column', barCount: 4, status: 'published' },
-  { title: CHART_TITLES.monthly, flexDirection: 'row', barCount: 6, status: 'scheduled' },
-  { title: CHART_TITLES.templates, flexDirection: 'column', barCount: 4, status: 'scripted' },
+  { title: CHART_TITLES.weekly, flexDirection: 'row', barCount: 6, color: chartColors.shot },
+  {
+    title: CHART_TITLES.funnel,
+    flexDirection: 'column',
+    barCount: 4,
+    color: chartColors.published,
+  },
+  { title: CHART_TITLES.monthly, flexDirection: 'row', barCount: 6, color: chartColors.scheduled },
+  {
+    title: CHART_TITLES.templates,
+    flexDirection: 'column',
+    barCount: 4,
+    color: chartColors.scripted,
+  },
 ] as const
 
 /** The free plan's preview of the charts. */
@@ -60,20 +69,18 @@ function ChartPlaceholder({
   title,
   flexDirection,
   barCount,
-  status,
+  color,
 }: (typeof PLACEHOLDERS)[number]): ReactElement {
-  const { text, background } = useTheme().colors.status[status]
-
   return (
     <Surface style={styles.placeholder}>
       <View style={styles.plot}>
         <View style={[StyleSheet.absoluteFill, styles.bars, { flexDirection }]}>
           {Array.from({ length: barCount }, (_, index) => (
-            <View key={index} style={[styles.bar, { backgroundColor: background }]} />
+            <View key={index} style={[styles.bar, { backgroundColor: color }]} />
           ))}
         </View>
         <Surface padding={spacing.sm} style={styles.lock}>
-          <Icon name="lock" size={16} color={text} />
+          <Icon name="lock" size={16} />
         </Surface>
       </View>
       <Text variant="subheadStrong">{title}</Text>
