@@ -6,6 +6,7 @@ import { MAX_CLIP_DURATION_SEC } from '@/domain/recording/recorder'
 import { SaveRetryBanner, useTakes } from '@/features/clips'
 import type { ScriptTiming } from '@/features/shoot'
 import { useClipSaveStore } from '@/store/state/clipSaveStore'
+import { useIsNarrowWindow } from '@/theme'
 
 /** Leaves a few seconds after the last word. */
 const FITTED_DURATION_SEC = MAX_CLIP_DURATION_SEC - 5
@@ -34,6 +35,7 @@ export function RecordingNotice({
   children,
 }: RecordingNoticeProps): ReactElement {
   const takes = useTakes(cardId)
+  const isNarrow = useIsNarrowWindow()
   const pendingSaves = useClipSaveStore()
   const [isSaveNoticeDismissed, setIsSaveNoticeDismissed] = useState(false)
   const failedClips = takes
@@ -56,10 +58,12 @@ export function RecordingNotice({
   if (timing.durationSec <= MAX_CLIP_DURATION_SEC || isLengthNoticeDismissed) return children
 
   const scriptDuration = formatDuration(Math.ceil(timing.durationSec))
+  // A second line would move the Record button over the face.
+  const subject = isNarrow ? scriptDuration : `This ${scriptDuration} script`
   return (
     <Banner
       tone="warning"
-      message={`This ${scriptDuration} script won’t fit in ${formatDuration(MAX_CLIP_DURATION_SEC)}.`}
+      message={`${subject} won’t fit in ${formatDuration(MAX_CLIP_DURATION_SEC)}.`}
       action={{
         label: `Fit to ${formatDuration(FITTED_DURATION_SEC)}`,
         onPress: () => timing.setTargetDurationSec(FITTED_DURATION_SEC),
