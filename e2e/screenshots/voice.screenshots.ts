@@ -55,4 +55,6 @@ captureScreen('voice-stopped', async (page) => {
   await openInVoiceMode(page, { speechRecognition: { endReason: 'stopped' } })
   await pressButton(page, 'Play')
   await expect(page.getByText('Using a fixed speed')).toBeVisible({ timeout: READING_TIMEOUT_MS })
+  // Pauses, because the controls and the banner fade during playback.
+  await page.getByRole('region', { name: 'Script' }).click({ position: { x: 100, y: 20 } })
 })

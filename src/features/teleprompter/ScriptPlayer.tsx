@@ -59,7 +59,7 @@ export function ScriptPlayer({ card, batch, rotation }: ScriptPlayerProps): Reac
   const { scroll, status } = playback
   const isCountingDown = status === 'countdown'
   const isRunning = isCountingDown || status === 'playing'
-  const isAutoHidden = useAutoHide(isRunning && voiceMode.failure === null, preferences)
+  const isAutoHidden = useAutoHide(isRunning, preferences)
   const areControlsHidden = isCountingDown || isAutoHidden
   const [sheet, setSheet] = useState<OpenSheet | null>(null)
   const [isWide, setIsWide] = useState(false)

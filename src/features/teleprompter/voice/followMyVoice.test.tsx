@@ -150,6 +150,15 @@ describe('falling back to a fixed speed', () => {
     expect(screen.getByRole('radio', { name: 'Follow my voice' })).toBeChecked()
   })
 
+  it('hides the controls again after the recogniser stops', async () => {
+    const { speechRecognition } = await startListening()
+
+    speechRecognition.store.setState({ endReason: 'stopped' })
+    await advanceSeconds(7)
+
+    expect(screen.getByTestId('playback-panel')).toHaveStyle({ pointerEvents: 'none' })
+  })
+
   it('keeps scrolling when the recogniser stops', async () => {
     const { speechRecognition } = await startListening()
 
