@@ -4,28 +4,30 @@ import type { ReactElement } from 'react'
 import { ListGroup, ListItem, ProBadge } from '@/components/ui'
 import type { Sector } from '@/domain/brands/brand'
 import { getSectorTemplates } from '@/domain/templates'
+import { getTemplateCoverName } from '@/features/templates'
 import { useAccess } from '@/hooks/useAccess'
-import type { CoverName } from '@/theme'
 
 import { HomeSection } from './HomeSection'
 
-const ROW_COLORS: CoverName[] = ['rose', 'teal', 'violet']
+const ROW_COUNT = 3
 
 export function TemplateSection({ sector }: { sector: Sector }): ReactElement {
   const navigation = useNavigation()
   const { isAllowed, runWithAccess } = useAccess()
-  const templates = getSectorTemplates(sector).slice(0, ROW_COLORS.length)
+  const rows = getSectorTemplates(sector)
+    .slice(0, ROW_COUNT)
+    .map((template) => ({ ...template, coverName: getTemplateCoverName(template) }))
 
   return (
     <HomeSection title="Start from a template" onSeeAll={() => navigation.navigate('Templates')}>
       <ListGroup>
-        {templates.map(({ id, name, exampleHook, icon, proOnly }, index) => (
+        {rows.map(({ id, name, exampleHook, icon, coverName, proOnly }) => (
           <ListItem
             key={id}
             title={name}
             subtitle={exampleHook}
             icon={icon}
-            iconColor={ROW_COLORS[index]}
+            iconColor={coverName}
             trailing={!isAllowed({ feature: 'template', proOnly }) && <ProBadge />}
             chevron
             onPress={() =>

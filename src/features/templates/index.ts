@@ -1,1 +1,2 @@
+export { getTemplateCoverName } from './templateGradient'
 export { TemplatesScreen } from './TemplatesScreen'
