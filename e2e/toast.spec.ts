@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { expect, openTab, pressButton, test } from './support'
+import { openChat } from './support/chat'
 import { openShootCard, SHOOT_CARD } from './support/shoot'
 import { doubleTap } from './support/touch'
 
@@ -65,6 +66,21 @@ for (const [name, openScreen] of Object.entries(ROUTES)) {
     await expect.poll(() => listCoveredControls(page)).toEqual([])
   })
 }
+
+test('a toast does not cover the buttons of the last reply in Chat', async ({ page }) => {
+  await openChat(page, { isSignedIn: true, messages: [] })
+  await pressButton(page, 'Ideas')
+  await pressButton(page, 'Send')
+  await pressButton(page, 'Select all')
+  const saveButton = page.getByRole('button', { name: 'Save as ideas' })
+
+  await saveButton.click()
+
+  const undoBox = await page.getByRole('button', { name: 'Undo' }).boundingBox()
+  await expect
+    .poll(() => saveButton.evaluate((button) => button.getBoundingClientRect().bottom))
+    .toBeLessThan(undoBox.y)
+})
 
 test('a double tap on a hashtag removes only that one', async ({ page }) => {
   await openHashtagEditor(page)

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Text } from '@/components/ui'
+import { Text, useToastInset } from '@/components/ui'
 import { hasPendingPrompt, hasTimeGap } from '@/domain/chat/conversation'
 import type { ChatMessage } from '@/domain/chat/message'
 import { useNow } from '@/hooks/useNow'
@@ -33,6 +33,7 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<ChatMessage>>(null)
   const now = useNow()
+  const toastInset = useToastInset()
   const isReplyPending = hasPendingPrompt(messages)
 
   useEffect(() => {
@@ -78,6 +79,7 @@ export function MessageList({
           </View>
         )
       }
+      contentContainerStyle={{ paddingBottom: toastInset }}
       initialScrollIndex={messages.length - 1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardDismissMode="interactive"
