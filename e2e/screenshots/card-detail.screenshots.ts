@@ -31,7 +31,7 @@ const LONG_CARD_OPTIONS = { brands: [buildBrand()], cards: [longCard] }
 async function openCard(page: Page, title: string, options?: AppOptions) {
   await openApp(page, options)
   await openTab(page, 'Library')
-  await page.getByRole('searchbox').fill(title)
+  if (options?.cards?.length !== 1) await page.getByRole('searchbox').fill(title)
   await page.getByRole('button', { name: `${title},` }).click()
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible()
 }

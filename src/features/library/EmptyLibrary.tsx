@@ -22,7 +22,7 @@ export function EmptyLibrary({ onCreateCard, onPasteScript }: EmptyLibraryProps)
       <EmptyState
         illustration={<CoverFan />}
         title="No cards yet — ask the chat for ideas"
-        primaryAction={{ label: 'Ask for ideas', icon: 'message-circle', onPress: openChat }}
+        primaryAction={{ label: 'Write with AI', icon: 'zap', onPress: openChat }}
         secondaryAction={{ label: 'Write one myself', onPress: onCreateCard }}
         tertiaryAction={{ label: 'Paste a script', onPress: onPasteScript }}
       />

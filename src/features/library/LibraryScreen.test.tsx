@@ -77,9 +77,34 @@ describe('list', () => {
   it('opens the Chat from the empty state', async () => {
     await renderLibrary({ cards: [] })
 
-    await pressButton('Ask for ideas')
+    await pressButton('Write with AI')
 
     expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected()
+  })
+})
+
+describe('with one card', () => {
+  it('hides the search field and the filters', async () => {
+    await renderLibrary({ cards: [salonCard] })
+
+    expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen()
+    expect(screen.queryByRole('radio', { name: 'Shot' })).not.toBeOnTheScreen()
+  })
+
+  it('keeps the card reachable when it is archived', async () => {
+    await renderLibrary({ cards: [archivedCard] })
+
+    await pressRadio('Archived')
+
+    expect(getRowTitles()).toEqual(['Summer offer'])
+  })
+
+  it('shows a filter that another screen requested', async () => {
+    await renderLibrary({ cards: [salonCard] })
+
+    await navigateTo('Tabs', { screen: 'Library', params: { filters: { status: 'shot' } } })
+
+    expect(screen.getByRole('radio', { name: 'Shot' })).toBeChecked()
   })
 })
 

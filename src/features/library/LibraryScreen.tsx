@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 
 import { Screen, TabHeader } from '@/components/layout'
 import { IconButton } from '@/components/ui'
-import { DEFAULT_FILTERS } from '@/domain/cards/filters'
+import { DEFAULT_FILTERS, hasActiveFilters } from '@/domain/cards/filters'
 import { useCreateCard } from '@/hooks/useCreateCard'
 import type { TabScreenProps } from '@/navigation/routes'
 
@@ -30,6 +30,8 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
   const { selectedIds, selectedCards, selectCards, toggleCard, endSelection } =
     useSelection(matches)
   const isSelecting = selectedIds !== null
+  // A single card needs the filters only to reach the archive, or to clear one that is active.
+  const isFilterBarVisible = cards.length > 1 || archivedMatchCount > 0 || hasActiveFilters(filters)
 
   function openNewCard(): void {
     const { brandId } = filters
@@ -51,7 +53,7 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
       <Screen>
         <TabHeader
           title="Library"
-          subtitle="Your videos, from idea to posted"
+          subtitle="Your videos, from idea to published"
           actions={newCardButton}
         />
         <EmptyLibrary onCreateCard={openNewCard} onPasteScript={openPasteScreen} />
@@ -81,12 +83,14 @@ export function LibraryScreen({ route }: TabScreenProps<'Library'>): ReactElemen
           }
         />
       )}
-      <FilterBar
-        filters={filters}
-        isSearchVisible={!isSelecting || filters.query !== ''}
-        onChange={changeFilters}
-        onOpenSheet={() => setIsFilterSheetVisible(true)}
-      />
+      {isFilterBarVisible && (
+        <FilterBar
+          filters={filters}
+          isSearchVisible={!isSelecting || filters.query !== ''}
+          onChange={changeFilters}
+          onOpenSheet={() => setIsFilterSheetVisible(true)}
+        />
+      )}
       {matches.length > 0 && archivedMatchCount > 0 && filters.query.trim() !== '' && (
         <ArchiveHint
           matchCount={archivedMatchCount}

@@ -34,7 +34,7 @@ describe('New card', () => {
   })
 
   it('clears a filter that would hide the new card', async () => {
-    await renderLibrary({ cards: [buildCard({ status: 'shot' })] })
+    await renderLibrary({ cards: [buildCard({ status: 'shot' }), buildCard()] })
     await pressRadio('Shot')
     await pressButton('New card')
 

@@ -69,6 +69,13 @@ describe('PlanSheet', () => {
     expect(screen.getByText('Post Mon 1 Feb')).toBeOnTheScreen()
   })
 
+  it('has no reorder handle for one card', async () => {
+    await renderSheet([FIRST_CARD, { ...SECOND_CARD, status: 'published' }])
+
+    expect(screen.getByText('Post Mon 11 Jan')).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Reorder Box dye')).not.toBeOnTheScreen()
+  })
+
   it('films and posts in the changed order', async () => {
     await renderSheet([FIRST_CARD, SECOND_CARD])
 

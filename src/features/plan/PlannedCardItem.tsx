@@ -13,7 +13,8 @@ interface PlannedCardItemProps {
   card: VideoCard
   index: number
   now: Date
-  onMove: (cardId: string, toIndex: number) => void
+  /** Omitted when the plan has one card. */
+  onMove?: (cardId: string, toIndex: number) => void
 }
 
 export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemProps): ReactElement {
@@ -25,10 +26,12 @@ export function PlannedCardItem({ card, index, now, onMove }: PlannedCardItemPro
       {index > 0 && <Divider />}
       <View style={styles.row}>
         <CompactCardContent card={card} detail={formatPlannedDate(card, clipCounts, now)} />
-        <ReorderHandle
-          label={`Reorder ${getCardTitle(card)}`}
-          onMove={(offset) => onMove(card.id, index + offset)}
-        />
+        {onMove && (
+          <ReorderHandle
+            label={`Reorder ${getCardTitle(card)}`}
+            onMove={(offset) => onMove(card.id, index + offset)}
+          />
+        )}
       </View>
     </View>
   )
@@ -41,7 +44,7 @@ function formatPlannedDate(card: VideoCard, clipCounts: ClipCounts, now: Date): 
   }
   return card.scheduledAt === null
     ? 'No date'
-    : `Film ${formatInlineDay(new Date(card.scheduledAt), now)}`
+    : `Shoot ${formatInlineDay(new Date(card.scheduledAt), now)}`
 }
 
 const styles = StyleSheet.create({

@@ -38,7 +38,12 @@ export function PlannedCardList({
       <ReorderList
         data={visibleItems}
         renderItem={({ item, index }) => (
-          <PlannedCardItem card={item} index={index} now={now} onMove={moveCard} />
+          <PlannedCardItem
+            card={item}
+            index={index}
+            now={now}
+            onMove={cards.length > 1 ? moveCard : undefined}
+          />
         )}
         scrollViewRef={scrollViewRef}
         onMove={moveCard}
