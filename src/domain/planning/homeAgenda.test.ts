@@ -58,7 +58,7 @@ describe('nextStep of getHomeAgenda', () => {
 
     expect(getNextStep([secondCard, upcomingCard])).toMatchObject({
       card: upcomingCard,
-      laterCardCount: 1,
+      laterCards: [secondCard],
     })
   })
 

@@ -8,8 +8,8 @@ import { groupShoots, needsFilming, type DatedCard, type Shoot } from './shoots'
 export interface ShootStep {
   kind: 'upcoming' | 'due' | 'overdue'
   card: DatedCard
-  /** The number of cards that follow `card` in its shoot. */
-  laterCardCount: number
+  /** The cards that follow `card` in its shoot. */
+  laterCards: DatedCard[]
 }
 
 export type NextStep =
@@ -92,7 +92,7 @@ export function getHomeAgenda(
 }
 
 function getShootStep({ cards }: Shoot, kind: ShootStep['kind']): ShootStep {
-  return { kind, card: cards[0], laterCardCount: cards.length - 1 }
+  return { kind, card: cards[0], laterCards: cards.slice(1) }
 }
 
 function getReadyToPostCards(

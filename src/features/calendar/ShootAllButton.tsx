@@ -4,21 +4,17 @@ import { useState, type ReactElement } from 'react'
 import { Button, ListGroup, ListItem, ProBadge, Sheet } from '@/components/ui'
 import type { VideoCard } from '@/domain/cards/card'
 import { formatCount } from '@/domain/text'
-import { useCameraAccess } from '@/features/shoot'
+import { getShootParams, useCameraAccess } from '@/features/shoot'
 
 /** Starts a shoot of `cards`, in their order. */
 export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): ReactElement | null {
   const navigation = useNavigation()
   const { isCameraLocked, openCamera } = useCameraAccess()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
-  const [firstCard] = cards
+  const [firstCard, ...laterCards] = cards
 
   if (firstCard === undefined) return null
-  const isBatch = cards.length > 1
-  const params = {
-    cardId: firstCard.id,
-    batchCardIds: isBatch ? cards.map((card) => card.id) : undefined,
-  }
+  const params = getShootParams(firstCard, laterCards)
 
   function selectTeleprompter(): void {
     setIsSheetVisible(false)
@@ -33,7 +29,7 @@ export function ShootAllButton({ cards }: { cards: readonly VideoCard[] }): Reac
   return (
     <>
       <Button
-        label={isBatch ? 'Shoot all' : 'Shoot'}
+        label={laterCards.length > 0 ? 'Shoot all' : 'Shoot'}
         size="small"
         onPress={() => setIsSheetVisible(true)}
       />

@@ -12,8 +12,8 @@ import { CoverActions, type CoverActionsProps } from './CoverActions'
 
 export interface CardCoverContent {
   card: VideoCard
-  /** The number of cards that follow `card` in its shoot. */
-  laterCardCount?: number
+  /** The cards that follow `card` in its shoot. */
+  laterCards?: readonly VideoCard[]
   badgeIcon: IconName
   /** Not drawn with large text, so that `badgeDetail` fits the badge's one line. */
   badgeTitle: string
@@ -23,7 +23,7 @@ export interface CardCoverContent {
 /** A card's cover with two actions. A tap elsewhere opens the card. */
 export function CardCover({
   card,
-  laterCardCount = 0,
+  laterCards = [],
   badgeIcon,
   badgeTitle,
   badgeDetail,
@@ -38,8 +38,8 @@ export function CardCover({
   // Without a hook, the title is already the cover's large text.
   const subtitle = hook === '' ? '' : card.title.trim()
   const details =
-    laterCardCount > 0
-      ? `and ${formatNumber(laterCardCount)} more`
+    laterCards.length > 0
+      ? `and ${formatNumber(laterCards.length)} more`
       : formatCardSummary({ ...card, title: '' })
 
   // Separate texts, so that `details` wraps as a unit and a long title cannot truncate it.

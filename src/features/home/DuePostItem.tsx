@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 
-import { Button, IconButton } from '@/components/ui'
-import { getCardTitle, isUnshot } from '@/domain/cards/card'
+import { IconButton } from '@/components/ui'
+import { getCardTitle } from '@/domain/cards/card'
 import type { ClipCounts } from '@/domain/clips/filmingProgress'
 import { isPostLate, type PendingPost } from '@/domain/planning/postingDates'
 import { needsFilming } from '@/domain/planning/shoots'
 import { CopyCaptionButton, markPublished } from '@/features/export'
 import { formatDay, formatTime } from '@/services/locale'
 
+import { FilmPostButton } from './FilmPostButton'
 import { TASK_BUTTON_PROPS, TaskItem } from './TaskItem'
 
 interface DuePostItemProps {
@@ -37,12 +38,7 @@ export function DuePostItem({ post, clipCounts, now }: DuePostItemProps): ReactE
       onPress={() => navigation.navigate('CardDetail', { cardId: post.id })}
     >
       {needsFilming(post, clipCounts) ? (
-        <Button
-          {...TASK_BUTTON_PROPS}
-          label={isUnshot(post) ? 'Shoot it first' : 'Finish filming'}
-          icon="play-filled"
-          onPress={() => navigation.navigate('Teleprompter', { cardId: post.id })}
-        />
+        <FilmPostButton card={post} />
       ) : (
         <CopyCaptionButton {...TASK_BUTTON_PROPS} card={post} />
       )}

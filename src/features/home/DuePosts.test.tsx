@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
+import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement'
 import { navigationRef } from '@/navigation/navigationRef'
-import { buildCard, toTimestamp } from '@test/factories'
+import { buildCard, buildClip, buildProEntitlement, toTimestamp } from '@test/factories'
 import { pressButton, renderApp } from '@test/renderApp'
 
 const CARD = buildCard({
@@ -43,5 +44,24 @@ describe('DuePosts', () => {
     await pressButton('Shoot it first')
 
     expect(navigationRef.getCurrentRoute()?.name).toBe('Teleprompter')
+  })
+
+  it('opens Card detail for a post that has no script', async () => {
+    await renderApp({ cards: [{ ...CARD, status: 'idea', hook: '', script: '' }] })
+
+    await pressButton('Write it first')
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe('CardDetail')
+  })
+
+  it.each([
+    ['Camera', 'Pro', buildProEntitlement()],
+    ['Teleprompter', 'free', FREE_ENTITLEMENT],
+  ])('finishes a partly filmed post in the %s on the %s plan', async (name, _plan, entitlement) => {
+    await renderApp({ cards: [CARD], clips: [buildClip(CARD.id)], entitlement })
+
+    await pressButton('Finish filming')
+
+    expect(navigationRef.getCurrentRoute()?.name).toBe(name)
   })
 })

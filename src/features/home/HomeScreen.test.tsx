@@ -48,6 +48,18 @@ describe('next video', () => {
     })
   })
 
+  it.each(['Teleprompter', 'Record'])('starts the whole shoot with "%s"', async (label) => {
+    const secondCard = buildScheduledCard('2027-01-09T16:30', { shootOrder: 1 })
+    await renderApp({ cards: [secondCard, NEXT_CARD], entitlement: buildProEntitlement() })
+
+    await pressButton(label)
+
+    expect(navigationRef.getCurrentRoute()?.params).toEqual({
+      cardId: NEXT_CARD.id,
+      batchCardIds: [NEXT_CARD.id, secondCard.id],
+    })
+  })
+
   it('opens the Paywall when a free user presses Record', async () => {
     await renderApp({ cards: [NEXT_CARD] })
 
@@ -77,7 +89,7 @@ describe('with nothing planned', () => {
   it('opens the Chat when there are no cards', async () => {
     await renderApp()
 
-    await pressButton('Ask for ideas')
+    await pressButton('Write with AI')
 
     expect(screen.getByRole('tab', { name: 'Chat' })).toBeSelected()
   })

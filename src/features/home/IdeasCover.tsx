@@ -27,7 +27,7 @@ export function IdeasCover({ title, message }: { title: string; message: string 
       </Text>
       <CoverActions
         primaryAction={{
-          label: 'Ask for ideas',
+          label: 'Write with AI',
           icon: 'zap',
           onPress: () =>
             navigation.navigate('Tabs', { screen: 'Chat', params: { shouldFocusInput: true } }),

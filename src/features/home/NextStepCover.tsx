@@ -28,7 +28,7 @@ export function NextStepCover({ step, now, onSchedule }: NextStepCoverProps): Re
       return (
         <FilmingCover
           card={step.card}
-          laterCardCount={step.laterCardCount}
+          laterCards={step.laterCards}
           badgeIcon={step.kind === 'overdue' ? 'alert-circle' : 'clock'}
           badgeTitle={TIMING_LABELS[step.kind]}
           badgeDetail={formatDateTime(new Date(step.card.scheduledAt), now)}
@@ -56,7 +56,7 @@ export function NextStepCover({ step, now, onSchedule }: NextStepCoverProps): Re
       return (
         <IdeasCover
           title="Plan your first video"
-          message="Say what you want to get across. You’ll get the hook, shots, script and caption."
+          message="Say what you want to get across. You’ll get the hook, script, steps and caption."
         />
       )
     case 'createMore':

@@ -7,6 +7,7 @@ import { toDayKey } from '@/domain/dates'
 import { hasPostBefore } from '@/domain/planning/postponePosts'
 import { formatShootTitle, scheduleShoot, type Shoot } from '@/domain/planning/shoots'
 import { moveToTomorrow } from '@/domain/planning/shootTime'
+import { formatCount } from '@/domain/text'
 import { useSaveDates, type ScheduleRequest } from '@/features/schedule'
 import { formatTime } from '@/services/locale'
 import { useCardStore } from '@/store/state/cardStore'
@@ -33,6 +34,7 @@ export function OverdueItem({
   const { cards } = shoot
   const title = formatShootTitle(shoot)
   const dueAt = new Date(shoot.scheduledAt)
+  const dueDay = formatInlineDay(dueAt, now)
 
   function openShoot(): void {
     if (cards.length === 1) navigation.navigate('CardDetail', { cardId: cards[0].id })
@@ -62,7 +64,10 @@ export function OverdueItem({
       badge={{
         icon: 'alert-circle',
         tone: 'danger',
-        label: `Due ${formatInlineDay(dueAt, now)}, ${formatTime(dueAt)}`,
+        label:
+          cards.length > 1
+            ? `${formatCount(cards.length, 'video')} due ${dueDay}`
+            : `Due ${dueDay}, ${formatTime(dueAt)}`,
       }}
       onPress={openShoot}
     >

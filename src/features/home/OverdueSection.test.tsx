@@ -11,6 +11,14 @@ function getButton(name: string | RegExp) {
   return screen.getByRole('button', { name })
 }
 
+describe('an overdue shoot', () => {
+  it('has its card count in the badge, where a long title cannot truncate it', async () => {
+    await renderApp({ cards: [CARD, buildScheduledCard('2027-01-07T15:00', { shootOrder: 1 })] })
+
+    expect(screen.getByText('2 videos due Thu 7 Jan')).toBeOnTheScreen()
+  })
+})
+
 describe('Move to tomorrow', () => {
   it('keeps the time of day', async () => {
     await renderApp({ cards: [CARD] })

@@ -1,5 +1,6 @@
 export { BatchButtons } from './BatchButtons'
 export { ChecklistSheet } from './ChecklistSheet'
+export { getShootParams } from './getShootParams'
 export { MarkShotButton } from './MarkShotButton'
 export { FontSizeSlider, SpeedSlider } from './ScriptSliders'
 export { ShootingScreen } from './ShootingScreen'
