@@ -36,7 +36,7 @@ function loseThirdResponse(page: Page) {
 }
 
 async function planCards(page: Page) {
-  await pressButton(page, 'Plan 12 cards')
+  await pressButton(page, 'Plan 12 videos')
   await pressButton(page, 'Save plan')
 }
 

@@ -67,6 +67,6 @@ test.describe('in a time zone behind UTC', () => {
     await selectDay(page, '31 January')
 
     await expect(page.getByText('Shoot at 23:30')).toBeVisible()
-    await expect(page.getByRole('radio', { name: '31 January, 1 to film' })).toBeChecked()
+    await expect(page.getByRole('radio', { name: '31 January, 1 to shoot' })).toBeChecked()
   })
 })

@@ -105,7 +105,7 @@ captureScreen('chat-pro-renewal', async (page) => {
   await openChat(page, { ...NEW_CHAT, entitlement: PRO_ENTITLEMENT })
   await setFailureMode(page, 'quota_exhausted')
   await submitPrompt(page)
-  await page.getByText('They renew on').waitFor()
+  await page.getByText('They reset on').waitFor()
 })
 
 captureScreen('chat-offline', async (page) => {

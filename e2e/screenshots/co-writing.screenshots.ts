@@ -101,5 +101,5 @@ captureScreen('chat-batch-failed', async (page) => {
 
 captureScreen('chat-batch-complete', async (page) => {
   await startWriting(page)
-  await page.getByLabel('Plan 12 cards').waitFor()
+  await page.getByLabel('Plan 12 videos').waitFor()
 })

@@ -12,8 +12,8 @@ const PUBLISHED_CARD = buildCard({ status: 'published', publishedAt: NOW.toISOSt
 
 describe('formatMonthSummary', () => {
   it.each([
-    ['January: 2 to film, 1 to post', [OVERDUE_CARD, PLANNED_CARD, FILMED_CARD]],
-    ['January: 1 filmed, 1 published', [FILMED_CARD, PUBLISHED_CARD]],
+    ['January: 2 to shoot, 1 to post', [OVERDUE_CARD, PLANNED_CARD, FILMED_CARD]],
+    ['January: 1 shot, 1 published', [FILMED_CARD, PUBLISHED_CARD]],
     ['January: nothing planned', [buildScheduledCard('2027-02-01T00:00')]],
   ])('returns "%s"', (expected, cards) => {
     expect(formatMonthSummary(cards, NOW, new Map(), NOW)).toBe(expected)

@@ -12,8 +12,8 @@ import { needsFilming } from './shoots'
 
 const COUNT_LABELS = {
   overdue: 'overdue',
-  toFilm: 'to film',
-  filmed: 'filmed',
+  toShoot: 'to shoot',
+  shot: 'shot',
   toPost: 'to post',
   published: 'published',
 }
@@ -28,22 +28,22 @@ export function countVideos(
   clipCounts: ClipCounts,
   now: Date,
 ): VideoCounts {
-  const counts = { overdue: 0, toFilm: 0, filmed: 0, toPost: 0, published: 0 }
+  const counts = { overdue: 0, toShoot: 0, shot: 0, toPost: 0, published: 0 }
   for (const { shoots, posts } of days) {
     for (const card of shoots.flatMap((shoot) => shoot.cards)) {
       if (isOverdue(card, now)) counts.overdue += 1
-      else if (needsFilming(card, clipCounts)) counts.toFilm += 1
-      else counts.filmed += 1
+      else if (needsFilming(card, clipCounts)) counts.toShoot += 1
+      else counts.shot += 1
     }
     for (const { card } of posts) counts[card.status === 'published' ? 'published' : 'toPost'] += 1
   }
   return counts
 }
 
-/** Returns "4 to film, 1 to post", without the counts that are zero. */
+/** Returns "4 to shoot, 1 to post", without the counts that are zero. */
 export function formatVideoCounts(
   counts: VideoCounts,
-  names: readonly CountName[] = ['overdue', 'toFilm', 'filmed', 'toPost', 'published'],
+  names: readonly CountName[] = ['overdue', 'toShoot', 'shot', 'toPost', 'published'],
 ): string {
   return names
     .filter((name) => counts[name] > 0)
@@ -51,7 +51,7 @@ export function formatVideoCounts(
     .join(', ')
 }
 
-/** Returns what is left, as "January: 6 to film, 9 to post", or else what was done. */
+/** Returns what is left, as "January: 6 to shoot, 9 to post", or else what was done. */
 export function formatMonthSummary(
   cards: readonly VideoCard[],
   month: Date,
@@ -61,11 +61,11 @@ export function formatMonthSummary(
   const days = getCalendarDays(cards, startOfMonth(month), endOfMonth(month))
   const counts = countVideos(days, clipCounts, now)
   const summary =
-    formatVideoCounts({ ...counts, toFilm: counts.toFilm + counts.overdue }, [
-      'toFilm',
+    formatVideoCounts({ ...counts, toShoot: counts.toShoot + counts.overdue }, [
+      'toShoot',
       'toPost',
     ]) ||
-    formatVideoCounts(counts, ['filmed', 'published']) ||
+    formatVideoCounts(counts, ['shot', 'published']) ||
     'nothing planned'
   return `${format(month, 'MMMM')}: ${summary}`
 }

@@ -26,7 +26,7 @@ describe('AddShootSheet', () => {
     await addBothCards()
     await pressButton('Save')
 
-    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 2 to film' })).toBeChecked()
+    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 2 to shoot' })).toBeChecked()
   })
 
   it('keeps the reminder of an overdue card that is added with an undated one', async () => {

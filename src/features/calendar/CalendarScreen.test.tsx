@@ -55,7 +55,7 @@ describe('month grid', () => {
 
     await pressButton('Next month')
 
-    expect(screen.getByText('February: 1 to film')).toBeOnTheScreen()
+    expect(screen.getByText('February: 1 to shoot')).toBeOnTheScreen()
   })
 
   it('marks the day of an overdue shoot', async () => {
@@ -78,7 +78,7 @@ describe('agenda', () => {
   it('opens a card of the selected day', async () => {
     await renderCalendar({ cards: [TUESDAY_CARD] })
 
-    await pressRadio(/Tuesday 12 January, 1 to film/)
+    await pressRadio(/Tuesday 12 January, 1 to shoot/)
     await pressButton(/^Box dye, Scheduled/)
 
     expect(await screen.findByDisplayValue('Box dye')).toBeOnTheScreen()
@@ -142,7 +142,7 @@ describe('several brands', () => {
 
     await pressRadio('Corner Bakery')
 
-    expect(screen.getByText('January: 1 to film')).toBeOnTheScreen()
+    expect(screen.getByText('January: 1 to shoot')).toBeOnTheScreen()
   })
 
   it('has no chips for a single brand', async () => {

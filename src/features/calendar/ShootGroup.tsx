@@ -43,7 +43,7 @@ export function ShootGroup({
 
   function getTitle(): string {
     if (hasOverdueCard) return `Overdue, ${timeLabel}`
-    return cardsToFilm.length > 0 ? `Shoot at ${timeLabel}` : `Filmed, ${timeLabel} shoot`
+    return cardsToFilm.length > 0 ? `Shoot at ${timeLabel}` : `${timeLabel} shoot done`
   }
 
   return (

@@ -17,7 +17,7 @@ export function RenewalSheet({ onClose }: RenewalSheetProps): ReactElement {
   const now = useNow()
   const nextEvent = proEndsAt
     ? `Pro ends on ${formatLongDate(proEndsAt, now)}`
-    : `They renew on ${formatLongDate(renewsAt, now)}`
+    : `They reset on ${formatLongDate(renewsAt, now)}`
 
   function startManualCard(): void {
     onClose()

@@ -93,7 +93,7 @@ describe('limits on Pro', () => {
 
     await submitPrompt()
 
-    expect(screen.getByText(/They renew on 16 January/)).toBeOnTheScreen()
+    expect(screen.getByText(/They reset on 16 January/)).toBeOnTheScreen()
     expect(api.generateCards).not.toHaveBeenCalled()
   })
 
@@ -112,7 +112,7 @@ describe('limits on Pro', () => {
 
     await submitPrompt()
 
-    expect(await screen.findByText(/They renew on 16 January/)).toBeOnTheScreen()
+    expect(await screen.findByText(/They reset on 16 January/)).toBeOnTheScreen()
   })
 
   it('says when to try again on a 429', async () => {

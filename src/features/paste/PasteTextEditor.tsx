@@ -10,7 +10,7 @@ const INPUT_HEIGHT_RATIO = 0.32
 
 const EXAMPLE_TEXT = `Hook: The first thing you say
 Script: The rest of what you say
-Shot: What to film
+Steps: What to film
 Caption: The text under your video
 #hashtags`
 

@@ -42,7 +42,7 @@ describe('Move shoot', () => {
 
     await moveShootToThursday()
 
-    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 12 to film' })).toBeChecked()
+    expect(screen.getByRole('radio', { name: 'Thursday 14 January, 12 to shoot' })).toBeChecked()
     expect(press.mock.calls.length).toBeLessThanOrEqual(6)
   })
 
@@ -92,7 +92,7 @@ describe('Move shoot', () => {
 
     await moveShootToThursday()
 
-    expect(screen.getByRole('radio', { name: 'Monday 11 January, 1 filmed' })).toBeOnTheScreen()
+    expect(screen.getByRole('radio', { name: 'Monday 11 January, 1 shot' })).toBeOnTheScreen()
   })
 
   it('is reverted by one Undo', async () => {

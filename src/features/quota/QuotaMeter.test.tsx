@@ -19,6 +19,12 @@ describe('remaining cards', () => {
     expect(screen.getByText('Resets 1 Feb')).toBeOnTheScreen()
   })
 
+  it('does not label the reset date of Pro as a subscription renewal', async () => {
+    await renderApp({ entitlement: buildProEntitlement() })
+
+    expect(screen.getByText(/^Resets \d+ (Jan|Feb)$/)).toBeOnTheScreen()
+  })
+
   it('sends no request before sign-in', async () => {
     const { api } = await renderApp()
 

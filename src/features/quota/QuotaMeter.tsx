@@ -22,14 +22,14 @@ export function QuotaMeter(): ReactElement {
   const now = useNow()
   const staleSyncTime = useStaleSyncTime(plan, now)
   const isFree = plan === 'none'
-  const renewalText = `${isFree ? 'Resets' : 'Renews'} ${formatShortDate(renewsAt, now)}`
+  const resetText = `Resets ${formatShortDate(renewsAt, now)}`
 
   return (
     <Surface style={styles.meter}>
       <View style={styles.textRow}>
         <Text variant="footnoteStrong">{`${remainingCount} of ${limit} AI cards left this month`}</Text>
         <Text variant="footnote" color="textSecondary">
-          {proEndsAt ? `Pro ends ${formatShortDate(proEndsAt, now)}` : renewalText}
+          {proEndsAt ? `Pro ends ${formatShortDate(proEndsAt, now)}` : resetText}
         </Text>
       </View>
       <View style={styles.barRow}>

@@ -36,10 +36,10 @@ export function DayMarks({ counts, hasNumbers }: DayMarksProps): ReactElement {
   )
 }
 
-function getShootMark({ overdue, toFilm, filmed }: VideoCounts): DayMark {
-  if (overdue > 0) return { icon: 'alert-circle', color: 'danger', count: overdue + toFilm }
-  if (toFilm > 0) return { icon: 'video', color: 'accent', count: toFilm }
-  return { icon: 'video', color: 'textSecondary', count: filmed }
+function getShootMark({ overdue, toShoot, shot }: VideoCounts): DayMark {
+  if (overdue > 0) return { icon: 'alert-circle', color: 'danger', count: overdue + toShoot }
+  if (toShoot > 0) return { icon: 'video', color: 'accent', count: toShoot }
+  return { icon: 'video', color: 'textSecondary', count: shot }
 }
 
 function getPostMark({ toPost, published }: VideoCounts): DayMark {

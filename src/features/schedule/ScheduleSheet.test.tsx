@@ -55,7 +55,7 @@ describe('acceptance check 6: scheduling', () => {
 
     await pressButton('Back')
     await openTab('Calendar')
-    await pressRadio('Sunday 10 January, 1 to film')
+    await pressRadio('Sunday 10 January, 1 to shoot')
 
     expect(screen.getByLabelText(new RegExp(`^${IDEA_CARD.title}, Scheduled`))).toBeOnTheScreen()
   })

@@ -26,7 +26,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         <PreferencesSection />
         <SettingsSection
           title="Your data"
-          footer="Your cards live only on this phone. Export them before you change phones. Videos aren’t included: they move with your photo library."
+          footer="Your cards live only on this phone. Export them before you change phones. Takes aren’t included: they’re in Photos."
         >
           <ExportBackupItem />
           <RestoreBackupItem />

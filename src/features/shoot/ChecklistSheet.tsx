@@ -33,12 +33,12 @@ export function ChecklistSheet({ card, onClose }: ChecklistSheetProps): ReactEle
   )
 
   return (
-    <Sheet title="Shooting steps" onClose={onClose} footer={markShotOffer}>
+    <Sheet title="Steps" onClose={onClose} footer={markShotOffer}>
       {steps.length === 0 ? (
         <EmptyState
           icon="check-square"
           title="No steps yet"
-          message="List the shots you need, then tick them off as you film."
+          message="List what to film, then tick off each step as you go."
           primaryAction={{ label: 'Add steps', onPress: openCard }}
         />
       ) : (

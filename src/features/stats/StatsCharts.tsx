@@ -62,7 +62,7 @@ export function StatsCharts({ cards, creations }: StatsChartsProps): ReactElemen
       </ChartCard>
       <ChartCard
         title={CHART_TITLES.monthly}
-        subtitle={`${formatCount(sumCounts(months), 'card')} in the last ${months.length} months`}
+        subtitle={`${formatCount(sumCounts(months), 'AI card')} in the last ${months.length} months`}
       >
         <ColumnChart
           color={chartColors.scheduled}

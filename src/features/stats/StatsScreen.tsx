@@ -56,7 +56,7 @@ export function StatsScreen({ navigation }: RootScreenProps<'Stats'>): ReactElem
             icon="bar-chart-2"
             title="Nothing to count yet"
             message="Your numbers start with your first card."
-            primaryAction={{ label: 'Ask for ideas', icon: 'message-circle', onPress: openChat }}
+            primaryAction={{ label: 'Write with AI', icon: 'zap', onPress: openChat }}
           />
         ) : (
           <>

@@ -43,7 +43,10 @@ export function BatchProgress({
 
   const planAction =
     cardIds.length > 0
-      ? { label: `Plan ${formatCount(cardIds.length, 'card')}`, onPress: () => setIsPlanning(true) }
+      ? {
+          label: `Plan ${formatCount(cardIds.length, 'video')}`,
+          onPress: () => setIsPlanning(true),
+        }
       : undefined
   const resumeAction = {
     label: 'Resume',

@@ -175,7 +175,7 @@ describe('Write AI cards', () => {
     await renderIdeas(2)
     await writeAllIdeas()
 
-    await pressButton('Plan 2 cards')
+    await pressButton('Plan 2 videos')
 
     expect(screen.getByRole('button', { name: 'Save plan' })).toBeOnTheScreen()
   })
