@@ -61,7 +61,7 @@ export function FailedPrompt({ prompt, onRetry }: FailedPromptProps): ReactEleme
       {actionToConfirm && (
         <ConfirmSheet
           title="Give up this reply?"
-          message="It may already have been counted. If so, only Retry gets it without using more AI cards."
+          message="It may have used AI cards. If so, only Retry gets it without using more."
           confirmLabel={`${actionToConfirm.label} anyway`}
           destructive
           onConfirm={actionToConfirm.onPress}

@@ -59,7 +59,7 @@ export function PreviewSheet({
         icon={isSaved ? undefined : 'plus'}
         onPress={saveOrOpenCard}
       />
-      <ImproveButton brandId={reply.brandId} card={preview} variant="plain" onAttached={onClose} />
+      <ImproveButton brandId={reply.brandId} card={preview} variant="plain" onNavigate={onClose} />
     </>
   )
 

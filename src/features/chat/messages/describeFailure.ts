@@ -12,7 +12,7 @@ export function describeFailure(
 ): string {
   const retryAt = failure.retryAt === undefined ? undefined : new Date(failure.retryAt)
   const charge = isChargePossible
-    ? 'It may already have been counted. If so, Retry is free.'
+    ? 'This may have used AI cards. If so, Retry is free.'
     : 'This didn’t use an AI card.'
 
   switch (failure.reason) {

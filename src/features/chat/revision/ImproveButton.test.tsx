@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import type { VideoCard } from '@/domain/cards/card'
 import { setCardFields } from '@/store/state/cardStore'
-import { getGenerateRequests, renderChat, submitPrompt } from '@test/chatActions'
+import { findPaywall, getGenerateRequests, renderChat, submitPrompt } from '@test/chatActions'
 import {
   buildBrand,
   buildCard,
   buildGeneratedCard,
+  buildPreferences,
   buildPreview,
   buildProEntitlement,
   buildReply,
@@ -157,5 +158,34 @@ describe('on a preview', () => {
     await pressButton('Save to library')
 
     expect(screen.queryByRole('button', { name: 'Attach edited card' })).not.toBeOnTheScreen()
+  })
+})
+
+describe('for a locked brand', () => {
+  function renderLockedChat() {
+    const brand = buildSecondBrand()
+    return renderChat({
+      brands: [buildBrand(), brand],
+      messages: [buildReply({ brandId: brand.id })],
+      preferences: buildPreferences({ activeBrandId: brand.id }),
+    })
+  }
+
+  it('opens the Paywall', async () => {
+    await renderLockedChat()
+
+    await pressButton('Improve with AI')
+
+    expect(await findPaywall()).toBeOnTheScreen()
+  })
+
+  it('attaches the card after a purchase', async () => {
+    await renderLockedChat()
+    await pressButton('Improve with AI')
+
+    await pressButton(/^Start .*free trial/)
+    await pressButton('Continue')
+
+    expect(await screen.findByPlaceholderText('What should change?')).toBeOnTheScreen()
   })
 })
