@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 
 import { expect, openTab, pressButton, test } from './support'
-import { openChat } from './support/chat'
+import { openChat, submitPrompt } from './support/chat'
 import { openShootCard, SHOOT_CARD } from './support/shoot'
 import { doubleTap } from './support/touch'
 
@@ -69,16 +69,17 @@ for (const [name, openScreen] of Object.entries(ROUTES)) {
 
 test('a toast does not cover the buttons of the last reply in Chat', async ({ page }) => {
   await openChat(page, { isSignedIn: true, messages: [] })
-  await pressButton(page, 'Ideas')
-  await pressButton(page, 'Send')
-  await pressButton(page, 'Select all')
-  const saveButton = page.getByRole('button', { name: 'Save as ideas' })
+  await submitPrompt(page)
+  await pressButton(page, 'Save to library')
+  await pressButton(page, 'Improve with AI')
+  await submitPrompt(page, 'Make it shorter')
 
-  await saveButton.click()
+  await pressButton(page, 'Update card')
 
+  const openButton = page.getByRole('button', { name: 'Open card' }).last()
   const undoBox = await page.getByRole('button', { name: 'Undo' }).boundingBox()
   await expect
-    .poll(() => saveButton.evaluate((button) => button.getBoundingClientRect().bottom))
+    .poll(() => openButton.evaluate((button) => button.getBoundingClientRect().bottom))
     .toBeLessThan(undoBox.y)
 })
 

@@ -34,11 +34,21 @@ export function MessageList({
   const listRef = useRef<FlashListRef<ChatMessage>>(null)
   const now = useNow()
   const toastInset = useToastInset()
+  const previousInsetRef = useRef(toastInset)
   const isReplyPending = hasPendingPrompt(messages)
 
   useEffect(() => {
     if (isReplyPending) listRef.current?.scrollToEnd({ animated: false })
   }, [isReplyPending])
+
+  // A toast appears where the last reply has its buttons, so the list scrolls by its height.
+  useEffect(() => {
+    const list = listRef.current
+    const addedInset = toastInset - previousInsetRef.current
+    previousInsetRef.current = toastInset
+    if (list === null || addedInset <= 0) return
+    list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + addedInset, animated: true })
+  }, [toastInset])
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<ChatMessage>): ReactElement {
     return (
