@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test'
 import { buildBrand, buildCard, buildSteps } from '@test/factories'
 
 import { expect, openApp, openTab, pressButton, test } from './support'
-import { dragByTouch } from './support/touch'
+import { dragByMouse, dragByTouch } from './support/touch'
 
 const card = buildCard({
   title: 'Box dye',
@@ -36,11 +36,7 @@ test.describe('Library', () => {
   test('releasing a swipe does not open the card', async ({ page }) => {
     const row = getRow(page, 'Box dye')
 
-    await row.dragTo(row, {
-      sourcePosition: { x: 60, y: 50 },
-      targetPosition: { x: 200, y: 50 },
-      steps: 12,
-    })
+    await dragByMouse(row, { x: 140, y: 0 })
 
     await expect(row).toHaveAccessibleName(/Favourite$/)
     await expect(getInput(page, 'Title')).toBeHidden()

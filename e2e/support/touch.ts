@@ -31,6 +31,20 @@ export async function dragByTouch(
   await endTouch()
 }
 
+/** Playwright's `dragTo` waits with the button down, which can become a long press. */
+export async function dragByMouse(
+  target: Locator,
+  offset: { x: number; y: number },
+): Promise<void> {
+  const centre = await findCentre(target)
+  const { mouse } = target.page()
+
+  await mouse.move(centre.x, centre.y)
+  await mouse.down()
+  await mouse.move(centre.x + offset.x, centre.y + offset.y, { steps: MOVE_COUNT })
+  await mouse.up()
+}
+
 /** Taps the centre of `target` twice, 150 ms apart by the touches' timestamps. */
 export async function doubleTap(target: Locator): Promise<void> {
   const touchPoints = [await findCentre(target)]
