@@ -72,7 +72,7 @@ describe('a database restart', () => {
   })
 })
 
-describe('a frozen database returns 503 within 10 s', () => {
+describe('an unresponsive database returns 503 within 10 s', () => {
   it('on an open connection', async ({ proxy, proxiedApi }) => {
     proxy.freezeConnections()
 

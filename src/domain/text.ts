@@ -10,6 +10,12 @@ export function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('')
 }
 
+/** Like `truncateText`, and appends "…" when `text` exceeds `maxLength`. */
+export function truncateWithEllipsis(text: string, maxLength: number): string {
+  const truncatedText = truncateText(text, maxLength)
+  return truncatedText === text ? text : `${truncatedText}…`
+}
+
 /** Compares code units, which suits timestamps and ids and is much faster than `localeCompare`. */
 export function compareStrings(a: string | null, b: string | null): number {
   if (a === b) return 0

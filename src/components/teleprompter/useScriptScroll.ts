@@ -22,7 +22,7 @@ import { getLineHeight } from './ScriptBlockText'
 export const SUSPENSION_GAP_MS = 5000
 /** Used until a block has been measured. */
 const ESTIMATED_BLOCK_HEIGHT = 100
-/** Text that jumps is harder to read than text that glides, also under Reduce Motion. */
+/** Text that jumps is harder to read than text that scrolls, also under Reduce Motion. */
 const TARGET_SPRING = {
   duration: 450,
   dampingRatio: 1,
@@ -34,7 +34,7 @@ interface ScriptScrollOptions {
   spokenText: string
   durationSec: number
   isPlaying: boolean
-  /** The script glides to each new value. For use while `isPlaying` is false. */
+  /** The script animates to each new value. For use while `isPlaying` is false. */
   targetPosition?: number
   /** Needed to put the line that holds `targetPosition` on the reading line. */
   fontSize?: number

@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { buildBrand, buildCard, buildCollections, buildSteps } from '@test/factories'
 
 import type { Collections } from './backup'
-import { isPlanEmpty, planRestore } from './planRestore'
+import { isRestorePlanEmpty, planRestore } from './planRestore'
 
 const CARD_IDS = [1, 2, 3].map((number) => `00000000-0000-4000-8000-00000000010${number}`)
 
@@ -91,7 +91,7 @@ describe('a default restore', () => {
     const property = fc.property(collections, collections, (backup, local) => {
       const restored = applyDefaultRestore(backup, local)
 
-      expect(isPlanEmpty(createDefaultPlan(backup, restored))).toBe(true)
+      expect(isRestorePlanEmpty(createDefaultPlan(backup, restored))).toBe(true)
     })
 
     fc.assert(property, { numRuns: 1000 })

@@ -52,7 +52,7 @@ export function planRestore(
   }
 }
 
-export function isPlanEmpty({ changes, conflicts }: RestorePlan): boolean {
+export function isRestorePlanEmpty({ changes, conflicts }: RestorePlan): boolean {
   return conflicts.length === 0 && COLLECTION_NAMES.every((name) => changes[name].length === 0)
 }
 

@@ -40,7 +40,7 @@ export function findPromptBlocker(
   if (!context.isOnline) return 'offline'
   if (task?.type === 'revision' && findExceededLimit(task.card)) return 'cardTooLong'
 
-  // The user is owed a reply that was charged, whatever the plan and the quota are now.
+  // A charged request is redelivered regardless of the current plan and quota.
   if (!mayBeCharged(prompt)) {
     const proOnly = findTemplate(templateId)?.proOnly ?? false
     if (!hasAccess({ feature: 'brandGeneration', brandId, brands }, entitlement, now))

@@ -5,9 +5,16 @@ import { countCharacters } from '@/domain/text'
 
 import type { CardPreview, ChatMessage } from './message'
 
-export const TEXT_FIELDS = ['title', 'hook', 'script', 'steps', 'caption', 'hashtags'] as const
+export const CONTENT_FIELD_NAMES = [
+  'title',
+  'hook',
+  'script',
+  'steps',
+  'caption',
+  'hashtags',
+] as const
 
-export type TextField = (typeof TEXT_FIELDS)[number]
+export type ContentFieldName = (typeof CONTENT_FIELD_NAMES)[number]
 
 export interface ExceededLimit {
   name: keyof typeof CARD_LIMITS
@@ -44,13 +51,13 @@ export function findExceededLimit(card: CardContent): ExceededLimit | undefined 
   return sizes.find(({ name, count }) => count > CARD_LIMITS[name])
 }
 
-export function getFieldText(card: CardContent, field: TextField): string {
+export function getFieldText(card: CardContent, field: ContentFieldName): string {
   if (field === 'steps') return card.steps.map((step) => `• ${step}`).join('\n')
   return field === 'hashtags' ? card.hashtags.join(' ') : card[field].trim()
 }
 
-export function listChangedFields(oldCard: CardContent, newCard: CardContent): TextField[] {
-  return TEXT_FIELDS.filter(
+export function listChangedFields(oldCard: CardContent, newCard: CardContent): ContentFieldName[] {
+  return CONTENT_FIELD_NAMES.filter(
     (field) => getFieldText(oldCard, field) !== getFieldText(newCard, field),
   )
 }

@@ -31,7 +31,7 @@ export function importPastedText(text: string): PasteResult {
   }
 
   for (const [index, card] of cards.entries()) {
-    const excess = findExcess(card)
+    const excess = findExceededEditorLimit(card)
     if (excess === null) continue
     return { error: `${cards.length === 1 ? 'This video' : `Video ${index + 1}`} has ${excess}.` }
   }
@@ -39,7 +39,7 @@ export function importPastedText(text: string): PasteResult {
 }
 
 /** Returns "51 steps. The limit is 50" for the first editor limit that `card` exceeds, or null. */
-export function findExcess(card: PastedCard): string | null {
+export function findExceededEditorLimit(card: PastedCard): string | null {
   const { fieldLength, stepCount, stepLength, hashtagLength } = EDITOR_LIMITS
   const usages = [
     { count: card.steps.length, unit: 'steps', limit: stepCount },

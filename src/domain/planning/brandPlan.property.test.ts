@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { NOW } from '@test/clock'
 import { BRAND_ID, buildBrand, buildCard } from '@test/factories'
 
-import { applyPlan } from './brandPlan'
+import { applyBrandPlan } from './brandPlan'
 
 /** Shortly before both clock changes, the end of February in a leap year, and the year's end. */
 const shootDayArbitrary = fc.record({
@@ -18,7 +18,7 @@ const postingScheduleArbitrary = fc.record({
   minutes: fc.constantFrom(0, 30, 59),
 })
 
-describe('applyPlan', () => {
+describe('applyBrandPlan', () => {
   it('assigns the first free posting days after the shoot, at the local time', () => {
     const property = fc.property(
       shootDayArbitrary,
@@ -41,7 +41,7 @@ describe('applyPlan', () => {
           .filter((time) => postingSchedule.weekdays.includes(time.getDay()))
           .slice(0, cardCount)
 
-        const plannedCards = applyPlan(
+        const plannedCards = applyBrandPlan(
           {
             brandId: BRAND_ID,
             cardIds: cards.map((card) => card.id),

@@ -9,7 +9,13 @@ import {
   toTimestamp,
 } from '@test/factories'
 
-import { applyPlan, createPlans, moveCardId, type BrandPlan, type PlanSource } from './brandPlan'
+import {
+  applyBrandPlan,
+  createBrandPlans,
+  moveCardId,
+  type BrandPlan,
+  type PlanSource,
+} from './brandPlan'
 
 function getIds(cards: VideoCard[]) {
   return cards.map((card) => card.id)
@@ -20,9 +26,9 @@ function buildSource(allCards: VideoCard[], overrides: Partial<PlanSource> = {})
   return { allCards, brands, clipCounts: new Map(), defaultReminderOffsetMin: 60, ...overrides }
 }
 
-describe('createPlans', () => {
+describe('createBrandPlans', () => {
   function getPlans(cards: VideoCard[], overrides?: Partial<PlanSource>) {
-    return createPlans(getIds(cards), buildSource(cards, overrides), NOW)
+    return createBrandPlans(getIds(cards), buildSource(cards, overrides), NOW)
   }
 
   it('defaults to a shoot tomorrow and three posting days a week', () => {
@@ -94,7 +100,7 @@ describe('createPlans', () => {
   })
 })
 
-describe('applyPlan', () => {
+describe('applyBrandPlan', () => {
   /** The default is a shoot on Monday 11 January, with posts on Mondays and Wednesdays. */
   function planCards(
     cards: VideoCard[],
@@ -109,7 +115,7 @@ describe('applyPlan', () => {
       postingSchedule: { weekdays: [1, 3], hours: 18, minutes: 0 },
       startDay: null,
     }
-    return applyPlan({ ...defaultPlan, ...plan }, source, NOW)
+    return applyBrandPlan({ ...defaultPlan, ...plan }, source, NOW)
   }
 
   it('schedules the cards in the order of the plan', () => {

@@ -49,7 +49,7 @@ export interface PlanSource {
 }
 
 /** Returns the default plan of each brand that has a plannable card in `cardIds`. */
-export function createPlans(
+export function createBrandPlans(
   cardIds: readonly string[],
   { allCards, brands, clipCounts, defaultReminderOffsetMin }: PlanSource,
   now: Date,
@@ -81,7 +81,7 @@ export function createPlans(
 }
 
 /** Returns the plan's cards in its order, with their new dates. */
-export function applyPlan(plan: BrandPlan, source: PlanSource, now: Date): VideoCard[] {
+export function applyBrandPlan(plan: BrandPlan, source: PlanSource, now: Date): VideoCard[] {
   const cards = findCards(plan.cardIds, source.allCards)
   return assignPostingDates(assignShoot(cards, plan, source, now), plan, source, now)
 }

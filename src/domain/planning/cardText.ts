@@ -1,6 +1,6 @@
 import type { BrandProfile } from '@/domain/brands/brand'
 import { getCardTitle, type VideoCard } from '@/domain/cards/card'
-import { countCharacters, truncateText } from '@/domain/text'
+import { truncateWithEllipsis } from '@/domain/text'
 
 const MAX_LINE_LENGTH = 150
 
@@ -24,6 +24,5 @@ export function getCardText(card: VideoCard, brands: readonly BrandProfile[]): C
 
 /** Truncates by code point, because the native serialisers reject half a surrogate pair. */
 function formatSingleLine(text: string): string {
-  const line = text.trim().replace(/\s+/g, ' ')
-  return countCharacters(line) <= MAX_LINE_LENGTH ? line : `${truncateText(line, MAX_LINE_LENGTH)}…`
+  return truncateWithEllipsis(text.trim().replace(/\s+/g, ' '), MAX_LINE_LENGTH)
 }

@@ -1,4 +1,5 @@
 import type { Step, VideoCard } from '@/domain/cards/card'
+import { getUnshotStatus } from '@/domain/cards/stage'
 import { setStatus } from '@/domain/cards/status'
 import { getStepTakes, type Take } from '@/domain/clips/takes'
 
@@ -42,12 +43,6 @@ export function tickFilmedSteps(card: VideoCard, stepId: string | null): VideoCa
     stepId === null || step.id === stepId ? { ...step, done: true } : step,
   )
   return { ...card, steps }
-}
-
-/** Returns the status that a shot card had before it was filmed. */
-export function getUnshotStatus(card: VideoCard): 'idea' | 'scripted' | 'scheduled' {
-  if (card.scheduledAt !== null) return 'scheduled'
-  return card.script.trim() === '' ? 'idea' : 'scripted'
 }
 
 /** Sets a shot card's status back and unticks its steps. */

@@ -5,7 +5,7 @@ export const UNSPACED_CHARACTER_PATTERN =
 /** The rate of Latin, Cyrillic, Greek and every script that `WRITING_SYSTEMS` omits, at 150 wpm. */
 export const LETTERS_PER_MINUTE = 600
 
-/** Han characters count as Japanese from this share of kana. Chinese text may quote a few. */
+/** Han characters count as Japanese from this fraction of kana. Chinese text may quote a few. */
 const MIN_JAPANESE_KANA_RATIO = 0.1
 
 const KANA_PATTERN = /[\u3040-\u30FF]/g

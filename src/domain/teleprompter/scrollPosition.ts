@@ -30,8 +30,8 @@ export function getTextHeight(blockHeights: readonly number[]): number {
 }
 
 /**
- * Converts a position whose fraction is a share of the block's text into the position of the top of
- * that text's line. The end of the text is on the last line, not below it.
+ * Converts a position whose fraction is relative to the block's text into the position of the top
+ * of that text's line. The end of the text is on the last line, not below it.
  */
 export function alignWithLine(
   textPosition: number,

@@ -21,7 +21,7 @@ describe('createScriptFollower', () => {
     expect(startFollowing().reportPartial('hot water')).toMatch(/^lifts/)
   })
 
-  it('passes over a direction', () => {
+  it('skips a direction', () => {
     expect(startFollowing().reportFinal('Hot water lifts the cuticle')).toMatch(/^Wait/)
   })
 

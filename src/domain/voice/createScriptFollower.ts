@@ -12,7 +12,7 @@ interface ScriptFollowerOptions {
 export interface ScriptFollower {
   /** Returns the UTF-16 offset in `script` up to which the speaker has read. */
   handleResult: (result: RecognitionResult) => number
-  /** Follows from `offset`, and forgets the words so far. */
+  /** Follows from `offset`, and clears the word history. */
   moveTo: (offset: number) => void
 }
 

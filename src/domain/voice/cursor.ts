@@ -1,7 +1,7 @@
 import { getBestScoreNear, type Alignment } from './alignment'
 
 const MIN_JUMP_TOKENS = 4
-/** The lead in score that a jump needs over every state near the cursor. */
+/** The score margin that a jump needs over every state near the cursor. */
 const FORWARD_JUMP_MARGIN = 0.5
 const BACKWARD_JUMP_MARGIN = 1.5
 

@@ -9,9 +9,9 @@ const IDEOGRAPH_REWARD = 2.5
 /** Shorter words match only when they are equal. */
 const MIN_PARTIAL_MATCH_LENGTH = 3
 const MIN_SIMILARITY = 0.5
-/** The share of the reward at `MIN_SIMILARITY`, and its growth with the similarity. */
-const MIN_PARTIAL_SHARE = 0.08
-const PARTIAL_SHARE_SLOPE = 1.6
+/** The fraction of the reward at `MIN_SIMILARITY`, and its growth with the similarity. */
+const MIN_REWARD_RATIO = 0.08
+const REWARD_RATIO_SLOPE = 1.6
 
 const IDEOGRAPH_PATTERN = /[\u3040-\u30FF\u3400-\u9FFF]/
 
@@ -22,15 +22,15 @@ export function getMatchScore(recognized: string, expected: string): number {
   const minLength = Math.min(recognized.length, expected.length)
   const maxLength = Math.max(recognized.length, expected.length)
   if (minLength < MIN_PARTIAL_MATCH_LENGTH) return -SUBSTITUTION_COST
-  // An upper bound of the similarity, which spares most pairs the edit distance.
+  // An upper bound of the similarity, which skips the edit distance for most pairs.
   if (countSharedLetters(recognized, expected) / maxLength < MIN_SIMILARITY) {
     return -SUBSTITUTION_COST
   }
 
   const similarity = 1 - getEditDistance(recognized, expected) / maxLength
   if (similarity < MIN_SIMILARITY) return -SUBSTITUTION_COST
-  const share = MIN_PARTIAL_SHARE + PARTIAL_SHARE_SLOPE * (similarity - MIN_SIMILARITY)
-  return getReward(expected) * share
+  const rewardRatio = MIN_REWARD_RATIO + REWARD_RATIO_SLOPE * (similarity - MIN_SIMILARITY)
+  return getReward(expected) * rewardRatio
 }
 
 function getReward(word: string): number {

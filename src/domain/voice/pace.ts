@@ -10,7 +10,7 @@ export const EMPTY_PACE_SAMPLE: PaceSample = { measuredSec: 0, estimatedSec: 0 }
 
 /** A passage whose time differs from its estimate by more than this held a skip or an ad-lib. */
 const MAX_DEVIATION_SEC = 2.5
-/** The share of the script that must have been measured. */
+/** The fraction of the script that must have been measured. */
 const MIN_COVERAGE = 0.4
 
 /** Adds a `passage` that was read in `measuredSec`, unless its time does not show a pace. */

@@ -6,7 +6,7 @@ import { Button, FieldError, showToast, Spinner, Text, triggerHaptic } from '@/c
 import { LOGIN_CODE_LENGTH } from '@/domain/account'
 import { useNow } from '@/hooks/useNow'
 import { hasErrorCode } from '@/services/api/apiError'
-import { describeRequestError } from '@/services/api/errorMessages'
+import { formatRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
 import { requestLoginCode, signIn } from '@/store/use-cases/session'
 import { spacing } from '@/theme'
@@ -75,7 +75,7 @@ export function CodeStep({
       }
     >
       <CodeInput code={code} hasError={verification.isError} onChange={changeCode} />
-      {error && <FieldError message={describeRequestError(error, now)} />}
+      {error && <FieldError message={formatRequestError(error, now)} />}
       {verification.isPending && <Spinner label="Checking the code" />}
       {verification.isError && code !== '' && (
         <Button label="Retry" onPress={() => verifyCode(code)} />

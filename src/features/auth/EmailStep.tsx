@@ -7,7 +7,7 @@ import { emailFormSchema } from '@/domain/account'
 import { createFormResolver } from '@/hooks/createFormResolver'
 import { useIsOnline } from '@/hooks/useIsOnline'
 import { useNow } from '@/hooks/useNow'
-import { describeRequestError } from '@/services/api/errorMessages'
+import { formatRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
 import { useSessionStore } from '@/store/state/sessionStore'
 import { requestLoginCode } from '@/store/use-cases/session'
@@ -32,7 +32,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const codeRequest = useMutation({
     mutationFn: (email: string) => requestLoginCode(services, email),
   })
-  const requestError = codeRequest.error ? describeRequestError(codeRequest.error, now) : undefined
+  const requestError = codeRequest.error ? formatRequestError(codeRequest.error, now) : undefined
 
   const submitForm = handleSubmit(({ email }) => {
     if (!codeRequest.isPending) codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) })

@@ -14,7 +14,7 @@ import {
 import { arePreferencesEqual, type Backup } from '@/domain/backup/backup'
 import type { VersionChoice } from '@/domain/backup/mergeRecords'
 import type { ParsedBackup } from '@/domain/backup/parseBackup'
-import { isPlanEmpty, planRestore } from '@/domain/backup/planRestore'
+import { isRestorePlanEmpty, planRestore } from '@/domain/backup/planRestore'
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences'
 import { formatAbsoluteDateTime } from '@/services/locale'
 import { usePreferencesStore } from '@/store/state/preferencesStore'
@@ -53,7 +53,7 @@ export function RestorePreviewSheet({
   const hasOtherPreferences = !arePreferencesEqual(backup.preferences, localPreferences)
   const exportDate = formatAbsoluteDateTime(new Date(backup.exportedAt))
 
-  if (isPlanEmpty(plan) && !hasOtherPreferences && !wasIncomplete) {
+  if (isRestorePlanEmpty(plan) && !hasOtherPreferences && !wasIncomplete) {
     const subject = skippedRecords.length > 0 ? 'the rest of' : 'everything in'
     return (
       <Sheet

@@ -177,7 +177,7 @@ describe('during a recording', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:04 / 3:00')
   })
 
-  it('holds the script during the countdown', async () => {
+  it('pauses the script during the countdown', async () => {
     await renderCamera(services, WITH_COUNTDOWN)
     await startRecording(3000)
     await advanceTime(2000)

@@ -8,7 +8,7 @@ import { spacing } from '@/theme'
 
 interface CameraScriptProps {
   scroll: ScriptScroll
-  /** Whether the script stands still while the recording continues. */
+  /** Whether the script is paused while the recording continues. */
   isPaused: boolean
   onTap: () => void
 }

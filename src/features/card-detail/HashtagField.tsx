@@ -19,7 +19,7 @@ const REJECTION_MESSAGES = {
   tooLong: `Keep each within ${EDITOR_LIMITS.hashtagLength} characters.`,
 }
 
-interface Draft {
+interface InputState {
   text: string
   /** The card's hashtags that come from `text`. */
   typedHashtags: string[]
@@ -32,14 +32,17 @@ interface Draft {
 export function HashtagField(): ReactElement {
   const cardId = useCardField('id')
   const hashtags = useCardField('hashtags')
-  const [{ text, typedHashtags }, setDraft] = useState<Draft>({ text: '', typedHashtags: [] })
+  const [{ text, typedHashtags }, setInputState] = useState<InputState>({
+    text: '',
+    typedHashtags: [],
+  })
   const [isEditing, setIsEditing] = useState(false)
   const chips = hashtags.filter((hashtag) => !typedHashtags.includes(hashtag))
   const { rejected } = addHashtags(chips, text)
 
   function saveDraft(nextChips: string[], nextText: string): void {
     const nextHashtags = addHashtags(nextChips, nextText).hashtags
-    setDraft({ text: nextText, typedHashtags: nextHashtags.slice(nextChips.length) })
+    setInputState({ text: nextText, typedHashtags: nextHashtags.slice(nextChips.length) })
     setCardFields(cardId, { hashtags: nextHashtags })
   }
 

@@ -5,7 +5,7 @@ import { ConfirmSheet, showToast } from '@/components/ui'
 import type { ChatMessage } from '@/domain/chat/message'
 import { useOpenSignIn } from '@/features/auth'
 import { useNow } from '@/hooks/useNow'
-import { describeRequestError } from '@/services/api/errorMessages'
+import { formatRequestError } from '@/services/api/errorMessages'
 import { buildReportRequest } from '@/services/api/requestBuilders'
 import { useServices } from '@/services/ServicesContext'
 import { useSessionStore } from '@/store/state/sessionStore'
@@ -34,7 +34,7 @@ export function ReportSheet({ reply, onClose }: ReportSheetProps): ReactElement 
       message="If it’s offensive or harmful, we want to know. The reply, its cards or ideas and your account ID are emailed to Hookline support. Your own messages aren’t."
       confirmLabel={isSignedIn ? 'Send report' : 'Sign in and report'}
       loading={report.isPending}
-      error={report.error ? describeRequestError(report.error, now) : undefined}
+      error={report.error ? formatRequestError(report.error, now) : undefined}
       onConfirm={isSignedIn ? report.mutate : () => openSignIn(report.mutate)}
       onClose={onClose}
     />

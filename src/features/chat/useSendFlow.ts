@@ -9,12 +9,12 @@ import type { Services } from '@/services/services'
 import { useServices } from '@/services/ServicesContext'
 import { setPendingAction } from '@/store/state/pendingActionStore'
 import { getQuotaSummary } from '@/store/state/quotaStore'
-import type { SendResult, StopReason } from '@/store/use-cases/sendFlow'
+import type { SendResult, SendStopReason } from '@/store/use-cases/sendFlow'
 
 export const OFFLINE_MESSAGE = 'No connection, AI unavailable'
 
 type SendAction = (services: Services) => Promise<SendResult>
-type StopHandler = (reason: StopReason, resume: () => void) => void
+type StopHandler = (reason: SendStopReason, resume: () => void) => void
 
 export type RunSendAction = (action: SendAction) => void
 
@@ -32,7 +32,7 @@ export function useSendFlow(): SendFlow {
   const openSignIn = useOpenSignIn()
   const [sheet, setSheet] = useState<SendFlow['sheet']>(null)
 
-  function showStopReason(reason: StopReason, resume: () => void): void {
+  function showStopReason(reason: SendStopReason, resume: () => void): void {
     // A late failure must not interrupt another screen. Every failure also shows under its prompt.
     if (!navigation.isFocused()) return
     const isFreePlan = getQuotaSummary().plan === 'none'

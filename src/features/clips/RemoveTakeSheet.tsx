@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 
 import { Button, Sheet, Text } from '@/components/ui'
 import { CARD_STATUS_LABELS, type VideoCard } from '@/domain/cards/card'
+import { getUnshotStatus } from '@/domain/cards/stage'
 import { isUnsaved, type Clip } from '@/domain/clips/clip'
-import { getUnshotStatus } from '@/domain/recording/stepSequence'
 
 interface RemoveTakeSheetProps {
   card: VideoCard

@@ -10,7 +10,7 @@ import { useServices } from '@/services/ServicesContext'
 import { useClipFileStore } from '@/store/state/clipFileStore'
 import { radii, shootingColors, ThemeProvider } from '@/theme'
 
-const WINDOW_HEIGHT_FRACTION = 0.54
+const PLAYER_HEIGHT_RATIO = 0.54
 
 interface TakePlayerProps {
   clip: Clip
@@ -27,7 +27,7 @@ export function TakePlayer({ clip, videoUri }: TakePlayerProps): ReactElement {
 
   if (videoUri !== null) {
     return (
-      <View style={[styles.frame, { height: height * WINDOW_HEIGHT_FRACTION }]}>
+      <View style={[styles.frame, { height: height * PLAYER_HEIGHT_RATIO }]}>
         <ThemeProvider colorScheme="dark">
           <camera.PlayerView uri={videoUri} />
         </ThemeProvider>

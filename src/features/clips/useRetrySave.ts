@@ -3,8 +3,9 @@ import type { Clip } from '@/domain/clips/clip'
 import { formatCount } from '@/domain/text'
 import { useOpenSettings } from '@/hooks/useOpenSettings'
 import { useServices } from '@/services/ServicesContext'
-import { saveClip, useClipSaveStore } from '@/store/state/clipSaveStore'
+import { useClipSaveStore } from '@/store/state/clipSaveStore'
 import { removeTake } from '@/store/use-cases/chooseTake'
+import { saveClip } from '@/store/use-cases/saveClip'
 
 interface RetrySave {
   isSaving: boolean

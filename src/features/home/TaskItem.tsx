@@ -6,7 +6,7 @@ import { Badge, Surface, Text, Touchable, type ButtonProps } from '@/components/
 import type { VideoCard } from '@/domain/cards/card'
 import { spacing, useIsLargeText } from '@/theme'
 
-/** The look of the first button of a `TaskItem`. */
+/** The style props of the first button of a `TaskItem`. */
 export const TASK_BUTTON_PROPS: Pick<ButtonProps, 'variant' | 'size' | 'style'> = {
   variant: 'secondary',
   size: 'small',

@@ -8,16 +8,16 @@ import { useBrands } from '@/hooks/useBrands'
 import { spacing } from '@/theme'
 
 import { PastedCardItem } from './PastedCardItem'
-import type { PreviewCard } from './usePastedText'
+import type { PastedCardPreview } from './usePastedText'
 
 interface PastePreviewProps {
-  cards: PreviewCard[]
+  cards: PastedCardPreview[]
   brandId: string
   /** Whether the first included card is merged into an existing card. */
   updatesCard: boolean
   onChangeBrand: (brandId: string) => void
   onEditText: () => void
-  onSave: (includedCards: PreviewCard[]) => void
+  onSave: (includedCards: PastedCardPreview[]) => void
 }
 
 export function PastePreview({

@@ -11,8 +11,8 @@ import { runUndoable } from '@/store/state/undoStore'
 
 import { PastePreview } from './PastePreview'
 import { PasteTextEditor } from './PasteTextEditor'
-import { addPreviewCards, findMergeExcess, mergeIntoCard } from './savePreviewCards'
-import { usePastedText, type PreviewCard } from './usePastedText'
+import { addPastedCards, findExceededLimitAfterMerge, mergeIntoCard } from './savePastedCards'
+import { usePastedText, type PastedCardPreview } from './usePastedText'
 
 export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): ReactElement {
   const { brandId: requestedBrandId, target } = route.params ?? {}
@@ -23,7 +23,7 @@ export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): Re
   const { isConfirming, confirmLeave, cancelLeave, goBackWithoutConfirmation } =
     useLeaveConfirmation(pastedText.isEdited)
 
-  function saveCards(firstCard: PreviewCard, otherCards: PreviewCard[]): void {
+  function saveCards(firstCard: PastedCardPreview, otherCards: PastedCardPreview[]): void {
     triggerHaptic('success')
     goBackWithoutConfirmation()
 
@@ -31,24 +31,24 @@ export function PasteScreen({ navigation, route }: RootScreenProps<'Paste'>): Re
       const addition = otherCards.length > 0 ? `, ${otherCards.length} added` : ''
       runUndoable(`Card updated${addition}`, () => {
         mergeIntoCard(target, firstCard)
-        addPreviewCards(otherCards, brandId)
+        addPastedCards(otherCards, brandId)
       })
     } else if (otherCards.length === 0) {
-      addPreviewCards([firstCard], brandId)
+      addPastedCards([firstCard], brandId)
       navigation.navigate('CardDetail', { cardId: firstCard.id })
     } else {
       const cards = [firstCard, ...otherCards]
       runUndoable(`${formatCount(cards.length, 'card')} added`, () =>
-        addPreviewCards(cards, brandId),
+        addPastedCards(cards, brandId),
       )
       const filters = { brandId: requestedBrandId ? brandId : null }
       navigation.navigate('Tabs', { screen: 'Library', params: { filters } }, { pop: true })
     }
   }
 
-  function handleSave([firstCard, ...otherCards]: PreviewCard[]): void {
+  function handleSave([firstCard, ...otherCards]: PastedCardPreview[]): void {
     if (firstCard === undefined) return
-    const excess = target ? findMergeExcess(target, firstCard) : null
+    const excess = target ? findExceededLimitAfterMerge(target, firstCard) : null
     if (excess === null) runOnce(() => saveCards(firstCard, otherCards))
     else showToast({ tone: 'danger', message: `Your card would have ${excess}.` })
   }

@@ -5,7 +5,7 @@ import { ScreenScrollView, StickyFooter } from '@/components/layout'
 import { Banner, BaseTextInput, Button, Surface, Text } from '@/components/ui'
 import { spacing } from '@/theme'
 
-/** The input scrolls inside this share of the window's height, which fits above the keyboard. */
+/** The input scrolls within this fraction of the window height, which fits above the keyboard. */
 const INPUT_HEIGHT_RATIO = 0.32
 
 const EXAMPLE_TEXT = `Hook: The first thing you say

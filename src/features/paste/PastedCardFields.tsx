@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { NumberedSteps, ScriptText } from '@/components/cards'
 import { Text } from '@/components/ui'
 import type { PastedCard } from '@/domain/import/entry'
-import { formatCount, truncateText } from '@/domain/text'
+import { formatCount, truncateWithEllipsis } from '@/domain/text'
 import { spacing } from '@/theme'
 
 /** iOS draws nothing for a very tall `Text`. */
-const MAX_EXCERPT_LENGTH = 2000
+const MAX_FIELD_LENGTH = 2000
 
 /** The fields below a preview's cover, without the empty ones. */
 export function PastedCardFields({ content }: { content: PastedCard }): ReactElement {
@@ -22,7 +22,7 @@ export function PastedCardFields({ content }: { content: PastedCard }): ReactEle
             No script yet
           </Text>
         ) : (
-          <ScriptText script={getExcerpt(script)} variant="subhead" />
+          <ScriptText script={truncateField(script)} variant="subhead" />
         )}
       </Field>
       {steps.length > 0 && (
@@ -32,7 +32,7 @@ export function PastedCardFields({ content }: { content: PastedCard }): ReactEle
       )}
       {(caption !== '' || hashtags.length > 0) && (
         <Field title="Caption">
-          {caption !== '' && <Text variant="subhead">{getExcerpt(caption)}</Text>}
+          {caption !== '' && <Text variant="subhead">{truncateField(caption)}</Text>}
           {hashtags.length > 0 && (
             <Text variant="footnoteStrong" color="accent">
               {hashtags.join(' ')}
@@ -43,7 +43,7 @@ export function PastedCardFields({ content }: { content: PastedCard }): ReactEle
       {notes !== '' && (
         <Field title="Notes">
           <Text variant="subhead" color="textSecondary">
-            {getExcerpt(notes)}
+            {truncateField(notes)}
           </Text>
         </Field>
       )}
@@ -62,9 +62,8 @@ function Field({ title, children }: { title: string; children: ReactNode }): Rea
   )
 }
 
-function getExcerpt(text: string): string {
-  const excerpt = truncateText(text, MAX_EXCERPT_LENGTH)
-  return excerpt === text ? text : `${excerpt}…`
+function truncateField(text: string): string {
+  return truncateWithEllipsis(text, MAX_FIELD_LENGTH)
 }
 
 const styles = StyleSheet.create({

@@ -7,12 +7,12 @@ import { getCardTitle } from '@/domain/cards/card'
 import { coverColors, radii, sizes, spacing } from '@/theme'
 
 import { PastedCardFields } from './PastedCardFields'
-import type { PreviewCard } from './usePastedText'
+import type { PastedCardPreview } from './usePastedText'
 
 const CHECKBOX_WIDTH = sizes.touchTarget + spacing.md
 
 interface PastedCardItemProps {
-  card: PreviewCard
+  card: PastedCardPreview
   isExpanded: boolean
   /** `undefined` hides the checkbox. */
   isIncluded: boolean | undefined

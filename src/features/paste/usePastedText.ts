@@ -7,7 +7,7 @@ import { cleanPastedText } from '@/domain/pastedText'
 import { useServices } from '@/services/ServicesContext'
 
 /** The card is added with this `id`, so its cover keeps the colour of the preview. */
-export interface PreviewCard {
+export interface PastedCardPreview {
   id: string
   content: PastedCard
 }
@@ -15,7 +15,7 @@ export interface PreviewCard {
 interface PasteState {
   text: string
   /** `null` while the text is being edited. */
-  cards: PreviewCard[] | null
+  cards: PastedCardPreview[] | null
   error?: string
 }
 

@@ -9,10 +9,10 @@ import { useBrandOptions } from '@/features/brands'
 import { useNow } from '@/hooks/useNow'
 import { spacing } from '@/theme'
 
-import { FilmSection } from './FilmSection'
+import { PlanFilmSection } from './PlanFilmSection'
 import { PlannedCardList } from './PlannedCardList'
-import { PostSection } from './PostSection'
-import { usePlans } from './usePlans'
+import { PlanPostSection } from './PlanPostSection'
+import { useBrandPlans } from './useBrandPlans'
 
 interface PlanSheetProps {
   /** Cards without a date are planned in this order. */
@@ -26,7 +26,7 @@ interface PlanSheetProps {
 export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactElement {
   const now = useNow()
   const brandOptions = useBrandOptions()
-  const { plans, changePlan, getPlannedCards, savePlans } = usePlans(cardIds, now)
+  const { plans, changePlan, getPlannedCards, savePlans } = useBrandPlans(cardIds, now)
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>()
   const [planIndex, setPlanIndex] = useState(0)
   const plan = plans[planIndex]
@@ -79,8 +79,8 @@ export function PlanSheet({ cardIds, onClose, onSaved }: PlanSheetProps): ReactE
         />
       )}
       <View style={styles.sections}>
-        <FilmSection {...sectionProps} />
-        <PostSection {...sectionProps} />
+        <PlanFilmSection {...sectionProps} />
+        <PlanPostSection {...sectionProps} />
       </View>
       <PlannedCardList key={plan.brandId} {...sectionProps} scrollViewRef={scrollViewRef} />
       {skippedCount > 0 && (

@@ -9,7 +9,7 @@ import { usePagination } from '@/hooks/usePagination'
 import { formatDay } from '@/services/locale'
 
 import { PlannedCardItem } from './PlannedCardItem'
-import type { PlanSectionProps } from './usePlans'
+import type { PlanSectionProps } from './useBrandPlans'
 
 const INITIAL_ROW_COUNT = 3
 

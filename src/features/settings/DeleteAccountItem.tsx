@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { Banner, ConfirmSheet, ListItem, showToast } from '@/components/ui'
 import { APP_STORE } from '@/features/paywall'
 import { hasUnknownOutcome } from '@/services/api/apiError'
-import { describeRequestError } from '@/services/api/errorMessages'
+import { formatRequestError } from '@/services/api/errorMessages'
 import { useServices } from '@/services/ServicesContext'
 import { useSessionStore } from '@/store/state/sessionStore'
 import { deleteAccount } from '@/store/use-cases/session'
@@ -61,5 +61,5 @@ function formatFailure(error: Error): string {
   const outcome = hasUnknownOutcome(error)
     ? 'We couldn’t confirm that your account was deleted.'
     : 'Your account wasn’t deleted.'
-  return `${outcome} ${describeRequestError(error, new Date())}`
+  return `${outcome} ${formatRequestError(error, new Date())}`
 }

@@ -9,7 +9,7 @@ import { useInterruption } from '@/features/shoot'
 import { spacing } from '@/theme'
 
 /** A taller input scrolls, so that its caret stays above the keyboard. */
-const MAX_INPUT_WINDOW_SHARE = 0.25
+const MAX_INPUT_HEIGHT_RATIO = 0.25
 const FIELD_LABELS = { hook: 'Hook', script: 'Script' } as const
 
 interface ScriptEditSheetProps {
@@ -93,7 +93,7 @@ function DraftField({ field, initialText, initialCaret, onChange }: DraftFieldPr
           value={text}
           autoFocus={hasCaret}
           selection={selection}
-          maxHeight={height * MAX_INPUT_WINDOW_SHARE}
+          maxHeight={height * MAX_INPUT_HEIGHT_RATIO}
           onChangeText={changeText}
           onSelectionChange={() => setSelection(undefined)}
           style={styles.input}

@@ -6,7 +6,7 @@ import { useServices } from '@/services/ServicesContext'
 export interface Rotation {
   canRotate: boolean
   toggleLandscape: () => void
-  /** Holds portrait while true, because a keyboard would cover most of a landscape screen. */
+  /** Locks portrait while true, because a keyboard would cover most of a landscape screen. */
   setIsTyping: (isTyping: boolean) => void
 }
 

@@ -18,13 +18,13 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
 }
 
 /** Returns the text that the user sees for a failed request. */
-export function describeRequestError(error: unknown, now: Date): string {
+export function formatRequestError(error: unknown, now: Date): string {
   if (!(error instanceof ApiError)) return DEFAULT_ERROR_MESSAGE
-  if (error.code === 'rate_limited') return describeRateLimit(error.retryAt, now)
+  if (error.code === 'rate_limited') return formatRateLimit(error.retryAt, now)
   return ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE
 }
 
-export function describeRateLimit(retryAt: Date | undefined, now: Date): string {
+export function formatRateLimit(retryAt: Date | undefined, now: Date): string {
   return `Too many requests. Try again ${formatRetryTime(retryAt, now)}.`
 }
 

@@ -2,10 +2,10 @@ import type { Clip } from '@/domain/clips/clip'
 import type { Services } from '@/services/services'
 import { combineUnsubscribes, type Unsubscribe } from '@/services/unsubscribe'
 import { useClipReviewStore } from '@/store/state/clipReviewStore'
-import { saveClip, type ClipSaveServices } from '@/store/state/clipSaveStore'
 import { useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
 import { keepClip } from '@/store/use-cases/chooseTake'
+import { saveClip, type ClipSaveServices } from '@/store/use-cases/saveClip'
 
 /**
  * Keeps each clip whose review the user cannot see, and saves each kept clip to the photo library.

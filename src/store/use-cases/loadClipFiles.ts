@@ -4,13 +4,13 @@ import type { ClipFile } from '@/services/clipFiles'
 import type { Services } from '@/services/services'
 import { getCards } from '@/store/state/cardStore'
 import { listUnusedCameraFiles, useClipFileStore } from '@/store/state/clipFileStore'
-import { markClipSaved } from '@/store/state/clipSaveStore'
 import { putClip, removeClip, updateClip, useClipStore } from '@/store/state/clipStore'
 import { listRecords } from '@/store/state/records'
 import { KEY_PREFIXES } from '@/store/storage/storageKeys'
 import { useStorageStatusStore } from '@/store/storage/storageStatusStore'
 
 import { recoverClip } from './recoverClip'
+import { markClipSaved } from './saveClip'
 
 /**
  * Matches the files on disk with the stored clips. No recording may be in progress. A video moves

@@ -23,14 +23,14 @@ import { getAccount } from '@/store/state/sessionStore'
 
 import { sendPrompt, type PromptServices } from './sendPrompt'
 
-export type StopReason = PromptBlocker | SendFailure['reason']
+export type SendStopReason = PromptBlocker | SendFailure['reason']
 
 export type SendResult =
   | { status: 'answered' }
   /** There was nothing to send, as after the first tap of a double tap. */
   | { status: 'skipped' }
   /** `resume` continues once `reason` is resolved, and runs every check again. */
-  | { status: 'stopped'; reason: StopReason; resume: () => Promise<SendResult> }
+  | { status: 'stopped'; reason: SendStopReason; resume: () => Promise<SendResult> }
 
 /** Sends a brand's draft. It stays in the input for as long as anything blocks it. */
 export async function sendDraft(services: PromptServices, brandId: string): Promise<SendResult> {

@@ -9,7 +9,7 @@ import {
 import { mayBeCharged, type ChatMessage, type Idea } from '@/domain/chat/message'
 import { getCards } from '@/store/state/cardStore'
 import { getDraft, updateDraft } from '@/store/state/draftStore'
-import { isBatchRunning, setBatchRunning } from '@/store/state/ideaBatchStore'
+import { isIdeaBatchRunning, setIdeaBatchRunning } from '@/store/state/ideaBatchStore'
 import { deleteMessage, readConversation } from '@/store/state/messageStore'
 import { getQuotaSummary } from '@/store/state/quotaStore'
 
@@ -17,24 +17,27 @@ import { getPromptBlocker, retryPrompt, sendAllowedPrompt, type SendResult } fro
 import type { PromptServices } from './sendPrompt'
 
 /** Writes a card for each of `ideas`, which replace the brand's previous batch. */
-export function startBatch(
+export function startIdeaBatch(
   services: PromptServices,
   brandId: string,
   ideas: Idea[],
 ): Promise<SendResult> {
   updateDraft(brandId, { batchIdeas: ideas })
-  return resumeBatch(services, brandId)
+  return resumeIdeaBatch(services, brandId)
 }
 
 /** Sends one request after another, until the batch is written, stopped, blocked or fails. */
-export async function resumeBatch(services: PromptServices, brandId: string): Promise<SendResult> {
-  if (isBatchRunning(brandId)) return { status: 'skipped' }
+export async function resumeIdeaBatch(
+  services: PromptServices,
+  brandId: string,
+): Promise<SendResult> {
+  if (isIdeaBatchRunning(brandId)) return { status: 'skipped' }
 
-  setBatchRunning(brandId, true)
+  setIdeaBatchRunning(brandId, true)
   try {
     return await sendBatchRequests(services, brandId)
   } finally {
-    setBatchRunning(brandId, false)
+    setIdeaBatchRunning(brandId, false)
   }
 }
 
@@ -44,14 +47,14 @@ export function retryPromptOrBatch(
   prompt: ChatMessage,
 ): Promise<SendResult> {
   const isInBatch = listFailedRequests(readUnwrittenIdeas(prompt.brandId), [prompt]).length > 0
-  return isInBatch ? resumeBatch(services, prompt.brandId) : retryPrompt(services, prompt.id)
+  return isInBatch ? resumeIdeaBatch(services, prompt.brandId) : retryPrompt(services, prompt.id)
 }
 
 async function sendBatchRequests(services: PromptServices, brandId: string): Promise<SendResult> {
-  const resume = (): Promise<SendResult> => resumeBatch(services, brandId)
+  const resume = (): Promise<SendResult> => resumeIdeaBatch(services, brandId)
   let ideas = readUnwrittenIdeas(brandId)
 
-  while (ideas.length > 0 && isBatchRunning(brandId)) {
+  while (ideas.length > 0 && isIdeaBatchRunning(brandId)) {
     // A request that may have been charged is repeated as it was, so no idea is charged twice.
     const failedRequests = listFailedRequests(ideas, readConversation(brandId))
     const prompt =
@@ -66,7 +69,7 @@ async function sendBatchRequests(services: PromptServices, brandId: string): Pro
     const result = await sendAllowedPrompt(services, prompt)
     if (result.status === 'stopped') return { ...result, resume }
 
-    // A reply without a card would otherwise be requested for ever.
+    // A reply without a card would otherwise cause an infinite loop.
     const remainingIdeas = readUnwrittenIdeas(brandId)
     if (remainingIdeas.length >= ideas.length) break
     ideas = remainingIdeas

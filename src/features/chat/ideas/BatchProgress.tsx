@@ -9,8 +9,8 @@ import { formatCount } from '@/domain/text'
 import { PlanSheet } from '@/features/plan'
 import { useCardStore } from '@/store/state/cardStore'
 import { updateDraft } from '@/store/state/draftStore'
-import { setBatchRunning, useIdeaBatchStore } from '@/store/state/ideaBatchStore'
-import { resumeBatch } from '@/store/use-cases/writeIdeas'
+import { setIdeaBatchRunning, useIdeaBatchStore } from '@/store/state/ideaBatchStore'
+import { resumeIdeaBatch } from '@/store/use-cases/writeIdeas'
 import { spacing } from '@/theme'
 
 import { ActionRow } from '../messages/ActionRow'
@@ -50,9 +50,9 @@ export function BatchProgress({
       : undefined
   const resumeAction = {
     label: 'Resume',
-    // After Stop, the request that is under way still delivers its cards.
+    // After Stop, the pending request still delivers its cards.
     loading: hasPendingPrompt(conversation),
-    onPress: () => runAction((services) => resumeBatch(services, brandId)),
+    onPress: () => runAction((services) => resumeIdeaBatch(services, brandId)),
   }
 
   return (
@@ -73,7 +73,7 @@ export function BatchProgress({
             label="Stop"
             variant="secondary"
             size="small"
-            onPress={() => setBatchRunning(brandId, false)}
+            onPress={() => setIdeaBatchRunning(brandId, false)}
           />
         ) : (
           <IconButton icon="x" label="Dismiss progress" variant="plain" onPress={dismissBatch} />

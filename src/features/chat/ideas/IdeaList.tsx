@@ -9,7 +9,7 @@ import { formatCount } from '@/domain/text'
 import { useCardStore } from '@/store/state/cardStore'
 import { runUndoable } from '@/store/state/undoStore'
 import { saveIdeas } from '@/store/use-cases/savePreviews'
-import { startBatch } from '@/store/use-cases/writeIdeas'
+import { startIdeaBatch } from '@/store/use-cases/writeIdeas'
 import { sizes, spacing } from '@/theme'
 
 import { ActionRow } from '../messages/ActionRow'
@@ -51,7 +51,7 @@ export function IdeaList({ brandId, ideas, conversation, runAction }: IdeaListPr
 
   function writeSelection(): void {
     setIsConfirming(false)
-    runAction((services) => startBatch(services, brandId, selectedIdeas))
+    runAction((services) => startIdeaBatch(services, brandId, selectedIdeas))
   }
 
   return (

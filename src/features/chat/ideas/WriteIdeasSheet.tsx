@@ -24,7 +24,7 @@ export function WriteIdeasSheet({
   return (
     <ConfirmSheet
       title={`Write ${formatCount(ideaCount, 'AI card')}?`}
-      message={describeCost(ideaCount, possiblyChargedCount, remainingCount)}
+      message={formatCost(ideaCount, possiblyChargedCount, remainingCount)}
       confirmLabel="Start writing"
       onConfirm={onConfirm}
       onClose={onClose}
@@ -32,7 +32,7 @@ export function WriteIdeasSheet({
   )
 }
 
-function describeCost(
+function formatCost(
   ideaCount: number,
   possiblyChargedCount: number,
   remainingCount: number,

@@ -10,7 +10,7 @@ import { runUndoable } from '@/store/state/undoStore'
 import { editPrompt } from '@/store/use-cases/sendFlow'
 import { spacing } from '@/theme'
 
-import { describeFailure } from './describeFailure'
+import { formatSendFailure } from './formatSendFailure'
 
 const LIMIT_REASONS: readonly SendFailure['reason'][] = [
   'quotaExhausted',
@@ -41,7 +41,7 @@ export function FailedPrompt({ prompt, onRetry }: FailedPromptProps): ReactEleme
     <View>
       <Banner
         tone={LIMIT_REASONS.includes(failure.reason) ? 'warning' : 'danger'}
-        message={describeFailure(failure, mayBeCharged(prompt), quota, now)}
+        message={formatSendFailure(failure, mayBeCharged(prompt), quota, now)}
         action={{
           label: failure.reason === 'requestIdConflict' ? 'Send as new request' : 'Retry',
           onPress: onRetry,

@@ -7,8 +7,8 @@ import type { CardPreview, ChatMessage } from '@/domain/chat/message'
 import {
   getFieldText,
   listChangedFields,
-  TEXT_FIELDS,
-  type TextField,
+  CONTENT_FIELD_NAMES,
+  type ContentFieldName,
 } from '@/domain/chat/revision'
 import { formatDuration } from '@/domain/dates'
 import { estimateCardDurationSec } from '@/domain/script/speechDuration'
@@ -29,7 +29,7 @@ interface RevisionCardProps {
 export function RevisionCard({ reply, original, revision }: RevisionCardProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const changedFields = listChangedFields(original, revision)
-  const unchangedFields = TEXT_FIELDS.filter(
+  const unchangedFields = CONTENT_FIELD_NAMES.filter(
     (field) => field !== 'title' && !changedFields.includes(field),
   )
   const title = getCardTitle(revision)
@@ -68,7 +68,7 @@ export function RevisionCard({ reply, original, revision }: RevisionCardProps): 
       ))}
       {unchangedFields.length > 0 && (
         <Text variant="footnote" color="textSecondary">
-          {describeUnchangedFields(unchangedFields)}
+          {formatUnchangedFields(unchangedFields)}
         </Text>
       )}
       <RevisionActions reply={reply} original={original} revision={revision} />
@@ -84,7 +84,7 @@ export function RevisionCard({ reply, original, revision }: RevisionCardProps): 
   )
 }
 
-function describeUnchangedFields(fields: readonly TextField[]): string {
+function formatUnchangedFields(fields: readonly ContentFieldName[]): string {
   const names = [fields.slice(0, -1).join(', '), fields.at(-1)].filter(Boolean).join(' or ')
   return `No change to the ${names}.`
 }

@@ -1,12 +1,12 @@
+import { deleteCards, getCards, useCardStore } from '@/store/state/cardStore'
+import { setClipFile } from '@/store/state/clipFileStore'
+import { putClip, updateClip, useClipStore } from '@/store/state/clipStore'
+import { putRecords } from '@/store/state/records'
 import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import { buildCard, buildClip } from '@test/factories'
 import { createFakeServices, type FakeServices } from '@test/fakes/services'
 
-import { deleteCards, getCards, useCardStore } from './cardStore'
-import { setClipFile } from './clipFileStore'
-import { saveClip } from './clipSaveStore'
-import { putClip, updateClip, useClipStore } from './clipStore'
-import { putRecords } from './records'
+import { saveClip } from './saveClip'
 
 const card = buildCard()
 const clip = buildClip(card.id, { state: 'kept' })

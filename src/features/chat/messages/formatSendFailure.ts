@@ -1,10 +1,10 @@
 import type { SendFailure } from '@/domain/chat/message'
 import type { QuotaSummary } from '@/domain/chat/quota'
-import { describeRateLimit, formatRetryTime } from '@/services/api/errorMessages'
+import { formatRateLimit, formatRetryTime } from '@/services/api/errorMessages'
 import { formatLongDate } from '@/services/locale'
 
 /** Returns the text that the user sees under a failed prompt. */
-export function describeFailure(
+export function formatSendFailure(
   failure: SendFailure,
   isChargePossible: boolean,
   quota: QuotaSummary,
@@ -23,9 +23,9 @@ export function describeFailure(
     case 'network':
       return `The reply didn’t get through. ${charge}`
     case 'quotaExhausted':
-      return describeExhaustedQuota(quota, now)
+      return formatExhaustedQuota(quota, now)
     case 'rateLimited':
-      return `${describeRateLimit(retryAt, now)} ${charge}`
+      return `${formatRateLimit(retryAt, now)} ${charge}`
     case 'replyLimit':
       return `You’ve reached the daily limit on ideas and questions. Try again ${formatRetryTime(retryAt, now)}.`
     case 'requestIdConflict':
@@ -41,7 +41,7 @@ export function describeFailure(
   }
 }
 
-function describeExhaustedQuota(
+function formatExhaustedQuota(
   { remainingCount, limit, renewsAt, proEndsAt }: QuotaSummary,
   now: Date,
 ): string {

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import type { VideoCard } from '@/domain/cards/card'
-import { applyPlan, createPlans, type BrandPlan } from '@/domain/planning/brandPlan'
+import { applyBrandPlan, createBrandPlans, type BrandPlan } from '@/domain/planning/brandPlan'
 import { formatCount } from '@/domain/text'
 import { useSaveDates } from '@/features/schedule'
 import { useBrands } from '@/hooks/useBrands'
@@ -19,7 +19,7 @@ export interface PlanSectionProps {
   onChange: (plan: BrandPlan) => void
 }
 
-interface Plans {
+interface BrandPlans {
   /** One for each brand. */
   plans: BrandPlan[]
   /** Replaces the plan that has the same `brandId`. */
@@ -29,21 +29,21 @@ interface Plans {
   savePlans: () => void
 }
 
-export function usePlans(cardIds: readonly string[], now: Date): Plans {
+export function useBrandPlans(cardIds: readonly string[], now: Date): BrandPlans {
   const allCards = useAllCards()
   const brands = useBrands()
   const clipCounts = useClipCounts()
   const defaultReminderOffsetMin = usePreferencesStore((state) => state.defaultReminderOffsetMin)
   const saveDates = useSaveDates()
   const source = { allCards, brands, clipCounts, defaultReminderOffsetMin }
-  const [plans, setPlans] = useState(() => createPlans(cardIds, source, now))
+  const [plans, setPlans] = useState(() => createBrandPlans(cardIds, source, now))
 
   function changePlan(changedPlan: BrandPlan): void {
     setPlans(plans.map((plan) => (plan.brandId === changedPlan.brandId ? changedPlan : plan)))
   }
 
   function getPlannedCards(plan: BrandPlan): VideoCard[] {
-    return applyPlan(plan, source, now)
+    return applyBrandPlan(plan, source, now)
   }
 
   function savePlans(): void {

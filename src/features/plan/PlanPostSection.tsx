@@ -10,10 +10,10 @@ import { spacing } from '@/theme'
 
 import { SkipButton } from './SkipButton'
 import { StartDaySheet } from './StartDaySheet'
-import type { PlanSectionProps } from './usePlans'
+import type { PlanSectionProps } from './useBrandPlans'
 import { WeekdayPicker } from './WeekdayPicker'
 
-export function PostSection({ plan, cards, now, onChange }: PlanSectionProps): ReactElement {
+export function PlanPostSection({ plan, cards, now, onChange }: PlanSectionProps): ReactElement {
   const weekSurfaceStyle = useWeekSurfaceStyle()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { weekdays, hours, minutes } = plan.postingSchedule

@@ -9,10 +9,15 @@ import { useClipCounts } from '@/hooks/useClipCounts'
 import { formatDateTime } from '@/services/locale'
 
 import { SkipButton } from './SkipButton'
-import type { PlanSectionProps } from './usePlans'
+import type { PlanSectionProps } from './useBrandPlans'
 
 /** The shoot and its reminder. It is absent when every card is filmed. */
-export function FilmSection({ plan, cards, now, onChange }: PlanSectionProps): ReactElement | null {
+export function PlanFilmSection({
+  plan,
+  cards,
+  now,
+  onChange,
+}: PlanSectionProps): ReactElement | null {
   const clipCounts = useClipCounts()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const { shootAt } = plan
