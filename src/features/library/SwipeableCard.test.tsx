@@ -4,7 +4,7 @@ import type { Clip } from '@/domain/clips/clip'
 import { buildCard, buildClip } from '@test/factories'
 import { advanceTime, openTab, pressButton, renderApp } from '@test/renderApp'
 
-const salonCard = buildCard({ title: 'Salon tour', status: 'shot' })
+const salonCard = buildCard({ title: 'Salon tour', status: 'shot', steps: [] })
 const balayageCard = buildCard({ title: 'Balayage' })
 
 async function renderRows(clips: Clip[] = []) {
