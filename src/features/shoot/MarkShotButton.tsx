@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 
-import { Button, showToast, triggerHaptic } from '@/components/ui'
+import { Button, triggerHaptic } from '@/components/ui'
 import { markShot } from '@/domain/cards/status'
 import { updateCard } from '@/store/state/cardStore'
+import { runUndoable } from '@/store/state/undoStore'
 
 interface MarkShotButtonProps {
   cardId: string
@@ -13,9 +14,8 @@ interface MarkShotButtonProps {
 
 export function MarkShotButton({ cardId, onMarked, style }: MarkShotButtonProps): ReactElement {
   function markCardShot(): void {
-    updateCard(cardId, markShot)
+    runUndoable('Marked as shot', () => updateCard(cardId, markShot))
     triggerHaptic('success')
-    showToast({ tone: 'success', message: 'Marked as shot' })
     onMarked?.()
   }
 

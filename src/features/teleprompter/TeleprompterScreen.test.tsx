@@ -46,6 +46,17 @@ describe('acceptance check 8: teleprompter checklist', () => {
 
     expect(getCards().get(card.id)?.status).toBe(expectedStatus)
   })
+
+  it('offers Undo after Mark as shot', async () => {
+    await renderTeleprompter()
+    await pressButton('Steps, 0 of 3 done')
+    await tickSteps(3)
+    await pressButton('Mark as shot')
+
+    await pressButton('Undo')
+
+    expect(getCards().get(card.id)?.status).toBe('scripted')
+  })
 })
 
 describe('acceptance check 10: offline teleprompter', () => {

@@ -1,10 +1,14 @@
-import * as IntentLauncher from 'expo-intent-launcher'
+import { startActivityAsync } from 'expo-intent-launcher'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 import { createDeviceNotificationService, requestNotificationPermission } from './notifications'
 
 jest.mock('expo-application', () => ({ applicationId: 'app.hookline' }))
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}))
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
   ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
@@ -159,12 +163,13 @@ describe('on Android', () => {
   })
 
   it('opens the exact alarm setting of this app, not the list of all apps', async () => {
-    const startActivity = jest.spyOn(IntentLauncher, 'startActivityAsync').mockImplementation()
-
     await createDeviceNotificationService().openExactAlarmSetting()
 
-    expect(startActivity).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
-      data: 'package:app.hookline',
-    })
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      {
+        data: 'package:app.hookline',
+      },
+    )
   })
 })
