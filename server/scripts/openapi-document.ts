@@ -159,7 +159,7 @@ const paths: ZodOpenApiPathsObject = {
 
 export const openApiDocument = createDocument({
   openapi: '3.1.0',
-  info: { title: 'Hookline API', version: '1.0.0' },
+  info: { title: 'Hookline API', version: '1.1.0' },
   security: [{ sessionToken: [] }],
   paths,
   components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },

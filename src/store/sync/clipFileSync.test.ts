@@ -35,7 +35,7 @@ function listDirectories() {
     .sort()
 }
 
-function waitForTimeout(delayMs: number) {
+function waitForDelay(delayMs: number) {
   return new Promise((resolve) => setTimeout(resolve, delayMs))
 }
 
@@ -61,9 +61,9 @@ describe('startClipFileSync', () => {
   it('creates the thumbnail of a video that moved during the first attempt', async () => {
     const { createThumbnail } = services.clipFiles
     const { saveVideo } = services.mediaLibrary
-    services.mediaLibrary.saveVideo = (uri) => waitForTimeout(10).then(() => saveVideo(uri))
+    services.mediaLibrary.saveVideo = (uri) => waitForDelay(10).then(() => saveVideo(uri))
     services.clipFiles.createThumbnail = (uri, name) =>
-      waitForTimeout(20).then(() => createThumbnail(uri, name))
+      waitForDelay(20).then(() => createThumbnail(uri, name))
 
     await startSync([keptClip])
     await jest.advanceTimersByTimeAsync(2 * SYNC_DELAY_MS)
