@@ -62,6 +62,18 @@ describe('createBrandPlans', () => {
     ])
   })
 
+  it('keeps the date of a shoot that started minutes ago', () => {
+    const cards = [buildScheduledCard('2027-01-09T09:45')]
+
+    expect(getPlans(cards)).toMatchObject([{ shootAt: new Date('2027-01-09T09:45') }])
+  })
+
+  it('does not add other cards to a shoot that has started', () => {
+    const cards = [buildCard(), buildScheduledCard('2027-01-09T09:45')]
+
+    expect(getPlans(cards)).toMatchObject([{ shootAt: new Date('2027-01-10T10:00') }])
+  })
+
   it('does not merge several upcoming shoots', () => {
     const cards = [buildScheduledCard('2027-01-12T15:00'), buildScheduledCard('2027-01-20T15:00')]
 

@@ -20,7 +20,7 @@ import {
   type PostingSchedule,
 } from './postingDates'
 import { getCommonOffset, type ReminderOffset } from './reminders'
-import { groupShoots, needsFilming, scheduleShoot } from './shoots'
+import { groupShoots, needsFilming, scheduleShoot, type Shoot } from './shoots'
 import { getDefaultShootTime } from './shootTime'
 
 /** Monday, Wednesday and Friday. */
@@ -62,9 +62,7 @@ export function createBrandPlans(
   return selectedBrands.map((brand, index) => {
     const cards = selectedCards.filter((card) => card.brandId === brand.id)
     const cardsToFilm = cards.filter((card) => needsFilming(card, clipCounts))
-    const [shoot, ...laterShoots] = groupShoots(cardsToFilm).filter(
-      ({ scheduledAt }) => new Date(scheduledAt) > getOverdueCutoff(now),
-    )
+    const [shoot, ...laterShoots] = getUpcomingShoots(cardsToFilm, now)
     // Each brand's default shoot is on its own day.
     const shootAt = shoot?.scheduledAt ?? getDefaultShootTime(addDays(now, index + 1), now)
 
@@ -91,6 +89,14 @@ export function moveCardId(cardIds: string[], cardId: string, toIndex: number): 
   if (toIndex < 0 || toIndex >= cardIds.length) return cardIds
   const otherIds = cardIds.filter((id) => id !== cardId)
   return [...otherIds.slice(0, toIndex), cardId, ...otherIds.slice(toIndex)]
+}
+
+/** A shoot that has just started counts only when it has all the cards, so none gets a past date. */
+function getUpcomingShoots(cards: VideoCard[], now: Date): Shoot[] {
+  return groupShoots(cards).filter((shoot) => {
+    const cutoff = shoot.cards.length === cards.length ? getOverdueCutoff(now) : now
+    return new Date(shoot.scheduledAt) > cutoff
+  })
 }
 
 /** Orders by posting date, then by shoot. Cards without a date follow in their input order. */
