@@ -2,17 +2,21 @@ import type { Locator } from '@playwright/test'
 
 const MOVE_COUNT = 12
 
-/** Drags a finger from the centre of `target` by `offset`, and returns a function that lifts it. */
+/**
+ * Drags a finger from the centre of `target` by `offset`, with one move per frame, and returns a
+ * function that lifts it.
+ */
 export async function startTouchDrag(
   target: Locator,
   offset: { x: number; y: number },
+  moveCount = MOVE_COUNT,
 ): Promise<() => Promise<void>> {
   const centre = await findCentre(target)
   const session = await target.page().context().newCDPSession(target.page())
 
-  for (let index = 0; index <= MOVE_COUNT; index += 1) {
-    const x = centre.x + (offset.x * index) / MOVE_COUNT
-    const y = centre.y + (offset.y * index) / MOVE_COUNT
+  for (let index = 0; index <= moveCount; index += 1) {
+    const x = centre.x + (offset.x * index) / moveCount
+    const y = centre.y + (offset.y * index) / moveCount
     const type = index === 0 ? 'touchStart' : 'touchMove'
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] })
     await target.page().evaluate(() => new Promise(requestAnimationFrame))
