@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { CoverFan } from '@/components/cards'
 import { ScreenScrollView } from '@/components/layout'
 import { EmptyState } from '@/components/ui'
+import { useIsNarrowWindow } from '@/theme'
 
 interface EmptyLibraryProps {
   onCreateCard: () => void
@@ -12,6 +13,8 @@ interface EmptyLibraryProps {
 
 export function EmptyLibrary({ onCreateCard, onPasteScript }: EmptyLibraryProps): ReactElement {
   const navigation = useNavigation()
+  // On a small phone, the illustration would push the last action behind the tab bar.
+  const isNarrowWindow = useIsNarrowWindow()
 
   function openChat(): void {
     navigation.navigate('Tabs', { screen: 'Chat', params: { shouldFocusInput: true } })
@@ -20,7 +23,8 @@ export function EmptyLibrary({ onCreateCard, onPasteScript }: EmptyLibraryProps)
   return (
     <ScreenScrollView bottomInset="floatingBar">
       <EmptyState
-        illustration={<CoverFan />}
+        illustration={!isNarrowWindow && <CoverFan />}
+        icon={isNarrowWindow ? 'layers' : undefined}
         title="No cards yet — ask the chat for ideas"
         primaryAction={{ label: 'Write with AI', icon: 'zap', onPress: openChat }}
         secondaryAction={{ label: 'Write one myself', onPress: onCreateCard }}
