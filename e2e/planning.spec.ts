@@ -28,10 +28,8 @@ test('dragging a card to the edge of the Plan sheet scrolls its list', async ({ 
   await openAppAtFixedTime(page, { cards: createBacklog(12), clips: [] })
   await openPlanSheet(page)
   await pressButton(page, /^9 more/)
-  const handle = page.getByLabel('Reorder Why your colour fades')
 
-  // A drag activates two frames after the touch, and Chromium scrolls instead if it has moved 15 pt.
-  await startTouchDrag(handle, { x: 0, y: 240 }, 80)
+  await startTouchDrag(page.getByLabel('Reorder Why your colour fades'), { x: 0, y: 240 })
 
   await expect(page.getByText('Post Fri 5 Feb')).toBeInViewport()
 })

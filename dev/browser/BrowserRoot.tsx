@@ -16,6 +16,7 @@ import { VoiceControls } from '@dev/menu/VoiceControls'
 
 import { createBrowserServices } from './createBrowserServices'
 import { pinDocumentTitle } from './pinDocumentTitle'
+import { preventHandleScrolling } from './preventHandleScrolling'
 import './preview.css'
 
 const PHONE_SIZE = { width: 390, height: 844 }
@@ -25,6 +26,7 @@ const IS_DESKTOP = !matchMedia('(pointer: coarse)').matches
 
 const servicesPromise = createBrowserServices()
 pinDocumentTitle()
+preventHandleScrolling()
 
 /**
  * The app, with the developer menu beside it or behind a bar above it. It has the width of a phone

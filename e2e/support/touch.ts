@@ -9,14 +9,13 @@ const MOVE_COUNT = 12
 export async function startTouchDrag(
   target: Locator,
   offset: { x: number; y: number },
-  moveCount = MOVE_COUNT,
 ): Promise<() => Promise<void>> {
   const centre = await findCentre(target)
   const session = await target.page().context().newCDPSession(target.page())
 
-  for (let index = 0; index <= moveCount; index += 1) {
-    const x = centre.x + (offset.x * index) / moveCount
-    const y = centre.y + (offset.y * index) / moveCount
+  for (let index = 0; index <= MOVE_COUNT; index += 1) {
+    const x = centre.x + (offset.x * index) / MOVE_COUNT
+    const y = centre.y + (offset.y * index) / MOVE_COUNT
     const type = index === 0 ? 'touchStart' : 'touchMove'
     await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] })
     await target.page().evaluate(() => new Promise(requestAnimationFrame))
@@ -63,8 +62,10 @@ export async function doubleTap(target: Locator): Promise<void> {
 }
 
 async function findCentre(target: Locator): Promise<{ x: number; y: number }> {
-  // A trial action waits until the target is visible and has stopped moving.
-  await target.tap({ trial: true })
+  await target.scrollIntoViewIfNeeded()
+  // A trial action waits until `target` has stopped moving. By default, each of its retries scrolls
+  // `target` to another alignment, which would make the position depend on the retry count.
+  await target.tap({ trial: true, scroll: 'none' })
   const box = await target.boundingBox()
   if (box === null) throw new Error('target has no bounding box')
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 }
