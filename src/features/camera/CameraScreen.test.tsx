@@ -208,12 +208,12 @@ describe('during a recording', () => {
     expect(screen.getByText(/Take 1$/)).toBeOnTheScreen()
   })
 
-  it('leaves only Stop and the script’s Rewind', async () => {
+  it('shows no button but Stop', async () => {
     await renderCamera(services)
 
     await startRecording()
 
-    expect(screen.getAllByRole('button')).toHaveLength(2)
+    expect(screen.getByRole('button')).toHaveAccessibleName('Stop recording')
   })
 
   it('warns ten seconds before the time limit', async () => {

@@ -36,7 +36,7 @@ interface CaptureControlsProps {
   onOpenTeleprompter: () => void
 }
 
-/** Everything beneath the script. Once a take starts, only Rewind, Stop and the footer remain. */
+/** Everything beneath the script. Once a take starts, only Stop and the footer remain. */
 export function CaptureControls({
   dispatch,
   sequence,
@@ -75,23 +75,23 @@ export function CaptureControls({
   return (
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
-        <View style={styles.header}>
-          {isIdle(state) && (
+        {isIdle(state) && (
+          <View style={styles.header}>
             <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
-          )}
-          <View style={styles.scriptButtons}>
-            {isIdle(state) && isNarrow && (
-              <OverlayButton
-                icon={isToolbarOpen ? 'check' : 'sliders'}
-                label={isToolbarOpen ? 'Close script settings' : 'Script settings'}
-                onPress={() => setIsToolbarOpen(!isToolbarOpen)}
-              />
-            )}
-            {timing.durationSec > 0 && (
-              <OverlayButton icon="rotate-ccw" label="Rewind script" onPress={onRewind} />
-            )}
+            <View style={styles.scriptButtons}>
+              {isNarrow && (
+                <OverlayButton
+                  icon={isToolbarOpen ? 'check' : 'sliders'}
+                  label={isToolbarOpen ? 'Close script settings' : 'Script settings'}
+                  onPress={() => setIsToolbarOpen(!isToolbarOpen)}
+                />
+              )}
+              {timing.durationSec > 0 && (
+                <OverlayButton icon="rotate-ccw" label="Rewind script" onPress={onRewind} />
+              )}
+            </View>
           </View>
-        </View>
+        )}
         <View style={styles.center}>
           {isIdle(state) && (isToolbarOpen || !isNarrow) && (
             <View>
