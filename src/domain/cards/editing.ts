@@ -12,6 +12,7 @@ export const EDITOR_LIMITS = {
   stepLength: 2000,
   stepCount: 50,
   hashtagLength: 100,
+  spareHookCount: 10,
 } as const
 
 /** A restored backup may hold text past `maxLength`, so an edit that shortens it is accepted. */

@@ -13,6 +13,7 @@ export function buildPlainText(cardDocument: CardDocument): string {
   const blocks = [
     [getCardTitle(card), `Brand: ${brandName}`, ...details].join('\n'),
     formatSection('HOOK', card.hook),
+    formatSection('OTHER HOOKS', card.spareHooks.map((hook) => `• ${hook.trim()}`).join('\n')),
     formatSection('STEPS', formatSteps(card.steps)),
     formatSection('STARRED TAKES', formatStarredTakes(cardDocument)),
     formatSection('SCRIPT', card.script),

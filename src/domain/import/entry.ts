@@ -1,8 +1,12 @@
-import type { CardContent, VideoCard } from '@/domain/cards/card'
+import type { CardContent } from '@/domain/cards/card'
 
 import type { LabelRole } from './labels'
 
-export type PastedCard = CardContent & Pick<VideoCard, 'notes'>
+export interface PastedCard extends CardContent {
+  notes: string
+  /** Only Hookline's own text export has them. */
+  spareHooks?: string[]
+}
 
 /** `text` has no known label, and `rule` is a horizontal line. */
 export type EntryRole = LabelRole | 'text' | 'heading' | 'rule'

@@ -8,6 +8,10 @@ function buildScripts(count: number) {
   return repeatNumbered(count, (number) => `Script ${number}: Tip\nHook: Stop.`)
 }
 
+function buildExport(spareHookLines: string) {
+  return `Tip\nBrand: Luna\nSpeaking time: 0:01\n\nHOOK\nStop.\n\nOTHER HOOKS\n${spareHookLines}`
+}
+
 it.each(
   [
     [' \n', 'Paste or type a script first.'],
@@ -29,6 +33,11 @@ it.each(
     [
       `Hook: Stop.\n#${'a'.repeat(100)}`,
       'This video has 101 characters in one hashtag. The limit is 100.',
+    ],
+    [buildExport('• Wait.\n'.repeat(11)), 'This video has 11 other hooks. The limit is 10.'],
+    [
+      buildExport(`• ${'a'.repeat(20_001)}`),
+      'This video has 20,001 characters in one of its other hooks. The limit is 20,000.',
     ],
   ].map(([text = '', error]) => ({ text, error })),
 )('returns the error "$error"', ({ text, error }) => {

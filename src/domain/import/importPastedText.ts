@@ -40,11 +40,14 @@ export function importPastedText(text: string): PasteResult {
 
 /** Returns "51 steps. The limit is 50" for the first editor limit that `card` exceeds, or null. */
 export function findExceededEditorLimit(card: PastedCard): string | null {
-  const { fieldLength, stepCount, stepLength, hashtagLength } = EDITOR_LIMITS
+  const { fieldLength, stepCount, stepLength, hashtagLength, spareHookCount } = EDITOR_LIMITS
+  const { spareHooks = [] } = card
   const usages = [
     { count: card.steps.length, unit: 'steps', limit: stepCount },
     { count: card.hashtags.length, unit: 'hashtags', limit: CARD_LIMITS.hashtagCount },
+    { count: spareHooks.length, unit: 'other hooks', limit: spareHookCount },
     ...TEXT_FIELDS.map((field) => measureText(card[field], `its ${field}`, fieldLength)),
+    ...spareHooks.map((hook) => measureText(hook, 'one of its other hooks', fieldLength)),
     ...card.steps.map((step) => measureText(step, 'one step', stepLength)),
     ...card.hashtags.map((hashtag) => measureText(hashtag, 'one hashtag', hashtagLength)),
   ]

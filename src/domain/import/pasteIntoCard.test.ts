@@ -53,6 +53,15 @@ describe('mergePastedCard', () => {
     })
   })
 
+  it('adds the spare hooks that the card does not have', () => {
+    const card = buildCard({ script: PASTED_TEXT, spareHooks: ['Wait.', 'Look.'] })
+    const pastedCard = { ...content, spareHooks: ['Look.', 'Why?'] }
+
+    const { spareHooks } = mergePastedCard(card, PASTED_TEXT, pastedCard, randomUUID)
+
+    expect(spareHooks).toEqual(['Wait.', 'Look.', 'Why?'])
+  })
+
   it('adds to the fields that have text', () => {
     const card = buildCard({
       title: 'Box dye',

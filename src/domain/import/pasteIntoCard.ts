@@ -47,6 +47,7 @@ export function mergePastedCard(
     ...setScript(card, card.script.replace(pastedText, () => speech).trim()),
     title,
     hook,
+    spareHooks: [...new Set([...card.spareHooks, ...(content.spareHooks ?? [])])],
     steps: [...card.steps, ...newSteps],
     caption: joinParagraphs(card.caption, content.caption),
     hashtags: removeDuplicateHashtags([...card.hashtags, ...content.hashtags]),

@@ -33,6 +33,14 @@ it.each(Object.entries(CARDS))('reads back the export of a card with %s', (_name
   expect(parsePastedText(buildPlainText(buildDocument(card)))).toEqual([getContent(card)])
 })
 
+it('reads back the spare hooks', () => {
+  const spareHooks = ['Why does it fade?', '1. Stop.\nNow.']
+
+  const [card] = parsePastedText(buildPlainText(buildDocument(buildCard({ spareHooks }))))
+
+  expect(card?.spareHooks).toEqual(spareHooks)
+})
+
 it('reads back an export that was saved with CRLF', () => {
   const card = buildCard()
   const text = `${buildPlainText(buildDocument(card))}\n`.replaceAll('\n', '\r\n')

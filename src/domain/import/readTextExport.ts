@@ -5,6 +5,7 @@ import type { PastedCard } from './entry'
 
 const SECTION_HEADINGS = [
   'HOOK',
+  'OTHER HOOKS',
   'STEPS',
   'STARRED TAKES',
   'SCRIPT',
@@ -20,6 +21,7 @@ const CARD_PATTERN = new RegExp(`^(.+)\\n(Brand: )?.+((?:${DETAIL})*)${SECTIONS}
 const CARD_SEPARATOR_PATTERN = new RegExp(`\\n\\n---\\n\\n(?=.+\\n.+(?:${DETAIL})*(?:\\n\\n|$))`)
 const CONTENT_PLAN_PATTERN = /^CONTENT PLAN(?:\n\d+\. .+)+$/
 const STEP_START_PATTERN = /^[☐☑] /m
+const SPARE_HOOK_START_PATTERN = /^• /m
 
 /**
  * Reads the output of `buildPlainText` or `buildContentPlanText`, whose fields are taken verbatim.
@@ -37,7 +39,16 @@ function readCard(text: string, isInContentPlan: boolean): PastedCard | null {
   if (match === null) return null
 
   const [, title = '', brandLabel, details, ...sections] = match
-  const [hook = '', steps = '', , script = '', caption = '', hashtags = '', notes = ''] = sections
+  const [
+    hook = '',
+    spareHooks,
+    steps = '',
+    ,
+    script = '',
+    caption = '',
+    hashtags = '',
+    notes = '',
+  ] = sections
   // Other documents have the same headings, and their second line is not a brand.
   const isCardWithoutSpeech = brandLabel !== undefined && hook === '' && script === ''
   const isExport =
@@ -48,13 +59,18 @@ function readCard(text: string, isInContentPlan: boolean): PastedCard | null {
     // A card without a title is exported under its hook or its first sentence.
     title: title === getCardTitle({ title: '', hook, script }) ? '' : title,
     hook,
-    steps: steps
-      .split(STEP_START_PATTERN)
-      .map((step) => step.trim())
-      .filter((step) => step !== ''),
+    ...(spareHooks && { spareHooks: splitItems(spareHooks, SPARE_HOOK_START_PATTERN) }),
+    steps: splitItems(steps, STEP_START_PATTERN),
     script,
     caption,
     hashtags: parseHashtags(hashtags),
     notes,
   }
+}
+
+function splitItems(text: string, itemStartPattern: RegExp): string[] {
+  return text
+    .split(itemStartPattern)
+    .map((item) => item.trim())
+    .filter((item) => item !== '')
 }

@@ -92,6 +92,12 @@ describe('the Paste a script screen', () => {
     expect(screen.getByText('Cut it dry.')).toBeOnTheScreen()
   })
 
+  it('shows the spare hooks of an exported card', async () => {
+    await pasteText('Tip\nBrand: Luna\nSpeaking time: 0:01\n\nHOOK\nStop.\n\nOTHER HOOKS\n• Why?')
+
+    expect(screen.getByRole('heading', { name: '1 other hook' })).toBeOnTheScreen()
+  })
+
   it('adds the text as edited', async () => {
     await pasteText(ONE_SCRIPT)
     await pressButton('Edit text')

@@ -12,10 +12,19 @@ const MAX_FIELD_LENGTH = 2000
 
 /** The fields below a preview's cover, without the empty ones. */
 export function PastedCardFields({ content }: { content: PastedCard }): ReactElement {
-  const { script, steps, caption, hashtags, notes } = content
+  const { spareHooks = [], script, steps, caption, hashtags, notes } = content
 
   return (
     <View style={styles.fields}>
+      {spareHooks.length > 0 && (
+        <Field title={formatCount(spareHooks.length, 'other hook')}>
+          {spareHooks.map((hook, index) => (
+            <Text key={index} variant="subhead">
+              {truncateField(hook)}
+            </Text>
+          ))}
+        </Field>
+      )}
       <Field title="Script">
         {script === '' ? (
           <Text variant="subhead" color="textSecondary">
