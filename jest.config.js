@@ -56,6 +56,7 @@ const domainProject = {
 
 module.exports = {
   projects: [domainProject, createPlatformProject('ios'), createPlatformProject('android')],
+  maxWorkers: '100%',
   // The first test of a file also transforms the modules that it loads lazily.
   testTimeout: 120_000,
   // A worker's heap grows with each rendered-app file, which slows its tests and its exit.

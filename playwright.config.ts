@@ -28,6 +28,7 @@ function createScreenshotProject(
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
