@@ -26,6 +26,7 @@ interface CaptureControlsProps {
   sequence: StepSequence
   timing: ScriptTiming
   isMuted: boolean
+  isScriptScrolling: boolean
   /** The height of the preview beneath the script. The buttons stay within it. */
   previewHeight: number
   isLengthNoticeDismissed: boolean
@@ -36,10 +37,11 @@ interface CaptureControlsProps {
   onOpenTeleprompter: () => void
 }
 
-/** Everything beneath the script. Once a take starts, only Stop and the footer remain. */
+/** Everything beneath the script. While the script scrolls, only Stop and the footer remain. */
 export function CaptureControls({
   dispatch,
   sequence,
+  isScriptScrolling,
   previewHeight,
   onRewind,
   onStop,
@@ -75,23 +77,23 @@ export function CaptureControls({
   return (
     <>
       <View style={[styles.overlay, { height: previewHeight }]}>
-        {isIdle(state) && (
-          <View style={styles.header}>
+        <View style={styles.header}>
+          {isIdle(state) && (
             <OverlayButton icon="x" label="Close" onPress={() => navigation.goBack()} />
-            <View style={styles.scriptButtons}>
-              {isNarrow && (
-                <OverlayButton
-                  icon={isToolbarOpen ? 'check' : 'sliders'}
-                  label={isToolbarOpen ? 'Close script settings' : 'Script settings'}
-                  onPress={() => setIsToolbarOpen(!isToolbarOpen)}
-                />
-              )}
-              {timing.durationSec > 0 && (
-                <OverlayButton icon="rotate-ccw" label="Rewind script" onPress={onRewind} />
-              )}
-            </View>
+          )}
+          <View style={styles.scriptButtons}>
+            {isIdle(state) && isNarrow && (
+              <OverlayButton
+                icon={isToolbarOpen ? 'check' : 'sliders'}
+                label={isToolbarOpen ? 'Close script settings' : 'Script settings'}
+                onPress={() => setIsToolbarOpen(!isToolbarOpen)}
+              />
+            )}
+            {timing.durationSec > 0 && !isScriptScrolling && (
+              <OverlayButton icon="rotate-ccw" label="Rewind script" onPress={onRewind} />
+            )}
           </View>
-        )}
+        </View>
         <View style={styles.center}>
           {isIdle(state) && (isToolbarOpen || !isNarrow) && (
             <View>

@@ -40,13 +40,14 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
   const isRecording = state.status === 'recording'
   const [isScriptPaused, setIsScriptPaused] = useState(false)
   if (isScriptPaused && !isRecording) setIsScriptPaused(false)
+  const isScriptScrolling = isRecording && !isScriptPaused
 
   const spokenText = getSpokenText(card)
   const timing = useScriptTiming(card)
   const scroll = useScriptScroll({
     spokenText,
     durationSec: timing.durationSec,
-    isPlaying: isRecording && !isScriptPaused,
+    isPlaying: isScriptScrolling,
   })
   const sequence = useStepSequence(card, scroll)
   const handleRef = useRef<RecorderHandle>(null)
@@ -119,6 +120,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
             dispatch={dispatch}
             sequence={sequence}
             timing={timing}
+            isScriptScrolling={isScriptScrolling}
             previewHeight={frameHeight - panelHeight}
             isLengthNoticeDismissed={isLengthNoticeDismissed}
             onDismissLengthNotice={() => setIsLengthNoticeDismissed(true)}

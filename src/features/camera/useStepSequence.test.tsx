@@ -11,6 +11,7 @@ import {
 import { buildClip, buildScript, buildSteps } from '@test/factories'
 import type { FakeServices } from '@test/fakes/services'
 import { advanceTime, pressButton } from '@test/renderApp'
+import { runScriptAction } from '@test/teleprompterActions'
 
 const STEP_TEXTS = ['Wide', 'Hands', 'Logo']
 
@@ -73,6 +74,17 @@ describe('the script', () => {
     await pressButton('Keep, next step')
 
     await pressButton('Rewind script')
+
+    expect(await getNextStartIndex()).toBe(0)
+  })
+
+  it('returns to the hook on Rewind while it is paused during a take', async () => {
+    await startRecording(9000)
+    await runScriptAction('activate')
+
+    await pressButton('Rewind script')
+    await pressButton('Stop recording')
+    await pressButton('Keep, next step')
 
     expect(await getNextStartIndex()).toBe(0)
   })
