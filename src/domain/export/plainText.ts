@@ -13,7 +13,7 @@ export function buildPlainText(cardDocument: CardDocument): string {
   const blocks = [
     [getCardTitle(card), `Brand: ${brandName}`, ...details].join('\n'),
     formatSection('HOOK', card.hook),
-    formatSection('OTHER HOOKS', card.spareHooks.map((hook) => `• ${hook.trim()}`).join('\n')),
+    formatSection('OTHER HOOKS', formatBulletList(card.spareHooks)),
     formatSection('STEPS', formatSteps(card.steps)),
     formatSection('STARRED TAKES', formatStarredTakes(cardDocument)),
     formatSection('SCRIPT', card.script),
@@ -35,6 +35,11 @@ export function buildContentPlanText(plan: ContentPlan): string {
 
 function formatSection(heading: string, text: string): string {
   return text.trim() === '' ? '' : `${heading}\n${text.trim()}`
+}
+
+/** An item's further lines are indented, so that none of them reads as another item. */
+function formatBulletList(items: readonly string[]): string {
+  return items.map((item) => `• ${item.trim().replaceAll('\n', '\n  ')}`).join('\n')
 }
 
 function formatSteps(steps: readonly Step[]): string {

@@ -34,7 +34,10 @@ it.each(
       `Hook: Stop.\n#${'a'.repeat(100)}`,
       'This video has 101 characters in one hashtag. The limit is 100.',
     ],
-    [buildExport('• Wait.\n'.repeat(11)), 'This video has 11 other hooks. The limit is 10.'],
+    [
+      buildExport(repeatNumbered(11, (number) => `• Hook ${number}`)),
+      'This video has 11 other hooks. The limit is 10.',
+    ],
     [
       buildExport(`• ${'a'.repeat(20_001)}`),
       'This video has 20,001 characters in one of its other hooks. The limit is 20,000.',

@@ -62,6 +62,15 @@ describe('mergePastedCard', () => {
     expect(spareHooks).toEqual(['Wait.', 'Look.', 'Why?'])
   })
 
+  it('does not add the card’s hook as a spare hook', () => {
+    const card = buildCard({ script: PASTED_TEXT, hook: 'Look.' })
+    const pastedCard = { ...content, spareHooks: ['Look.', 'Why?'] }
+
+    const { spareHooks } = mergePastedCard(card, PASTED_TEXT, pastedCard, randomUUID)
+
+    expect(spareHooks).toEqual(['Why?'])
+  })
+
   it('adds to the fields that have text', () => {
     const card = buildCard({
       title: 'Box dye',

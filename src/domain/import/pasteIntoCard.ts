@@ -35,6 +35,7 @@ export function mergePastedCard(
 ): VideoCard {
   const title = card.title.trim() === '' ? content.title : card.title
   const hook = card.hook.trim() === '' ? content.hook : card.hook
+  const spareHooks = new Set([...card.spareHooks, ...(content.spareHooks ?? [])])
   const speech = joinParagraphs(hook === content.hook ? '' : content.hook, content.script)
   const newSteps = content.steps.map((text, index) => ({
     id: createId(),
@@ -47,7 +48,7 @@ export function mergePastedCard(
     ...setScript(card, card.script.replace(pastedText, () => speech).trim()),
     title,
     hook,
-    spareHooks: [...new Set([...card.spareHooks, ...(content.spareHooks ?? [])])],
+    spareHooks: [...spareHooks].filter((spareHook) => spareHook !== hook),
     steps: [...card.steps, ...newSteps],
     caption: joinParagraphs(card.caption, content.caption),
     hashtags: removeDuplicateHashtags([...card.hashtags, ...content.hashtags]),

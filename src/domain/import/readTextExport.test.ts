@@ -11,12 +11,16 @@ function buildDocument(card: VideoCard) {
   return { card, brandName: 'Studio Luna', formatAbsoluteDateTime: formatDate }
 }
 
-function getContent({ title, hook, steps, script, caption, hashtags, notes }: VideoCard) {
-  return { title, hook, steps: steps.map((step) => step.text), script, caption, hashtags, notes }
+function getContent(card: VideoCard) {
+  const { title, hook, script, caption, hashtags, notes } = card
+  const steps = card.steps.map((step) => step.text)
+  const spareHooks = card.spareHooks.length > 0 ? card.spareHooks : undefined
+  return { title, hook, spareHooks, steps, script, caption, hashtags, notes }
 }
 
 const CARDS: Record<string, VideoCard> = {
   'every field': buildScheduledCard('2027-01-10T10:00', { notes: 'Music: piano\n\nBring foils' }),
+  'spare hooks': buildCard({ spareHooks: ['Why does it fade?', 'Two causes:\n• Heat\n• Sun'] }),
   'no title': buildCard({ title: '' }),
   'only a script': buildCard({ title: '', hook: '', steps: [], caption: '', hashtags: [] }),
   'no speech': buildCard({ hook: '', script: '' }),
@@ -33,12 +37,10 @@ it.each(Object.entries(CARDS))('reads back the export of a card with %s', (_name
   expect(parsePastedText(buildPlainText(buildDocument(card)))).toEqual([getContent(card)])
 })
 
-it('reads back the spare hooks', () => {
-  const spareHooks = ['Why does it fade?', '1. Stop.\nNow.']
+it('reads a repeated spare hook once', () => {
+  const text = buildPlainText(buildDocument(buildCard({ spareHooks: ['Why?', 'Why?'] })))
 
-  const [card] = parsePastedText(buildPlainText(buildDocument(buildCard({ spareHooks }))))
-
-  expect(card?.spareHooks).toEqual(spareHooks)
+  expect(parsePastedText(text)).toMatchObject([{ spareHooks: ['Why?'] }])
 })
 
 it('reads back an export that was saved with CRLF', () => {

@@ -59,13 +59,18 @@ function readCard(text: string, isInContentPlan: boolean): PastedCard | null {
     // A card without a title is exported under its hook or its first sentence.
     title: title === getCardTitle({ title: '', hook, script }) ? '' : title,
     hook,
-    ...(spareHooks && { spareHooks: splitItems(spareHooks, SPARE_HOOK_START_PATTERN) }),
+    ...(spareHooks && { spareHooks: readSpareHooks(spareHooks) }),
     steps: splitItems(steps, STEP_START_PATTERN),
     script,
     caption,
     hashtags: parseHashtags(hashtags),
     notes,
   }
+}
+
+function readSpareHooks(text: string): string[] {
+  const hooks = splitItems(text, SPARE_HOOK_START_PATTERN)
+  return [...new Set(hooks.map((hook) => hook.replaceAll('\n  ', '\n')))]
 }
 
 function splitItems(text: string, itemStartPattern: RegExp): string[] {
