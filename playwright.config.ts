@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os'
+
 import { defineConfig, type Project, type ViewportSize } from '@playwright/test'
 import which from 'which'
 
@@ -9,6 +11,8 @@ process.env.TZ = TIME_ZONE
 
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082'
 const PREVIEW_URL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`
+/** A container can report more cores than it may use. */
+const MAX_WORKER_COUNT = 4
 const LARGE_VIEWPORT = { width: 390, height: 844 }
 const SMALL_VIEWPORT = { width: 320, height: 568 }
 const TABLET_VIEWPORT = { width: 1280, height: 800 }
@@ -28,7 +32,7 @@ function createScreenshotProject(
 
 export default defineConfig({
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

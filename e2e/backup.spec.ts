@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test'
 
 import { KEY_PREFIXES } from '@/store/storage/storageKeys'
 
-import { expect, openApp, pressButton, test } from './support'
+import { expect, keepConfirmationsVisible, openApp, pressButton, test } from './support'
 import { pickBackupFile } from './support/backup'
 
 async function readStoredRecords(page: Page) {
@@ -35,6 +35,7 @@ test('a downloaded backup restores every record after Delete all data', async ({
   const expectedRecords = await readStoredRecords(page)
   const backupText = await downloadBackup(page)
   await deleteAllData(page)
+  await keepConfirmationsVisible(page)
 
   await pickBackupFile(page, backupText)
   await pressButton(page, 'Restore')

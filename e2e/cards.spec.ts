@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 
 import { buildBrand, buildCard, buildSteps } from '@test/factories'
 
-import { expect, openApp, openTab, pressButton, test } from './support'
+import { expect, keepConfirmationsVisible, openApp, openTab, pressButton, test } from './support'
 import { dragByMouse, dragByTouch } from './support/touch'
 
 const card = buildCard({
@@ -50,6 +50,7 @@ test.describe('Library', () => {
   })
 
   test('Undo returns a swiped card to its position', async ({ page }) => {
+    await keepConfirmationsVisible(page)
     await dragByTouch(getRow(page, 'Box dye'), { x: -180, y: 0 })
 
     await pressButton(page, 'Undo')

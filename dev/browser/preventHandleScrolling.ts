@@ -7,7 +7,8 @@ export function preventHandleScrolling(): void {
     'touchstart',
     (event) => {
       const { target } = event
-      const isOnHandle = target instanceof Element && target.closest('[aria-label^="Reorder "]')
+      const isOnHandle =
+        target instanceof Element && target.closest('[data-testid="reorder-handle"]')
       if (isOnHandle) event.preventDefault()
     },
     { passive: false },

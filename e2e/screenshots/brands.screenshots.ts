@@ -2,7 +2,14 @@ import type { Page } from '@playwright/test'
 
 import { buildBrand, buildSecondBrand } from '@test/factories'
 
-import { captureScreen, expect, openApp, pressButton, PRO_ENTITLEMENT } from '../support'
+import {
+  captureScreen,
+  expect,
+  keepConfirmationsVisible,
+  openApp,
+  pressButton,
+  PRO_ENTITLEMENT,
+} from '../support'
 
 const LONGEST_NAME =
   'The Old Market Square Sourdough Bakery, Pastry Kitchen and Coffee Roasting House'
@@ -53,6 +60,7 @@ captureScreen('brands-delete', async (page) => {
 
 captureScreen('brands-saved', async (page) => {
   await openEditor(page)
+  await keepConfirmationsVisible(page)
   await pressButton(page, 'Save brand')
   await expect(page.getByText('Brand saved')).toBeVisible()
 })

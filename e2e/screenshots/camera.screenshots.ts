@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays'
 
 import { buildScript, GRANTED_PERMISSIONS } from '@test/factories'
 
-import { captureScreen, expect, pressButton } from '../support'
+import { captureScreen, expect, keepConfirmationsVisible, pressButton } from '../support'
 import { openCamera, recordClip, SHOOT_CARD } from '../support/shoot'
 
 function openWithBlockedPermission(page: Page, name: keyof typeof GRANTED_PERMISSIONS) {
@@ -88,6 +88,7 @@ captureScreen('camera-steps', async (page) => {
 captureScreen('camera-discarded', async (page) => {
   await openCamera(page)
   await recordClip(page)
+  await keepConfirmationsVisible(page)
   await pressButton(page, 'Discard')
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
 })

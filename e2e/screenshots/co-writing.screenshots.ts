@@ -4,7 +4,7 @@ import type { VideoCard } from '@/domain/cards/card'
 import { buildBrand, buildCard } from '@test/factories'
 
 import { captureScreen, openApp, openTab, pressButton, PRO_ENTITLEMENT } from '../support'
-import { openChat, setFailureMode } from '../support/chat'
+import { holdGenerationRequests, openChat, setFailureMode } from '../support/chat'
 
 const PRO_CHAT = {
   isSignedIn: true,
@@ -34,9 +34,7 @@ async function requestIdeas(page: Page) {
   await pressButton(page, 'Select all')
 }
 
-async function startWriting(page: Page, failureMode?: string) {
-  await requestIdeas(page)
-  if (failureMode) await setFailureMode(page, failureMode)
+async function startWriting(page: Page) {
   await pressButton(page, 'Write 12 AI cards')
   await pressButton(page, 'Start writing')
 }
@@ -90,16 +88,21 @@ captureScreen('chat-ideas-cost', async (page) => {
 })
 
 captureScreen('chat-batch-running', async (page) => {
-  await startWriting(page, 'timeout')
+  await requestIdeas(page)
+  await holdGenerationRequests(page)
+  await startWriting(page)
   await page.getByLabel('Stop').waitFor()
 })
 
 captureScreen('chat-batch-failed', async (page) => {
-  await startWriting(page, 'server_error')
+  await requestIdeas(page)
+  await setFailureMode(page, 'server_error')
+  await startWriting(page)
   await page.getByLabel('Resume').waitFor()
 })
 
 captureScreen('chat-batch-complete', async (page) => {
+  await requestIdeas(page)
   await startWriting(page)
   await page.getByLabel('Plan 12 videos').waitFor()
 })

@@ -1,6 +1,6 @@
 import { buildCard } from '@test/factories'
 
-import { captureScreen, expect, pressButton } from '../support'
+import { captureScreen, expect, keepConfirmationsVisible, pressButton } from '../support'
 import { openExportSheet } from '../support/export'
 
 /** The id selects the cover gradient, so a fixed one keeps the screenshots comparable. */
@@ -43,6 +43,7 @@ captureScreen('export-no-caption', (page) =>
 captureScreen('export-shot-copied', async (page) => {
   await page.context().grantPermissions(['clipboard-write'])
   await openExportSheet(page, { ...card, status: 'shot' })
+  await keepConfirmationsVisible(page)
   await pressButton(page, 'Copy caption')
   await expect(page.getByRole('button', { name: 'Copied' })).toBeVisible()
 })

@@ -2,9 +2,15 @@ import type { Page } from '@playwright/test'
 
 import { createSampleData } from '@dev/sampleData'
 import { NOW } from '@test/clock'
-import { buildBrand, buildCard, buildScheduledCard, buildSecondBrand } from '@test/factories'
+import {
+  buildBrand,
+  buildCard,
+  buildProEntitlement,
+  buildScheduledCard,
+  buildSecondBrand,
+} from '@test/factories'
 
-import { captureScreen, expect, pressButton, PRO_ENTITLEMENT } from '../support'
+import { captureScreen, expect, keepConfirmationsVisible, pressButton } from '../support'
 import { openAppAtFixedTime } from '../support/planning'
 
 const CARD_ID = '00000000-0000-4000-8000-0000000000a1'
@@ -83,13 +89,14 @@ captureScreen('home-overdue-long-text', async (page) => {
     title: 'Everything that we wish every client knew before their very first balayage appointment',
     hook: 'If you have ever left a salon with the perfect colour and watched it turn brassy within a fortnight, these three habits are the reason why.',
   })
-  await openAppAtFixedTime(page, { cards: [card], clips: [], entitlement: PRO_ENTITLEMENT })
+  await openAppAtFixedTime(page, { cards: [card], clips: [], entitlement: buildProEntitlement() })
   await waitForText(page, /Overdue ·/)
 })
 
 captureScreen('home-rescheduled', async (page) => {
   const card = buildScheduledCard('2027-01-07T16:30', { id: CARD_ID })
   await openAppAtFixedTime(page, { cards: [card], clips: [] })
+  await keepConfirmationsVisible(page)
   await pressButton(page, /Move to tomorrow/)
   await waitForText(page, /Moved to tomorrow/)
 })

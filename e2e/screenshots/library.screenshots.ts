@@ -3,7 +3,15 @@ import type { Page } from '@playwright/test'
 import { buildFakeVideo } from '@dev/fakes/clipFiles'
 import { buildBrand, buildCard, buildClip } from '@test/factories'
 
-import { captureScreen, expect, openApp, openTab, pressButton, type AppOptions } from '../support'
+import {
+  captureScreen,
+  expect,
+  keepConfirmationsVisible,
+  openApp,
+  openTab,
+  pressButton,
+  type AppOptions,
+} from '../support'
 import { dragByTouch, startTouchDrag } from '../support/touch'
 
 async function openLibrary(page: Page, options?: AppOptions) {
@@ -60,6 +68,7 @@ captureScreen('library-swipe-delete', async (page) => {
 
 captureScreen('library-undo', async (page) => {
   await openLibrary(page)
+  await keepConfirmationsVisible(page)
   await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
 })
@@ -111,6 +120,7 @@ captureScreen('library-selection-over-limit', async (page) => {
 
 captureScreen('library-undo-above-sheet', async (page) => {
   await openLibrary(page)
+  await keepConfirmationsVisible(page)
   await dragByTouch(getFirstRow(page), { x: -155, y: 0 })
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible()
   await pressButton(page, 'Filters')

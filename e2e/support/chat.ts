@@ -23,6 +23,11 @@ export async function setFailureMode(page: Page, failureMode: string): Promise<v
   )
 }
 
+/** Leaves each generation pending. */
+export async function holdGenerationRequests(page: Page): Promise<void> {
+  await page.route('**/generate', () => undefined)
+}
+
 export async function submitEmail(page: Page, email = createUniqueEmail()): Promise<void> {
   await page.getByRole('textbox', { name: 'Email' }).fill(email)
   await pressButton(page, 'Send code')

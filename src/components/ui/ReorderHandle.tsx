@@ -23,6 +23,7 @@ export function ReorderHandle({ label, onMove }: ReorderHandleProps): ReactEleme
   return (
     <Sortable.Handle>
       <View
+        testID="reorder-handle"
         accessible
         role="button"
         aria-label={label}
