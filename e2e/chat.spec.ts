@@ -3,8 +3,8 @@ import { addMinutes } from 'date-fns/addMinutes'
 
 import { buildBrand, buildCard, buildMessage, buildReply } from '@test/factories'
 
-import { expect, openApp, openTab, pressButton, test } from './support'
-import { openChat, submitPrompt } from './support/chat'
+import { expect, openApp, openTab, pressButton, PRO_ENTITLEMENT, test } from './support'
+import { openChat, setFailureMode, submitPrompt } from './support/chat'
 
 const MESSAGE_COUNT = 10_000
 const LATEST_TEXT = `Idea ${MESSAGE_COUNT}`
@@ -33,6 +33,16 @@ test('the Chat opens at the start of the latest reply when it is taller than the
   await openChat(page)
 
   await expect(page.getByText('This one opens with a surprise')).toBeInViewport({ ratio: 1 })
+})
+
+test('a prompt that fails shows its Retry in a short window', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 })
+  await openChat(page, { isSignedIn: true, entitlement: PRO_ENTITLEMENT })
+  await setFailureMode(page, 'rate_limited')
+
+  await submitPrompt(page)
+
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 })
 })
 
 test('the model receives the current text of an edited card', async ({ page }) => {

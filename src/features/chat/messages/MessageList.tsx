@@ -36,10 +36,11 @@ export function MessageList({
   const toastInset = useToastInset()
   const previousInsetRef = useRef(toastInset)
   const isReplyPending = hasPendingPrompt(messages)
+  const hasLastPromptFailed = messages.at(-1)?.status === 'failed'
 
   useEffect(() => {
-    if (isReplyPending) listRef.current?.scrollToEnd({ animated: false })
-  }, [isReplyPending])
+    if (isReplyPending || hasLastPromptFailed) listRef.current?.scrollToEnd({ animated: false })
+  }, [isReplyPending, hasLastPromptFailed])
 
   // A toast appears where the last reply has its buttons, so the list scrolls by its height.
   useEffect(() => {
