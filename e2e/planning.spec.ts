@@ -2,15 +2,14 @@ import { buildScheduledCard } from '@test/factories'
 
 import { expect, openTab, pressButton, test } from './support'
 import { createBacklog, openAppAtFixedTime, openPlanSheet, selectDay } from './support/planning'
-import { dragByTouch, startTouchDrag } from './support/touch'
+import { dragByMouse, dragByTouch, startTouchDrag } from './support/touch'
 
 test('a swipe to the left on the grid shows the next month', async ({ page }) => {
   await openAppAtFixedTime(page)
   await openTab(page, 'Calendar')
   const sunday = page.getByRole('radio', { name: 'Sunday 17 January' })
-  const tuesday = page.getByRole('radio', { name: 'Tuesday 12 January' })
 
-  await sunday.dragTo(tuesday, { steps: 10 })
+  await dragByMouse(sunday, { x: -250, y: 0 })
 
   await expect(page.getByRole('heading', { name: 'February 2027' })).toBeVisible()
 })
@@ -44,6 +43,19 @@ test.describe('in a window that is 320 pt wide', () => {
     const box = await page.getByRole('radio', { name: 'Tuesday 12 January' }).boundingBox()
 
     expect(box?.width).toBeGreaterThanOrEqual(44)
+  })
+
+  test('selecting a day scrolls its agenda above the tab bar', async ({ page }) => {
+    await openAppAtFixedTime(page)
+    await openTab(page, 'Calendar')
+    const tabBox = await page.getByRole('tab', { name: 'Calendar' }).boundingBox()
+
+    await page.getByRole('radio', { name: 'Tuesday 12 January' }).click({ scroll: 'none' })
+
+    const shootButton = page.getByRole('button', { name: 'Shoot all' })
+    await expect
+      .poll(() => shootButton.evaluate((button) => button.getBoundingClientRect().top))
+      .toBeLessThan(tabBox.y)
   })
 
   test('a posting day is at least 44 pt wide', async ({ page }) => {

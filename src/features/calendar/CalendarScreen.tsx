@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { endOfDay } from 'date-fns/endOfDay'
 import { endOfWeek } from 'date-fns/endOfWeek'
 import { isSameDay } from 'date-fns/isSameDay'
+import { isSameMonth } from 'date-fns/isSameMonth'
 import { max } from 'date-fns/max'
 import { useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -29,6 +30,7 @@ import { CalendarGrid } from './CalendarGrid'
 import { EmptyDay } from './EmptyDay'
 import { ExactAlarmButton } from './ExactAlarmButton'
 import { RemindersOffBanner } from './RemindersOffBanner'
+import { useAgendaScroll } from './useAgendaScroll'
 
 /** The selected day and brand are route parameters, so that another screen can replace them. */
 export function CalendarScreen({ route: { params } }: TabScreenProps<'Calendar'>): ReactElement {
@@ -40,6 +42,7 @@ export function CalendarScreen({ route: { params } }: TabScreenProps<'Calendar'>
   const paddingBottom = useFloatingBarInset() + useToastInset() + spacing.sm
   const listRef = useRef<FlashListRef<AgendaRow>>(null)
   useScrollToTop(listRef)
+  const { measureControls, scrollToAgenda } = useAgendaScroll(listRef, paddingBottom)
   const [isWeek, setIsWeek] = useState(false)
   const [isAddSheetVisible, setIsAddSheetVisible] = useState(false)
   const [menuShoot, setMenuShoot] = useState<Shoot | null>(null)
@@ -55,13 +58,19 @@ export function CalendarScreen({ route: { params } }: TabScreenProps<'Calendar'>
     navigation.setParams({ dayKey: isSameDay(date, now) ? undefined : toDayKey(date) })
   }
 
+  function selectGridDay(date: Date): void {
+    selectDay(date)
+    // Changing the month also selects a day, and its arrows must stay where they are.
+    if (isSameMonth(date, day)) scrollToAgenda()
+  }
+
   function openAddSheet(): void {
     setIsAddSheetVisible(true)
   }
 
   const header = (
     <>
-      <View style={styles.controls}>
+      <View onLayout={measureControls} style={styles.controls}>
         <RemindersOffBanner cards={allCards} now={now} />
         <BrandFilter
           value={brandId}
@@ -72,7 +81,7 @@ export function CalendarScreen({ route: { params } }: TabScreenProps<'Calendar'>
           cards={cards}
           selectedDay={day}
           now={now}
-          onSelectDay={selectDay}
+          onSelectDay={selectGridDay}
           onToggleView={() => setIsWeek(!isWeek)}
         />
       </View>
