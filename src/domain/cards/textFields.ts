@@ -8,7 +8,7 @@ export function getCardTextFields(card: VideoCard): TextFields {
   return {
     Title: card.title,
     Hook: card.hook,
-    'Spare hooks': card.spareHooks.join('\n'),
+    'Other hooks': card.spareHooks.join('\n'),
     Script: card.script,
     Steps: card.steps
       .filter((step) => !isBlankStep(step))

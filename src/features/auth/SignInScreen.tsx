@@ -54,7 +54,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
             <View style={styles.disclosure}>
               <Text variant="footnote" color="textSecondary" align="center">
                 To count your AI cards, we keep your email address and each request includes your
-                plan, purchase date and time zone. Your library stays on this phone.
+                plan, purchase date and time zone. Your Library stays on this phone.
               </Text>
               <Button
                 label="What leaves your phone"

@@ -49,7 +49,7 @@ export function CardDetailScreen({
           icon="trash-2"
           iconColor="rose"
           title="This card was deleted"
-          message="It’s no longer in your library."
+          message="It’s no longer in your Library."
           primaryAction={{ label: 'Open Library', onPress: openLibrary }}
         />
       </ScreenScrollView>

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   field: { marginRight: -spacing.sm },
   // The icon is behind the input's padding, so a tap on it focuses the input.
   editIcon: { position: 'absolute', right: spacing.xs, bottom: spacing.lg },
-  input: { paddingTop: 2, paddingRight: EDIT_ICON_SIZE + 2, paddingBottom: spacing.sm },
+  input: { paddingTop: 2, paddingRight: EDIT_ICON_SIZE + spacing.sm, paddingBottom: spacing.sm },
   // A transparent copy of the hook, which draws only the fills of its blanks behind the input.
   blankFills: { color: setOpacity(coverColors.text, 0) },
   warning: { alignSelf: 'flex-start', marginBottom: spacing.sm },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { NumberedSteps, ScriptText } from '@/components/cards'
 import { Badge, Icon, Surface, Text, Touchable } from '@/components/ui'
 import { getCardTitle } from '@/domain/cards/card'
 import type { CardPreview, ChatMessage } from '@/domain/chat/message'
@@ -36,6 +37,13 @@ export function RevisionCard({ reply, original, revision }: RevisionCardProps): 
   const oldTime = formatDuration(estimateCardDurationSec(original))
   const newTime = formatDuration(estimateCardDurationSec(revision))
 
+  function renderChange(field: ContentFieldName): ReactElement {
+    const oldText = getFieldText(original, field)
+    if (oldText === '' && field === 'script') return <ScriptText script={revision.script} />
+    if (oldText === '' && field === 'steps') return <NumberedSteps steps={revision.steps} />
+    return <DiffText oldText={oldText} newText={getFieldText(revision, field)} />
+  }
+
   return (
     <Surface style={styles.card}>
       <Touchable
@@ -60,10 +68,7 @@ export function RevisionCard({ reply, original, revision }: RevisionCardProps): 
           <Text variant="overline" color="textSecondary">
             {field}
           </Text>
-          <DiffText
-            oldText={getFieldText(original, field)}
-            newText={getFieldText(revision, field)}
-          />
+          {renderChange(field)}
         </View>
       ))}
       {unchangedFields.length > 0 && (

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   fill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.capsule,
   },
 })

@@ -41,7 +41,7 @@ function getContent(
   { languageName, downloadLocale, setScrollMode }: VoiceMode,
   openSettings: () => void,
 ): FailureContent {
-  const retryAction = { label: 'Try again', onPress: () => setScrollMode('voice') }
+  const retryAction = { label: 'Retry', onPress: () => setScrollMode('voice') }
 
   switch (failure.reason) {
     case 'microphoneDenied':
@@ -74,7 +74,7 @@ function getContent(
     case 'downloadFailed':
       return {
         message: `Couldn’t download ${languageName}. Check your connection.`,
-        action: { label: 'Try again', onPress: () => downloadLocale(failure.locale) },
+        action: { label: 'Retry', onPress: () => downloadLocale(failure.locale) },
       }
     case 'stopped':
       return { message: 'The phone stopped listening.', action: retryAction }
