@@ -44,6 +44,14 @@ captureScreen('camera-recording', async (page) => {
   await expect(page.getByRole('timer')).not.toContainText('0:00')
 })
 
+captureScreen('camera-script-paused', async (page) => {
+  await openCamera(page, { teleprompter: { speed: 1 } })
+  await pressButton(page, 'Start recording')
+  await expect(page.getByRole('timer')).not.toContainText('0:00')
+  await page.getByRole('region', { name: 'Script' }).tap()
+  await expect(page.getByRole('button', { name: 'Rewind script' })).toBeVisible()
+})
+
 captureScreen('camera-recording-time-limit', async (page) => {
   const startedAtMs = Date.now()
   await page.clock.setFixedTime(startedAtMs)

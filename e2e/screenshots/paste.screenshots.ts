@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test'
 
-import { buildBrand } from '@test/factories'
+import { buildPlainText } from '@/domain/export/plainText'
+import { buildBrand, buildCard } from '@test/factories'
 
 import { captureScreen, expect, openApp, openTab, pressButton, type AppOptions } from '../support'
 
@@ -51,6 +52,15 @@ captureScreen('paste-prose', (page) =>
     NEW_USER,
   ),
 )
+
+captureScreen('paste-export', async (page) => {
+  const text = buildPlainText({
+    card: buildCard({ spareHooks: ['Still rinsing with hot water?', 'Three habits fade colour.'] }),
+    brandName: 'Studio Luna',
+    formatAbsoluteDateTime: (date) => date.toISOString(),
+  })
+  await previewText(page, text, NEW_USER)
+})
 
 captureScreen('paste-limit', (page) =>
   previewText(page, `${FIRST_SCRIPT}\n\n`.repeat(51), NEW_USER),
