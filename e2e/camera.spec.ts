@@ -1,5 +1,5 @@
 import { expect, openTab, pressButton, test } from './support'
-import { openCamera } from './support/shoot'
+import { openCamera, openShootCard } from './support/shoot'
 
 test('the step and the script cover the top third of a 9:16 preview', async ({ page }) => {
   await openCamera(page)
@@ -7,6 +7,22 @@ test('the step and the script cover the top third of a 9:16 preview', async ({ p
   await expect
     .poll(() => page.getByTestId('script-panel').boundingBox())
     .toMatchObject({ width: expect.closeTo(390, 0), height: expect.closeTo(231, 0) })
+})
+
+test('the footer has its final position before the preview is measured', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await openShootCard(page)
+  await page.evaluate(() => {
+    new MutationObserver(() => {
+      window.initialTimerBox ??= document.querySelector('[role=timer]')?.getBoundingClientRect()
+    }).observe(document.body, { childList: true, subtree: true })
+  })
+
+  await pressButton(page, 'Record')
+
+  await page.getByRole('button', { name: 'Start recording' }).click({ trial: true })
+  const finalBox = await page.getByRole('timer').boundingBox()
+  expect(await page.evaluate(() => window.initialTimerBox.y)).toBeCloseTo(finalBox.y, 0)
 })
 
 test('a take that a reload interrupted is listed on its card', async ({ page }) => {

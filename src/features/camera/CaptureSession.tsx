@@ -19,7 +19,7 @@ import { TEXT_BACKDROP_COLOR } from './textBackdrop'
 import { useRecorder } from './useRecorder'
 import { useReviewedTake } from './useReviewedTake'
 import { useStepSequence } from './useStepSequence'
-import { FRAME_ASPECT_RATIO, VideoFrame } from './VideoFrame'
+import { FRAME_ASPECT_RATIO, useMaxFrameHeight, VideoFrame } from './VideoFrame'
 
 /** The controls are as wide as the frame, unless a short window makes it narrower than this. */
 const MIN_CONTROLS_WIDTH = 390
@@ -61,8 +61,11 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
   })
   const reviewedTake = useReviewedTake(card.id, state, dispatch)
   const [isLengthNoticeDismissed, setIsLengthNoticeDismissed] = useState(false)
-  const [frameHeight, setFrameHeight] = useState(0)
-  const [panelHeight, setPanelHeight] = useState(0)
+  const maxFrameHeight = useMaxFrameHeight()
+  // The initial values are estimates, so that the controls do not jump on the first layout event.
+  const [frameHeight, setFrameHeight] = useState(maxFrameHeight)
+  const scriptPanelHeight = spokenText === '' ? undefined : frameHeight / 3
+  const [panelHeight, setPanelHeight] = useState(scriptPanelHeight ?? 0)
   const controlsWidth = Math.max(MIN_CONTROLS_WIDTH, frameHeight * FRAME_ASPECT_RATIO)
 
   if (state.status === 'review' && reviewedTake) {
@@ -93,7 +96,7 @@ export function CaptureSession({ facing, ...props }: CaptureSessionProps): React
           <View
             testID="script-panel"
             onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-            style={[styles.panel, spokenText !== '' && { height: frameHeight / 3 }]}
+            style={[styles.panel, { height: scriptPanelHeight }]}
           >
             <StepLabel card={card} stepId={sequence.stepId} />
             {spokenText !== '' && (

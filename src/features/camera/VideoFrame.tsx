@@ -10,17 +10,18 @@ interface VideoFrameProps {
   children: ReactNode
 }
 
+/** Returns the height of a frame that is as wide as the content. */
+export function useMaxFrameHeight(): number {
+  const { width } = useWindowDimensions()
+  return Math.min(width, contentColumn.maxWidth) / FRAME_ASPECT_RATIO
+}
+
 /** The largest 9:16 frame that fits the content's width and its parent's free height. */
 export function VideoFrame({ onHeightChange, children }: VideoFrameProps): ReactElement {
-  const { width } = useWindowDimensions()
+  const maxHeight = useMaxFrameHeight()
 
   return (
-    <View
-      style={[
-        styles.bounds,
-        { maxHeight: Math.min(width, contentColumn.maxWidth) / FRAME_ASPECT_RATIO },
-      ]}
-    >
+    <View style={[styles.bounds, { maxHeight }]}>
       <View
         testID="video-frame"
         onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
