@@ -23,7 +23,6 @@ export function ReorderHandle({ label, onMove }: ReorderHandleProps): ReactEleme
   return (
     <Sortable.Handle>
       <View
-        testID="reorder-handle"
         accessible
         role="button"
         aria-label={label}

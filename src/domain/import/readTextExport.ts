@@ -39,6 +39,7 @@ function readCard(text: string, isInContentPlan: boolean): PastedCard | null {
   if (match === null) return null
 
   const [, title = '', brandLabel, details, ...sections] = match
+  // In the order of SECTION_HEADINGS, without the starred takes.
   const [
     hook = '',
     spareHooks,
